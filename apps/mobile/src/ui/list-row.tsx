@@ -1,0 +1,92 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, type IconComponent } from './icon';
+import { RowFrame, type RowPosition } from './row-frame';
+import { Text } from './text';
+import { spacing, type ColorName } from './theme';
+import { Touchable, type TouchableProps } from './touchable';
+
+export interface ListRowProps
+  extends
+    RowPosition,
+    Pick<TouchableProps, 'role' | 'aria-checked' | 'aria-expanded' | 'disabled'> {
+  title: string;
+  subtitle?: ReactNode;
+  tone?: ColorName;
+  icon?: IconComponent;
+  leading?: ReactNode;
+  /** Non-interactive content at the end of the row. */
+  trailing?: ReactNode;
+  /** Controls at the end of the row, outside its pressable area. */
+  actions?: ReactNode;
+  chevron?: boolean;
+  onPress?: () => unknown;
+  /** The accessible name; by default, the row's text. */
+  label?: string;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  tone,
+  icon,
+  leading,
+  trailing,
+  actions,
+  chevron,
+  onPress,
+  label,
+  isFirst,
+  isLast,
+  ...touchableProps
+}: ListRowProps) {
+  const content = (
+    <>
+      {icon && <Icon icon={icon} tone={tone ?? 'accent'} />}
+      {leading}
+      <View style={styles.texts}>
+        <Text variant="bodyStrong" tone={tone}>
+          {title}
+        </Text>
+        <Detail>{subtitle}</Detail>
+      </View>
+      <Detail>{trailing}</Detail>
+      {chevron && <Icon icon={ChevronRight} tone="muted" />}
+    </>
+  );
+  return (
+    <RowFrame isFirst={isFirst} isLast={isLast}>
+      {onPress ? (
+        <Touchable {...touchableProps} label={label} onPress={onPress} style={styles.row}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.row}>{content}</View>
+      )}
+      {actions}
+    </RowFrame>
+  );
+}
+
+function Detail({ children }: { children: ReactNode }) {
+  if (children === '') return null;
+  if (typeof children !== 'string' && typeof children !== 'number') return children;
+  return (
+    <Text variant="caption" tone="muted">
+      {children}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 54,
+    paddingVertical: spacing.md,
+  },
+  texts: { flex: 1, minWidth: '35%', gap: 2 },
+});

@@ -1,0 +1,78 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useState, type ReactNode, type Ref } from 'react';
+import { RefreshControl, StyleSheet, View } from 'react-native';
+import { spacing, useTheme, type Spacing } from './theme';
+
+export interface ListProps<Item> extends Omit<
+  FlashListProps<Item>,
+  'onRefresh' | 'refreshing' | 'ListHeaderComponent' | 'ListFooterComponent' | 'ListEmptyComponent'
+> {
+  ref?: Ref<FlashListRef<Item>>;
+  header?: ReactNode;
+  footer?: ReactNode;
+  /** Shown while `data` is empty: the empty, loading or error state. */
+  empty?: ReactNode;
+  /** The space between items; none for rows that form one card. */
+  gap?: Spacing;
+  /** Enables pull to refresh, which spins until the returned promise settles. */
+  onRefresh?: () => unknown;
+}
+
+/** A virtualized list that fills a `Screen` or a `Sheet` whose `scroll` is false. */
+export function List<Item>({
+  header,
+  footer,
+  empty,
+  gap = 'none',
+  onRefresh,
+  ...listProps
+}: ListProps<Item>) {
+  const { colors } = useTheme();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const Separator = useCallback(() => <View style={{ height: spacing[gap] }} />, [gap]);
+
+  async function refreshItems() {
+    setIsRefreshing(true);
+    try {
+      await onRefresh?.();
+    } finally {
+      setIsRefreshing(false);
+    }
+  }
+
+  return (
+    <View style={styles.container}>
+      <FlashList
+        keyboardShouldPersistTaps="handled"
+        onEndReachedThreshold={0.5}
+        // When enabled, an item added at the top is inserted above the viewport, out of sight.
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+        ItemSeparatorComponent={gap === 'none' ? undefined : Separator}
+        ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+        ListFooterComponent={footer ? <View style={styles.footer}>{footer}</View> : null}
+        ListEmptyComponent={<View>{empty}</View>}
+        refreshControl={
+          onRefresh && (
+            <RefreshControl
+              refreshing={isRefreshing}
+              onRefresh={() => void refreshItems()}
+              tintColor={colors.accent}
+              colors={[colors.accent]}
+              progressBackgroundColor={colors.card}
+            />
+          )
+        }
+        {...listProps}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Extends over the parent's gutters, so that the scroll indicator does not cover the items.
+  container: { flex: 1, marginHorizontal: -spacing.xl },
+  content: { paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
+  header: { gap: spacing.md, paddingTop: 2, paddingBottom: spacing.md },
+  footer: { gap: spacing.md, paddingTop: spacing.lg },
+});

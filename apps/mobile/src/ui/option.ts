@@ -1,0 +1,16 @@
+import type { IconComponent } from './icon';
+
+export type OptionValue = string | number | boolean | null;
+
+export interface Option<Value extends OptionValue> {
+  value: Value;
+  label: string;
+  icon?: IconComponent;
+  disabled?: boolean;
+}
+
+export interface SingleChoiceProps<Value extends OptionValue> {
+  options: readonly Option<Value>[];
+  value: Value | null | undefined;
+  onChange: (value: Value) => unknown;
+}

@@ -1,0 +1,96 @@
+import { useIsFocused } from 'expo-router';
+import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
+import { createContext, use, type ReactNode, type Ref } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
+import { createThemedStyles, sizes, spacing, useIsWide } from './theme';
+import { useDocumentTitle } from './use-document-title';
+
+/** App-wide status, such as the offline banner, that the focused screen shows above its header. */
+export const ScreenBannerContext = createContext<ReactNode>(null);
+
+interface ScreenProps extends ScreenHeaderProps {
+  /** Pass `false` when a child, such as `List` or `Table`, scrolls by itself. */
+  scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  /** Allows the width of a table instead of a reading column. */
+  wide?: boolean;
+  /** The main action, pinned above the tab bar and the keyboard. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+export function Screen({
+  scroll = true,
+  scrollRef,
+  wide,
+  footer,
+  children,
+  ...header
+}: ScreenProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isWide = useIsWide();
+  const isFocused = useIsFocused();
+  const banner = use(ScreenBannerContext);
+  const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined && !isWide;
+  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+  const column = [styles.column, wide && styles.wideColumn];
+  useDocumentTitle(header.title);
+
+  return (
+    <View
+      role={isFocused ? 'main' : undefined}
+      style={[
+        styles.screen,
+        {
+          paddingTop: insets.top,
+          paddingBottom: bottomInset,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}
+    >
+      {/* Edge-to-edge Android does not resize the window, so it needs the padding too. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        {isFocused && banner}
+        <View style={column}>
+          <ScreenHeader {...header} />
+        </View>
+        {scroll ? (
+          <ScrollView
+            ref={scrollRef}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[column, styles.scrollingBody]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[column, styles.fixedBody]}>{children}</View>
+        )}
+        {!!footer && <View style={[column, styles.footer]}>{footer}</View>}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  fill: { flex: 1 },
+  column: {
+    width: '100%',
+    maxWidth: sizes.contentWidth,
+    alignSelf: 'center',
+    paddingHorizontal: spacing.xl,
+  },
+  wideColumn: { maxWidth: sizes.wideContentWidth },
+  scrollingBody: {
+    flexGrow: 1,
+    gap: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.xl,
+  },
+  fixedBody: { flex: 1, gap: spacing.md, paddingTop: spacing.xs },
+  footer: { gap: spacing.sm, paddingTop: spacing.sm, paddingBottom: spacing.lg },
+}));

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { Button, type ButtonProps } from './button';
+import { Column, Row } from './layout';
+import { Text } from './text';
+
+interface SectionProps {
+  title: string;
+  /** Muted text at the end of the title line, such as a total. */
+  detail?: string;
+  action?: ButtonProps;
+  children?: ReactNode;
+}
+
+export function Section({ title, detail, action, children }: SectionProps) {
+  return (
+    <Column gap="sm">
+      <Row justify="space-between" wrap>
+        <Text variant="heading" headingLevel={2}>
+          {title}
+        </Text>
+        {!!detail && (
+          <Text variant="caption" tone="muted">
+            {detail}
+          </Text>
+        )}
+        {action && <Button variant="plain" {...action} />}
+      </Row>
+      {children}
+    </Column>
+  );
+}

@@ -1,0 +1,67 @@
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import {
+  OverlayCommandsContext,
+  OverlayStateContext,
+  type ConfirmRequest,
+  type OverlayCommands,
+  type ToastRequest,
+} from './overlay-context';
+import { Overlays } from './overlay-outlet';
+import { useAnnouncement } from './use-announcement';
+
+const TOAST_DURATION_MS = 4000;
+const ACTION_TOAST_DURATION_MS = 8000;
+
+/** Hosts toasts and confirmation dialogs. Mount it once, inside `ThemeProvider`. */
+export function UiProvider({ children }: { children: ReactNode }) {
+  const [confirmRequest, setConfirmRequest] = useState<ConfirmRequest>();
+  const [toast, setToast] = useState<ToastRequest>();
+  const [outletIds, setOutletIds] = useState<string[]>([]);
+  const activeOutletId = outletIds.at(-1);
+
+  const [commands] = useState((): OverlayCommands => {
+    let cancelPreviousConfirm: (() => void) | undefined;
+    return {
+      confirm: (options) =>
+        new Promise((resolve) => {
+          cancelPreviousConfirm?.();
+          cancelPreviousConfirm = () => resolve(false);
+          setConfirmRequest({
+            ...options,
+            onAnswer: (isConfirmed) => {
+              setConfirmRequest(undefined);
+              resolve(isConfirmed);
+            },
+          });
+        }),
+      showToast: (message, options) => setToast({ message, ...options }),
+      hideToast: () => setToast(undefined),
+      registerOutlet: (outletId) => {
+        setOutletIds((ids) => [...ids, outletId]);
+        return () => setOutletIds((ids) => ids.filter((id) => id !== outletId));
+      },
+    };
+  });
+
+  useAnnouncement(toast?.message);
+  useEffect(() => {
+    if (!toast) return;
+    const defaultDurationMs = toast.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS;
+    const timeout = setTimeout(commands.hideToast, toast.durationMs ?? defaultDurationMs);
+    return () => clearTimeout(timeout);
+  }, [toast, commands]);
+
+  const state = useMemo(
+    () => ({ confirmRequest, toast, activeOutletId }),
+    [confirmRequest, toast, activeOutletId],
+  );
+
+  return (
+    <OverlayCommandsContext value={commands}>
+      <OverlayStateContext value={state}>
+        {children}
+        {activeOutletId === undefined && <Overlays toastPlacement="bottom" />}
+      </OverlayStateContext>
+    </OverlayCommandsContext>
+  );
+}
