@@ -23,7 +23,9 @@ export default function BarChartPlot({ bars, goal = 0, width, height }: BarChart
   const barWidth = Math.min(slotWidth * 0.68, MAX_BAR_WIDTH);
   const gap = slotWidth - barWidth;
   return (
-    <View style={{ width, height, overflow: 'hidden', pointerEvents: 'none' }}>
+    <View
+      style={{ width, height, paddingLeft: gap / 2, overflow: 'hidden', pointerEvents: 'none' }}
+    >
       <BarChart
         data={bars.map(({ value }) => ({
           value,
@@ -37,7 +39,7 @@ export default function BarChartPlot({ bars, goal = 0, width, height }: BarChart
         barBorderRadius={4}
         minHeight={2}
         spacing={gap}
-        initialSpacing={gap / 2}
+        initialSpacing={0}
         endSpacing={0}
         hideRules
         hideYAxisText
@@ -50,7 +52,7 @@ export default function BarChartPlot({ bars, goal = 0, width, height }: BarChart
         referenceLine1Position={goal}
         referenceLine1Config={{
           color: colors.muted,
-          width,
+          width: width - gap,
           thickness: 1,
           dashWidth: 3,
           dashGap: 3,

@@ -18,7 +18,7 @@ export interface BeltProps {
 const BLOCK_COUNT = 6;
 
 const DIMENSIONS = {
-  large: { width: '100%', height: 26, radius: 4, barWidth: 96, endWidth: 26, degreeWidth: 6 },
+  large: { width: '100%', height: 26, radius: 4, barWidth: 96, endWidth: 26, degreeWidth: 5 },
   mini: { width: 68, height: 12, radius: 2, barWidth: 22, endWidth: 7, degreeWidth: 2 },
 } as const;
 

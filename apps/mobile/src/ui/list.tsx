@@ -43,6 +43,7 @@ export function List<Item>({
   return (
     <View style={styles.container}>
       <FlashList
+        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         onEndReachedThreshold={0.5}
         // When enabled, an item added at the top is inserted above the viewport, out of sight.

@@ -34,12 +34,12 @@ export interface OverlayCommands {
 interface OverlayState {
   confirmRequest?: ConfirmRequest;
   toast?: ToastRequest;
-  /** Undefined while no sheet is open. */
-  activeOutletId?: string;
+  /** One for each open modal, the topmost last. */
+  outletIds: string[];
 }
 
 export const OverlayCommandsContext = createContext<OverlayCommands | null>(null);
-export const OverlayStateContext = createContext<OverlayState>({});
+export const OverlayStateContext = createContext<OverlayState>({ outletIds: [] });
 
 export function useOverlayCommands(): OverlayCommands {
   const commands = use(OverlayCommandsContext);

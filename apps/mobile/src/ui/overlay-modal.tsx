@@ -4,6 +4,7 @@ import { Modal } from 'react-native';
 interface OverlayModalProps {
   label: string;
   visible: boolean;
+  'aria-hidden'?: boolean;
   /** Called on Escape and on Android's back button. */
   onClose: () => void;
   onDismiss?: () => void;

@@ -7,12 +7,13 @@ import { Toast, type ToastPlacement } from './toast';
  * Renders the dialog and the toast inside the topmost modal: a toast at the root would be covered,
  * and iOS presents a modal only from the topmost one. Every modal needs one; sheets include it.
  */
-export function OverlayOutlet() {
-  const outletId = useId();
+export function OverlayOutlet({ id }: { id?: string }) {
+  const defaultId = useId();
+  const outletId = id ?? defaultId;
   const { registerOutlet } = useOverlayCommands();
-  const { activeOutletId } = use(OverlayStateContext);
+  const { outletIds } = use(OverlayStateContext);
   useEffect(() => registerOutlet(outletId), [registerOutlet, outletId]);
-  return activeOutletId === outletId && <Overlays toastPlacement="top" />;
+  return outletIds.at(-1) === outletId && <Overlays toastPlacement="top" />;
 }
 
 export function Overlays({ toastPlacement }: { toastPlacement: ToastPlacement }) {

@@ -35,7 +35,9 @@ export function RowFrame({ children, ...position }: RowPosition & { children: Re
   const { isFirst = groupPosition.isFirst, isLast = groupPosition.isLast } = position;
   return (
     <View style={[styles.frame, isFirst && styles.first, isLast && styles.last]}>
-      <View style={[styles.content, !isLast && styles.separator]}>{children}</View>
+      <View style={[styles.content, !isFirst && styles.separator, isLast && styles.lastContent]}>
+        {children}
+      </View>
     </View>
   );
 }
@@ -55,5 +57,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomRightRadius: radii.lg,
   },
   content: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  separator: { borderBottomWidth: 1, borderColor: colors.line },
+  separator: { borderTopWidth: 1, borderColor: colors.line },
+  // Keeps every row the same height: FlashList leaves a seam where heights differ by one point.
+  lastContent: { marginBottom: -1 },
 }));

@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
-import { createContext, use, type ReactNode, type Ref } from 'react';
+import { createContext, use, useState, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
@@ -33,7 +33,6 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
   const isFocused = useIsFocused();
-  const banner = use(ScreenBannerContext);
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined && !isWide;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
   const column = [styles.column, wide && styles.wideColumn];
@@ -54,13 +53,14 @@ export function Screen({
     >
       {/* Edge-to-edge Android does not resize the window, so it needs the padding too. */}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        {isFocused && banner}
+        <BannerSlot isFocused={isFocused} />
         <View style={column}>
           <ScreenHeader {...header} />
         </View>
         {scroll ? (
           <ScrollView
             ref={scrollRef}
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[column, styles.scrollingBody]}
           >
@@ -71,6 +71,20 @@ export function Screen({
         )}
         {!!footer && <View style={[column, styles.footer]}>{footer}</View>}
       </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+/** Keeps the banner's height on blur, so that the screen does not shift behind a sheet. */
+function BannerSlot({ isFocused }: { isFocused: boolean }) {
+  const banner = use(ScreenBannerContext);
+  const [height, setHeight] = useState(0);
+  return (
+    <View
+      style={!isFocused && { height }}
+      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+    >
+      {isFocused && banner}
     </View>
   );
 }

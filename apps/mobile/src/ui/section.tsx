@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Button, type ButtonProps } from './button';
 import { Column, Row } from './layout';
 import { Text } from './text';
+import { spacing } from './theme';
 
 interface SectionProps {
   title: string;
@@ -14,7 +15,7 @@ interface SectionProps {
 export function Section({ title, detail, action, children }: SectionProps) {
   return (
     <Column gap="sm">
-      <Row justify="space-between" wrap>
+      <Row justify="space-between" wrap style={action && { marginVertical: -spacing.sm }}>
         <Text variant="heading" headingLevel={2}>
           {title}
         </Text>

@@ -30,7 +30,8 @@ export function SheetPanel({
   footer,
   scroll = true,
   children,
-}: SheetPanelProps) {
+  outletId,
+}: SheetPanelProps & { outletId?: string }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
@@ -74,7 +75,11 @@ export function SheetPanel({
             )}
           </View>
           {scroll ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.body}
+            >
               {children}
             </ScrollView>
           ) : (
@@ -83,7 +88,7 @@ export function SheetPanel({
           {!!footer && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
-      <OverlayOutlet />
+      <OverlayOutlet id={outletId} />
     </View>
   );
 }
@@ -107,7 +112,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     boxShadow: `0 0 0 1px ${colors.line}`,
   },
   dialog: { maxHeight: '90%', borderRadius: radii.sheet },
-  header: { paddingVertical: spacing.sm, paddingLeft: spacing.xl, paddingRight: spacing.sm },
+  header: {
+    userSelect: 'none',
+    touchAction: 'none',
+    paddingVertical: spacing.sm,
+    paddingLeft: spacing.xl,
+    paddingRight: spacing.sm,
+  },
   handle: {
     alignSelf: 'center',
     width: 40,
@@ -129,7 +140,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.xl,
-    paddingTop: spacing.xs,
+    paddingTop: spacing.sm,
     paddingBottom: spacing.lg,
   },
 }));

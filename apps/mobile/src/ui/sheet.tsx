@@ -1,3 +1,5 @@
+import { use, useId } from 'react';
+import { OverlayStateContext } from './overlay-context';
 import { OverlayModal } from './overlay-modal';
 import { SheetPanel, type SheetPanelProps } from './sheet-panel';
 
@@ -12,14 +14,18 @@ interface SheetProps extends SheetPanelProps {
  * the children of the first, because iOS cannot present a modal from a sibling of an open one.
  */
 export function Sheet({ visible = true, onDismiss, ...panelProps }: SheetProps) {
+  const outletId = useId();
+  const { confirmRequest, outletIds } = use(OverlayStateContext);
+  const isCovered = !!confirmRequest || outletIds.slice(0, -1).includes(outletId);
   return (
     <OverlayModal
       label={panelProps.title}
       visible={visible}
+      aria-hidden={isCovered}
       onClose={panelProps.onClose}
       onDismiss={onDismiss}
     >
-      <SheetPanel {...panelProps} />
+      <SheetPanel {...panelProps} outletId={outletId} />
     </OverlayModal>
   );
 }

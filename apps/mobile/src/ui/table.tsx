@@ -49,7 +49,6 @@ export function Table<Item>({ label, columns, data, keyExtractor, empty }: Table
       </RowFrame>
       <List
         role="rowgroup"
-        tabIndex={0}
         data={data}
         keyExtractor={keyExtractor}
         renderItem={({ item, index }) => (

@@ -17,7 +17,6 @@ export function UiProvider({ children }: { children: ReactNode }) {
   const [confirmRequest, setConfirmRequest] = useState<ConfirmRequest>();
   const [toast, setToast] = useState<ToastRequest>();
   const [outletIds, setOutletIds] = useState<string[]>([]);
-  const activeOutletId = outletIds.at(-1);
 
   const [commands] = useState((): OverlayCommands => {
     let cancelPreviousConfirm: (() => void) | undefined;
@@ -52,15 +51,15 @@ export function UiProvider({ children }: { children: ReactNode }) {
   }, [toast, commands]);
 
   const state = useMemo(
-    () => ({ confirmRequest, toast, activeOutletId }),
-    [confirmRequest, toast, activeOutletId],
+    () => ({ confirmRequest, toast, outletIds }),
+    [confirmRequest, toast, outletIds],
   );
 
   return (
     <OverlayCommandsContext value={commands}>
       <OverlayStateContext value={state}>
         {children}
-        {activeOutletId === undefined && <Overlays toastPlacement="bottom" />}
+        {outletIds.length === 0 && <Overlays toastPlacement="bottom" />}
       </OverlayStateContext>
     </OverlayCommandsContext>
   );

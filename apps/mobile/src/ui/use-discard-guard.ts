@@ -1,7 +1,8 @@
-import { useNavigation } from 'expo-router';
+import { useFocusEffect, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect, useRef } from 'react';
+import { useCallback, useRef } from 'react';
 import { Platform } from 'react-native';
+import { goBack } from './go-back';
 import type { ConfirmOptions } from './overlay-context';
 import { useConfirm } from './use-confirm';
 
@@ -12,6 +13,24 @@ const DISCARD_PROMPT: ConfirmOptions = {
   cancelLabel: 'Continuar editando',
   destructive: true,
 };
+
+/**
+ * Closing the tab and the browser's back button both bypass `usePreventRemove`. Returns the
+ * function that removes the listeners.
+ */
+function guardBrowserNavigation(): () => void {
+  const controller = new AbortController();
+  const { signal } = controller;
+  function redirectTraversal(event: NavigateEvent) {
+    if (event.navigationType !== 'traverse' || !event.userInitiated || !event.cancelable) return;
+    event.preventDefault();
+    goBack();
+  }
+  window.addEventListener('beforeunload', (event) => event.preventDefault(), { signal });
+  // Older browsers lack the Navigation API.
+  window.navigation?.addEventListener('navigate', redirectTraversal, { signal });
+  return () => controller.abort();
+}
 
 /**
  * Asks before the route is left while `isDirty`. After a save, call the returned `allowLeave`
@@ -28,12 +47,12 @@ export function useDiscardGuard(isDirty: boolean) {
     else void confirm(DISCARD_PROMPT).then((isConfirmed) => isConfirmed && leaveRoute());
   });
 
-  useEffect(() => {
-    if (Platform.OS !== 'web' || !isDirty) return;
-    const preventUnload = (event: BeforeUnloadEvent) => event.preventDefault();
-    window.addEventListener('beforeunload', preventUnload);
-    return () => window.removeEventListener('beforeunload', preventUnload);
-  }, [isDirty]);
+  useFocusEffect(
+    useCallback(
+      () => (Platform.OS === 'web' && isDirty ? guardBrowserNavigation() : undefined),
+      [isDirty],
+    ),
+  );
 
   return {
     allowLeave: () => {
