@@ -40,7 +40,7 @@ export function Screen({
 
   return (
     <View
-      role={isFocused ? 'main' : undefined}
+      role="main"
       style={[
         styles.screen,
         {
