@@ -1,0 +1,81 @@
+import { object } from 'yup';
+import { clampToNow, type LocalDate, type Timestamp } from '../rules/dates';
+import type { DiaryRow, RowContext } from './diary-row';
+import {
+  booleanField,
+  degreeField,
+  disciplineField,
+  idField,
+  idSchema,
+  localDateField,
+  nameField,
+  timestampField,
+} from './fields';
+import { defineQueuedRoute, defineReply, type InputOf } from './route';
+
+export interface Grading extends DiaryRow {
+  userId: string;
+  discipline: string;
+  belt: string;
+  degree: number;
+  date: LocalDate;
+  /** Null once the account that recorded it is deleted. */
+  recordedBy: string | null;
+  confirmed: boolean;
+  /** The academy whose staff confirmed it. */
+  academyId: string | null;
+  createdAt: Timestamp;
+}
+
+export const gradingSchema = object({
+  discipline: disciplineField.required('Escolha a modalidade.'),
+  belt: nameField.required('Informe a graduação.'),
+  degree: degreeField.required(),
+  date: localDateField.required('Escolha a data.'),
+});
+
+export const gradingRoutes = {
+  create: defineQueuedRoute({
+    id: 'POST /gradings',
+    label: 'Graduação',
+    schema: gradingSchema.concat(idSchema).shape({
+      createdAt: timestampField,
+      userId: idField,
+      academyId: idField.nullable(),
+      postToWall: booleanField,
+    }),
+    reply: defineReply<Grading>(201),
+  }),
+  update: defineQueuedRoute({
+    id: 'PATCH /gradings/:id',
+    label: 'Edição de graduação',
+    schema: gradingSchema.partial().concat(idSchema),
+    reply: defineReply<Grading>(),
+  }),
+  remove: defineQueuedRoute({
+    id: 'DELETE /gradings/:id',
+    label: 'Exclusão de graduação',
+    schema: idSchema,
+    reply: defineReply(),
+  }),
+};
+
+/** A grading that a user records for themselves, which is never confirmed. */
+export function buildGrading(
+  { id, discipline, belt, degree, date, createdAt }: InputOf<typeof gradingRoutes.create>,
+  { userId, savedAt }: RowContext,
+): Grading {
+  return {
+    id,
+    userId,
+    discipline,
+    belt,
+    degree,
+    date,
+    recordedBy: userId,
+    confirmed: false,
+    academyId: null,
+    createdAt: clampToNow(createdAt, savedAt),
+    updatedAt: savedAt,
+  };
+}

@@ -1,0 +1,77 @@
+import { lightFormat } from 'date-fns/lightFormat';
+import { DAY_MS, HOUR_MS } from './clock';
+
+/** A `YYYY-MM-DD` calendar date. It sorts as text and belongs to no time zone. */
+export type LocalDate = string;
+
+/** An instant in UTC, as `Date.toISOString` writes it. It sorts as text. */
+export type Timestamp = string;
+
+export interface DateRange {
+  from: LocalDate;
+  to: LocalDate;
+}
+
+// Calendar arithmetic runs in UTC, where every day has 24 hours.
+function toUtcDate(epochMs: number): LocalDate {
+  return new Date(epochMs).toISOString().slice(0, 10);
+}
+
+export function isLocalDate(text: string): boolean {
+  const epochMs = /^(19|2\d)\d\d-\d\d-\d\d$/.test(text) ? Date.parse(text) : NaN;
+  return !Number.isNaN(epochMs) && toUtcDate(epochMs) === text;
+}
+
+/** The date of `instant` in this device's time zone. */
+export function toLocalDate(instant: Date): LocalDate {
+  return lightFormat(instant, 'yyyy-MM-dd');
+}
+
+const dateFormatsByZone = new Map<string, Intl.DateTimeFormat>();
+
+export function toLocalDateInZone(instant: Date, timeZone: string): LocalDate {
+  const dateFormat =
+    dateFormatsByZone.get(timeZone) ??
+    new Intl.DateTimeFormat('pt-BR', {
+      timeZone,
+      day: '2-digit',
+      month: '2-digit',
+      year: 'numeric',
+    });
+  dateFormatsByZone.set(timeZone, dateFormat);
+  return dateFormat.format(instant).split('/').reverse().join('-');
+}
+
+/** The dates in force at `instant`, from UTC-12 to UTC+14. */
+export function getWorldDateRange(instant: Date): DateRange {
+  const epochMs = instant.getTime();
+  return { from: toUtcDate(epochMs - 12 * HOUR_MS), to: toUtcDate(epochMs + 14 * HOUR_MS) };
+}
+
+export function addDays(date: LocalDate, dayCount: number): LocalDate {
+  return toUtcDate(Date.parse(date) + dayCount * DAY_MS);
+}
+
+export function countDaysBetween(from: LocalDate, to: LocalDate): number {
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
+}
+
+/** 1 is Monday and 7 is Sunday. */
+export function getWeekday(date: LocalDate): number {
+  return new Date(date).getUTCDay() || 7;
+}
+
+export function getWeekStart(date: LocalDate): LocalDate {
+  return addDays(date, 1 - getWeekday(date));
+}
+
+/** Monday to Sunday of the week that contains `date`. */
+export function listWeekDates(date: LocalDate): LocalDate[] {
+  const monday = getWeekStart(date);
+  return Array.from({ length: 7 }, (_, index) => addDays(monday, index));
+}
+
+/** A device's timestamp, or `now` when it is absent or the device's clock is ahead. */
+export function clampToNow(timestamp: Timestamp | undefined, now: Timestamp): Timestamp {
+  return timestamp !== undefined && timestamp < now ? timestamp : now;
+}

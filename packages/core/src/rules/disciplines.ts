@@ -1,0 +1,25 @@
+import { normalizeForSearch } from './search';
+
+export const DISCIPLINES = [
+  'Jiu-Jitsu',
+  'Muay Thai',
+  'Judô',
+  'Karatê',
+  'Boxe',
+  'MMA',
+  'Taekwondo',
+  'Kickboxing',
+  'Capoeira',
+  'Luta Livre',
+  'Wrestling',
+  'Krav Maga',
+] as const;
+
+export type PresetDiscipline = (typeof DISCIPLINES)[number];
+
+const DISCIPLINES_BY_KEY = new Map(DISCIPLINES.map((name) => [normalizeForSearch(name), name]));
+
+/** "jiu jitsu" gives "Jiu-Jitsu"; a name outside the fixed list gives undefined. */
+export function findPresetDiscipline(name: string): PresetDiscipline | undefined {
+  return DISCIPLINES_BY_KEY.get(normalizeForSearch(name));
+}

@@ -1,0 +1,166 @@
+import { Mutex } from 'async-mutex';
+import type { ErrorBody } from '../api/errors';
+import { parseInput } from '../api/parse-input';
+import type { QueuedRoute } from '../api/route';
+import type { PullPage } from '../api/sync';
+import type { Clock } from '../rules/clock';
+import { StorageError, type DeviceStore, type TabCoordinator } from './device-store';
+import {
+  diffDiaryStates,
+  loadDiaryState,
+  reloadDiaryState,
+  type DiaryState,
+} from './diary-storage';
+import { buildDiaryView, type DiaryView } from './diary-view';
+import { Observable } from './observable';
+import { appendWrite, removeRefusedWrite, settleWrites, updateWrite } from './queue';
+import { getRemainingUndoMs, type QueuedWrite } from './queued-write';
+import { listRecoveryWrites } from './recovery';
+import { applyPullPages, createEmptyReplica } from './replica';
+
+const CHANGE_TOPIC = 'diary';
+
+export interface DiaryOptions {
+  userId: string;
+  store: DeviceStore;
+  clock: Clock;
+  createId: () => string;
+  tabs?: TabCoordinator;
+}
+
+/** One account's diary on this device. Every change is stored before `view` shows it. */
+export class Diary {
+  readonly view: Observable<DiaryView>;
+  private readonly mutex = new Mutex();
+  private readonly unsubscribeFromTabs?: () => void;
+
+  static async open(options: DiaryOptions): Promise<Diary> {
+    return new Diary(options, await loadDiaryState(options.store));
+  }
+
+  private constructor(
+    private readonly options: DiaryOptions,
+    private state: DiaryState,
+  ) {
+    this.view = new Observable(buildDiaryView(state, options.userId));
+    this.unsubscribeFromTabs = options.tabs?.subscribe(CHANGE_TOPIC, () => void this.reload());
+  }
+
+  close(): void {
+    this.unsubscribeFromTabs?.();
+  }
+
+  /** Validates and queues a write, and resolves with its key once it is durable. */
+  async saveWrite<Input extends object>(
+    route: QueuedRoute<Input>,
+    values: NoInfer<Input>,
+    { isUndoable }: { isUndoable?: boolean } = {},
+  ): Promise<string> {
+    const write = { ...this.buildWrite(route, parseInput(route.schema, values)), isUndoable };
+    await this.updateQueue((queue) =>
+      appendWrite(queue, { ...write, sequence: (queue.at(-1)?.sequence ?? 0) + 1 }),
+    );
+    return write.key;
+  }
+
+  /** Resolves with false when the undo window has ended, since the write may have been sent. */
+  async undoWrite(key: string): Promise<boolean> {
+    const write = this.state.queue.find((queued) => queued.key === key);
+    if (!write || getRemainingUndoMs(write, this.options.clock.now()) === 0) return false;
+    await this.removeWrite(key);
+    return true;
+  }
+
+  /** Queues a refused write again, with `changes` to its input. */
+  retryWrite(key: string, changes: object = {}): Promise<void> {
+    return this.updateQueue((queue) => {
+      const refused = queue.find((write) => write.key === key && write.refusal);
+      if (!refused) return queue;
+      return updateWrite(queue, key, {
+        input: { ...refused.input, ...changes },
+        refusal: undefined,
+      });
+    });
+  }
+
+  /** Removes a refused write and its dependents. */
+  discardWrite(key: string): Promise<void> {
+    return this.updateQueue((queue) => removeRefusedWrite(queue, key));
+  }
+
+  removeWrite(key: string): Promise<void> {
+    return this.updateQueue((queue) => queue.filter((write) => write.key !== key));
+  }
+
+  markRefused(key: string, refusal: ErrorBody): Promise<void> {
+    return this.updateQueue((queue) => updateWrite(queue, key, { refusal }));
+  }
+
+  /** The pending writes, once every change in progress is stored. */
+  readPendingWrites(): Promise<readonly QueuedWrite[]> {
+    return this.mutex.runExclusive(() => this.view.getValue().pendingWrites);
+  }
+
+  /** Stores a complete pull and dequeues the writes that it lists, in one transaction. */
+  commitPull(pages: readonly PullPage[]): Promise<void> {
+    return this.updateState((state) => {
+      const replica = applyPullPages(state.replica, pages);
+      const appliedKeys = new Set(pages.flatMap((page) => page.applied));
+      const queue = settleWrites(state.queue, appliedKeys, this.options.clock.now());
+
+      // Recovered rows go first, since queued writes may edit them.
+      const lost = pages[0]?.reset ? listRecoveryWrites(state.replica, replica) : [];
+      const firstSequence = (queue[0]?.sequence ?? 0) - lost.length;
+      const recoveryWrites = lost.map(({ route, input }, index) => ({
+        ...this.buildWrite(route, input),
+        sequence: firstSequence + index,
+      }));
+      return { replica, queue: [...recoveryWrites, ...queue] };
+    });
+  }
+
+  /** Removes everything that the server has. Unsent writes stay. */
+  clearSyncedData(): Promise<void> {
+    return this.updateState(({ queue }) => ({
+      replica: createEmptyReplica(),
+      queue: queue.filter((write) => !write.appliedAt),
+    }));
+  }
+
+  /** Takes in what other tabs have stored. */
+  reload(): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      this.publishState(await reloadDiaryState(this.options.store, this.state));
+    });
+  }
+
+  private buildWrite(route: QueuedRoute, input: object): Omit<QueuedWrite, 'sequence'> {
+    const savedAt = this.options.clock.now().toISOString();
+    return { key: this.options.createId(), routeId: route.id, label: route.label, input, savedAt };
+  }
+
+  private updateQueue(update: (queue: DiaryState['queue']) => DiaryState['queue']): Promise<void> {
+    return this.updateState((state) => ({ ...state, queue: update(state.queue) }));
+  }
+
+  private updateState(update: (state: DiaryState) => DiaryState): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      const nextState = update(this.state);
+      const changes = diffDiaryStates(this.state, nextState);
+      if (changes.size === 0) return;
+      try {
+        await this.options.store.commit(changes);
+      } catch (cause) {
+        throw new StorageError({ cause });
+      }
+      this.publishState(nextState);
+      this.options.tabs?.broadcast(CHANGE_TOPIC);
+    });
+  }
+
+  private publishState(state: DiaryState): void {
+    if (state === this.state) return;
+    this.state = state;
+    this.view.setValue(buildDiaryView(state, this.options.userId));
+  }
+}
