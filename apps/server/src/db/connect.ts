@@ -1,0 +1,82 @@
+import { Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
+import pg from 'pg';
+import type { Database } from './schema';
+
+const CONNECT_TIMEOUT_MS = 5_000;
+const MAX_PREPARED_STATEMENTS = 500;
+const MAX_PREPARED_PARAMETERS = 32;
+
+/** SQLSTATE classes: connection, transaction rollback, resources and operator intervention. */
+const TRANSIENT_ERROR_CODE = /^(08|40|53|57)/;
+
+/** The query failed for a reason that a retry can outlast. */
+export class DatabaseUnavailableError extends Error {
+  constructor(cause: unknown) {
+    super('PostgreSQL is unavailable', { cause });
+  }
+}
+
+function createTypeParsers() {
+  const { DATE, TIMESTAMPTZ, INT8 } = pg.types.builtins;
+  const parsers = new pg.TypeOverrides();
+  // pg would turn a date into a Date in the server's time zone.
+  parsers.setTypeParser(DATE, String);
+  parsers.setTypeParser(TIMESTAMPTZ, (text) => new Date(text).toISOString());
+  parsers.setTypeParser(INT8, Number);
+  return parsers;
+}
+
+const statementNames = new Map<string, string>();
+
+/** pg prepares a named statement once per connection. Bulk statements vary, so they get no name. */
+function getStatementName(text: string, parameterCount: number): string | undefined {
+  if (parameterCount === 0 || parameterCount > MAX_PREPARED_PARAMETERS) return undefined;
+  if (!statementNames.has(text) && statementNames.size < MAX_PREPARED_STATEMENTS) {
+    statementNames.set(text, `statement_${statementNames.size}`);
+  }
+  return statementNames.get(text);
+}
+
+async function acquireClient(pool: pg.Pool): Promise<PostgresPoolClient> {
+  const client = await pool.connect().catch((cause: unknown) => {
+    throw new DatabaseUnavailableError(cause);
+  });
+  async function query(text: string, values: unknown[]) {
+    try {
+      return await client.query({ text, values, name: getStatementName(text, values.length) });
+    } catch (error) {
+      const isPermanent =
+        error instanceof pg.DatabaseError && !TRANSIENT_ERROR_CODE.test(error.code ?? '');
+      throw isPermanent ? error : new DatabaseUnavailableError(error);
+    }
+  }
+  // The cast drops Kysely's cursor overload of `query`, which nothing here uses.
+  return {
+    query,
+    release: (discard?: boolean) => client.release(discard),
+  } as unknown as PostgresPoolClient;
+}
+
+export interface DatabaseConnection {
+  db: Database;
+  /** For libraries that take a pg pool. `pool.end()` closes both. */
+  pool: pg.Pool;
+}
+
+export function connectDatabase(databaseUrl: string, poolSize: number): DatabaseConnection {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: poolSize,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    types: createTypeParsers(),
+  });
+  // An unhandled 'error' event would end the process. The affected query rejects by itself.
+  const ignoreError = () => undefined;
+  pool.on('error', ignoreError);
+  pool.on('connect', (client) => client.on('error', ignoreError));
+
+  const dialect = new PostgresDialect({
+    pool: { connect: () => acquireClient(pool), end: () => pool.end() },
+  });
+  return { db: new Kysely({ dialect }), pool };
+}

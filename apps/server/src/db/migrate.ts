@@ -1,0 +1,30 @@
+import { Migrator, sql, type Migration } from 'kysely';
+import accounts from './migrations/001-accounts';
+import diary from './migrations/002-diary';
+import techniques from './migrations/003-techniques';
+import media from './migrations/004-media';
+import academies from './migrations/005-academies';
+import timetable from './migrations/006-timetable';
+import wall from './migrations/007-wall';
+import type { Database } from './schema';
+
+function defineMigration(statements: string): Migration {
+  return { up: async (db) => void (await sql.raw(statements).execute(db)) };
+}
+
+const MIGRATIONS = {
+  '001-accounts': defineMigration(accounts),
+  '002-diary': defineMigration(diary),
+  '003-techniques': defineMigration(techniques),
+  '004-media': defineMigration(media),
+  '005-academies': defineMigration(academies),
+  '006-timetable': defineMigration(timetable),
+  '007-wall': defineMigration(wall),
+};
+
+/** Kysely holds an advisory lock meanwhile, so servers that start together migrate once. */
+export async function migrateDatabase(db: Database): Promise<void> {
+  const provider = { getMigrations: () => Promise.resolve(MIGRATIONS) };
+  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  if (error) throw new Error('Database migration failed', { cause: error });
+}

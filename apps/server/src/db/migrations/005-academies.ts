@@ -1,0 +1,23 @@
+export default `
+create table academies (
+  id uuid primary key,
+  name text not null,
+  city text not null,
+  disciplines text[] not null,
+  "timeZone" text not null,
+  "inviteCode" text not null unique,
+  "ownerId" uuid references users on delete set null,
+  "createdAt" timestamptz not null
+);
+
+create table memberships (
+  id uuid primary key,
+  "academyId" uuid not null references academies on delete cascade,
+  "userId" uuid not null references users on delete cascade,
+  role text not null,
+  status text not null,
+  "joinedAt" timestamptz not null,
+  unique ("academyId", "userId")
+);
+create index on memberships ("userId");
+`;

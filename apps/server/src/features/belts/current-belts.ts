@@ -1,0 +1,13 @@
+import { deriveCurrentBelt } from '@diario/core/rules/belts';
+import type { LockedDiary } from '../sync/locked-diary';
+
+/** Call after any change to a diary's gradings or baselines. */
+export async function recomputeCurrentBelts(diary: LockedDiary): Promise<void> {
+  const gradings = await diary.listRows('gradings');
+  for (const row of await diary.listRows('disciplines')) {
+    const current = deriveCurrentBelt(row, gradings);
+    if (current.currentBelt !== row.currentBelt || current.currentDegree !== row.currentDegree) {
+      await diary.updateRow('disciplines', row.id, current);
+    }
+  }
+}

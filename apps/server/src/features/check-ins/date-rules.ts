@@ -1,0 +1,38 @@
+import type { CheckIn } from '@diario/core/api/check-ins';
+import { assertBelowDailyLimit, resolveOccurredAt } from '@diario/core/rules/check-in-limits';
+import { DAY_MS } from '@diario/core/rules/clock';
+import {
+  clampToNow,
+  countDaysBetween,
+  type LocalDate,
+  type Timestamp,
+} from '@diario/core/rules/dates';
+import type { WriteContext } from '../../http/router';
+
+/** Checks the date window and the daily limit, and returns the `occurredAt` to store. */
+export async function validateCheckInDate(
+  { db, now }: WriteContext,
+  checkIn: CheckIn,
+  recordedAt?: Timestamp,
+): Promise<Timestamp> {
+  const occurredAt = resolveOccurredAt({ ...checkIn, recordedAt }, now);
+  const { otherCount } = await db
+    .selectFrom('checkins')
+    .select(({ fn }) => fn.countAll<number>().as('otherCount'))
+    .where('userId', '=', checkIn.userId)
+    .where('localDate', '=', checkIn.localDate)
+    .where('id', '<>', checkIn.id)
+    .executeTakeFirstOrThrow();
+  assertBelowDailyLimit(otherCount);
+  return occurredAt;
+}
+
+/** The check-in's time of day on `localDate`, no later than `latest`. */
+export function shiftOccurredAt(
+  checkIn: CheckIn,
+  localDate: LocalDate,
+  latest: Timestamp,
+): Timestamp {
+  const shiftMs = countDaysBetween(checkIn.localDate, localDate) * DAY_MS;
+  return clampToNow(new Date(Date.parse(checkIn.occurredAt) + shiftMs).toISOString(), latest);
+}

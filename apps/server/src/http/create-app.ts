@@ -1,0 +1,49 @@
+import Fastify, { LogController, type FastifyInstance } from 'fastify';
+import type { Settings } from '../settings';
+import { sendError } from './errors';
+
+const MAX_JSON_BODY_BYTES = 1024 * 1024;
+
+/** `TRUST_PROXY` is "true", "false", or the proxies' addresses separated by commas. */
+function parseTrustProxy(value = 'false'): boolean | string {
+  if (['false', '0'].includes(value)) return false;
+  return ['true', '1'].includes(value) || value;
+}
+
+// Many clients send `Content-Type: application/json` on requests that have no body.
+function acceptEmptyJsonBody(app: FastifyInstance): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => {
+      if (body === '') done(null);
+      else void parseJson(request, body, done);
+    },
+  );
+}
+
+export function createApp(settings: Settings): FastifyInstance {
+  const app = Fastify({
+    logger: { level: settings.LOG_LEVEL },
+    // Fastify would log each URL, whose query can hold search text or a signature.
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: MAX_JSON_BODY_BYTES,
+    trustProxy: parseTrustProxy(settings.TRUST_PROXY),
+    return503OnClosing: false,
+    frameworkErrors: sendError,
+  });
+  app.setErrorHandler(sendError);
+  acceptEmptyJsonBody(app);
+  app.addHook('onResponse', (request, reply, done) => {
+    const { method, routeOptions } = request;
+    const durationMs = Math.round(reply.elapsedTime);
+    request.log.info(
+      { method, route: routeOptions.url, status: reply.statusCode, durationMs },
+      'request',
+    );
+    done();
+  });
+  return app;
+}

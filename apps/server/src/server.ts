@@ -1,0 +1,28 @@
+import { createNotFoundError } from '@diario/core/api/errors';
+import { registerBeltRoutes } from './features/belts/routes';
+import { registerCheckInRoutes } from './features/check-ins/routes';
+import { registerGradingRoutes } from './features/gradings/routes';
+import { registerHealthRoutes } from './features/health/routes';
+import { registerProfileRoutes } from './features/profile/routes';
+import { registerSyncRoutes } from './features/sync/routes';
+import { createApp } from './http/create-app';
+import { Router } from './http/router';
+import type { Services } from './services';
+
+/** Closing `app` also closes the services. */
+export function createServer(services: Services) {
+  const app = createApp(services.settings);
+  app.addHook('onClose', () => services.pool.end());
+  app.setNotFoundHandler(() => {
+    throw createNotFoundError('Esse endereço não existe.');
+  });
+
+  const router = new Router(app, services);
+  registerBeltRoutes(router);
+  registerCheckInRoutes(router);
+  registerGradingRoutes(router);
+  registerHealthRoutes(router);
+  registerProfileRoutes(router);
+  registerSyncRoutes(router);
+  return { app, routes: router.routes };
+}

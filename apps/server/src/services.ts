@@ -1,0 +1,26 @@
+import { systemClock, type Clock } from '@diario/core/rules/clock';
+import { connectDatabase, type DatabaseConnection } from './db/connect';
+import { createSmtpMailer, type Mailer } from './features/accounts/mailer';
+import { GOOGLE_PROVIDER, type OpenIdProvider } from './features/accounts/openid-provider';
+import { createTokenCodec, type TokenCodec } from './features/accounts/tokens';
+import type { Settings } from './settings';
+
+/** Everything outside the process that the server depends on. */
+export interface Services extends DatabaseConnection {
+  settings: Settings;
+  clock: Clock;
+  tokens: TokenCodec;
+  mailer: Mailer;
+  openIdProvider: OpenIdProvider;
+}
+
+export function createServices(settings: Settings): Services {
+  return {
+    ...connectDatabase(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE),
+    settings,
+    clock: systemClock,
+    tokens: createTokenCodec(settings.JWT_SECRET),
+    mailer: createSmtpMailer(settings),
+    openIdProvider: GOOGLE_PROVIDER,
+  };
+}

@@ -1,0 +1,65 @@
+import { array, number, object, string, ValidationError, type InferType } from 'yup';
+
+function defineRequiredSetting() {
+  return string().required('${path} is not set');
+}
+
+function defineUrlSetting(...protocols: string[]) {
+  const prefixes = protocols.map((protocol) => `${protocol}://`);
+  return defineRequiredSetting().test(
+    'protocol',
+    `\${path} must start with ${prefixes.join(' or ')}`,
+    (url) => !url || prefixes.some((prefix) => url.startsWith(prefix)),
+  );
+}
+
+function defineIntegerSetting(defaultValue: number, min: number, max: number) {
+  const message = `\${path} must be an integer from ${min} to ${max}`;
+  return number()
+    .typeError(message)
+    .integer(message)
+    .min(min, message)
+    .max(max, message)
+    .default(defaultValue);
+}
+
+const settingsSchema = object({
+  DATABASE_URL: defineUrlSetting('postgres', 'postgresql'),
+  DATABASE_POOL_SIZE: defineIntegerSetting(10, 2, 1_000),
+  JWT_SECRET: defineRequiredSetting().min(32, '${path} must have 32 characters or more'),
+  SMTP_URL: defineUrlSetting('smtp', 'smtps'),
+  MAIL_FROM: defineRequiredSetting().matches(/@/, '${path} must contain an e-mail address'),
+  PUBLIC_URL: defineUrlSetting('http', 'https').test(
+    'url',
+    '${path} must be a valid URL',
+    (url) => !url || URL.canParse(url),
+  ),
+  MEDIA_DIR: defineRequiredSetting(),
+  HOST: string().default('127.0.0.1'),
+  PORT: defineIntegerSetting(3000, 0, 65_535),
+  GOOGLE_CLIENT_IDS: array(string().required())
+    .transform((_, text: string) => text.split(/[\s,]+/).filter(Boolean))
+    .default([]),
+  TRUST_PROXY: string(),
+  LOG_LEVEL: string()
+    .oneOf(['debug', 'info', 'warn', 'error', 'silent'], '${path} must be one of ${values}')
+    .default('info'),
+});
+
+export type Settings = InferType<typeof settingsSchema>;
+
+export class SettingsError extends Error {}
+
+/** Throws one `SettingsError` that names every missing or invalid setting. */
+export function parseSettings(environment: Record<string, string | undefined>): Settings {
+  const values = Object.keys(settingsSchema.fields).map((name) => [
+    name,
+    environment[name] || undefined,
+  ]);
+  try {
+    return settingsSchema.validateSync(Object.fromEntries(values), { abortEarly: false });
+  } catch (error) {
+    if (!ValidationError.isError(error)) throw error;
+    throw new SettingsError(['Invalid settings:', ...new Set(error.errors)].join('\n  '));
+  }
+}
