@@ -1,0 +1,100 @@
+import { accountRoutes, type Credentials } from '@diario/core/api/accounts';
+import { DAY_MS } from '@diario/core/rules/clock';
+import { Observable } from '@diario/core/sync/observable';
+import type { Services } from '../platform/services';
+import { clearAccountData, openAccount, type Account } from './account';
+
+export type AuthState =
+  | { status: 'loading' }
+  | { status: 'storageFailed' }
+  | { status: 'signedOut'; isTokenRefused?: boolean }
+  | { status: 'signedIn'; account: Account };
+
+/** Opens and closes the account that the stored credentials name. */
+export class AccountManager {
+  readonly state = new Observable<AuthState>({ status: 'loading' });
+  private unsubscribeFromToken?: () => void;
+
+  constructor(private readonly services: Services) {
+    services.credentials.subscribe?.(() => void this.loadAccount());
+  }
+
+  async loadAccount(): Promise<void> {
+    try {
+      const credentials = await this.services.credentials.load();
+      if (credentials && credentials.userId === this.getAccount()?.userId) {
+        this.getAccount()?.token.setValue(credentials.token);
+        return;
+      }
+      this.closeAccount();
+      if (credentials) await this.activateAccount(credentials);
+      else this.state.setValue({ status: 'signedOut' });
+    } catch {
+      this.state.setValue({ status: 'storageFailed' });
+    }
+  }
+
+  async signIn(credentials: Credentials): Promise<void> {
+    await this.services.credentials.save({
+      ...credentials,
+      issuedAt: this.services.clock.now().toISOString(),
+    });
+    await this.loadAccount();
+  }
+
+  /** `clearData` runs once no request can write to the account's store any more. */
+  async signOut(clearData: (account: Account) => Promise<void> = clearAccountData): Promise<void> {
+    const account = this.getAccount();
+    if (!account) return;
+    const token = account.token.getValue();
+    // Signing out works offline too: the token then expires unused.
+    this.services
+      .createClient(() => token)
+      .call(accountRoutes.signOut, {})
+      .catch(() => undefined);
+    this.closeAccount();
+    try {
+      await this.services.credentials.save(null);
+      await clearData(account);
+    } finally {
+      this.state.setValue({ status: 'signedOut' });
+    }
+  }
+
+  /** Replaces a token that is over a day old, so that one in regular use never expires. */
+  async renewToken(account: Account): Promise<void> {
+    const stored = await this.services.credentials.load();
+    if (
+      !stored ||
+      Math.abs(this.services.clock.now().getTime() - Date.parse(stored.issuedAt)) < DAY_MS
+    )
+      return;
+    await this.signIn(await account.client.call(accountRoutes.refreshToken, {}));
+  }
+
+  private getAccount(): Account | undefined {
+    const state = this.state.getValue();
+    return state.status === 'signedIn' ? state.account : undefined;
+  }
+
+  private async activateAccount({ userId, token }: Credentials): Promise<void> {
+    const account = await openAccount(this.services, userId, token);
+    this.unsubscribeFromToken = account.token.subscribe(() => {
+      if (account.token.getValue() === null) void this.handleRefusedToken();
+    });
+    this.state.setValue({ status: 'signedIn', account });
+  }
+
+  /** Keeps the whole store, queue included, for the next sign-in. */
+  private async handleRefusedToken(): Promise<void> {
+    this.closeAccount();
+    this.state.setValue({ status: 'signedOut', isTokenRefused: true });
+    await this.services.credentials.save(null);
+  }
+
+  private closeAccount(): void {
+    this.unsubscribeFromToken?.();
+    this.getAccount()?.token.setValue(null);
+    this.getAccount()?.diary.close();
+  }
+}

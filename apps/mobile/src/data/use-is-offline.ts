@@ -1,0 +1,8 @@
+import { useAccount, useServices } from './contexts';
+import { useObservable } from './use-observable';
+
+export function useIsOffline(): boolean {
+  const networkState = useObservable(useServices().network);
+  const isServerReachable = useObservable(useAccount().isServerReachable);
+  return networkState === 'offline' || !isServerReachable;
+}

@@ -1,0 +1,22 @@
+import { parseInput } from '@diario/core/api/parse-input';
+import type { Route } from '@diario/core/api/route';
+import { useAccount } from './contexts';
+import { useRefreshQueries } from './use-query';
+import { useRequestSync } from './use-sync';
+
+/** For writes that need a connection. The queries on screen are current when it resolves. */
+export function useOnlineWrite() {
+  const { client } = useAccount();
+  const refreshQueries = useRefreshQueries();
+  const requestSync = useRequestSync();
+
+  return async <Input extends object, Reply>(
+    route: Route<Input, Reply>,
+    input: NoInfer<Input>,
+  ): Promise<Reply> => {
+    const reply = await client.call(route, parseInput(route.schema, input));
+    void requestSync();
+    await refreshQueries();
+    return reply;
+  };
+}

@@ -1,0 +1,84 @@
+import { hasStatus } from '@diario/core/api/errors';
+import { buildRequest } from '@diario/core/api/http-client';
+import type { Route } from '@diario/core/api/route';
+import type { QueuedWrite } from '@diario/core/sync/queued-write';
+import { useCallback, useMemo } from 'react';
+import useSWR, { useSWRConfig } from 'swr';
+import { useAccount, useServices } from './contexts';
+import type { CachedReply } from './reply-cache';
+import { useDiary } from './use-diary';
+
+interface QueryOptions<Reply> {
+  /** Lays one queued write over the reply. It must be idempotent and have a stable identity. */
+  applyWrite?: (reply: Reply, write: QueuedWrite) => Reply;
+  /** For searches: shows the last result while the next loads, and stores none on the device. */
+  isTransient?: boolean;
+}
+
+export interface Query<Reply> {
+  /** The latest reply, or the copy on the device. */
+  data: Reply | undefined;
+  error: unknown;
+  refresh: () => Promise<unknown>;
+}
+
+function isAccessLost(error: unknown): boolean {
+  return hasStatus(error, 403, 404, 410);
+}
+
+/** Reads academy data. A null `input` skips the request. */
+export function useQuery<Input extends object, Reply>(
+  route: Route<Input, Reply>,
+  input: NoInfer<Input> | null,
+  { applyWrite, isTransient }: QueryOptions<NoInfer<Reply>> = {},
+): Query<Reply> {
+  const { clock } = useServices();
+  const { client, replyCache } = useAccount();
+  const queue = useDiary((view) => (applyWrite ? view.queue : undefined));
+  const queryKey = input && buildRequest(route, input).path;
+
+  async function fetchReply(key: string): Promise<CachedReply<Reply>> {
+    const requestedAt = clock.now().toISOString();
+    try {
+      const cached = { requestedAt, reply: await client.call(route, input as Input) };
+      if (!isTransient) replyCache.writeReply(key, cached);
+      return cached;
+    } catch (error) {
+      if (isAccessLost(error)) replyCache.deleteReply(key);
+      throw error;
+    }
+  }
+
+  const fallbackData = useMemo(
+    () => (queryKey ? replyCache.readReply<Reply>(queryKey) : undefined),
+    [replyCache, queryKey],
+  );
+  const {
+    data: cached,
+    error,
+    mutate,
+  } = useSWR<CachedReply<Reply>, unknown>(queryKey, fetchReply, {
+    fallbackData,
+    keepPreviousData: isTransient,
+    shouldRetryOnError: (cause) => !isAccessLost(cause),
+  });
+
+  const data = useMemo(() => {
+    if (!cached || isAccessLost(error)) return undefined;
+    if (!applyWrite || !queue) return cached.reply;
+    return queue
+      .filter((write) => (write.appliedAt ? write.appliedAt > cached.requestedAt : !write.refusal))
+      .reduce(applyWrite, cached.reply);
+  }, [cached, error, applyWrite, queue]);
+  const refresh = useCallback(() => mutate(), [mutate]);
+  return { data, error, refresh };
+}
+
+/** Returns a function that refetches every query on screen. */
+export function useRefreshQueries(): () => Promise<unknown> {
+  const { mutate } = useSWRConfig();
+  return useCallback(
+    () => mutate((key) => typeof key === 'string' && key.startsWith('/')),
+    [mutate],
+  );
+}

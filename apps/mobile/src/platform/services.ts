@@ -1,0 +1,34 @@
+import type { Credentials } from '@diario/core/api/accounts';
+import type { DataClient } from '@diario/core/api/data-client';
+import type { Clock } from '@diario/core/rules/clock';
+import type { Timestamp } from '@diario/core/rules/dates';
+import type { DeviceStore, TabCoordinator } from '@diario/core/sync/device-store';
+import type { Observable } from '@diario/core/sync/observable';
+
+export interface StoredCredentials extends Credentials {
+  issuedAt: Timestamp;
+}
+
+export interface CredentialStore {
+  load(): Promise<StoredCredentials | null>;
+  save(credentials: StoredCredentials | null): Promise<void>;
+  /** Notifies of a save made in another browser tab. */
+  subscribe?(listener: () => void): () => void;
+}
+
+/** "metered" is mobile data. A connection of unknown type counts as unmetered. */
+export type NetworkState = 'offline' | 'metered' | 'unmetered';
+
+/** What the entry point injects into the app. A service that a platform lacks is absent. */
+export interface Services {
+  serverUrl: string;
+  clock: Clock;
+  createId: () => string;
+  createClient: (getToken: () => string | null) => DataClient;
+  openStore: (userId: string) => Promise<DeviceStore>;
+  createTabCoordinator?: (userId: string) => TabCoordinator;
+  credentials: CredentialStore;
+  network: Observable<NetworkState>;
+  /** Notifies when the app returns to the foreground. */
+  subscribeToFocus: (listener: () => void) => () => void;
+}

@@ -1,0 +1,57 @@
+import { existsSync } from 'node:fs';
+import { userInfo } from 'node:os';
+import pg from 'pg';
+
+const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/tmp'];
+
+/** `DATABASE_URL`, or the local server as `psql` reaches it. */
+export function getPostgresUrl(): string {
+  const { DATABASE_URL, PGHOST, PGPORT = '5432', PGUSER = userInfo().username } = process.env;
+  if (DATABASE_URL) return DATABASE_URL;
+  const socketDirectory = SOCKET_DIRECTORIES.find((directory) =>
+    existsSync(`${directory}/.s.PGSQL.${PGPORT}`),
+  );
+  const query = new URLSearchParams({
+    host: PGHOST ?? socketDirectory ?? 'localhost',
+    port: PGPORT,
+    user: PGUSER,
+  });
+  return `postgresql:///postgres?${query}`;
+}
+
+export function getDatabaseUrl(databaseName: string): string {
+  const url = new URL(getPostgresUrl());
+  url.pathname = `/${databaseName}`;
+  return url.href;
+}
+
+/** Runs one statement on the `postgres` maintenance database. */
+export async function runAdminQuery(text: string, values: unknown[] = []) {
+  const client = new pg.Client(getDatabaseUrl('postgres'));
+  try {
+    await client.connect();
+  } catch (cause) {
+    throw new Error(
+      'Cannot connect to PostgreSQL. Start it, or set DATABASE_URL to a role that can create databases, as in postgresql://user:password@localhost:5432/diario',
+      { cause },
+    );
+  }
+  try {
+    return await client.query(text, values);
+  } finally {
+    await client.end();
+  }
+}
+
+export async function createDatabase(
+  databaseName: string,
+  templateName = 'template0',
+): Promise<void> {
+  await runAdminQuery(
+    `create database ${pg.escapeIdentifier(databaseName)} template ${pg.escapeIdentifier(templateName)} encoding 'UTF8'`,
+  );
+}
+
+export async function dropDatabase(databaseName: string): Promise<void> {
+  await runAdminQuery(`drop database if exists ${pg.escapeIdentifier(databaseName)} with (force)`);
+}

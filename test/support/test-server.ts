@@ -1,0 +1,65 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { createSignIn } from '@diario/server/features/accounts/sign-ins';
+import { insertUser } from '@diario/server/features/accounts/users';
+import { createServer } from '@diario/server/server';
+import { createServices } from '@diario/server/services';
+import { parseSettings } from '@diario/server/settings';
+import { startSmtpServer } from '../../dev/stand-ins/smtp-server';
+import { createApiClient, requireSuccess } from './api-client';
+import { cloneTemplateDatabase } from './template-database';
+import { createTestClock } from './test-clock';
+
+/** The real server on a free port, with its own database, media directory and SMTP server. */
+export async function startTestServer({ environment = {}, serviceOverrides = {} } = {}) {
+  const mails = [];
+  const smtpServer = await startSmtpServer((mail) => mails.push(mail));
+  const mediaDirectory = await mkdtemp(join(tmpdir(), 'diario-media-'));
+  const settings = parseSettings({
+    DATABASE_URL: environment.DATABASE_URL ?? (await cloneTemplateDatabase()),
+    DATABASE_POOL_SIZE: '4',
+    JWT_SECRET: crypto.randomUUID(),
+    SMTP_URL: smtpServer.url,
+    MAIL_FROM: 'diario@example.com',
+    PUBLIC_URL: 'http://127.0.0.1',
+    MEDIA_DIR: mediaDirectory,
+    PORT: '0',
+    LOG_LEVEL: 'error',
+    ...environment,
+  });
+  const services = { ...createServices(settings), clock: createTestClock(), ...serviceOverrides };
+  const { app, routes } = createServer(services);
+  const url = await app.listen({ host: settings.HOST, port: settings.PORT });
+
+  /** A signed-in account, without the cost of mail and password hashing. A null name skips onboarding. */
+  async function createUser(displayName = 'Ana Costa') {
+    const id = crypto.randomUUID();
+    const email = `${crypto.randomUUID()}@example.com`;
+    await insertUser(services.db, { id, email, createdAt: services.clock.now().toISOString() });
+    const { token } = await createSignIn(services, id);
+    const user = { id, email, displayName, token, ...createApiClient(url, token) };
+    if (displayName) await requireSuccess(user.put('/profile', { displayName, weeklyGoal: 3 }));
+    return user;
+  }
+
+  async function close() {
+    await app.close();
+    await smtpServer.close();
+    await rm(mediaDirectory, { recursive: true, force: true });
+  }
+
+  const { db, clock } = services;
+  return {
+    url,
+    app,
+    routes,
+    services,
+    db,
+    clock,
+    mails,
+    visitor: createApiClient(url),
+    createUser,
+    close,
+  };
+}

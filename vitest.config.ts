@@ -1,0 +1,12 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['test/**/*.test.ts'],
+    exclude: ['test/screens/**'],
+    globalSetup: 'test/support/template-database.ts',
+    env: { TZ: 'America/Sao_Paulo' },
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+  },
+});
