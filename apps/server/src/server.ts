@@ -5,6 +5,7 @@ import { registerGradingRoutes } from './features/gradings/routes';
 import { registerHealthRoutes } from './features/health/routes';
 import { registerProfileRoutes } from './features/profile/routes';
 import { registerSyncRoutes } from './features/sync/routes';
+import { registerTechniqueRoutes } from './features/techniques/routes';
 import { createApp } from './http/create-app';
 import { Router } from './http/router';
 import type { Services } from './services';
@@ -24,5 +25,6 @@ export function createServer(services: Services) {
   registerHealthRoutes(router);
   registerProfileRoutes(router);
   registerSyncRoutes(router);
+  registerTechniqueRoutes(router);
   return { app, routes: router.routes };
 }

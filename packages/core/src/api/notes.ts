@@ -17,6 +17,14 @@ export const NOTE_KINDS = ['class', 'link', 'sparring', 'competition', 'general'
 
 export type NoteKind = (typeof NOTE_KINDS)[number];
 
+export const NOTE_KIND_LABELS: Record<NoteKind, string> = {
+  class: 'Aula',
+  link: 'Link',
+  sparring: 'Sparring',
+  competition: 'Competição',
+  general: 'Geral',
+};
+
 export interface TechniqueNote extends DiaryRow {
   userId: string;
   techniqueId: string;

@@ -1,8 +1,9 @@
-import { object } from 'yup';
+import { array, object } from 'yup';
 import { clampToNow, type Timestamp } from '../rules/dates';
-import { MAX_LENGTH, MAX_TAGS } from '../rules/limits';
+import { MAX_LENGTH, MAX_LINKED_TECHNIQUES, MAX_TAGS } from '../rules/limits';
 import type { DiaryRow, RowContext } from './diary-row';
 import {
+  booleanField,
   defineEnum,
   defineNameList,
   defineOptionalText,
@@ -29,6 +30,17 @@ export const TECHNIQUE_TYPES = [
 
 export type TechniqueType = (typeof TECHNIQUE_TYPES)[number];
 
+export const TECHNIQUE_TYPE_LABELS: Record<TechniqueType, string> = {
+  sweep: 'Raspagem',
+  submission: 'Finalização',
+  pass: 'Passagem',
+  strike: 'Golpe',
+  combination: 'Combinação',
+  takedown: 'Queda',
+  defence: 'Defesa',
+  other: 'Outro',
+};
+
 export interface Technique extends DiaryRow {
   ownerId: string;
   name: string;
@@ -40,25 +52,46 @@ export interface Technique extends DiaryRow {
   visibility: Visibility;
   /** The academy whose wall shows it. */
   academyId: string | null;
+  isFavorite: boolean;
+  /** May name techniques that were deleted since, as may `counterIds`. */
+  followUpIds: string[];
+  counterIds: string[];
+  /** Set only on a copy. A name rather than an id, since the copy outlives the sender's account. */
+  receivedFromName: string | null;
+  /** True for a copy that the recipient has not opened. */
+  isUnread: boolean;
   createdAt: Timestamp;
 }
 
-export const techniqueSchema = object({
+const linkedIdsField = array(idField.required()).max(MAX_LINKED_TECHNIQUES);
+
+/** The fields that the editor sets. */
+export const techniqueContentSchema = object({
   name: nameField.required('Dê um nome à técnica.'),
   discipline: disciplineField.required('Escolha a modalidade.'),
   type: defineEnum(TECHNIQUE_TYPES),
   position: defineOptionalText(MAX_LENGTH.name),
   tags: defineNameList(nameField, MAX_TAGS),
   description: defineOptionalText(MAX_LENGTH.description),
+});
+
+export const techniqueSchema = techniqueContentSchema.shape({
   visibility: visibilityField,
   academyId: idField.nullable(),
+  isFavorite: booleanField,
+  followUpIds: linkedIdsField,
+  counterIds: linkedIdsField,
+  isUnread: booleanField,
 });
 
 export const techniqueRoutes = {
   create: defineQueuedRoute({
     id: 'POST /techniques',
     label: 'Técnica',
-    schema: techniqueSchema.concat(idSchema).shape({ createdAt: timestampField }),
+    // `receivedFromName` is accepted so that a device can restore a copy that the server lost.
+    schema: techniqueSchema
+      .concat(idSchema)
+      .shape({ createdAt: timestampField, receivedFromName: defineOptionalText(MAX_LENGTH.name) }),
     reply: defineReply<Technique>(201),
   }),
   update: defineQueuedRoute({
@@ -86,6 +119,11 @@ export function buildTechnique(
     description: null,
     visibility: 'private',
     academyId: null,
+    isFavorite: false,
+    followUpIds: [],
+    counterIds: [],
+    receivedFromName: null,
+    isUnread: false,
     ...input,
     ownerId: userId,
     createdAt: clampToNow(input.createdAt, savedAt),

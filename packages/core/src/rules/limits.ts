@@ -16,4 +16,5 @@ export const MAX_CHECK_INS_PER_DAY = 5;
 export const MAX_BACKDATE_DAYS = 7;
 export const MAX_TECHNIQUES_PER_CHECK_IN = 30;
 export const MAX_TAGS = 10;
+export const MAX_LINKED_TECHNIQUES = 30;
 export const MAX_AVATAR_URL_LENGTH = 500_000;

@@ -10,6 +10,11 @@ create table techniques (
   description text,
   visibility text not null,
   "academyId" uuid,
+  "isFavorite" boolean not null,
+  "followUpIds" uuid[] not null,
+  "counterIds" uuid[] not null,
+  "receivedFromName" text,
+  "isUnread" boolean not null,
   "createdAt" timestamptz not null,
   "updatedAt" timestamptz not null,
   version integer not null
