@@ -13,7 +13,13 @@ import {
 } from './diary-storage';
 import { buildDiaryView, type DiaryView } from './diary-view';
 import { Observable } from './observable';
-import { appendWrite, removeRefusedWrite, settleWrites, updateWrite } from './queue';
+import {
+  appendWrite,
+  removeAbandonedWrites,
+  removeRefusedWrite,
+  settleWrites,
+  updateWrite,
+} from './queue';
 import { getRemainingUndoMs, type QueuedWrite } from './queued-write';
 import { listRecoveryWrites } from './recovery';
 import { applyPullPages, createEmptyReplica } from './replica';
@@ -106,7 +112,8 @@ export class Diary {
     return this.updateState((state) => {
       const replica = applyPullPages(state.replica, pages);
       const appliedKeys = new Set(pages.flatMap((page) => page.applied));
-      const queue = settleWrites(state.queue, appliedKeys, this.options.clock.now());
+      const now = this.options.clock.now();
+      const queue = removeAbandonedWrites(settleWrites(state.queue, appliedKeys, now), now);
 
       // Recovered rows go first, since queued writes may edit them.
       const lost = pages[0]?.reset ? listRecoveryWrites(state.replica, replica) : [];

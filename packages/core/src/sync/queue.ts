@@ -1,7 +1,13 @@
-import { parseRouteId } from '../api/route';
+import { parseRouteId, type Method } from '../api/route';
 import { DAY_MS } from '../rules/clock';
 import { affectsAcademyData } from './effects';
-import { getCreatedId, getTargetId, partitionQueue, type QueuedWrite } from './queued-write';
+import {
+  getCreatedId,
+  getRemainingUndoMs,
+  getTargetId,
+  partitionQueue,
+  type QueuedWrite,
+} from './queued-write';
 
 type Queue = readonly QueuedWrite[];
 
@@ -19,18 +25,35 @@ export function removeRefusedWrite(queue: Queue, key: string): Queue {
   return queue.filter((write) => !removedWrites.has(write));
 }
 
-/** An edit of a row whose create was refused corrects that create; a deletion discards it. */
+function isWriteToRow(write: QueuedWrite, method: Method, rowId: string | undefined): boolean {
+  return parseRouteId(write.routeId).method === method && getTargetId(write) === rowId;
+}
+
+/** An edit of a row whose create was refused is merged into that create, which is sent again. */
 export function appendWrite(queue: Queue, write: QueuedWrite): Queue {
-  const targetId = getTargetId(write);
+  const rowId = getTargetId(write);
+  const isEdit = (queued: QueuedWrite) => isWriteToRow(queued, 'PATCH', rowId);
   const refusedCreate =
-    targetId && queue.find((queued) => queued.refusal && getCreatedId(queued) === targetId);
-  const { method } = parseRouteId(write.routeId);
-  if (refusedCreate && method === 'DELETE') return removeRefusedWrite(queue, refusedCreate.key);
-  if (refusedCreate && method === 'PATCH') {
-    const input = { ...refusedCreate.input, ...write.input };
-    return updateWrite(queue, refusedCreate.key, { input, refusal: undefined });
-  }
-  return [...queue, write];
+    rowId && queue.find((queued) => queued.refusal && getCreatedId(queued) === rowId);
+  if (!refusedCreate || !isEdit(write)) return [...queue, write];
+
+  const edits = [...queue.filter(isEdit), write];
+  const input = edits.reduce((merged, edit) => ({ ...merged, ...edit.input }), refusedCreate.input);
+  const queueWithoutEdits = queue.filter((queued) => !isEdit(queued));
+  return updateWrite(queueWithoutEdits, refusedCreate.key, { input, refusal: undefined });
+}
+
+/** Removes each refused create whose row the user has since deleted, past its undo window. */
+export function removeAbandonedWrites(queue: Queue, now: Date): Queue {
+  return partitionQueue(queue)
+    .refusedWrites.filter(({ write, dependents }) =>
+      dependents.some(
+        (dependent) =>
+          isWriteToRow(dependent, 'DELETE', getCreatedId(write)) &&
+          getRemainingUndoMs(dependent, now) === 0,
+      ),
+    )
+    .reduce((remaining, { write }) => removeRefusedWrite(remaining, write.key), queue);
 }
 
 /** Takes the writes that a pull listed as applied out of the pending queue. */
