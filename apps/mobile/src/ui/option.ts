@@ -14,3 +14,11 @@ export interface SingleChoiceProps<Value extends OptionValue> {
   value: Value | null | undefined;
   onChange: (value: Value) => unknown;
 }
+
+/** The integers from `min` to `max`, inclusive. */
+export function listNumberOptions(min: number, max: number): Option<number>[] {
+  return Array.from({ length: max - min + 1 }, (_, index) => ({
+    value: min + index,
+    label: String(min + index),
+  }));
+}

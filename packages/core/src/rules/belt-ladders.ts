@@ -142,3 +142,13 @@ export function getBeltLadder(discipline: string): BeltLadder | null {
   const preset = findPresetDiscipline(discipline);
   return preset ? LADDERS[preset] : FREE_TEXT_LADDER;
 }
+
+/** The first two colours that a free-text belt names, in either gender: "Verde e amarelo". */
+export function inferBeltColors(belt: string): string[] {
+  const toStem = (word: string) => word.toLowerCase().replace(/[ao]$/, '');
+  const colorsByStem = new Map(Object.entries(COLORS).map(([name, hex]) => [toStem(name), hex]));
+  return belt
+    .split(/[\s,/-]+/)
+    .flatMap((word) => colorsByStem.get(toStem(word)) ?? [])
+    .slice(0, 2);
+}

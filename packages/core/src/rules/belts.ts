@@ -1,4 +1,4 @@
-import { getBeltLadder, JIU_JITSU_CHILD_LADDER, type BeltPreset } from './belt-ladders';
+import { getBeltLadder, JIU_JITSU_CHILD_LADDER, NO_BELT, type BeltPreset } from './belt-ladders';
 import type { LocalDate, Timestamp } from './dates';
 import { formatCount } from './format';
 import { isSameName } from './search';
@@ -77,4 +77,9 @@ export function formatRank(discipline: string, { belt, degree }: Rank): string {
   if (degree === 0) return belt;
   const isDan = getBeltLadder(discipline)?.degreeNoun === 'dan';
   return `${belt} · ${isDan ? `${degree}º dan` : formatCount(degree, 'grau')}`;
+}
+
+/** The rank of a beginner in `discipline`. */
+export function getInitialRank(discipline: string): Rank {
+  return { belt: getBeltLadder(discipline)?.belts[0]?.name ?? NO_BELT, degree: 0 };
 }

@@ -1,4 +1,4 @@
-import { addDays, listWeekDates, type LocalDate } from './dates';
+import { addDays, countDaysBetween, getWeekStart, listWeekDates, type LocalDate } from './dates';
 
 export function collectTrainedDates(checkIns: Iterable<{ localDate: LocalDate }>): Set<LocalDate> {
   return new Set(Array.from(checkIns, (checkIn) => checkIn.localDate));
@@ -18,4 +18,47 @@ export function countTrainedDaysInWeek(
   date: LocalDate,
 ): number {
   return listWeekDates(date).filter((weekDate) => trainedDates.has(weekDate)).length;
+}
+
+/** The longest run of consecutive trained dates. */
+export function countBestStreakDays(trainedDates: ReadonlySet<LocalDate>): number {
+  let bestDayCount = 0;
+  let dayCount = 0;
+  let previousDate: LocalDate | undefined;
+  for (const date of [...trainedDates].sort()) {
+    dayCount = previousDate && countDaysBetween(previousDate, date) === 1 ? dayCount + 1 : 1;
+    bestDayCount = Math.max(bestDayCount, dayCount);
+    previousDate = date;
+  }
+  return bestDayCount;
+}
+
+/** Consecutive weeks at `weeklyGoal` that end this week, or last week while this one is short. */
+export function countWeeksAtGoal(
+  trainedDates: ReadonlySet<LocalDate>,
+  weeklyGoal: number,
+  today: LocalDate,
+): number {
+  const sunday = addDays(getWeekStart(today), 6);
+  const dayCountsByWeeksAgo = new Map<number, number>();
+  for (const date of trainedDates) {
+    const weeksAgo = Math.floor(countDaysBetween(date, sunday) / 7);
+    dayCountsByWeeksAgo.set(weeksAgo, (dayCountsByWeeksAgo.get(weeksAgo) ?? 0) + 1);
+  }
+  const isAtGoal = (weeksAgo: number) => (dayCountsByWeeksAgo.get(weeksAgo) ?? 0) >= weeklyGoal;
+  let pastWeekCount = 0;
+  while (isAtGoal(pastWeekCount + 1)) pastWeekCount += 1;
+  return pastWeekCount + Number(isAtGoal(0));
+}
+
+/** Trained days in each of the last `weekCount` weeks, ending with the current one. */
+export function listWeeklyDayCounts(
+  trainedDates: ReadonlySet<LocalDate>,
+  today: LocalDate,
+  weekCount: number,
+): { weekStart: LocalDate; dayCount: number }[] {
+  return Array.from({ length: weekCount }, (_, index) => {
+    const weekStart = addDays(getWeekStart(today), 7 * (index + 1 - weekCount));
+    return { weekStart, dayCount: countTrainedDaysInWeek(trainedDates, weekStart) };
+  });
 }

@@ -1,0 +1,20 @@
+import { formatLongDate } from '@diario/core/rules/format';
+import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import { useToday } from '../../data/use-today';
+import { Button } from '../../ui/button';
+import { Screen } from '../../ui/screen';
+import { WeekCard } from './week-card';
+
+export function HomeScreen() {
+  const today = useToday();
+  return (
+    <Screen
+      title="Treino"
+      overline={formatLongDate(today)}
+      footer={<Button label="Check-in" icon={Check} onPress={() => router.navigate('/check-in')} />}
+    >
+      <WeekCard />
+    </Screen>
+  );
+}
