@@ -6,15 +6,17 @@ import { insertUser } from '@diario/server/features/accounts/users';
 import { createServer } from '@diario/server/server';
 import { createServices } from '@diario/server/services';
 import { parseSettings } from '@diario/server/settings';
+import { startOpenIdIssuer } from '../../dev/stand-ins/openid-issuer';
 import { startSmtpServer } from '../../dev/stand-ins/smtp-server';
 import { createApiClient, requireSuccess } from './api-client';
 import { cloneTemplateDatabase } from './template-database';
 import { createTestClock } from './test-clock';
 
-/** The real server on a free port, with its own database, media directory and SMTP server. */
+/** The real server on a free port, with its own database, media directory and stand-ins. */
 export async function startTestServer({ environment = {}, serviceOverrides = {} } = {}) {
   const mails = [];
   const smtpServer = await startSmtpServer((mail) => mails.push(mail));
+  const issuer = await startOpenIdIssuer();
   const mediaDirectory = await mkdtemp(join(tmpdir(), 'diario-media-'));
   const settings = parseSettings({
     DATABASE_URL: environment.DATABASE_URL ?? (await cloneTemplateDatabase()),
@@ -24,11 +26,17 @@ export async function startTestServer({ environment = {}, serviceOverrides = {} 
     MAIL_FROM: 'diario@example.com',
     PUBLIC_URL: 'http://127.0.0.1',
     MEDIA_DIR: mediaDirectory,
+    GOOGLE_CLIENT_IDS: issuer.clientId,
     PORT: '0',
     LOG_LEVEL: 'error',
     ...environment,
   });
-  const services = { ...createServices(settings), clock: createTestClock(), ...serviceOverrides };
+  const services = {
+    ...createServices(settings),
+    clock: createTestClock(),
+    openIdProvider: issuer.provider,
+    ...serviceOverrides,
+  };
   const { app, routes } = createServer(services);
   const url = await app.listen({ host: settings.HOST, port: settings.PORT });
 
@@ -46,6 +54,7 @@ export async function startTestServer({ environment = {}, serviceOverrides = {} 
   async function close() {
     await app.close();
     await smtpServer.close();
+    await issuer.close();
     await rm(mediaDirectory, { recursive: true, force: true });
   }
 
@@ -58,6 +67,7 @@ export async function startTestServer({ environment = {}, serviceOverrides = {} 
     db,
     clock,
     mails,
+    issuer,
     visitor: createApiClient(url),
     createUser,
     close,
