@@ -1,4 +1,6 @@
 import { createNotFoundError } from '@diario/core/api/errors';
+import { scheduleCleanup } from './cleanup';
+import { registerAccountRoutes } from './features/accounts/routes';
 import { registerBeltRoutes } from './features/belts/routes';
 import { registerCheckInRoutes } from './features/check-ins/routes';
 import { registerGradingRoutes } from './features/gradings/routes';
@@ -12,13 +14,15 @@ import type { Services } from './services';
 
 /** Closing `app` also closes the services. */
 export function createServer(services: Services) {
-  const app = createApp(services.settings);
+  const app = createApp(services);
   app.addHook('onClose', () => services.pool.end());
+  scheduleCleanup(app, services);
   app.setNotFoundHandler(() => {
     throw createNotFoundError('Esse endereço não existe.');
   });
 
   const router = new Router(app, services);
+  registerAccountRoutes(router);
   registerBeltRoutes(router);
   registerCheckInRoutes(router);
   registerGradingRoutes(router);

@@ -12,6 +12,8 @@ export interface Services extends DatabaseConnection {
   tokens: TokenCodec;
   mailer: Mailer;
   openIdProvider: OpenIdProvider;
+  /** Receives each log line in place of standard output. */
+  logStream?: { write(line: string): void };
 }
 
 export function createServices(settings: Settings): Services {

@@ -29,6 +29,7 @@ const settingsSchema = object({
   JWT_SECRET: defineRequiredSetting().min(32, '${path} must have 32 characters or more'),
   SMTP_URL: defineUrlSetting('smtp', 'smtps'),
   MAIL_FROM: defineRequiredSetting().matches(/@/, '${path} must contain an e-mail address'),
+  CONTACT_EMAIL: string().email('${path} must be an e-mail address'),
   PUBLIC_URL: defineUrlSetting('http', 'https').test(
     'url',
     '${path} must be a valid URL',

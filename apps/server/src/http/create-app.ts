@@ -1,5 +1,5 @@
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
-import type { Settings } from '../settings';
+import type { Services } from '../services';
 import { sendError } from './errors';
 
 const MAX_JSON_BODY_BYTES = 1024 * 1024;
@@ -24,9 +24,9 @@ function acceptEmptyJsonBody(app: FastifyInstance): void {
   );
 }
 
-export function createApp(settings: Settings): FastifyInstance {
+export function createApp({ settings, logStream }: Services): FastifyInstance {
   const app = Fastify({
-    logger: { level: settings.LOG_LEVEL },
+    logger: { level: settings.LOG_LEVEL, stream: logStream },
     // Fastify would log each URL, whose query can hold search text or a signature.
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_JSON_BODY_BYTES,

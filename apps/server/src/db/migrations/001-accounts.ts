@@ -13,4 +13,19 @@ create table sign_ins (
   "expiresAt" timestamptz not null
 );
 create index on sign_ins ("userId");
+create index on sign_ins ("expiresAt");
+
+create table email_codes (
+  "emailHash" text primary key,
+  "codeHash" text not null,
+  "attemptCount" smallint not null,
+  "expiresAt" timestamptz not null
+);
+
+-- rate-limiter-flexible requires these columns, in this order.
+create table rate_limits (
+  key varchar(255) primary key,
+  points integer not null default 0,
+  expire bigint
+);
 `;

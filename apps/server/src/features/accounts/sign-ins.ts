@@ -17,14 +17,39 @@ export interface Caller {
   diaryStamp: string;
 }
 
+function getExpiry(now: Date): string {
+  return new Date(now.getTime() + SIGN_IN_LIFETIME_MS).toISOString();
+}
+
 export async function createSignIn(
   { db, clock, tokens }: Services,
   userId: string,
 ): Promise<Credentials> {
-  const expiresAt = new Date(clock.now().getTime() + SIGN_IN_LIFETIME_MS).toISOString();
-  const signIn = { id: crypto.randomUUID(), userId, expiresAt };
+  const signIn = { id: crypto.randomUUID(), userId, expiresAt: getExpiry(clock.now()) };
   await db.insertInto('sign_ins').values(signIn).execute();
   return { token: tokens.signToken(signIn), userId };
+}
+
+/** The new token names the same sign-in, so earlier ones stay valid until their own expiry. */
+export async function renewSignIn(
+  { db, clock, tokens }: Services,
+  signInId: string,
+): Promise<Credentials> {
+  const signIn = await db
+    .updateTable('sign_ins')
+    .set({ expiresAt: getExpiry(clock.now()) })
+    .where('id', '=', signInId)
+    .returningAll()
+    .executeTakeFirstOrThrow(() => createUnauthorizedError());
+  return { token: tokens.signToken(signIn), userId: signIn.userId };
+}
+
+export async function deleteSignIn({ db }: Services, signInId: string): Promise<void> {
+  await db.deleteFrom('sign_ins').where('id', '=', signInId).execute();
+}
+
+export async function deleteExpiredSignIns({ db, clock }: Services): Promise<void> {
+  await db.deleteFrom('sign_ins').where('expiresAt', '<=', clock.now().toISOString()).execute();
 }
 
 /** Throws a 401 unless `token` names a sign-in that is neither expired nor revoked. */

@@ -1,0 +1,13 @@
+import { createHmac } from 'node:crypto';
+import type { Services } from '../../services';
+
+/** Codes and addresses are few enough to enumerate, so a hash without a key would not hide them. */
+export function computeKeyedHash(
+  { settings }: Services,
+  purpose: 'code' | 'email' | 'ip',
+  value: string,
+): string {
+  return createHmac('sha256', settings.JWT_SECRET)
+    .update(`${purpose}:${value}`)
+    .digest('base64url');
+}

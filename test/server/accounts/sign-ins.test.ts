@@ -1,0 +1,54 @@
+import { DAY_MS } from '@diario/core/rules/clock';
+import { expect, test } from 'vitest';
+import { signUp } from '../../support/accounts';
+import { createApiClient, requireSuccess } from '../../support/api-client';
+import { setUpServer } from '../../support/server-fixture';
+
+const server = await setUpServer();
+
+async function createClientFromReply(pendingResponse) {
+  return createApiClient(server.url, (await requireSuccess(pendingResponse)).token);
+}
+
+async function getAccountStatus(client) {
+  return (await client.get('/account')).status;
+}
+
+test.each([
+  [90 * DAY_MS - 1000, 200],
+  [90 * DAY_MS, 401],
+])('a token that is %i ms old gets status %i', async (ageMs, expectedStatus) => {
+  const user = await server.createUser();
+  server.clock.advanceTime(ageMs);
+  expect(await getAccountStatus(user)).toBe(expectedStatus);
+});
+
+test('renewing leaves the old token valid', async () => {
+  const user = await server.createUser();
+  await requireSuccess(user.post('/auth/refresh'));
+  expect(await getAccountStatus(user)).toBe(200);
+});
+
+test('a renewed token outlasts the old one', async () => {
+  const user = await server.createUser();
+  server.clock.advanceTime(80 * DAY_MS);
+  const renewed = await createClientFromReply(user.post('/auth/refresh'));
+  server.clock.advanceTime(80 * DAY_MS);
+  expect([await getAccountStatus(user), await getAccountStatus(renewed)]).toEqual([401, 200]);
+});
+
+test('signing out revokes every token of that sign-in', async () => {
+  const user = await server.createUser();
+  const renewed = await createClientFromReply(user.post('/auth/refresh'));
+  await requireSuccess(renewed.post('/auth/logout'));
+  expect([await getAccountStatus(user), await getAccountStatus(renewed)]).toEqual([401, 401]);
+});
+
+test('signing out leaves other devices signed in', async () => {
+  const { email, password, ...phone } = await signUp(server);
+  const laptop = await createClientFromReply(
+    server.visitor.post('/auth/login', { email, password }),
+  );
+  await requireSuccess(phone.post('/auth/logout'));
+  expect(await getAccountStatus(laptop)).toBe(200);
+});
