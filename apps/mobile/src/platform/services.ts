@@ -1,5 +1,6 @@
 import type { Credentials } from '@diario/core/api/accounts';
 import type { DataClient } from '@diario/core/api/data-client';
+import type { ThemePreference } from '@diario/core/api/profile';
 import type { Clock } from '@diario/core/rules/clock';
 import type { Timestamp } from '@diario/core/rules/dates';
 import type { DeviceStore, TabCoordinator } from '@diario/core/sync/device-store';
@@ -31,4 +32,6 @@ export interface Services {
   network: Observable<NetworkState>;
   /** Notifies when the app returns to the foreground. */
   subscribeToFocus: (listener: () => void) => () => void;
+  /** Themes the window and the system's own controls, such as pickers and the keyboard. */
+  applyAppearance: (preference: ThemePreference, backgroundColor: string) => void;
 }

@@ -1,0 +1,17 @@
+import { Stack } from 'expo-router';
+import { SHEET_ROUTE_OPTIONS } from '../../ui/route-sheet';
+
+/** The routes, by file path under app/, that render a `RouteSheet`. */
+const SHEET_ROUTES: string[] = [];
+
+/** The navigator of a signed-in user who has a profile. */
+export function AppStack() {
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="(tabs)" />
+      {SHEET_ROUTES.map((name) => (
+        <Stack.Screen key={name} name={name} options={SHEET_ROUTE_OPTIONS} />
+      ))}
+    </Stack>
+  );
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../../ui/screen';
+
+export function LibraryScreen() {
+  return <Screen title="Biblioteca" />;
+}

@@ -1,0 +1,24 @@
+import { createHttpClient } from '@diario/core/api/http-client';
+import { systemClock } from '@diario/core/rules/clock';
+import { randomUUID } from 'expo-crypto';
+import { openDatabaseAsync } from 'expo-sqlite';
+import { applyAppearance } from './phone/appearance';
+import { credentialStore } from './phone/credential-store';
+import { subscribeToFocus } from './phone/focus';
+import { observeNetwork } from './phone/network';
+import { createSqliteStore } from './phone/sqlite-store';
+import type { Services } from './services';
+
+export function createServices(serverUrl: string): Services {
+  return {
+    serverUrl,
+    clock: systemClock,
+    createId: randomUUID,
+    createClient: (getToken) => createHttpClient({ serverUrl, getToken, fetch }),
+    openStore: async (userId) => createSqliteStore(await openDatabaseAsync(`diario-${userId}.db`)),
+    credentials: credentialStore,
+    network: observeNetwork(),
+    subscribeToFocus,
+    applyAppearance,
+  };
+}

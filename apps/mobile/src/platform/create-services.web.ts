@@ -1,0 +1,25 @@
+import { createHttpClient } from '@diario/core/api/http-client';
+import { systemClock } from '@diario/core/rules/clock';
+import { randomUUID } from 'expo-crypto';
+import type { Services } from './services';
+import { applyAppearance } from './web/appearance';
+import { credentialStore } from './web/credential-store';
+import { subscribeToFocus } from './web/focus';
+import { openIndexedDbStore } from './web/indexed-db-store';
+import { observeNetwork } from './web/network';
+import { createTabCoordinator } from './web/tab-coordinator';
+
+export function createServices(serverUrl: string): Services {
+  return {
+    serverUrl,
+    clock: systemClock,
+    createId: randomUUID,
+    createClient: (getToken) => createHttpClient({ serverUrl, getToken, fetch }),
+    openStore: (userId) => openIndexedDbStore(`diario-${userId}`),
+    createTabCoordinator,
+    credentials: credentialStore,
+    network: observeNetwork(),
+    subscribeToFocus,
+    applyAppearance,
+  };
+}

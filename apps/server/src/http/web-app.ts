@@ -1,0 +1,41 @@
+import { relative, sep } from 'node:path';
+import { createNotFoundError } from '@diario/core/api/errors';
+import fastifyStatic from '@fastify/static';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+
+/** Expo puts a content hash in the name of every file in these directories. */
+const HASHED_DIRECTORIES = ['_expo', 'assets'];
+
+function isNavigation({ method, headers }: FastifyRequest): boolean {
+  return ['GET', 'HEAD'].includes(method) && (headers.accept ?? '').includes('text/html');
+}
+
+function getCacheControl(filePath: string, webDirectory: string): string {
+  const [topDirectory = ''] = relative(webDirectory, filePath).split(sep);
+  return HASHED_DIRECTORIES.includes(topDirectory)
+    ? 'public, max-age=31536000, immutable'
+    : 'no-cache';
+}
+
+/** Answers what no API route does: files in `webDirectory`, the app's paths, or a JSON 404. */
+export function registerWebApp(app: FastifyInstance, webDirectory?: string): void {
+  // Encapsulated, so that the media routes can configure `sendFile` separately.
+  void app.register(async (scope) => {
+    if (webDirectory) {
+      await scope.register(fastifyStatic, {
+        root: webDirectory,
+        wildcard: false,
+        globIgnore: ['**/*.{br,gz,map}'],
+        preCompressed: true,
+        cacheControl: false,
+        setHeaders(response, filePath) {
+          response.setHeader('cache-control', getCacheControl(filePath, webDirectory));
+        },
+      });
+    }
+    scope.setNotFoundHandler((request, reply) => {
+      if (webDirectory && isNavigation(request)) return reply.sendFile('index.html');
+      throw createNotFoundError('Esse endereço não existe.');
+    });
+  });
+}
