@@ -13,7 +13,11 @@ import { cloneTemplateDatabase } from './template-database';
 import { createTestClock } from './test-clock';
 
 /** The real server on a free port, with its own database, media directory and stand-ins. */
-export async function startTestServer({ environment = {}, serviceOverrides = {} } = {}) {
+export async function startTestServer({
+  environment = {},
+  serviceOverrides = {},
+  webDirectory = undefined,
+} = {}) {
   const mails = [];
   const smtpServer = await startSmtpServer((mail) => mails.push(mail));
   const issuer = await startOpenIdIssuer();
@@ -37,7 +41,7 @@ export async function startTestServer({ environment = {}, serviceOverrides = {} 
     openIdProvider: issuer.provider,
     ...serviceOverrides,
   };
-  const { app, routes } = createServer(services);
+  const { app, routes } = createServer(services, webDirectory);
   const url = await app.listen({ host: settings.HOST, port: settings.PORT });
 
   /** A signed-in account, without the cost of mail and password hashing. A null name skips onboarding. */

@@ -1,4 +1,3 @@
-import { createNotFoundError } from '@diario/core/api/errors';
 import { scheduleCleanup } from './cleanup';
 import { registerAccountRoutes } from './features/accounts/routes';
 import { registerBeltRoutes } from './features/belts/routes';
@@ -10,16 +9,17 @@ import { registerSyncRoutes } from './features/sync/routes';
 import { registerTechniqueRoutes } from './features/techniques/routes';
 import { createApp } from './http/create-app';
 import { Router } from './http/router';
+import { registerSecurityHeaders } from './http/security-headers';
+import { registerWebApp } from './http/web-app';
 import type { Services } from './services';
 
-/** Closing `app` also closes the services. */
-export function createServer(services: Services) {
+/** `webDirectory` is the absolute path of the web build. Closing `app` also closes the services. */
+export function createServer(services: Services, webDirectory?: string) {
   const app = createApp(services);
   app.addHook('onClose', () => services.pool.end());
   scheduleCleanup(app, services);
-  app.setNotFoundHandler(() => {
-    throw createNotFoundError('Esse endereço não existe.');
-  });
+  registerSecurityHeaders(app, services.settings);
+  registerWebApp(app, webDirectory);
 
   const router = new Router(app, services);
   registerAccountRoutes(router);

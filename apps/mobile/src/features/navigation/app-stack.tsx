@@ -1,17 +1,21 @@
 import { Stack } from 'expo-router';
 import { SHEET_ROUTE_OPTIONS } from '../../ui/route-sheet';
+import { ScreenBannerContext } from '../../ui/screen';
+import { SyncBanner } from '../sync-status/sync-banner';
 
 /** The routes, by file path under app/, that render a `RouteSheet`. */
-const SHEET_ROUTES: string[] = [];
+const SHEET_ROUTES = ['check-in', 'graduacao'];
 
 /** The navigator of a signed-in user who has a profile. */
 export function AppStack() {
   return (
-    <Stack screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="(tabs)" />
-      {SHEET_ROUTES.map((name) => (
-        <Stack.Screen key={name} name={name} options={SHEET_ROUTE_OPTIONS} />
-      ))}
-    </Stack>
+    <ScreenBannerContext value={<SyncBanner />}>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="(tabs)" />
+        {SHEET_ROUTES.map((name) => (
+          <Stack.Screen key={name} name={name} options={SHEET_ROUTE_OPTIONS} />
+        ))}
+      </Stack>
+    </ScreenBannerContext>
   );
 }

@@ -37,7 +37,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const selectedName = state.routes[state.index]?.name;
   const containerStyle = isWide
     ? [styles.rail, { paddingTop: insets.top, paddingLeft: insets.left }]
-    : [styles.bar, { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }];
+    : [
+        styles.bar,
+        { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
+      ];
 
   return (
     <View role="navigation" style={containerStyle}>

@@ -35,7 +35,11 @@ export async function openIndexedDbStore(databaseName: string): Promise<DeviceSt
     async load(prefix) {
       const { store, done } = (await getConnection()).transaction('entries');
       const range = getKeyRange(prefix);
-      const [keys, values] = await Promise.all([store.getAllKeys(range), store.getAll(range), done]);
+      const [keys, values] = await Promise.all([
+        store.getAllKeys(range),
+        store.getAll(range),
+        done,
+      ]);
       return new Map(keys.map((key, index) => [key, values[index] as string]));
     },
     async commit(changes) {

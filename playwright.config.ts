@@ -1,0 +1,17 @@
+import { defineConfig } from '@playwright/test';
+import { findChromium, PHONE_OPTIONS } from './test/support/browser';
+
+export default defineConfig({
+  testDir: 'test/browser',
+  globalSetup: './test/support/template-database.ts',
+  fullyParallel: true,
+  workers: 2,
+  timeout: 60_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    ...PHONE_OPTIONS,
+    launchOptions: { executablePath: findChromium() },
+    screenshot: 'only-on-failure',
+  },
+});

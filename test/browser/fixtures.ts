@@ -1,0 +1,52 @@
+import { test as base, expect } from '@playwright/test';
+import { WEB_BUILD_DIRECTORY } from '../../scripts/paths';
+import { createAppContext } from '../support/browser';
+import { startTestServer } from '../support/test-server';
+
+export { expect };
+
+export const test = base.extend({
+  /** Options of `startTestServer`, set with `test.use`. */
+  serverOptions: [{}, { option: true }],
+
+  /** The real server with an empty database, serving the production web build. */
+  async server({ serverOptions }, use) {
+    const server = await startTestServer({ webDirectory: WEB_BUILD_DIRECTORY, ...serverOptions });
+    await use(server);
+    await server.close();
+  },
+
+  /**
+   * `openApp(user, { path, time, ...contextOptions })` resolves with a page on a new device.
+   * `time` sets the clocks of the server and the page. An uncaught error or a violation of the
+   * content security policy fails the test.
+   */
+  async openApp({ browser, server }, use) {
+    const contexts = [];
+    const pageErrors = [];
+
+    await use(async (user, { path = '/', time, ...contextOptions } = {}) => {
+      const context = await createAppContext(browser, server.url, user, {
+        reducedMotion: 'reduce',
+        // `page.route` cannot intercept a request that a service worker handles.
+        serviceWorkers: 'block',
+        ...contextOptions,
+      });
+      contexts.push(context);
+      context.on('weberror', (webError) => pageErrors.push(webError.error()));
+      context.on('console', (message) => {
+        if (message.text().includes('Content Security Policy')) pageErrors.push(message.text());
+      });
+      if (time) {
+        server.clock.setTime(time);
+        await context.clock.install({ time });
+      }
+      const page = await context.newPage();
+      await page.goto(path);
+      return page;
+    });
+
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(pageErrors).toEqual([]);
+  },
+});

@@ -1,0 +1,26 @@
+import { randomUUID } from 'node:crypto';
+import { Observable } from '@diario/core/sync/observable';
+
+function createMemoryCredentialStore(initialCredentials) {
+  let storedCredentials = initialCredentials;
+  return {
+    load: async () => storedCredentials,
+    async save(credentials) {
+      storedCredentials = credentials;
+    },
+  };
+}
+
+export function createTestServices({ clock, client, store, credentials }) {
+  return {
+    serverUrl: 'https://diario.test',
+    clock,
+    createId: randomUUID,
+    createClient: () => client,
+    openStore: async () => store,
+    credentials: createMemoryCredentialStore(credentials),
+    network: new Observable('unmetered'),
+    subscribeToFocus: () => () => undefined,
+    applyAppearance: jest.fn(),
+  };
+}
