@@ -4,6 +4,7 @@ import { registerBeltRoutes } from './features/belts/routes';
 import { registerCheckInRoutes } from './features/check-ins/routes';
 import { registerGradingRoutes } from './features/gradings/routes';
 import { registerHealthRoutes } from './features/health/routes';
+import { registerMediaRoutes } from './features/media/routes';
 import { registerProfileRoutes } from './features/profile/routes';
 import { registerSyncRoutes } from './features/sync/routes';
 import { registerTechniqueRoutes } from './features/techniques/routes';
@@ -27,6 +28,7 @@ export function createServer(services: Services, webDirectory?: string) {
   registerCheckInRoutes(router);
   registerGradingRoutes(router);
   registerHealthRoutes(router);
+  registerMediaRoutes(router);
   registerProfileRoutes(router);
   registerSyncRoutes(router);
   registerTechniqueRoutes(router);

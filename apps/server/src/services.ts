@@ -3,6 +3,8 @@ import { connectDatabase, type DatabaseConnection } from './db/connect';
 import { createSmtpMailer, type Mailer } from './features/accounts/mailer';
 import { GOOGLE_PROVIDER, type OpenIdProvider } from './features/accounts/openid-provider';
 import { createTokenCodec, type TokenCodec } from './features/accounts/tokens';
+import { createDiskStore } from './features/media/disk-store';
+import type { MediaStore } from './features/media/media-store';
 import type { Settings } from './settings';
 
 /** Everything outside the process that the server depends on. */
@@ -11,6 +13,7 @@ export interface Services extends DatabaseConnection {
   clock: Clock;
   tokens: TokenCodec;
   mailer: Mailer;
+  mediaStore: MediaStore;
   openIdProvider: OpenIdProvider;
   /** Receives each log line in place of standard output. */
   logStream?: { write(line: string): void };
@@ -23,6 +26,7 @@ export function createServices(settings: Settings): Services {
     clock: systemClock,
     tokens: createTokenCodec(settings.JWT_SECRET),
     mailer: createSmtpMailer(settings),
+    mediaStore: createDiskStore(settings.MEDIA_DIR),
     openIdProvider: GOOGLE_PROVIDER,
   };
 }

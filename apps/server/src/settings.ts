@@ -36,6 +36,8 @@ const settingsSchema = object({
     (url) => !url || URL.canParse(url),
   ),
   MEDIA_DIR: defineRequiredSetting(),
+  MEDIA_QUOTA_MB: defineIntegerSetting(20_480, 1, 100_000_000),
+  UPLOAD_STALL_TIMEOUT_SEC: defineIntegerSetting(60, 1, 3_600),
   HOST: string().default('127.0.0.1'),
   PORT: defineIntegerSetting(3000, 0, 65_535),
   GOOGLE_CLIENT_IDS: array(string().required())

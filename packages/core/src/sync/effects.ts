@@ -2,6 +2,7 @@ import { buildCheckIn, buildCheckInChanges, checkInRoutes } from '../api/check-i
 import type { RowContext } from '../api/diary-row';
 import { buildDiscipline, buildDisciplineChanges, disciplineRoutes } from '../api/disciplines';
 import { buildGrading, gradingRoutes } from '../api/gradings';
+import { mediaRoutes } from '../api/media';
 import { buildNote, noteRoutes } from '../api/notes';
 import { buildProfile, profileRoutes } from '../api/profile';
 import type { QueuedRoute, RouteId } from '../api/route';
@@ -75,6 +76,8 @@ const EFFECTS = new Map<RouteId, Effect<object>>([
   ),
   defineEffect(noteRoutes.update, (editor, input) => editor.updateRow('notes', input.id, input)),
   defineEffect(noteRoutes.remove, (editor, { id }) => editor.deleteRow('notes', id)),
+
+  defineEffect(mediaRoutes.remove, (editor, { id }) => editor.deleteRow('media', id)),
 ]);
 
 /** Returns `tables` as they will be once the server has applied `writes`. */

@@ -1,6 +1,7 @@
 import { checkInRoutes } from '../api/check-ins';
 import { disciplineRoutes } from '../api/disciplines';
 import { gradingRoutes } from '../api/gradings';
+import { mediaRoutes } from '../api/media';
 import { noteRoutes } from '../api/notes';
 import { profileRoutes } from '../api/profile';
 import type { QueuedRoute } from '../api/route';
@@ -55,7 +56,10 @@ function listLostRows<Table extends TableName>(
 
 /** The creates, edits and deletions that `device` has seen and a restored `server` has lost. */
 export function listRecoveryWrites(device: Replica, server: Replica): RecoveryWrite[] {
-  const deletions = [...device.tombstones.values()].flatMap(({ id, table }) => {
+  const deletions = [...device.tombstones.values()].flatMap(({ id, table }): RecoveryWrite[] => {
+    const media = table === 'media' && server.tables.media.get(id);
+    if (media)
+      return [{ route: mediaRoutes.remove, input: { id, techniqueId: media.techniqueId } }];
     const route = RECOVERY_ROUTES[table]?.remove;
     return route && server.tables[table].has(id) ? [{ route, input: { id } }] : [];
   });

@@ -114,6 +114,15 @@ export class LockedDiary implements RowContext {
     return Number(numAffectedRows);
   }
 
+  /** Marks an `id` that has no row as deleted, so that a create that arrives later gets a 410. */
+  async insertTombstone(table: TableName, id: string): Promise<void> {
+    await this.db
+      .insertInto('tombstones')
+      .values({ userId: this.userId, id, table, version: this.takeVersions(1) })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  }
+
   /** Called once, at the end of the transaction. */
   async storeCounter(): Promise<void> {
     const version = this.nextVersion - 1;

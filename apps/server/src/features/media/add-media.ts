@@ -1,0 +1,122 @@
+import { createConflictError } from '@diario/core/api/errors';
+import type { Media, MediaKind } from '@diario/core/api/media';
+import { clampToNow, type Timestamp } from '@diario/core/rules/dates';
+import {
+  createUnsupportedMediaError,
+  validateMediaCount,
+  validateMediaSize,
+} from '@diario/core/rules/media-limits';
+import { MEDIA_KIND_LABELS } from '@diario/core/rules/media-text';
+import type { Database } from '../../db/schema';
+import type { Services } from '../../services';
+import { runDiaryTransaction, type DiaryTransaction } from '../sync/diary-transaction';
+import { normalizeFile, type NormalizedFile } from './normalize-file';
+import { validateQuota } from './quota';
+import { receiveFile, type IncomingFile } from './receive-file';
+import { buildStoragePath, buildThumbnailPath, type MediaKey } from './storage-paths';
+
+export interface MediaUpload extends MediaKey, IncomingFile {
+  /** The kind that the sender declared, which the bytes must match. */
+  kind?: MediaKind;
+  createdAt?: Timestamp;
+  idempotencyKey?: string;
+}
+
+/** Receives and checks the file, and only then takes the diary's lock to run `storeFile`. */
+function processUpload<Result>(
+  services: Services,
+  upload: MediaUpload,
+  storeFile: (context: Services & DiaryTransaction, file: NormalizedFile) => Promise<Result>,
+): Promise<Result> {
+  return receiveFile(services.settings, upload, async (receivedFile) => {
+    const { userId, idempotencyKey, kind } = upload;
+    const file = await normalizeFile(receivedFile);
+    if (kind && kind !== file.kind) {
+      throw createUnsupportedMediaError(
+        `O arquivo é do tipo ${MEDIA_KIND_LABELS[file.kind]}, mas foi enviado como ${MEDIA_KIND_LABELS[kind]}.`,
+      );
+    }
+    const options = { userId, idempotencyKey, now: services.clock.now() };
+    return runDiaryTransaction(services.db, options, (transaction) =>
+      storeFile({ ...services, ...transaction }, file),
+    );
+  });
+}
+
+/** Throws a 409 when `key.id` belongs to another technique. */
+async function findStoredMedia(db: Database, key: MediaKey): Promise<Media | undefined> {
+  const media = await db
+    .selectFrom('media')
+    .selectAll()
+    .where('id', '=', key.id)
+    .executeTakeFirst();
+  if (media && media.techniqueId !== key.techniqueId) throw createConflictError();
+  return media;
+}
+
+async function validateCapacity(services: Services, key: MediaKey, sizeBytes: number) {
+  const siblings = await services.db
+    .selectFrom('media')
+    .select('id')
+    .where('techniqueId', '=', key.techniqueId)
+    .execute();
+  validateMediaCount(siblings.length + 1);
+  await validateQuota(services, key.userId, sizeBytes);
+}
+
+async function insertMedia(
+  context: Services & DiaryTransaction,
+  upload: MediaUpload,
+  file: NormalizedFile,
+): Promise<Media> {
+  const { diary, mediaStore } = context;
+  await diary.getRow('techniques', upload.techniqueId);
+  await validateCapacity(context, upload, file.sizeBytes);
+  const thumbnailPath = buildThumbnailPath(upload);
+  const media = await diary.insertRow('media', {
+    id: upload.id,
+    userId: upload.userId,
+    techniqueId: upload.techniqueId,
+    kind: file.kind,
+    storagePath: buildStoragePath(upload, file.extension),
+    thumbnailPath: file.thumbnailFile ? thumbnailPath : null,
+    durationSec: file.durationSec,
+    sizeBytes: file.sizeBytes,
+    createdAt: clampToNow(upload.createdAt, diary.savedAt),
+    updatedAt: diary.savedAt,
+  });
+  // Files are stored after every rule and before the commit, so no row ever lacks its file.
+  await mediaStore.saveFile(media.storagePath, file.outputFile);
+  if (file.thumbnailFile) await mediaStore.saveFile(thumbnailPath, file.thumbnailFile);
+  return media;
+}
+
+/**
+ * Checks a file and adds it to a technique. A repeated `upload.id` returns the stored row.
+ * It opens its own transaction, so `services.db` must be the pool.
+ */
+export async function addMedia(services: Services, upload: MediaUpload): Promise<Media> {
+  const storedMedia = await findStoredMedia(services.db, upload);
+  if (storedMedia) return storedMedia;
+  // These checks spare the transfer of a file that would be refused. They run again under the lock.
+  if (upload.sizeBytes !== undefined) validateMediaSize(upload.sizeBytes);
+  await validateCapacity(services, upload, 0);
+
+  return processUpload(
+    services,
+    upload,
+    async (context, file) =>
+      (await findStoredMedia(context.db, upload)) ?? insertMedia(context, upload, file),
+  );
+}
+
+/** Stores a frame that the device took from a video, since the server cannot decode video. */
+export function addPoster(services: Services, upload: MediaUpload): Promise<void> {
+  return processUpload(services, { ...upload, kind: 'photo' }, async (context, file) => {
+    const media = await context.diary.getRow('media', upload.id);
+    if (media.kind !== 'video' || media.thumbnailPath || !file.thumbnailFile) return;
+    const thumbnailPath = buildThumbnailPath(media);
+    await context.diary.updateRow('media', media.id, { thumbnailPath });
+    await context.mediaStore.saveFile(thumbnailPath, file.thumbnailFile);
+  });
+}

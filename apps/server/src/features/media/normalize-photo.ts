@@ -1,0 +1,46 @@
+import { writeFile } from 'node:fs/promises';
+import { ApiError } from '@diario/core/api/errors';
+import {
+  createIncompleteFileError,
+  MAX_PHOTO_SIDE_PX,
+  THUMBNAIL_SIDE_PX,
+} from '@diario/core/rules/media-limits';
+import sharp from 'sharp';
+
+const MAX_INPUT_PIXELS = 120_000_000;
+
+// Each file is read once, so the cache would only hold memory and handles of deleted files.
+sharp.cache(false);
+
+function throwIncompleteFileError(): never {
+  throw createIncompleteFileError();
+}
+
+/** sharp writes no metadata unless asked to, which removes the location. */
+function resizeUpright(input: string | Buffer, maxSidePx: number) {
+  // The default, "warning", also refuses photos with harmless irregularities.
+  return sharp(input, { failOn: 'error' })
+    .autoOrient()
+    .resize(maxSidePx, maxSidePx, { fit: 'inside', withoutEnlargement: true });
+}
+
+export async function normalizePhoto(inputFile: string, outputFile: string, thumbnailFile: string) {
+  const { width, height } = await sharp(inputFile, { limitInputPixels: false })
+    .metadata()
+    .catch(throwIncompleteFileError);
+  if (width * height > MAX_INPUT_PIXELS) {
+    const message = 'A foto passa do limite de 120 megapixels. Escolha uma menor.';
+    throw new ApiError(413, { code: 'too_large', message });
+  }
+
+  // Encoding to memory keeps a full disk from being reported as a damaged photo.
+  const photo = await resizeUpright(inputFile, MAX_PHOTO_SIDE_PX)
+    .toBuffer()
+    .catch(throwIncompleteFileError);
+  const thumbnail = await resizeUpright(photo, THUMBNAIL_SIDE_PX)
+    .flatten({ background: 'white' })
+    .jpeg({ quality: 70 })
+    .toBuffer();
+  await writeFile(outputFile, photo);
+  await writeFile(thumbnailFile, thumbnail);
+}

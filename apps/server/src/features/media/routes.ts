@@ -1,0 +1,72 @@
+import { mediaRoutes, uploadHeadersSchema } from '@diario/core/api/media';
+import { parseInput } from '@diario/core/api/parse-input';
+import { allowOwnData } from '../../access/diary-access';
+import {
+  allowMediaViewers,
+  allowTechniqueOwner,
+  requireMediaViewer,
+} from '../../access/media-access';
+import { describeError } from '../../http/errors';
+import { readBearerToken, readIdempotencyKey } from '../../http/request-input';
+import type { Router } from '../../http/router';
+import { authenticateToken } from '../accounts/sign-ins';
+import { addMedia, addPoster } from './add-media';
+import { deletePendingFiles } from './cleanup';
+import { sendFile } from './send-file';
+import { authenticateSignature, createSignedAddress } from './signed-address';
+
+/** Any DELETE may remove `media` rows by cascade, so each one clears their files before it replies. */
+function registerFileDeletionHook({ app, services }: Router): void {
+  app.addHook('onSend', (request, reply, _payload, done) => {
+    if (request.method !== 'DELETE' || reply.statusCode >= 300) return done();
+    void deletePendingFiles(services)
+      // The rows are already gone, and the periodic cleanup retries their files.
+      .catch((error: unknown) => {
+        request.log.error({ error: describeError(error) }, 'file deletion failed');
+      })
+      .then(() => done());
+  });
+}
+
+export function registerMediaRoutes(router: Router): void {
+  registerFileDeletionHook(router);
+
+  router.addRoute(mediaRoutes.upload, allowTechniqueOwner, async (input, context) => {
+    const { request, caller } = context;
+    const { kind, sizebytes } = request.headers;
+    const media = await addMedia(context, {
+      ...input,
+      ...parseInput(uploadHeadersSchema, { kind, sizeBytes: sizebytes }),
+      userId: caller.userId,
+      body: request.raw,
+      idempotencyKey: readIdempotencyKey(request),
+    });
+    return { path: media.storagePath, sizeBytes: media.sizeBytes };
+  });
+
+  router.addRoute(mediaRoutes.uploadPoster, allowTechniqueOwner, async (input, context) => {
+    const { request, caller } = context;
+    await addPoster(context, { ...input, userId: caller.userId, body: request.raw });
+    return {};
+  });
+
+  router.addWriteRoute(mediaRoutes.remove, allowOwnData, async ({ id, techniqueId }, { diary }) => {
+    // The upload may still be in flight, and must not bring the file back when it ends.
+    const isNotUploaded =
+      !(await diary.findRow('media', id)) && (await diary.findRow('techniques', techniqueId));
+    await (isNotUploaded ? diary.insertTombstone('media', id) : diary.deleteRow('media', id));
+    return {};
+  });
+
+  router.addRoute(mediaRoutes.createAddress, allowMediaViewers, ({ path }, context) =>
+    Promise.resolve({ url: createSignedAddress(context, context.caller.signInId, path) }),
+  );
+
+  router.addPublicRoute(mediaRoutes.download, async ({ path, signature }, context) => {
+    const viewer = signature
+      ? await authenticateSignature(context, path, signature)
+      : await authenticateToken(context, readBearerToken(context.request));
+    await requireMediaViewer(context.db, viewer.userId, path);
+    return sendFile(context, path);
+  });
+}

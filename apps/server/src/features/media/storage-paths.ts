@@ -1,0 +1,41 @@
+import { extname } from 'node:path';
+import type { Media } from '@diario/core/api/media';
+
+export type MediaKey = Pick<Media, 'userId' | 'techniqueId' | 'id'>;
+
+export const STORAGE_DIRECTORIES = ['media', 'thumbnails'];
+
+const PATH_PATTERN = /^\w+\/([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})\//;
+
+const CONTENT_TYPES: Record<string, string> = {
+  jpg: 'image/jpeg',
+  png: 'image/png',
+  webp: 'image/webp',
+  mp4: 'video/mp4',
+  mov: 'video/quicktime',
+  webm: 'video/webm',
+  m4a: 'audio/mp4',
+  mp3: 'audio/mpeg',
+  ogg: 'audio/ogg',
+};
+
+export function buildStoragePath({ userId, techniqueId, id }: MediaKey, extension: string): string {
+  return `media/${userId}/${techniqueId}/${id}.${extension}`;
+}
+
+export function buildThumbnailPath({ userId, techniqueId, id }: MediaKey): string {
+  return `thumbnails/${userId}/${techniqueId}/${id}.jpg`;
+}
+
+/** Undefined for a path that this module did not build. */
+export function getPathUserId(path: string): string | undefined {
+  return PATH_PATTERN.exec(path)?.[1];
+}
+
+export function getExtension(path: string): string {
+  return extname(path).slice(1);
+}
+
+export function getContentType(path: string): string {
+  return CONTENT_TYPES[getExtension(path)] ?? 'application/octet-stream';
+}

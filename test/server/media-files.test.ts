@@ -1,0 +1,128 @@
+import { MAX_MEDIA_BYTES } from '@diario/core/rules/media-limits';
+import { ALL_FORMATS, BufferSource, Input } from 'mediabunny';
+import sharp from 'sharp';
+import { beforeEach, describe, expect, test } from 'vitest';
+import { createTechniqueOwner } from '../support/media-api';
+import { createPaddedVideo, createPortraitPhoto, readFixture } from '../support/media-files';
+import { setUpServer } from '../support/server-fixture';
+
+const server = await setUpServer();
+const photo = await createPortraitPhoto({ width: 2400, height: 3200 });
+let owner;
+beforeEach(async () => {
+  owner = await createTechniqueOwner(server);
+});
+
+async function uploadAndDownload(kind, bytes) {
+  const { body } = await owner.upload(kind, bytes);
+  return Buffer.from(await (await owner.download(body.path)).arrayBuffer());
+}
+
+function openClip(bytes) {
+  return new Input({ formats: ALL_FORMATS, source: new BufferSource(bytes) });
+}
+
+function truncateBytes(bytes) {
+  return bytes.subarray(0, Math.floor(bytes.length * 0.7));
+}
+
+describe('accepted files', async () => {
+  test.each([
+    ['jpg', 'photo', null, photo],
+    ['png', 'photo', null, await sharp(photo).resize(40).png().toBuffer()],
+    ['webp', 'photo', null, await sharp(photo).resize(40).webp().toBuffer()],
+    ['mp4', 'video', 30, readFixture('video-30s.mp4')],
+    ['mov', 'video', 2, readFixture('rotated-with-location.mov')],
+    ['webm', 'video', 6, readFixture('video.webm')],
+    ['m4a', 'audio', 4, readFixture('audio.m4a')],
+    ['mp3', 'audio', 4, readFixture('audio.mp3')],
+    ['ogg', 'audio', 4, readFixture('audio.ogg')],
+  ])('a %s file is identified by its bytes', async (extension, kind, durationSec, bytes) => {
+    const { id, body } = await owner.upload(kind, bytes, {
+      headers: { 'content-type': 'application/json' },
+    });
+
+    expect(body.path).toBe(`media/${owner.id}/${owner.techniqueId}/${id}.${extension}`);
+    expect(await owner.listMedia()).toMatchObject([{ id, kind, durationSec }]);
+  });
+
+  test('a video of 60.4 s passes', async () => {
+    await owner.upload('video', readFixture('video-60.4s.mp4'));
+    expect(await owner.listMedia()).toMatchObject([{ durationSec: 60 }]);
+  });
+
+  test('a video of exactly 100 MB passes', async () => {
+    expect((await owner.upload('video', createPaddedVideo(MAX_MEDIA_BYTES))).status).toBe(200);
+  });
+
+  test('a photo with EXIF orientation 6 is stored upright, within 2048 px, with no location', async () => {
+    const { width, height, exif } = await sharp(await uploadAndDownload('photo', photo)).metadata();
+    expect({ width, height, exif }).toEqual({ width: 1536, height: 2048, exif: undefined });
+  });
+
+  test('a video is stored with no location', async () => {
+    const original = readFixture('rotated-with-location.mov');
+    expect(original.includes('-23.5505')).toBe(true);
+    expect((await uploadAndDownload('video', original)).includes('-23.5505')).toBe(false);
+  });
+
+  test('a video keeps its rotation', async () => {
+    const stored = await uploadAndDownload('video', readFixture('rotated-with-location.mov'));
+    const videoTrack = await openClip(stored).getPrimaryVideoTrack();
+    expect(await videoTrack.getRotation()).toBe(270);
+  });
+
+  test('a photo gets a thumbnail', async () => {
+    await owner.upload('photo', photo);
+    const [{ thumbnailPath }] = await owner.listMedia();
+    const thumbnail = await (await owner.download(thumbnailPath)).arrayBuffer();
+    expect(await sharp(thumbnail).metadata()).toMatchObject({ width: 360, height: 480 });
+  });
+});
+
+describe('refused files', async () => {
+  const svg = Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>');
+  const heic = Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic');
+
+  test.each([
+    ['a video of 61 s', 'video', readFixture('video-61s.mp4'), 422, '1:01, e o limite é de 60'],
+    ['a video of 90 s', 'video', readFixture('video-90s.mp4'), 422, '1:30, e o limite é de 60'],
+    ['audio of 301 s', 'audio', readFixture('audio-301s.ogg'), 422, 'limite é de 5 minutos'],
+    ['an empty file', 'photo', Buffer.alloc(0), 422, 'vazio'],
+    ['text', 'video', Buffer.from('Isto não é um vídeo.'), 415, 'não é aceito'],
+    ['an SVG image', 'photo', svg, 415, 'não é aceito'],
+    ['a GIF image', 'photo', await sharp(photo).resize(9).gif().toBuffer(), 415, 'não é aceito'],
+    ['a HEIC photo', 'photo', heic, 415, 'HEIC'],
+    ['an unknown codec', 'video', readFixture('unsupported-codec.mp4'), 415, 'codificação'],
+    ['a video sent as audio', 'audio', readFixture('video.webm'), 415, 'enviado como Áudio'],
+    ['a truncated JPEG', 'photo', truncateBytes(photo), 422, 'incompleto'],
+    ['a truncated MP4', 'video', truncateBytes(readFixture('video-30s.mp4')), 422, 'incompleto'],
+    ['a truncated WebM', 'video', truncateBytes(readFixture('video.webm')), 422, 'incompleto'],
+    ['a truncated M4A', 'audio', truncateBytes(readFixture('audio.m4a')), 422, 'incompleto'],
+  ])('%s gets a message that names the cause', async (_name, kind, bytes, status, cause) => {
+    expect(await owner.upload(kind, bytes)).toMatchObject({
+      status,
+      body: { message: expect.stringContaining(cause) },
+    });
+    expect(await owner.listMedia()).toEqual([]);
+  });
+
+  test.each([
+    ['shorter', 1, 'incomplete_file'],
+    ['longer', -1, 'size_mismatch'],
+  ])('a body %s than its sizeBytes header is refused', async (_name, difference, code) => {
+    const headers = { sizeBytes: photo.length + difference };
+    expect((await owner.upload('photo', photo, { headers })).body.code).toBe(code);
+  });
+
+  test.each([
+    ['true', MAX_MEDIA_BYTES + 1],
+    ['understated', MAX_MEDIA_BYTES],
+  ])('a file over 100 MB gets a 413 when its sizeBytes header is %s', async (_name, sizeBytes) => {
+    const video = createPaddedVideo(MAX_MEDIA_BYTES + 1);
+    expect(await owner.upload('video', video, { headers: { sizeBytes } })).toMatchObject({
+      status: 413,
+      body: { message: expect.stringContaining('100 MB') },
+    });
+  });
+});

@@ -1,0 +1,36 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join, relative } from 'node:path';
+import sharp from 'sharp';
+
+export function getFixturePath(name) {
+  return join(import.meta.dirname, '../fixtures/media', name);
+}
+
+export function readFixture(name) {
+  return readFileSync(getFixturePath(name));
+}
+
+/** Stored sideways with EXIF orientation 6 and a location, as a phone's camera writes it. */
+export function createPortraitPhoto({ width = 90, height = 120 } = {}) {
+  return sharp({ create: { width: height, height: width, channels: 3, background: 'teal' } })
+    .withMetadata({ orientation: 6 })
+    .withExifMerge({ IFD3: { GPSLatitudeRef: 'S', GPSLatitude: '23/1 33/1 0/1' } })
+    .jpeg()
+    .toBuffer();
+}
+
+/** A valid 30-second MP4 of exactly `sizeBytes`, padded with a "free" box. */
+export function createPaddedVideo(sizeBytes) {
+  const video = readFixture('video-30s.mp4');
+  const padded = Buffer.concat([video], sizeBytes);
+  padded.writeUInt32BE(sizeBytes - video.length, video.length);
+  padded.write('free', video.length + 4);
+  return padded;
+}
+
+/** The relative paths of the files under `directory`, at any depth. */
+export function listFiles(directory) {
+  return readdirSync(directory, { recursive: true, withFileTypes: true })
+    .filter((entry) => entry.isFile())
+    .map((entry) => relative(directory, join(entry.parentPath, entry.name)));
+}
