@@ -1,13 +1,16 @@
 import { scheduleCleanup } from './cleanup';
 import { registerAccountRoutes } from './features/accounts/routes';
+import { registerAcademyRoutes } from './features/academies/routes';
 import { registerBeltRoutes } from './features/belts/routes';
 import { registerCheckInRoutes } from './features/check-ins/routes';
 import { registerGradingRoutes } from './features/gradings/routes';
 import { registerHealthRoutes } from './features/health/routes';
 import { registerMediaRoutes } from './features/media/routes';
+import { registerMembershipRoutes } from './features/memberships/routes';
 import { registerProfileRoutes } from './features/profile/routes';
 import { registerSyncRoutes } from './features/sync/routes';
 import { registerTechniqueRoutes } from './features/techniques/routes';
+import { registerTimetableRoutes } from './features/timetable/routes';
 import { createApp } from './http/create-app';
 import { Router } from './http/router';
 import { registerSecurityHeaders } from './http/security-headers';
@@ -24,13 +27,16 @@ export function createServer(services: Services, webDirectory?: string) {
 
   const router = new Router(app, services);
   registerAccountRoutes(router);
+  registerAcademyRoutes(router);
   registerBeltRoutes(router);
   registerCheckInRoutes(router);
   registerGradingRoutes(router);
   registerHealthRoutes(router);
   registerMediaRoutes(router);
+  registerMembershipRoutes(router);
   registerProfileRoutes(router);
   registerSyncRoutes(router);
+  registerTimetableRoutes(router);
   registerTechniqueRoutes(router);
   return { app, routes: router.routes };
 }

@@ -13,6 +13,8 @@ interface QueryOptions<Reply> {
   applyWrite?: (reply: Reply, write: QueuedWrite) => Reply;
   /** For searches: shows the last result while the next loads, and stores none on the device. */
   isTransient?: boolean;
+  /** Polls while the app is visible and online. */
+  refreshIntervalMs?: number;
 }
 
 export interface Query<Reply> {
@@ -30,7 +32,7 @@ function isAccessLost(error: unknown): boolean {
 export function useQuery<Input extends object, Reply>(
   route: Route<Input, Reply>,
   input: NoInfer<Input> | null,
-  { applyWrite, isTransient }: QueryOptions<NoInfer<Reply>> = {},
+  { applyWrite, isTransient, refreshIntervalMs }: QueryOptions<NoInfer<Reply>> = {},
 ): Query<Reply> {
   const { clock } = useServices();
   const { client, replyCache } = useAccount();
@@ -60,6 +62,7 @@ export function useQuery<Input extends object, Reply>(
   } = useSWR<CachedReply<Reply>, unknown>(queryKey, fetchReply, {
     fallbackData,
     keepPreviousData: isTransient,
+    refreshInterval: refreshIntervalMs,
     shouldRetryOnError: (cause) => !isAccessLost(cause),
   });
 

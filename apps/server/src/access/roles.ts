@@ -4,20 +4,22 @@ import type { Database } from '../db/schema';
 import type { Caller } from '../features/accounts/sign-ins';
 import { definePolicy } from './define-policy';
 
-export function requireMember(caller: Caller, academyId: string): Role {
+type RoleHolder = Pick<Caller, 'roles'>;
+
+export function requireMember(caller: RoleHolder, academyId: string): Role {
   const role = caller.roles[academyId];
   if (!role) throw createForbiddenError('Você não faz parte desta academia.');
   return role;
 }
 
-export function requireStaff(caller: Caller, academyId: string): Role {
+export function requireStaff(caller: RoleHolder, academyId: string): Role {
   const role = requireMember(caller, academyId);
   if (!isStaffRole(role))
     throw createForbiddenError('Só os professores da academia podem fazer isso.');
   return role;
 }
 
-export function requireOwner(caller: Caller, academyId: string): Role {
+export function requireOwner(caller: RoleHolder, academyId: string): Role {
   const role = requireMember(caller, academyId);
   if (role !== 'owner')
     throw createForbiddenError('Só quem é responsável pela academia pode fazer isso.');
@@ -30,6 +32,8 @@ function defineRolePolicy(requireRole: typeof requireMember) {
   );
 }
 
+/** For what every account may read, such as an academy's name and city. */
+export const allowSignedIn = definePolicy<object, undefined>(() => undefined);
 export const allowMembers = defineRolePolicy(requireMember);
 export const allowStaff = defineRolePolicy(requireStaff);
 

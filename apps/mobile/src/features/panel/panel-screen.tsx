@@ -1,5 +1,50 @@
+import { formatCount } from '@diario/core/rules/format';
+import { router } from 'expo-router';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import Settings from 'lucide-react-native/icons/settings';
+import Users from 'lucide-react-native/icons/users';
+import { Badge } from '../../ui/badge';
+import { ListRow, type ListRowProps } from '../../ui/list-row';
+import { RowGroup } from '../../ui/row-frame';
 import { Screen } from '../../ui/screen';
+import { Section } from '../../ui/section';
+import { AcademySelector } from '../academies/academy-selector';
+import { useStaffAcademy } from '../academies/use-selected-academy';
+import { StaffGuard } from './staff-guard';
+
+function PanelLink({ href, ...rowProps }: ListRowProps & { href: string }) {
+  return <ListRow {...rowProps} chevron onPress={() => router.push(href)} />;
+}
 
 export function PanelScreen() {
-  return <Screen title="Painel" />;
+  const selection = useStaffAcademy();
+  return (
+    <StaffGuard title="Painel" back={false}>
+      {({ id, role, pendingCount = 0 }) => (
+        <Screen title="Painel">
+          <AcademySelector selection={selection} />
+          <Section title="Turma">
+            <RowGroup>
+              <PanelLink
+                title="Membros"
+                icon={Users}
+                href="/painel/membros"
+                trailing={pendingCount > 0 && <Badge label={formatCount(pendingCount, 'pedido')} />}
+              />
+            </RowGroup>
+          </Section>
+          <Section title="Academia">
+            <RowGroup>
+              <PanelLink title="Horários" icon={CalendarDays} href={`/academias/${id}/horarios`} />
+              <PanelLink title="Convidar alunos" icon={QrCode} href="/painel/convite" />
+              {role === 'owner' && (
+                <PanelLink title="Ajustes da academia" icon={Settings} href="/painel/ajustes" />
+              )}
+            </RowGroup>
+          </Section>
+        </Screen>
+      )}
+    </StaffGuard>
+  );
 }

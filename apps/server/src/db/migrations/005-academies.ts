@@ -3,6 +3,7 @@ create table academies (
   id uuid primary key,
   name text not null,
   city text not null,
+  "searchText" text not null default '',
   disciplines text[] not null,
   "timeZone" text not null,
   "inviteCode" text not null unique,
@@ -17,6 +18,8 @@ create table memberships (
   role text not null,
   status text not null,
   "joinedAt" timestamptz not null,
+  "isRoster" boolean not null default false,
+  check (role = 'student' or not "isRoster"),
   unique ("academyId", "userId")
 );
 create index on memberships ("userId");

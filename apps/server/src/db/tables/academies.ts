@@ -1,16 +1,9 @@
+import type { Academy } from '@diario/core/api/academies';
 import type { Membership } from '@diario/core/api/memberships';
-import type { Timestamp } from '@diario/core/rules/dates';
+import type { Generated } from 'kysely';
 
 export interface AcademyTables {
-  academies: {
-    id: string;
-    name: string;
-    city: string;
-    disciplines: string[];
-    timeZone: string;
-    inviteCode: string;
-    ownerId: string | null;
-    createdAt: Timestamp;
-  };
-  memberships: Membership;
+  /** `searchText` is the normalized name and city. */
+  academies: Academy & { searchText: Generated<string> };
+  memberships: Omit<Membership, 'isRoster'> & { isRoster: Generated<boolean> };
 }

@@ -94,6 +94,22 @@ export class LockedDiary implements RowContext {
     return row as RowByTable[Table];
   }
 
+  /** Applies the same `changes` to this user's rows among `ids`, in one statement. */
+  async updateRows<Table extends TableName>(
+    table: Table,
+    ids: readonly string[],
+    changes: Partial<RowByTable[Table]>,
+  ): Promise<void> {
+    const version = sql<number>`${this.takeVersions(ids.length)} + targets.ordinal - 1`;
+    await this.genericDb
+      .updateTable<TableName>(table)
+      .set({ ...changes, version, updatedAt: this.savedAt })
+      .where('id', '=', sql<string>`targets."rowId"`)
+      .where(getOwnerColumn(table), '=', this.userId)
+      .from(sql`unnest(${ids}::uuid[]) with ordinality`.as(sql`targets("rowId", ordinal)`))
+      .execute();
+  }
+
   /** Succeeds for a row that is already deleted, and throws 404 for one that was never this user's. */
   async deleteRow(table: TableName, id: string): Promise<void> {
     const deletedCount = await this.deleteRows(table, [id]);

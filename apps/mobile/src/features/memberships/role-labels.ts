@@ -1,0 +1,7 @@
+import type { Role } from '@diario/core/api/memberships';
+
+export const ROLE_LABELS: Record<Role, string> = {
+  student: 'Aluno',
+  instructor: 'Professor',
+  owner: 'Responsável',
+};

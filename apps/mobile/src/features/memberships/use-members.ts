@@ -1,0 +1,46 @@
+import { membershipRoutes, type Member } from '@diario/core/api/memberships';
+import {
+  matchesSearchTerms,
+  normalizeForSearch,
+  parseSearchTerms,
+} from '@diario/core/rules/search';
+import { useMemo } from 'react';
+import { useQuery } from '../../data/use-query';
+
+const nameCollator = new Intl.Collator('pt-BR');
+
+function listByStatus(members: Member[], status: Member['status']): Member[] {
+  return members
+    .filter((member) => member.status === status)
+    .sort((first, second) => nameCollator.compare(first.displayName, second.displayName));
+}
+
+/** Each list is sorted by name. Only staff get `requests`, `archived` and roster entries. */
+export function useMembers(academyId: string | undefined, refreshIntervalMs?: number) {
+  const query = useQuery(membershipRoutes.listMembers, academyId ? { academyId } : null, {
+    refreshIntervalMs,
+  });
+  const items = query.data?.items;
+  const lists = useMemo(
+    () => ({
+      members: listByStatus(items ?? [], 'active'),
+      requests: listByStatus(items ?? [], 'pending'),
+      archived: listByStatus(items ?? [], 'removed'),
+    }),
+    [items],
+  );
+  return { ...lists, query };
+}
+
+/** Filters `people` by the library's search rules. */
+export function useNameSearch<Item extends { displayName: string }>(
+  people: readonly Item[],
+  searchText: string,
+): Item[] {
+  return useMemo(() => {
+    const terms = parseSearchTerms(searchText);
+    return people.filter(({ displayName }) =>
+      matchesSearchTerms(normalizeForSearch(displayName), terms),
+    );
+  }, [people, searchText]);
+}

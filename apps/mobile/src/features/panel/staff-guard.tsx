@@ -1,0 +1,35 @@
+import { router } from 'expo-router';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import { Fragment, type ReactNode } from 'react';
+import { QueryFallback } from '../../data/query-fallback';
+import { EmptyState } from '../../ui/empty-state';
+import { Screen } from '../../ui/screen';
+import type { MyAcademy } from '../academies/use-my-academies';
+import { useStaffAcademy } from '../academies/use-selected-academy';
+
+interface StaffGuardProps {
+  /** The title of the screen shown while there is no academy. */
+  title: string;
+  back?: boolean;
+  children: (academy: MyAcademy) => ReactNode;
+}
+
+/** Renders a panel screen for the selected academy, or says why there is none. */
+export function StaffGuard({ title, back = true, children }: StaffGuardProps) {
+  const { academy, query } = useStaffAcademy();
+  if (academy) return <Fragment key={academy.id}>{children(academy)}</Fragment>;
+  return (
+    <Screen title={title} back={back}>
+      {query.data ? (
+        <EmptyState
+          icon={ClipboardList}
+          title="O painel é dos professores"
+          message="Cadastre sua academia ou peça a quem é responsável por ela para mudar seu papel."
+          action={{ label: 'Minhas academias', onPress: () => router.push('/academias') }}
+        />
+      ) : (
+        <QueryFallback query={query} />
+      )}
+    </Screen>
+  );
+}

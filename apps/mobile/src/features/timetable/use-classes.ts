@@ -1,0 +1,40 @@
+import { sessionRoutes, type Session } from '@diario/core/api/timetable';
+import type { LocalDate } from '@diario/core/rules/dates';
+import { listClassesOn, type ScheduledClass } from '@diario/core/rules/timetable';
+import { useMemo } from 'react';
+import { useQuery } from '../../data/use-query';
+import { useMyAcademies, type MyAcademy } from '../academies/use-my-academies';
+
+export type AcademySession = Session & { academy: MyAcademy };
+
+export type AcademyClass = AcademySession & ScheduledClass;
+
+/** The timetables of all the user's academies, from one query that is kept for offline use. */
+export function useSessions(refreshIntervalMs?: number) {
+  const { academies } = useMyAcademies();
+  const query = useQuery(sessionRoutes.list, academies.length > 0 ? {} : null, {
+    refreshIntervalMs,
+  });
+  const items = query.data?.items;
+  const sessions = useMemo<AcademySession[]>(
+    () =>
+      (items ?? []).flatMap((session) => {
+        const academy = academies.find(({ id }) => id === session.academyId);
+        return academy ? { ...session, academy } : [];
+      }),
+    [items, academies],
+  );
+  return { sessions, query };
+}
+
+/** The classes of all the user's academies on `date`, by start time, cancelled ones included. */
+export function useScheduleOn(date: LocalDate): AcademyClass[] {
+  const { sessions } = useSessions();
+  return useMemo(() => listClassesOn(sessions, date), [sessions, date]);
+}
+
+/** The classes that take place on `date`. */
+export function useClassesOn(date: LocalDate): AcademyClass[] {
+  const schedule = useScheduleOn(date);
+  return useMemo(() => schedule.filter(({ isCancelled }) => !isCancelled), [schedule]);
+}

@@ -1,0 +1,16 @@
+import { createNotFoundError } from '@diario/core/api/errors';
+import { definePolicy } from './define-policy';
+import { requireStaff } from './roles';
+
+/** Grants the session, locked for the rest of the transaction. It may be a deleted one. */
+export const allowSessionChange = definePolicy(async ({ id }: { id: string }, { db, caller }) => {
+  const session = await db
+    .selectFrom('sessions')
+    .selectAll()
+    .where('id', '=', id)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  if (!session) throw createNotFoundError('Não encontramos essa aula.');
+  requireStaff(caller, session.academyId);
+  return session;
+});

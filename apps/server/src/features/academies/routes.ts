@@ -1,0 +1,62 @@
+import { academyRoutes } from '@diario/core/api/academies';
+import { allowAcademyChange, allowAcademyClosure } from '../../access/academy-access';
+import { allowOwnData } from '../../access/diary-access';
+import { allowSignedIn } from '../../access/roles';
+import type { Router } from '../../http/router';
+import { transferOwnership } from '../memberships/changes';
+import { listMemberUserIds } from '../memberships/queries';
+import { closeAcademy } from './closure';
+import {
+  createAcademy,
+  generateInviteCode,
+  getAcademySummary,
+  searchAcademies,
+  updateAcademy,
+} from './queries';
+
+export function registerAcademyRoutes(router: Router): void {
+  router.addWriteRoute(academyRoutes.create, allowOwnData, (input, context) =>
+    createAcademy(context, input),
+  );
+
+  router.addRoute(academyRoutes.search, allowSignedIn, async ({ q = '' }, { db }) => ({
+    items: await searchAcademies(db, q),
+    next: null,
+  }));
+
+  router.addRoute(academyRoutes.getByInviteCode, allowSignedIn, ({ inviteCode }, { db }) =>
+    getAcademySummary(db, { inviteCode }),
+  );
+
+  router.addWriteRoute(academyRoutes.update, allowAcademyChange, ({ id, ...changes }, { db }) =>
+    updateAcademy(db, id, changes),
+  );
+
+  router.addWriteRoute(academyRoutes.renewInviteCode, allowAcademyChange, ({ id }, { db }) =>
+    updateAcademy(db, id, { inviteCode: generateInviteCode() }),
+  );
+
+  router.addWriteRoute(
+    academyRoutes.transfer,
+    allowAcademyChange,
+    async ({ id, userId }, context) => {
+      await transferOwnership(context, id, userId);
+      return {};
+    },
+    { listOtherUserIds: ({ userId }) => [userId] },
+  );
+
+  router.addWriteRoute(
+    academyRoutes.close,
+    allowAcademyClosure,
+    async ({ id }, context) => {
+      if (context.grant.academyExists) await closeAcademy(context, id);
+      return {};
+    },
+    {
+      // A request that the policy will refuse must not lock every member's diary first.
+      listOtherUserIds: ({ id }, { db, caller }) =>
+        caller.roles[id] === 'owner' ? listMemberUserIds(db, id) : [],
+    },
+  );
+}

@@ -1,0 +1,16 @@
+import { normalizeForSearch } from './search';
+
+export const INVITE_CODE_LENGTH = 8;
+
+/** Omits the look-alikes 0/O/Q, 1/I/L, 2/Z, 5/S, 8/B and U/V. */
+export const INVITE_CODE_ALPHABET = 'ACDEFGHJKMNPRTWXY34679';
+
+export function normalizeInviteCode(text: string): string {
+  return normalizeForSearch(text).toUpperCase();
+}
+
+/** "ACDE-FGHJ" */
+export function formatInviteCode(inviteCode: string): string {
+  const middle = INVITE_CODE_LENGTH / 2;
+  return `${inviteCode.slice(0, middle)}-${inviteCode.slice(middle)}`;
+}
