@@ -19,6 +19,7 @@ export function createTestServices({ clock, client, store, credentials }) {
     createClient: () => client,
     openStore: async () => store,
     credentials: createMemoryCredentialStore(credentials),
+    shareText: jest.fn(async () => 'sheet'),
     network: new Observable('unmetered'),
     subscribeToFocus: () => () => undefined,
     applyAppearance: jest.fn(),

@@ -6,6 +6,7 @@ import { applyAppearance } from './phone/appearance';
 import { credentialStore } from './phone/credential-store';
 import { subscribeToFocus } from './phone/focus';
 import { observeNetwork } from './phone/network';
+import { shareText } from './phone/share';
 import { createSqliteStore } from './phone/sqlite-store';
 import type { Services } from './services';
 
@@ -17,6 +18,7 @@ export function createServices(serverUrl: string): Services {
     createClient: (getToken) => createHttpClient({ serverUrl, getToken, fetch }),
     openStore: async (userId) => createSqliteStore(await openDatabaseAsync(`diario-${userId}.db`)),
     credentials: credentialStore,
+    shareText,
     network: observeNetwork(),
     subscribeToFocus,
     applyAppearance,

@@ -7,6 +7,7 @@ import { credentialStore } from './web/credential-store';
 import { subscribeToFocus } from './web/focus';
 import { openIndexedDbStore } from './web/indexed-db-store';
 import { observeNetwork } from './web/network';
+import { shareText } from './web/share';
 import { createTabCoordinator } from './web/tab-coordinator';
 
 export function createServices(serverUrl: string): Services {
@@ -18,6 +19,7 @@ export function createServices(serverUrl: string): Services {
     openStore: (userId) => openIndexedDbStore(`diario-${userId}`),
     createTabCoordinator,
     credentials: credentialStore,
+    shareText,
     network: observeNetwork(),
     subscribeToFocus,
     applyAppearance,

@@ -20,6 +20,9 @@ export interface CredentialStore {
 /** "metered" is mobile data. A connection of unknown type counts as unmetered. */
 export type NetworkState = 'offline' | 'metered' | 'unmetered';
 
+/** A browser without the Web Share API copies to the clipboard instead. */
+export type ShareMethod = 'sheet' | 'clipboard';
+
 /** What the entry point injects into the app. A service that a platform lacks is absent. */
 export interface Services {
   serverUrl: string;
@@ -29,6 +32,8 @@ export interface Services {
   openStore: (userId: string) => Promise<DeviceStore>;
   createTabCoordinator?: (userId: string) => TabCoordinator;
   credentials: CredentialStore;
+  /** Also resolves when the user dismisses the share sheet. */
+  shareText: (text: string) => Promise<ShareMethod>;
   network: Observable<NetworkState>;
   /** Notifies when the app returns to the foreground. */
   subscribeToFocus: (listener: () => void) => () => void;

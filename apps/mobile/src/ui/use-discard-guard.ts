@@ -34,17 +34,22 @@ function guardBrowserNavigation(): () => void {
 
 /**
  * Asks before the route is left while `isDirty`. After a save, call the returned `allowLeave`
- * and then navigate.
+ * and then navigate. `onDiscard` runs when the user chooses to leave without saving.
  */
-export function useDiscardGuard(isDirty: boolean) {
+export function useDiscardGuard(isDirty: boolean, onDiscard?: () => unknown) {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const isLeaveAllowed = useRef(false);
 
   usePreventRemove(isDirty, ({ data }) => {
     const leaveRoute = () => navigation.dispatch(data.action);
+    async function confirmDiscard() {
+      if (!(await confirm(DISCARD_PROMPT))) return;
+      onDiscard?.();
+      leaveRoute();
+    }
     if (isLeaveAllowed.current) leaveRoute();
-    else void confirm(DISCARD_PROMPT).then((isConfirmed) => isConfirmed && leaveRoute());
+    else void confirmDiscard();
   });
 
   useFocusEffect(

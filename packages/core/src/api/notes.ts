@@ -1,4 +1,4 @@
-import { object } from 'yup';
+import { object, type InferType } from 'yup';
 import { clampToNow, type Timestamp } from '../rules/dates';
 import { MAX_LENGTH } from '../rules/limits';
 import type { DiaryRow, RowContext } from './diary-row';
@@ -45,6 +45,8 @@ export const noteSchema = object({
     .transform(transformString(addDefaultScheme))
     .matches(/^https?:\/\/[^\s/?#.]+\.[^\s/?#]\S*$/i, 'Use um link que comece com http ou https.'),
 });
+
+export type NoteContent = InferType<typeof noteSchema>;
 
 export const noteRoutes = {
   create: defineQueuedRoute({

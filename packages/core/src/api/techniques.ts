@@ -1,4 +1,4 @@
-import { array, object } from 'yup';
+import { array, object, type InferType } from 'yup';
 import { clampToNow, type Timestamp } from '../rules/dates';
 import { MAX_LENGTH, MAX_LINKED_TECHNIQUES, MAX_TAGS } from '../rules/limits';
 import type { DiaryRow, RowContext } from './diary-row';
@@ -58,6 +58,8 @@ export interface Technique extends DiaryRow {
   counterIds: string[];
   /** Set only on a copy. A name rather than an id, since the copy outlives the sender's account. */
   receivedFromName: string | null;
+  /** The technique that this one is a copy of. */
+  copiedFromId: string | null;
   /** True for a copy that the recipient has not opened. */
   isUnread: boolean;
   createdAt: Timestamp;
@@ -75,6 +77,8 @@ export const techniqueContentSchema = object({
   description: defineOptionalText(MAX_LENGTH.description),
 });
 
+export type TechniqueContent = InferType<typeof techniqueContentSchema>;
+
 export const techniqueSchema = techniqueContentSchema.shape({
   visibility: visibilityField,
   academyId: idField.nullable(),
@@ -88,10 +92,14 @@ export const techniqueRoutes = {
   create: defineQueuedRoute({
     id: 'POST /techniques',
     label: 'Técnica',
-    // `receivedFromName` is accepted so that a device can restore a copy that the server lost.
+    // A copy's origin is accepted so that a device can restore a copy that the server lost.
     schema: techniqueSchema
       .concat(idSchema)
-      .shape({ createdAt: timestampField, receivedFromName: defineOptionalText(MAX_LENGTH.name) }),
+      .shape({
+        createdAt: timestampField,
+        receivedFromName: defineOptionalText(MAX_LENGTH.name),
+        copiedFromId: idField.nullable(),
+      }),
     reply: defineReply<Technique>(201),
   }),
   update: defineQueuedRoute({
@@ -123,6 +131,7 @@ export function buildTechnique(
     followUpIds: [],
     counterIds: [],
     receivedFromName: null,
+    copiedFromId: null,
     isUnread: false,
     ...input,
     ownerId: userId,

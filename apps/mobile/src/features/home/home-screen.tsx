@@ -4,6 +4,7 @@ import Check from 'lucide-react-native/icons/check';
 import { useToday } from '../../data/use-today';
 import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
+import { ReviewSection } from '../techniques/review-section';
 import { WeekCard } from './week-card';
 
 export function HomeScreen() {
@@ -15,6 +16,7 @@ export function HomeScreen() {
       footer={<Button label="Check-in" icon={Check} onPress={() => router.navigate('/check-in')} />}
     >
       <WeekCard />
+      <ReviewSection />
     </Screen>
   );
 }

@@ -14,6 +14,7 @@ create table techniques (
   "followUpIds" uuid[] not null,
   "counterIds" uuid[] not null,
   "receivedFromName" text,
+  "copiedFromId" uuid,
   "isUnread" boolean not null,
   "createdAt" timestamptz not null,
   "updatedAt" timestamptz not null,

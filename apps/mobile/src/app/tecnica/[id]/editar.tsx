@@ -1,0 +1,1 @@
+export { EditTechniqueScreen as default } from '../../../features/techniques/edit-technique-screen';

@@ -1,0 +1,1 @@
+export { NewTechniqueScreen as default } from '../../features/techniques/new-technique-screen';

@@ -1,0 +1,50 @@
+import { formatCount } from '@diario/core/rules/format';
+import type { RepertoireCell } from '@diario/core/rules/repertoire';
+import { View } from 'react-native';
+import { Text } from '../../ui/text';
+import { createThemedStyles, radii } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { formatCellTitle } from './labels';
+
+/** A cell with this many techniques is drawn in the full accent colour. */
+const SOLID_COUNT = 3;
+
+export function GridCell({ cell, onPress }: { cell: RepertoireCell; onPress: () => void }) {
+  const styles = useStyles();
+  const count = cell.techniques.length;
+  const contents = count === 0 ? 'nenhuma técnica, adicionar' : formatCount(count, 'técnica');
+  const isSolid = count >= SOLID_COUNT;
+  return (
+    <Touchable
+      label={`${formatCellTitle(cell)}: ${contents}`}
+      onPress={onPress}
+      style={styles.target}
+    >
+      {count === 0 ? (
+        <View style={[styles.surface, styles.empty]}>
+          <Text tone="muted">+</Text>
+        </View>
+      ) : (
+        <View style={[styles.surface, isSolid ? styles.solid : styles.tinted]}>
+          <Text variant="bodyStrong" tone={isSolid ? 'onAccent' : 'accent'}>
+            {count}
+          </Text>
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  target: { flex: 1, padding: 2 },
+  surface: {
+    minHeight: 42,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.md,
+    borderWidth: 1,
+  },
+  empty: { borderStyle: 'dashed', borderColor: colors.outline },
+  tinted: { borderColor: colors.accentMuted, backgroundColor: colors.accentTint },
+  solid: { borderColor: colors.accent, backgroundColor: colors.accent },
+}));

@@ -1,0 +1,75 @@
+import type { Technique } from '@diario/core/api/techniques';
+import { deduplicateNames } from '@diario/core/rules/search';
+import {
+  filterByDiscipline,
+  listUsedDisciplines,
+  listUsedPositions,
+  listUsedTags,
+} from '@diario/core/rules/technique-names';
+import type { TechniqueFilters } from '@diario/core/rules/technique-search';
+import { memo } from 'react';
+import { ChipRow } from '../../ui/chip-group';
+import { SelectChip } from '../../ui/select-chip';
+
+const collator = new Intl.Collator('pt-BR');
+
+interface FilterChipProps {
+  label: string;
+  names: readonly string[];
+  value: string | undefined;
+  onChange: (name: string | undefined) => void;
+}
+
+function FilterChip({ label, names, value, onChange }: FilterChipProps) {
+  // The selected name stays listed after its last technique is gone, so that it can be cleared.
+  const sortedNames = deduplicateNames(value ? [value, ...names] : names).sort(collator.compare);
+  if (sortedNames.length === 0) return null;
+  return (
+    <SelectChip
+      label={label}
+      options={sortedNames.map((name) => ({ value: name, label: name }))}
+      value={value}
+      onChange={onChange}
+      onClear={() => onChange(undefined)}
+    />
+  );
+}
+
+interface LibraryFiltersProps {
+  techniques: readonly Technique[];
+  filters: TechniqueFilters;
+  onChange: (filters: TechniqueFilters) => void;
+}
+
+/** Memoized, so that typing a search does not list the options again. */
+export const LibraryFilters = memo(function LibraryFilters({
+  techniques,
+  filters,
+  onChange,
+}: LibraryFiltersProps) {
+  const inDiscipline = filters.discipline
+    ? filterByDiscipline(techniques, filters.discipline)
+    : techniques;
+  return (
+    <ChipRow role="group" aria-label="Filtros">
+      <FilterChip
+        label="Modalidade"
+        names={listUsedDisciplines(techniques)}
+        value={filters.discipline}
+        onChange={(discipline) => onChange({ ...filters, discipline })}
+      />
+      <FilterChip
+        label="Posição"
+        names={listUsedPositions(inDiscipline)}
+        value={filters.position}
+        onChange={(position) => onChange({ ...filters, position })}
+      />
+      <FilterChip
+        label="Tags"
+        names={listUsedTags(inDiscipline)}
+        value={filters.tag}
+        onChange={(tag) => onChange({ ...filters, tag })}
+      />
+    </ChipRow>
+  );
+});
