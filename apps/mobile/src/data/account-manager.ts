@@ -2,12 +2,14 @@ import { accountRoutes, type Credentials } from '@diario/core/api/accounts';
 import { DAY_MS } from '@diario/core/rules/clock';
 import { Observable } from '@diario/core/sync/observable';
 import type { Services } from '../platform/services';
-import { clearAccountData, openAccount, type Account } from './account';
+import { clearAccountData, eraseAccountData, openAccount, type Account } from './account';
+
+type SignOutReason = 'tokenRefused' | 'accountDeleted';
 
 export type AuthState =
   | { status: 'loading' }
   | { status: 'storageFailed' }
-  | { status: 'signedOut'; isTokenRefused?: boolean }
+  | { status: 'signedOut'; reason?: SignOutReason }
   | { status: 'signedIn'; account: Account };
 
 /** Opens and closes the account that the stored credentials name. */
@@ -42,8 +44,7 @@ export class AccountManager {
     await this.loadAccount();
   }
 
-  /** `clearData` runs once no request can write to the account's store any more. */
-  async signOut(clearData: (account: Account) => Promise<void> = clearAccountData): Promise<void> {
+  async signOut(): Promise<void> {
     const account = this.getAccount();
     if (!account) return;
     const token = account.token.getValue();
@@ -52,13 +53,12 @@ export class AccountManager {
       .createClient(() => token)
       .call(accountRoutes.signOut, {})
       .catch(() => undefined);
-    this.closeAccount();
-    try {
-      await this.services.credentials.save(null);
-      await clearData(account);
-    } finally {
-      this.state.setValue({ status: 'signedOut' });
-    }
+    await this.leaveAccount(() => clearAccountData(account));
+  }
+
+  /** Call once the server has deleted `account`, whose token may already have been refused. */
+  removeDeletedAccount(account: Account): Promise<void> {
+    return this.leaveAccount(() => eraseAccountData(account), 'accountDeleted');
   }
 
   /** Replaces a token that is over a day old, so that one in regular use never expires. */
@@ -88,8 +88,22 @@ export class AccountManager {
   /** Keeps the whole store, queue included, for the next sign-in. */
   private async handleRefusedToken(): Promise<void> {
     this.closeAccount();
-    this.state.setValue({ status: 'signedOut', isTokenRefused: true });
+    this.state.setValue({ status: 'signedOut', reason: 'tokenRefused' });
     await this.services.credentials.save(null);
+  }
+
+  /** `clearData` runs once no request can write to the account's store any more. */
+  private async leaveAccount(
+    clearData: () => Promise<void>,
+    reason?: SignOutReason,
+  ): Promise<void> {
+    this.closeAccount();
+    try {
+      await this.services.credentials.save(null);
+      await clearData();
+    } finally {
+      this.state.setValue({ status: 'signedOut', reason });
+    }
   }
 
   private closeAccount(): void {

@@ -1,7 +1,7 @@
-import { useMemo, type ReactNode } from 'react';
-import { SWRConfig } from 'swr';
+import type { ReactNode } from 'react';
 import type { Account } from './account';
-import { AccountContext, useServices } from './contexts';
+import { AccountContext } from './contexts';
+import { QueryProvider } from './query-provider';
 import { useSyncScheduler } from './use-sync';
 
 function SyncScheduler() {
@@ -9,28 +9,14 @@ function SyncScheduler() {
   return null;
 }
 
-/** Gives `account` its own SWR cache, fed by the platform's focus and network events. */
+/** Gives `account` its own SWR cache, and keeps its diary in sync. */
 export function AccountProvider({ account, children }: { account: Account; children: ReactNode }) {
-  const { network, subscribeToFocus } = useServices();
-  const swrConfig = useMemo(() => {
-    const isOnline = () => network.getValue() !== 'offline';
-    return {
-      provider: () => new Map(),
-      isOnline,
-      initFocus: subscribeToFocus,
-      initReconnect: (revalidate: () => void) =>
-        network.subscribe(() => {
-          if (isOnline()) revalidate();
-        }),
-    };
-  }, [network, subscribeToFocus]);
-
   return (
     <AccountContext value={account}>
-      <SWRConfig key={account.userId} value={swrConfig}>
+      <QueryProvider key={account.userId}>
         <SyncScheduler />
         {children}
-      </SWRConfig>
+      </QueryProvider>
     </AccountContext>
   );
 }

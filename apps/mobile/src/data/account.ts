@@ -67,3 +67,8 @@ export async function clearAccountData({ synchronizer, diary, store }: Account):
   await synchronizer.runExclusive(() => diary.clearSyncedData());
   await store.clear(DISPOSABLE_PREFIX);
 }
+
+/** Deletes everything that the device holds for the account, unsent writes included. */
+export async function eraseAccountData({ synchronizer, store }: Account): Promise<void> {
+  await synchronizer.runExclusive(() => store.clear(''));
+}

@@ -5,7 +5,9 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import { applyAppearance } from './phone/appearance';
 import { credentialStore } from './phone/credential-store';
 import { subscribeToFocus } from './phone/focus';
+import { createGoogleService } from './phone/google';
 import { observeNetwork } from './phone/network';
+import { createReminderService } from './phone/reminders';
 import { shareText } from './phone/share';
 import { createSqliteStore } from './phone/sqlite-store';
 import type { Services } from './services';
@@ -18,6 +20,8 @@ export function createServices(serverUrl: string): Services {
     createClient: (getToken) => createHttpClient({ serverUrl, getToken, fetch }),
     openStore: async (userId) => createSqliteStore(await openDatabaseAsync(`diario-${userId}.db`)),
     credentials: credentialStore,
+    google: createGoogleService(process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID),
+    reminders: createReminderService(),
     shareText,
     network: observeNetwork(),
     subscribeToFocus,

@@ -5,6 +5,7 @@ import type { Services } from './services';
 import { applyAppearance } from './web/appearance';
 import { credentialStore } from './web/credential-store';
 import { subscribeToFocus } from './web/focus';
+import { createGoogleService } from './web/google';
 import { openIndexedDbStore } from './web/indexed-db-store';
 import { observeNetwork } from './web/network';
 import { shareText } from './web/share';
@@ -19,6 +20,7 @@ export function createServices(serverUrl: string): Services {
     openStore: (userId) => openIndexedDbStore(`diario-${userId}`),
     createTabCoordinator,
     credentials: credentialStore,
+    google: createGoogleService(),
     shareText,
     network: observeNetwork(),
     subscribeToFocus,

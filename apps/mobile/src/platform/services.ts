@@ -5,6 +5,8 @@ import type { Clock } from '@diario/core/rules/clock';
 import type { Timestamp } from '@diario/core/rules/dates';
 import type { DeviceStore, TabCoordinator } from '@diario/core/sync/device-store';
 import type { Observable } from '@diario/core/sync/observable';
+import type { GoogleService } from './google';
+import type { ReminderService } from './reminders';
 
 export interface StoredCredentials extends Credentials {
   issuedAt: Timestamp;
@@ -32,6 +34,8 @@ export interface Services {
   openStore: (userId: string) => Promise<DeviceStore>;
   createTabCoordinator?: (userId: string) => TabCoordinator;
   credentials: CredentialStore;
+  google?: GoogleService;
+  reminders?: ReminderService;
   /** Also resolves when the user dismisses the share sheet. */
   shareText: (text: string) => Promise<ShareMethod>;
   network: Observable<NetworkState>;

@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import { SHEET_ROUTE_OPTIONS } from '../../ui/route-sheet';
 import { ScreenBannerContext } from '../../ui/screen';
+import { ReminderScheduler } from '../reminders/reminder-scheduler';
 import { SyncBanner } from '../sync-status/sync-banner';
 
 /** The routes, by file path under app/, that render a `RouteSheet`. */
@@ -10,6 +11,7 @@ const SHEET_ROUTES = ['check-in', 'graduacao'];
 export function AppStack() {
   return (
     <ScreenBannerContext value={<SyncBanner />}>
+      <ReminderScheduler />
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Screen name="(tabs)" />
         {SHEET_ROUTES.map((name) => (

@@ -4,6 +4,7 @@ import { allowOwnData } from '../../access/diary-access';
 import type { Router } from '../../http/router';
 import type { Services } from '../../services';
 import { sendCode } from './codes';
+import { deleteAccount, listGradedUserIds } from './deletion';
 import { createIdTokenVerifier, signInWithGoogle } from './google';
 import { setPassword, signInWithPassword } from './passwords';
 import { deleteSignIn, renewSignIn } from './sign-ins';
@@ -50,4 +51,14 @@ export function registerAccountRoutes(router: Router): void {
     const user = await findUser(db, { id: caller.userId });
     return { email: user?.email ?? null };
   });
+
+  router.addWriteRoute(
+    accountRoutes.remove,
+    allowOwnData,
+    async (_input, context) => {
+      await deleteAccount(context);
+      return {};
+    },
+    { listOtherUserIds: (_input, context) => listGradedUserIds(context) },
+  );
 }

@@ -1,0 +1,17 @@
+import { Column } from '../../ui/layout';
+import { Screen } from '../../ui/screen';
+import { AccountSection } from '../accounts/account-section';
+import { ReminderSection } from '../reminders/reminder-section';
+import { ThemeSection } from './theme-section';
+
+export function SettingsScreen() {
+  return (
+    <Screen title="Ajustes" back>
+      <Column gap="xl">
+        <ThemeSection />
+        <ReminderSection />
+        <AccountSection />
+      </Column>
+    </Screen>
+  );
+}
