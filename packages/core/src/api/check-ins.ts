@@ -18,6 +18,8 @@ import { defineQueuedRoute, defineReply, type InputOf } from './route';
 
 export type Attire = 'gi' | 'nogi';
 
+export const ATTIRE_LABELS: Record<Attire, string> = { gi: 'Com kimono', nogi: 'Sem kimono' };
+
 export interface CheckIn extends DiaryRow {
   userId: string;
   academyId: string | null;

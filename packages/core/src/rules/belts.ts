@@ -1,3 +1,4 @@
+import { createRuleError } from '../api/errors';
 import { getBeltLadder, JIU_JITSU_CHILD_LADDER, NO_BELT, type BeltPreset } from './belt-ladders';
 import type { LocalDate, Timestamp } from './dates';
 import { formatCount } from './format';
@@ -82,4 +83,8 @@ export function formatRank(discipline: string, { belt, degree }: Rank): string {
 /** The rank of a beginner in `discipline`. */
 export function getInitialRank(discipline: string): Rank {
   return { belt: getBeltLadder(discipline)?.belts[0]?.name ?? NO_BELT, degree: 0 };
+}
+
+export function assertGradingDateNotInFuture(date: LocalDate, today: LocalDate): void {
+  if (date > today) throw createRuleError('in_future', 'A data não pode estar no futuro.', 'date');
 }

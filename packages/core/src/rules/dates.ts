@@ -75,3 +75,10 @@ export function listWeekDates(date: LocalDate): LocalDate[] {
 export function clampToNow(timestamp: Timestamp | undefined, now: Timestamp): Timestamp {
   return timestamp !== undefined && timestamp < now ? timestamp : now;
 }
+
+/** Every date of the month that contains `date`. */
+export function listMonthDates(date: LocalDate): LocalDate[] {
+  const month = date.slice(0, 7);
+  const dates = Array.from({ length: 31 }, (_, index) => addDays(`${month}-01`, index));
+  return dates.filter((candidate) => candidate.startsWith(month));
+}

@@ -1,4 +1,4 @@
-import { normalizeForSearch } from './search';
+import { isSameName, normalizeForSearch } from './search';
 
 export const DISCIPLINES = [
   'Jiu-Jitsu',
@@ -22,4 +22,14 @@ const DISCIPLINES_BY_KEY = new Map(DISCIPLINES.map((name) => [normalizeForSearch
 /** "jiu jitsu" gives "Jiu-Jitsu"; a name outside the fixed list gives undefined. */
 export function findPresetDiscipline(name: string): PresetDiscipline | undefined {
   return DISCIPLINES_BY_KEY.get(normalizeForSearch(name));
+}
+
+/** Compares each distinct spelling once, since a diary repeats a few names thousands of times. */
+export function filterByDiscipline<Row extends { discipline: string }>(
+  rows: readonly Row[],
+  discipline: string,
+): Row[] {
+  const spellings = [...new Set(rows.map((row) => row.discipline))];
+  const matchingSpellings = new Set(spellings.filter((name) => isSameName(name, discipline)));
+  return rows.filter((row) => matchingSpellings.has(row.discipline));
 }

@@ -1,3 +1,4 @@
+import { differenceInMonths } from 'date-fns/differenceInMonths';
 import { format } from 'date-fns/format';
 import { ptBR } from 'date-fns/locale/pt-BR';
 import { parseISO } from 'date-fns/parseISO';
@@ -59,4 +60,14 @@ export function formatNumber(value: number): string {
 /** "1 treino", "0 treinos", "1.200 treinos" */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+}
+
+/** "12 dias", "4 meses", "2 anos e 3 meses" */
+export function formatTimeSpan(from: LocalDate, to: LocalDate): string {
+  // At noon, because daylight saving can skip midnight.
+  const monthCount = differenceInMonths(parseISO(`${to}T12`), parseISO(`${from}T12`));
+  if (monthCount < 1) return formatCount(Math.max(countDaysBetween(from, to), 0), 'dia');
+  const years = monthCount >= 12 && formatCount(Math.floor(monthCount / 12), 'ano');
+  const months = monthCount % 12 > 0 && formatCount(monthCount % 12, 'mês', 'meses');
+  return [years, months].filter(Boolean).join(' e ');
 }

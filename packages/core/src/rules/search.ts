@@ -28,3 +28,7 @@ export function deduplicateNames(names: Iterable<string>): string[] {
   }
   return [...namesByKey.values()];
 }
+
+export function includesName(names: readonly string[], name: string): boolean {
+  return names.some((candidate) => isSameName(candidate, name));
+}

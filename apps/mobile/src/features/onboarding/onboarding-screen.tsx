@@ -1,66 +1,88 @@
-import { disciplineRoutes } from '@diario/core/api/disciplines';
 import { profileRoutes } from '@diario/core/api/profile';
 import { getBeltLadder } from '@diario/core/rules/belt-ladders';
-import { getInitialRank } from '@diario/core/rules/belts';
-import { toLocalDate } from '@diario/core/rules/dates';
-import { useState } from 'react';
-import { useAccount, useServices } from '../../data/contexts';
-import { ProfileStep, type ProfileAnswers } from './profile-step';
-import { RanksStep, type DisciplineAnswer } from './ranks-step';
+import { useEffect, useState } from 'react';
+import { useController } from 'react-hook-form';
+import { BackHandler, Platform } from 'react-native';
+import { useAccount, useAccountManager } from '../../data/contexts';
+import { useRows } from '../../data/use-diary';
+import { useSchemaForm } from '../../data/use-schema-form';
+import { Button } from '../../ui/button';
+import { Screen } from '../../ui/screen';
+import { SubmitButton } from '../../ui/submit-button';
+import { Text } from '../../ui/text';
+import { BaselineFields } from '../belts/baseline-fields';
+import { ProfileFields } from '../profile/profile-fields';
+import { profileFormSchema, useSaveDisciplines, type ProfileValues } from '../profile/profile-form';
 
-const DEFAULT_ANSWERS: ProfileAnswers = { displayName: '', disciplines: [], weeklyGoal: 3 };
-
-function buildDefaultAnswer(discipline: string): DisciplineAnswer {
-  const { belt, degree } = getInitialRank(discipline);
-  return { discipline, currentBelt: belt, currentDegree: degree };
-}
+const DEFAULT_VALUES = { displayName: '', weeklyGoal: 3, disciplines: [], baselines: [] };
 
 /** Rendered in place of the navigator until the account has a profile. */
 export function OnboardingScreen() {
   const { diary } = useAccount();
-  const { clock, createId } = useServices();
-  const [profile, setProfile] = useState(DEFAULT_ANSWERS);
-  const [ranks, setRanks] = useState<DisciplineAnswer[]>([]);
+  const accountManager = useAccountManager();
+  const saveDisciplines = useSaveDisciplines();
+  // Rows left by an interrupted attempt, which would override the new answers.
+  const staleDisciplines = useRows('disciplines');
   const [step, setStep] = useState<'profile' | 'ranks'>('profile');
+  const { form, submit, errorMessage } = useSchemaForm(
+    profileFormSchema,
+    DEFAULT_VALUES,
+    completeStep,
+  );
+  const { field: baselines } = useController({ control: form.control, name: 'baselines' });
 
-  async function saveAnswers(
-    { displayName, weeklyGoal }: ProfileAnswers,
-    answers: DisciplineAnswer[],
-  ) {
-    // An interrupted attempt may have left disciplines, which would override these answers.
-    for (const id of diary.view.getValue().tables.disciplines.keys()) {
-      await diary.saveWrite(disciplineRoutes.remove, { id });
-    }
-    const baselineDate = toLocalDate(clock.now());
-    for (const answer of answers) {
-      await diary.saveWrite(disciplineRoutes.create, { ...answer, id: createId(), baselineDate });
-    }
+  async function completeStep({ displayName, weeklyGoal, ...values }: ProfileValues) {
+    if (step === 'profile' && values.disciplines.some(getBeltLadder)) return setStep('ranks');
+    await saveDisciplines(values.baselines, staleDisciplines);
     // Last, because the profile's existence ends onboarding.
     await diary.saveWrite(profileRoutes.save, { displayName, weeklyGoal });
   }
 
-  async function submitProfile(answers: ProfileAnswers) {
-    const nextRanks = answers.disciplines.map(
-      (name) => ranks.find(({ discipline }) => discipline === name) ?? buildDefaultAnswer(name),
-    );
-    if (!answers.disciplines.some(getBeltLadder)) return saveAnswers(answers, nextRanks);
-    setProfile(answers);
-    setRanks(nextRanks);
-    setStep('ranks');
+  async function submitProfileStep() {
+    await submit();
+    // An invalid rank blocks the submission, and can only be corrected on its own step.
+    if (
+      form.getFieldState('baselines').invalid &&
+      (await form.trigger(['displayName', 'disciplines']))
+    )
+      setStep('ranks');
   }
 
-  function returnToProfile(answers: DisciplineAnswer[]) {
-    setRanks(answers);
-    setStep('profile');
-  }
+  // The steps are not routes, so Android's back button would otherwise close the app.
+  useEffect(() => {
+    if (Platform.OS !== 'android' || step === 'profile') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      setStep('profile');
+      return true;
+    });
+    return () => subscription.remove();
+  }, [step]);
 
   return step === 'profile' ? (
-    <ProfileStep defaultValues={profile} onSubmit={submitProfile} />
+    <Screen
+      key={step}
+      overline="Boas-vindas"
+      title="Seu diário de treino"
+      actions={<Button variant="plain" label="Sair" onPress={() => accountManager.signOut()} />}
+      footer={
+        <SubmitButton label="Continuar" errorMessage={errorMessage} onPress={submitProfileStep} />
+      }
+    >
+      <Text tone="muted">Conte o que você treina. Dá para mudar tudo depois, no perfil.</Text>
+      <ProfileFields form={form} />
+    </Screen>
   ) : (
-    <RanksStep
-      defaultRanks={ranks}
-      onBack={returnToProfile}
-      onSubmit={(answers) => saveAnswers(profile, answers)}
-    />
+    <Screen
+      key={step}
+      title="Sua graduação hoje"
+      back={() => setStep('profile')}
+      footer={<SubmitButton label="Começar" errorMessage={errorMessage} onPress={submit} />}
+    >
+      <BaselineFields
+        baselines={baselines.value}
+        onChange={baselines.onChange}
+        errors={form.formState.errors.baselines}
+      />
+    </Screen>
   );
 }

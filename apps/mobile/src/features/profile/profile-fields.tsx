@@ -1,31 +1,59 @@
+import { findPresetDiscipline } from '@diario/core/rules/disciplines';
 import { formatCount } from '@diario/core/rules/format';
 import { MAX_LENGTH } from '@diario/core/rules/limits';
+import { deduplicateNames, includesName } from '@diario/core/rules/search';
+import { useController, type UseFormReturn } from 'react-hook-form';
+import { FormTextField } from '../../ui/form-text-field';
 import { listNumberOptions } from '../../ui/option';
 import { SegmentedControl } from '../../ui/segmented-control';
-
-export const DISPLAY_NAME_FIELD_PROPS = {
-  name: 'displayName',
-  label: 'Nome',
-  autoComplete: 'name',
-  autoCapitalize: 'words',
-  maxLength: MAX_LENGTH.name,
-} as const;
+import { buildBaselines } from '../belts/baseline-fields';
+import { MultiDisciplinePicker } from '../belts/discipline-picker';
+import type { ProfileValues } from './profile-form';
 
 const GOAL_OPTIONS = listNumberOptions(1, 7);
 
-interface WeeklyGoalFieldProps {
-  value: number;
-  onChange: (weeklyGoal: number) => void;
+interface ProfileFieldsProps {
+  form: UseFormReturn<ProfileValues>;
+  /** The disciplines that the profile already has, which need no baseline. */
+  savedNames?: readonly string[];
 }
 
-export function WeeklyGoalField({ value, onChange }: WeeklyGoalFieldProps) {
+export function ProfileFields({ form, savedNames = [] }: ProfileFieldsProps) {
+  const { control } = form;
+  const { field: weeklyGoal } = useController({ control, name: 'weeklyGoal' });
+  const { field: disciplines, formState } = useController({ control, name: 'disciplines' });
+  const errors = formState.errors.disciplines;
+
+  function changeDisciplines(names: string[]) {
+    const addedNames = deduplicateNames(
+      names.map((name) => findPresetDiscipline(name) ?? name),
+    ).filter((name) => !includesName(savedNames, name));
+    form.setValue('baselines', buildBaselines(addedNames, form.getValues('baselines')));
+    disciplines.onChange(names);
+  }
+
   return (
-    <SegmentedControl
-      label="Meta semanal"
-      hint={`${formatCount(value, 'dia')} de treino por semana.`}
-      options={GOAL_OPTIONS}
-      value={value}
-      onChange={onChange}
-    />
+    <>
+      <FormTextField
+        control={control}
+        name="displayName"
+        label="Nome"
+        autoComplete="name"
+        autoCapitalize="words"
+        maxLength={MAX_LENGTH.name}
+      />
+      <MultiDisciplinePicker
+        values={disciplines.value}
+        onChange={changeDisciplines}
+        error={errors?.message ?? errors?.find?.(Boolean)?.message}
+      />
+      <SegmentedControl
+        label="Meta semanal"
+        hint={`${formatCount(weeklyGoal.value, 'dia')} de treino por semana.`}
+        options={GOAL_OPTIONS}
+        value={weeklyGoal.value}
+        onChange={weeklyGoal.onChange}
+      />
+    </>
   );
 }

@@ -1,5 +1,61 @@
+import { formatTotals, sumCheckIns } from '@diario/core/rules/totals';
+import { router } from 'expo-router';
+import Search from 'lucide-react-native/icons/search';
+import Settings from 'lucide-react-native/icons/settings';
+import { useProfile } from '../../data/use-diary';
+import { EmptyState } from '../../ui/empty-state';
+import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
+import { HistoryList } from '../check-ins/history-list';
+import { useCheckInsWhileFocused } from '../check-ins/use-check-ins-while-focused';
+import { BeltsCard } from './belts-card';
+import { EditProfileButton } from './edit-profile-button';
+import { ProfileLinks } from './profile-links';
+import { WeeklyChart } from './weekly-chart';
 
 export function ProfileScreen() {
-  return <Screen title="Perfil" />;
+  const profile = useProfile();
+  const checkIns = useCheckInsWhileFocused();
+  if (!profile) return null;
+
+  return (
+    <Screen
+      title={profile.displayName}
+      subtitle={`${formatTotals(sumCheckIns(checkIns))} no tatame`}
+      leading={<EditProfileButton profile={profile} />}
+      actions={
+        <>
+          <IconButton
+            label="Buscar no histórico"
+            icon={Search}
+            onPress={() => router.navigate('/historico')}
+          />
+          <IconButton label="Ajustes" icon={Settings} onPress={() => router.navigate('/ajustes')} />
+        </>
+      }
+      scroll={false}
+    >
+      <HistoryList
+        checkIns={checkIns}
+        header={
+          <>
+            <BeltsCard checkIns={checkIns} />
+            <WeeklyChart checkIns={checkIns} weeklyGoal={profile.weeklyGoal} />
+            <ProfileLinks />
+          </>
+        }
+        empty={
+          <EmptyState
+            title="Nenhum treino ainda"
+            message="Seus check-ins aparecem aqui, mês a mês."
+            action={{
+              label: 'Registrar treino',
+              compact: true,
+              onPress: () => router.navigate('/check-in'),
+            }}
+          />
+        }
+      />
+    </Screen>
+  );
 }

@@ -1,0 +1,56 @@
+import type { CheckIn } from '@diario/core/api/check-ins';
+import { formatMonth } from '@diario/core/rules/format';
+import { buildHistoryItems, type HistoryItem } from '@diario/core/rules/history';
+import { formatTotals } from '@diario/core/rules/totals';
+import { useCallback, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useRequestSync } from '../../data/use-sync';
+import { useToday } from '../../data/use-today';
+import { List, type ListProps } from '../../ui/list';
+import { Section } from '../../ui/section';
+import { spacing } from '../../ui/theme';
+import { HistoryRow } from './history-row';
+
+interface HistoryListProps extends Pick<ListProps<HistoryItem>, 'header' | 'empty' | 'ref'> {
+  checkIns: readonly CheckIn[];
+}
+
+/** Check-ins by month, newest first. */
+export function HistoryList({ checkIns, ...listProps }: HistoryListProps) {
+  const today = useToday();
+  const requestSync = useRequestSync();
+  const items = useMemo(() => buildHistoryItems(checkIns), [checkIns]);
+
+  const renderItem = useCallback(
+    ({ item, index }: { item: HistoryItem; index: number }) =>
+      item.type === 'month' ? (
+        <View style={[styles.month, index === 0 && styles.firstMonth]}>
+          <Section title={formatMonth(item.firstDate)} detail={formatTotals(item.totals)} />
+        </View>
+      ) : (
+        <HistoryRow
+          checkIn={item.checkIn}
+          isFirst={item.isFirst}
+          isLast={item.isLast}
+          today={today}
+        />
+      ),
+    [today],
+  );
+
+  return (
+    <List
+      {...listProps}
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.type}
+      onRefresh={requestSync}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  month: { paddingTop: spacing.xl, paddingBottom: spacing.sm },
+  firstMonth: { paddingTop: spacing.xs },
+});

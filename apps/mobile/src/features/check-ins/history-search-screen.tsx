@@ -1,0 +1,51 @@
+import { formatCount } from '@diario/core/rules/format';
+import { compareCheckIns, searchCheckIns, type HistoryItem } from '@diario/core/rules/history';
+import type { FlashListRef } from '@shopify/flash-list';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useMemo, useRef, useState } from 'react';
+import { useTable } from '../../data/use-diary';
+import { EmptyState } from '../../ui/empty-state';
+import { Screen } from '../../ui/screen';
+import { SearchField } from '../../ui/search-field';
+import { HistoryList } from './history-list';
+import { useCheckInsWhileFocused } from './use-check-ins-while-focused';
+
+export function HistorySearchScreen() {
+  const [query, setQuery] = useState('');
+  const listRef = useRef<FlashListRef<HistoryItem>>(null);
+  const checkIns = useCheckInsWhileFocused();
+  const techniques = useTable('techniques');
+  // Sorted once here, the list's own sort takes linear time on each keystroke.
+  const sorted = useMemo(() => [...checkIns].sort(compareCheckIns), [checkIns]);
+  const matches = useMemo(
+    () => searchCheckIns(sorted, techniques, query),
+    [sorted, techniques, query],
+  );
+
+  function changeQuery(text: string) {
+    setQuery(text);
+    listRef.current?.scrollToTop();
+  }
+
+  return (
+    <Screen title="Histórico" subtitle={formatCount(matches.length, 'treino')} back scroll={false}>
+      <SearchField
+        label="Buscar treinos e anotações"
+        autoFocus
+        value={query}
+        onChangeText={changeQuery}
+      />
+      <HistoryList
+        ref={listRef}
+        checkIns={matches}
+        empty={
+          <EmptyState
+            icon={SearchX}
+            title="Nenhum treino encontrado"
+            message="Busque por modalidade, técnica ou uma palavra da anotação."
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,40 @@
+import {
+  disciplineRoutes,
+  disciplineSchema,
+  type UserDiscipline,
+} from '@diario/core/api/disciplines';
+import { defineNameList, disciplineField } from '@diario/core/api/fields';
+import { profileSchema } from '@diario/core/api/profile';
+import { toLocalDate } from '@diario/core/rules/dates';
+import { array, type InferType } from 'yup';
+import { useAccount, useServices } from '../../data/contexts';
+import type { Baseline } from '../belts/baseline-fields';
+
+const MAX_DISCIPLINE_COUNT = 30;
+
+export const profileFormSchema = profileSchema
+  .pick(['displayName', 'weeklyGoal', 'avatarUrl'])
+  .shape({
+    disciplines: defineNameList(disciplineField, MAX_DISCIPLINE_COUNT)
+      .min(1, 'Escolha pelo menos uma modalidade.')
+      .required(),
+    /** One for each discipline that is being added. */
+    baselines: array(disciplineSchema).required(),
+  });
+
+export type ProfileValues = InferType<typeof profileFormSchema>;
+
+export function useSaveDisciplines() {
+  const { diary } = useAccount();
+  const { clock, createId } = useServices();
+  return async function saveDisciplines(
+    added: readonly Baseline[],
+    removed: readonly UserDiscipline[],
+  ) {
+    for (const { id } of removed) await diary.saveWrite(disciplineRoutes.remove, { id });
+    const baselineDate = toLocalDate(clock.now());
+    for (const baseline of added) {
+      await diary.saveWrite(disciplineRoutes.create, { ...baseline, id: createId(), baselineDate });
+    }
+  };
+}

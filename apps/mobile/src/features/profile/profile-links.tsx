@@ -1,0 +1,33 @@
+import { router, type Href } from 'expo-router';
+import Award from 'lucide-react-native/icons/award';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../ui/button';
+import type { IconComponent } from '../../ui/icon';
+import { Row } from '../../ui/layout';
+
+export function ProfileLinks() {
+  return (
+    <Row wrap>
+      <ProfileLink label="Faixas" icon={Award} href="/faixas" />
+      <ProfileLink label="Evolução" icon={TrendingUp} href="/evolucao" />
+    </Row>
+  );
+}
+
+interface ProfileLinkProps {
+  label: string;
+  icon: IconComponent;
+  href: Href;
+}
+
+function ProfileLink({ href, ...button }: ProfileLinkProps) {
+  return (
+    <View style={styles.link}>
+      <Button {...button} variant="tinted" compact onPress={() => router.navigate(href)} />
+    </View>
+  );
+}
+
+// Two links a line, or one when large text needs the width.
+const styles = StyleSheet.create({ link: { flexGrow: 1, minWidth: '48%' } });
