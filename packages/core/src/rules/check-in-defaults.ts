@@ -1,23 +1,15 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import type { Attire, CheckIn } from '../api/check-ins';
-import { MINUTE_MS } from './clock';
 import { clampToNow, toLocalDate, type LocalDate } from './dates';
 import { filterByDiscipline, findPresetDiscipline } from './disciplines';
 import { compareCheckIns } from './history';
 import { DEFAULT_DURATION_MIN } from './limits';
 import { includesName } from './search';
+import { getMinutesSinceStart, type ScheduledClass } from './timetable';
 
 const MAX_MINUTES_AFTER_CLASS = 120;
 const MAX_MINUTES_BEFORE_CLASS = 30;
-
-interface ScheduledClass {
-  id: string;
-  academyId: string;
-  discipline: string;
-  startTime: string;
-  durationMin: number;
-}
 
 /** What the defaults of a check-in are derived from. */
 export interface CheckInContext {
@@ -36,7 +28,7 @@ function findLatest(checkIns: readonly CheckIn[]): CheckIn | undefined {
 }
 
 /** An unlogged class of the user's disciplines: the last to end, else the one running or next. */
-export function findDefaultClass<Class extends ScheduledClass>(
+export function findDefaultClass<Class extends ScheduledClass & { academy: { timeZone: string } }>(
   todaysClasses: readonly Class[],
   { checkIns, disciplines }: CheckInContext,
   now: Date,
@@ -47,8 +39,7 @@ export function findDefaultClass<Class extends ScheduledClass>(
     .filter(({ discipline }) => includesName(disciplines, discipline))
     .filter(({ id }) => !todaysCheckIns.some(({ sessionId }) => sessionId === id))
     .map((session) => {
-      const startsAt = parseISO(`${today}T${session.startTime}`);
-      const sinceStartMin = Math.floor((now.getTime() - startsAt.getTime()) / MINUTE_MS);
+      const sinceStartMin = getMinutesSinceStart(session, now, session.academy.timeZone);
       return { session, sinceStartMin, sinceEndMin: sinceStartMin - session.durationMin };
     });
 

@@ -1,0 +1,1 @@
+export { GradingSheet as default } from '../features/belts/grading-sheet';

@@ -1,0 +1,1 @@
+export { RefusedWritesScreen as default } from '../features/sync-status/refused-writes-screen';

@@ -1,0 +1,67 @@
+import { ATTIRE_LABELS } from '@diario/core/api/check-ins';
+import {
+  getDefaultsForDiscipline,
+  hasAttire,
+  type CheckInContext,
+} from '@diario/core/rules/check-in-defaults';
+import { useFormState, useWatch } from 'react-hook-form';
+import { ChipGroup } from '../../ui/chip-group';
+import { Column } from '../../ui/layout';
+import { DisciplinePicker } from '../belts/discipline-picker';
+import { TechniquePicker } from '../techniques/technique-picker';
+import { setCheckInValues, type CheckInFieldProps } from './check-in-values';
+import { DurationField } from './duration-field';
+
+const ATTIRE_OPTIONS = (['gi', 'nogi'] as const).map((value) => ({
+  value,
+  label: ATTIRE_LABELS[value],
+}));
+
+/** What was trained, and for how long. */
+export function TrainingFields({ form, context }: CheckInFieldProps & { context: CheckInContext }) {
+  const { control } = form;
+  const { errors } = useFormState({ control });
+  const [discipline, attire, durationMin, techniqueIds = []] = useWatch({
+    control,
+    name: ['discipline', 'attire', 'durationMin', 'techniqueIds'],
+  });
+
+  function selectDiscipline(name: string) {
+    if (name !== discipline) setCheckInValues(form, getDefaultsForDiscipline(name, context));
+  }
+
+  return (
+    <>
+      <Column gap="xs">
+        <DisciplinePicker
+          value={discipline}
+          suggestions={context.disciplines}
+          onChange={selectDiscipline}
+          error={errors.discipline?.message}
+        />
+        {hasAttire(discipline) && (
+          <ChipGroup
+            label="Kimono"
+            hideLabel
+            options={ATTIRE_OPTIONS}
+            value={attire}
+            onChange={(value) => setCheckInValues(form, { attire: value })}
+            onClear={() => setCheckInValues(form, { attire: null })}
+          />
+        )}
+      </Column>
+      <DurationField
+        value={durationMin}
+        onChange={(value) => setCheckInValues(form, { durationMin: value })}
+        error={errors.durationMin?.message}
+      />
+      <TechniquePicker
+        label="Técnicas treinadas"
+        discipline={discipline}
+        value={techniqueIds}
+        onChange={(value) => setCheckInValues(form, { techniqueIds: value })}
+        error={errors.techniqueIds?.message}
+      />
+    </>
+  );
+}
