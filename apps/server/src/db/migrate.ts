@@ -6,6 +6,7 @@ import media from './migrations/004-media';
 import academies from './migrations/005-academies';
 import timetable from './migrations/006-timetable';
 import wall from './migrations/007-wall';
+import wallTriggers from './migrations/007-wall-triggers';
 import type { Database } from './schema';
 
 function defineMigration(statements: string): Migration {
@@ -20,6 +21,7 @@ const MIGRATIONS = {
   '005-academies': defineMigration(academies),
   '006-timetable': defineMigration(timetable),
   '007-wall': defineMigration(wall),
+  '007-wall-triggers': defineMigration(wallTriggers),
 };
 
 /** Kysely holds an advisory lock meanwhile, so servers that start together migrate once. */

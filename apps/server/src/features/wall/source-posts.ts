@@ -1,5 +1,8 @@
 import type { Visibility } from '@diario/core/api/fields';
+import type { LocalDate } from '@diario/core/rules/dates';
+import { sql } from 'kysely';
 import type { DiaryTransaction } from '../sync/diary-transaction';
+import { insertPost } from './posts';
 
 type SourceKind = 'checkin' | 'technique';
 
@@ -8,26 +11,16 @@ interface PostSource {
   id: string;
   visibility: Visibility;
   academyId: string | null;
+  localDate?: LocalDate;
 }
 
 export async function createSourcePost(
-  { db, diary }: DiaryTransaction,
+  transaction: DiaryTransaction,
   kind: SourceKind,
-  { id, visibility, academyId }: PostSource,
+  { id: refId, visibility, academyId, localDate }: PostSource,
 ): Promise<void> {
   if (visibility !== 'academy' || !academyId) return;
-  await db
-    .insertInto('posts')
-    .values({
-      id: crypto.randomUUID(),
-      academyId,
-      authorId: diary.userId,
-      kind,
-      refId: id,
-      createdAt: diary.savedAt,
-    })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+  await insertPost(transaction, { id: crypto.randomUUID(), academyId, kind, refId, localDate });
 }
 
 export async function deleteSourcePost(
@@ -50,5 +43,12 @@ export async function updateSourcePost(
   if (before.visibility !== after.visibility || before.academyId !== after.academyId) {
     await deleteSourcePost(transaction, kind, after.id);
     await createSourcePost(transaction, kind, after);
+  } else if (after.visibility === 'academy') {
+    // Runs even when the date is unchanged, because the update's trigger notifies the sockets.
+    await transaction.db
+      .updateTable('posts')
+      .set({ localDate: after.localDate ?? sql.ref<LocalDate>('localDate') })
+      .where((where) => where.and({ kind, refId: after.id }))
+      .execute();
   }
 }

@@ -1,0 +1,33 @@
+import { commentRoutes } from '@diario/core/api/comments';
+import { createConflictError } from '@diario/core/api/errors';
+import {
+  allowCommentDeletion,
+  allowCommenters,
+  allowCommentReaders,
+} from '../../access/wall-access';
+import { queryJson } from '../../db/json-queries';
+import type { Router } from '../../http/router';
+import { findComment } from './comments';
+import { listComments } from './post-pages';
+import { selectCommentJson } from './post-sql';
+
+export function registerCommentRoutes(router: Router): void {
+  router.addRoute(commentRoutes.list, allowCommentReaders, listComments);
+
+  router.addWriteRoute(commentRoutes.create, allowCommenters, async (input, { db, diary }) => {
+    await db
+      .insertInto('comments')
+      .values({ ...input, authorId: diary.userId, createdAt: diary.savedAt })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+    const comment = await findComment(db, input.id);
+    if (comment?.authorId !== diary.userId) throw createConflictError();
+    return queryJson(db, selectCommentJson(input.id));
+  });
+
+  router.addWriteRoute(commentRoutes.remove, allowCommentDeletion, async (_input, context) => {
+    const { db, grant: comment } = context;
+    if (comment) await db.deleteFrom('comments').where('id', '=', comment.id).execute();
+    return {};
+  });
+}
