@@ -1,16 +1,15 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { createSignIn } from '@diario/server/features/accounts/sign-ins';
-import { insertUser } from '@diario/server/features/accounts/users';
 import { createServer } from '@diario/server/server';
 import { createServices } from '@diario/server/services';
 import { parseSettings } from '@diario/server/settings';
 import { startOpenIdIssuer } from '../../dev/stand-ins/openid-issuer';
 import { startSmtpServer } from '../../dev/stand-ins/smtp-server';
-import { createApiClient, requireSuccess } from './api-client';
+import { createApiClient } from './api-client';
 import { cloneTemplateDatabase } from './template-database';
 import { createTestClock } from './test-clock';
+import { createTestUser } from './test-user';
 
 /** The real server on a free port, with its own database, media directory and stand-ins. */
 export async function startTestServer({
@@ -44,17 +43,6 @@ export async function startTestServer({
   const { app, routes } = createServer(services, webDirectory);
   const url = await app.listen({ host: settings.HOST, port: settings.PORT });
 
-  /** A signed-in account, without the cost of mail and password hashing. A null name skips onboarding. */
-  async function createUser(displayName = 'Ana Costa') {
-    const id = crypto.randomUUID();
-    const email = `${crypto.randomUUID()}@example.com`;
-    await insertUser(services.db, { id, email, createdAt: services.clock.now().toISOString() });
-    const { token } = await createSignIn(services, id);
-    const user = { id, email, displayName, token, ...createApiClient(url, token) };
-    if (displayName) await requireSuccess(user.put('/profile', { displayName, weeklyGoal: 3 }));
-    return user;
-  }
-
   async function close() {
     await app.close();
     await smtpServer.close();
@@ -73,7 +61,7 @@ export async function startTestServer({
     mails,
     issuer,
     visitor: createApiClient(url),
-    createUser,
+    createUser: (displayName?) => createTestUser(services, url, displayName),
     close,
   };
 }
