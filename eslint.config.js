@@ -54,6 +54,7 @@ export default defineConfig(
     plugins: { 'react-hooks': reactHooks },
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
   },
+  { files: ['**/*.cjs'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   restrictImports(['packages/core/**'], [SERVER, MOBILE, RUNTIMES]),
   restrictImports(['apps/server/**'], [MOBILE, POLICY_FACTORY]),
   restrictImports(['apps/mobile/**'], [SERVER]),

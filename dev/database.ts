@@ -1,11 +1,14 @@
 import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
+import { loadEnvironmentFile } from '@diario/server/environment-file';
 import pg from 'pg';
 
+const DEVELOPMENT_DATABASE_NAME = 'diario_dev';
 const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/tmp'];
 
 /** `DATABASE_URL`, or the local server as `psql` reaches it. */
 export function getPostgresUrl(): string {
+  loadEnvironmentFile();
   const { DATABASE_URL, PGHOST, PGPORT = '5432', PGUSER = userInfo().username } = process.env;
   if (DATABASE_URL) return DATABASE_URL;
   const socketDirectory = SOCKET_DIRECTORIES.find((directory) =>
@@ -54,4 +57,15 @@ export async function createDatabase(
 
 export async function dropDatabase(databaseName: string): Promise<void> {
   await runAdminQuery(`drop database if exists ${pg.escapeIdentifier(databaseName)} with (force)`);
+}
+
+/** Creates the database in `DATABASE_URL`, or the default one, if it is missing. Returns its URL. */
+export async function ensureDevelopmentDatabase(): Promise<string> {
+  const databaseUrl = process.env.DATABASE_URL || getDatabaseUrl(DEVELOPMENT_DATABASE_NAME);
+  const { database = DEVELOPMENT_DATABASE_NAME } = new pg.Client(databaseUrl);
+  const { rowCount } = await runAdminQuery('select from pg_database where datname = $1', [
+    database,
+  ]);
+  if (rowCount === 0) await createDatabase(database);
+  return databaseUrl;
 }

@@ -7,6 +7,7 @@ const config: ExpoConfig = {
   slug: 'diario-de-treino',
   scheme: 'diariodetreino',
   version: '0.1.0',
+  icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   ios: {
     bundleIdentifier: APPLICATION_ID,
@@ -18,11 +19,25 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: '#28397A',
+    },
   },
   web: { output: 'single', lang: 'pt-BR' },
   plugins: [
     ['expo-router', { sitemap: false }],
     ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-light.png',
+        imageWidth: 160,
+        backgroundColor: '#F6F3EC',
+        dark: { image: './assets/splash-dark.png', backgroundColor: '#121317' },
+      },
+    ],
     'expo-sqlite',
   ],
 };

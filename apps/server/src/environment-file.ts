@@ -1,0 +1,6 @@
+import { existsSync } from 'node:fs';
+
+/** Adds the working directory's `.env` to `process.env`. Variables that are already set win. */
+export function loadEnvironmentFile(): void {
+  if (existsSync('.env')) process.loadEnvFile('.env');
+}
