@@ -20,6 +20,7 @@ export function createTestServices({ clock, client, store, credentials }) {
     openStore: async () => store,
     credentials: createMemoryCredentialStore(credentials),
     shareText: jest.fn(async () => 'sheet'),
+    saveDownload: jest.fn(async () => undefined),
     network: new Observable('unmetered'),
     subscribeToFocus: () => () => undefined,
     applyAppearance: jest.fn(),

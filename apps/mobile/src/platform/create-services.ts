@@ -4,6 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { applyAppearance } from './phone/appearance';
 import { credentialStore } from './phone/credential-store';
+import { saveDownload } from './phone/download';
 import { subscribeToFocus } from './phone/focus';
 import { createGoogleService } from './phone/google';
 import { observeNetwork } from './phone/network';
@@ -23,6 +24,7 @@ export function createServices(serverUrl: string): Services {
     google: createGoogleService(process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID),
     reminders: createReminderService(),
     shareText,
+    saveDownload,
     network: observeNetwork(),
     subscribeToFocus,
     applyAppearance,

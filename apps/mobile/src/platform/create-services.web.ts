@@ -4,6 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import type { Services } from './services';
 import { applyAppearance } from './web/appearance';
 import { credentialStore } from './web/credential-store';
+import { saveDownload } from './web/download';
 import { subscribeToFocus } from './web/focus';
 import { createGoogleService } from './web/google';
 import { openIndexedDbStore } from './web/indexed-db-store';
@@ -22,6 +23,7 @@ export function createServices(serverUrl: string): Services {
     credentials: credentialStore,
     google: createGoogleService(),
     shareText,
+    saveDownload,
     network: observeNetwork(),
     subscribeToFocus,
     applyAppearance,

@@ -25,6 +25,13 @@ export type NetworkState = 'offline' | 'metered' | 'unmetered';
 /** A browser without the Web Share API copies to the clipboard instead. */
 export type ShareMethod = 'sheet' | 'clipboard';
 
+export interface Download {
+  url: string;
+  headers: Record<string, string>;
+  fileName: string;
+  mimeType: string;
+}
+
 /** What the entry point injects into the app. A service that a platform lacks is absent. */
 export interface Services {
   serverUrl: string;
@@ -38,6 +45,8 @@ export interface Services {
   reminders?: ReminderService;
   /** Also resolves when the user dismisses the share sheet. */
   shareText: (text: string) => Promise<ShareMethod>;
+  /** Ends in the share sheet on phones, and in the downloads directory in a browser. */
+  saveDownload: (download: Download) => Promise<void>;
   network: Observable<NetworkState>;
   /** Notifies when the app returns to the foreground. */
   subscribeToFocus: (listener: () => void) => () => void;

@@ -1,5 +1,5 @@
 import type { Page } from '@diario/core/api/route';
-import { sql, type Expression } from 'kysely';
+import { sql, type Expression, type RawBuilder } from 'kysely';
 import { JsonText } from '../http/json-text';
 import type { Database } from './schema';
 
@@ -10,6 +10,19 @@ export async function queryJson<Reply>(
 ): Promise<JsonText<Reply>> {
   const query = db.selectNoFrom(sql<string>`(${json})::text`.as('text'));
   return new JsonText((await query.executeTakeFirstOrThrow()).text);
+}
+
+/** The rows of `query` as a JSON array, with the columns as fields. */
+export function buildJsonArray<Row>(query: RawBuilder<Row>) {
+  return sql<Row[]>`(select coalesce(json_agg(item), '[]') from (${query}) item)`;
+}
+
+/** A list that has one page, whose items are the rows of `query`. */
+export function queryJsonRows<Row>(db: Database, query: RawBuilder<Row>) {
+  return queryJson<Page<Row>>(
+    db,
+    sql`json_build_object('items', ${buildJsonArray(query)}, 'next', null)`,
+  );
 }
 
 /** A list that has one page. `itemQuery` selects one JSON column, in order. */

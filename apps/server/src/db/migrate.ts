@@ -7,6 +7,7 @@ import academies from './migrations/005-academies';
 import timetable from './migrations/006-timetable';
 import wall from './migrations/007-wall';
 import wallTriggers from './migrations/007-wall-triggers';
+import attendance from './migrations/008-attendance';
 import type { Database } from './schema';
 
 function defineMigration(statements: string): Migration {
@@ -22,6 +23,7 @@ const MIGRATIONS = {
   '006-timetable': defineMigration(timetable),
   '007-wall': defineMigration(wall),
   '007-wall-triggers': defineMigration(wallTriggers),
+  '008-attendance': defineMigration(attendance),
 };
 
 /** Kysely holds an advisory lock meanwhile, so servers that start together migrate once. */

@@ -1,4 +1,4 @@
-import { object } from 'yup';
+import { array, object } from 'yup';
 import { clampToNow, type LocalDate, type Timestamp } from '../rules/dates';
 import type { DiaryRow, RowContext } from './diary-row';
 import {
@@ -11,7 +11,9 @@ import {
   nameField,
   timestampField,
 } from './fields';
-import { defineQueuedRoute, defineReply, type InputOf } from './route';
+import { defineQueuedRoute, defineReply, defineRoute, type InputOf, type Page } from './route';
+
+const MAX_BATCH_SIZE = 500;
 
 export interface Grading extends DiaryRow {
   userId: string;
@@ -34,7 +36,19 @@ export const gradingSchema = object({
   date: localDateField.required('Escolha a data.'),
 });
 
+const batchItemSchema = gradingSchema
+  .pick(['belt', 'degree'])
+  .concat(idSchema)
+  .shape({ userId: idField.required() });
+
 export const gradingRoutes = {
+  /** The gradings that the academy confirmed for one student, newest first. */
+  listConfirmed: defineRoute({
+    id: 'GET /gradings',
+    schema: object({ academyId: idField.required(), userId: idField.required() }),
+    reply: defineReply<Page<Grading>>(),
+  }),
+  /** With another member's `userId`, staff of `academyId` record a confirmed grading. */
   create: defineQueuedRoute({
     id: 'POST /gradings',
     label: 'Graduação',
@@ -45,6 +59,19 @@ export const gradingRoutes = {
       postToWall: booleanField,
     }),
     reply: defineReply<Grading>(201),
+  }),
+  createBatch: defineQueuedRoute({
+    id: 'POST /gradings/batch',
+    label: 'Dia de graduação',
+    schema: gradingSchema.pick(['discipline', 'date']).shape({
+      academyId: idField.required(),
+      postToWall: booleanField,
+      items: array(batchItemSchema.required())
+        .min(1, 'Escolha pelo menos um aluno.')
+        .max(MAX_BATCH_SIZE)
+        .required(),
+    }),
+    reply: defineReply<Page<Grading>>(201),
   }),
   update: defineQueuedRoute({
     id: 'PATCH /gradings/:id',

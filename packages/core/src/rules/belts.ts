@@ -1,4 +1,3 @@
-import { createRuleError } from '../api/errors';
 import { getBeltLadder, JIU_JITSU_CHILD_LADDER, NO_BELT, type BeltPreset } from './belt-ladders';
 import type { LocalDate, Timestamp } from './dates';
 import { formatCount } from './format';
@@ -24,7 +23,7 @@ interface Baseline {
 }
 
 /** Every preset of `discipline`, lowest first. Children's belts rank between white and blue. */
-function listBeltPresets(discipline: string): BeltPreset[] {
+export function listBeltPresets(discipline: string): BeltPreset[] {
   const belts = getBeltLadder(discipline)?.belts ?? [];
   if (discipline !== 'Jiu-Jitsu') return belts;
   return [...belts.slice(0, 1), ...JIU_JITSU_CHILD_LADDER.belts.slice(1), ...belts.slice(1)];
@@ -35,7 +34,7 @@ export function findBeltPreset(discipline: string, belt: string): BeltPreset | u
 }
 
 /** False when either belt is free text, since its position on the ladder is unknown. */
-function isLowerRank(discipline: string, rank: Rank, reference: Rank): boolean {
+export function isLowerRank(discipline: string, rank: Rank, reference: Rank): boolean {
   if (isSameName(rank.belt, reference.belt)) return rank.degree < reference.degree;
   const presets = listBeltPresets(discipline);
   const findIndex = ({ belt }: Rank) => presets.findIndex(({ name }) => isSameName(name, belt));
@@ -83,8 +82,4 @@ export function formatRank(discipline: string, { belt, degree }: Rank): string {
 /** The rank of a beginner in `discipline`. */
 export function getInitialRank(discipline: string): Rank {
   return { belt: getBeltLadder(discipline)?.belts[0]?.name ?? NO_BELT, degree: 0 };
-}
-
-export function assertGradingDateNotInFuture(date: LocalDate, today: LocalDate): void {
-  if (date > today) throw createRuleError('in_future', 'A data não pode estar no futuro.', 'date');
 }

@@ -1,4 +1,5 @@
 import { lightFormat } from 'date-fns/lightFormat';
+import { createRuleError } from '../api/errors';
 import { DAY_MS, HOUR_MS } from './clock';
 
 /** A `YYYY-MM-DD` calendar date. It sorts as text and belongs to no time zone. */
@@ -81,4 +82,8 @@ export function listMonthDates(date: LocalDate): LocalDate[] {
   const month = date.slice(0, 7);
   const dates = Array.from({ length: 31 }, (_, index) => addDays(`${month}-01`, index));
   return dates.filter((candidate) => candidate.startsWith(month));
+}
+
+export function assertNotInFuture(date: LocalDate, today: LocalDate, field: string): void {
+  if (date > today) throw createRuleError('in_future', 'A data não pode estar no futuro.', field);
 }

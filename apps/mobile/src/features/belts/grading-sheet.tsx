@@ -2,7 +2,8 @@ import type { UserDiscipline } from '@diario/core/api/disciplines';
 import { idField } from '@diario/core/api/fields';
 import { gradingRoutes, gradingSchema, type Grading } from '@diario/core/api/gradings';
 import { getBeltLadder, NO_BELT } from '@diario/core/rules/belt-ladders';
-import { assertGradingDateNotInFuture, getInitialRank, type Rank } from '@diario/core/rules/belts';
+import { getInitialRank, type Rank } from '@diario/core/rules/belts';
+import { assertNotInFuture } from '@diario/core/rules/dates';
 import { filterByDiscipline } from '@diario/core/rules/disciplines';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
@@ -68,7 +69,7 @@ function GradingForm({ original }: { original?: Grading }) {
   const { allowLeave } = useDiscardGuard(formState.isDirty);
 
   async function saveGrading({ wallAcademyId, ...values }: InferType<typeof formSchema>) {
-    assertGradingDateNotInFuture(values.date, today);
+    assertNotInFuture(values.date, today, 'date');
     if (original) {
       const changes = pickChangedFields(original, values);
       await diary.saveWrite(gradingRoutes.update, { ...changes, id: original.id });

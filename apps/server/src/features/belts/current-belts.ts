@@ -1,5 +1,10 @@
 import { deriveCurrentBelt } from '@diario/core/rules/belts';
+import { isSameName } from '@diario/core/rules/search';
 import type { LockedDiary } from '../sync/locked-diary';
+
+export async function findDisciplineByName(diary: LockedDiary, name: string) {
+  return (await diary.listRows('disciplines')).find((row) => isSameName(row.discipline, name));
+}
 
 /** Call after any change to a diary's gradings or baselines. */
 export async function recomputeCurrentBelts(diary: LockedDiary): Promise<void> {

@@ -4,15 +4,9 @@ import {
   disciplineRoutes,
 } from '@diario/core/api/disciplines';
 import { createConflictError } from '@diario/core/api/errors';
-import { isSameName } from '@diario/core/rules/search';
 import { allowOwnData } from '../../access/diary-access';
 import type { Router } from '../../http/router';
-import type { LockedDiary } from '../sync/locked-diary';
-import { recomputeCurrentBelts } from './current-belts';
-
-async function findDisciplineByName(diary: LockedDiary, name: string) {
-  return (await diary.listRows('disciplines')).find((row) => isSameName(row.discipline, name));
-}
+import { findDisciplineByName, recomputeCurrentBelts } from './current-belts';
 
 export function registerBeltRoutes(router: Router): void {
   router.addWriteRoute(disciplineRoutes.create, allowOwnData, async (input, { diary }) => {

@@ -1,0 +1,20 @@
+import { UserFacingError } from '@diario/core/api/errors';
+import { Directory, File, Paths } from 'expo-file-system';
+import Share from 'react-native-share';
+import type { Download } from '../services';
+
+/** The receiving app may read the file after the sheet closes, so only the next download deletes it. */
+function resetDownloadDirectory(): Directory {
+  const directory = new Directory(Paths.cache, 'downloads');
+  if (directory.exists) directory.delete();
+  directory.create();
+  return directory;
+}
+
+export async function saveDownload({ url, headers, fileName, mimeType }: Download): Promise<void> {
+  const file = new File(resetDownloadDirectory(), fileName);
+  await File.downloadFileAsync(url, file, { headers }).catch((cause: unknown) => {
+    throw new UserFacingError('Não foi possível baixar o arquivo. Confira a conexão.', { cause });
+  });
+  await Share.open({ url: file.uri, type: mimeType, title: 'Compartilhar', failOnCancel: false });
+}

@@ -1,0 +1,48 @@
+export default `
+-- "discipline" is the class's at roll call, so that editing the class rewrites no history.
+create table marks (
+  id uuid primary key,
+  "academyId" uuid not null references academies on delete cascade,
+  "sessionId" uuid not null references sessions on delete cascade,
+  "localDate" date not null,
+  "userId" uuid not null references users on delete cascade,
+  discipline text not null,
+  unique ("sessionId", "localDate", "userId")
+);
+create index on marks ("userId", "academyId", "localDate", "sessionId") include (discipline);
+create index on marks ("academyId", "localDate");
+
+create index on checkins ("userId", "academyId", "localDate", "sessionId")
+  include (discipline, visibility) where "academyId" is not null;
+
+-- Lets staff delete a student's grading twice, when only its id is known.
+create index on tombstones (id) where "table" = 'gradings';
+
+create table starting_ranks (
+  "userId" uuid not null references users on delete cascade,
+  "academyId" uuid not null references academies on delete cascade,
+  discipline text not null,
+  belt text not null,
+  degree smallint not null,
+  "gradingId" uuid,
+  "classCount" smallint not null,
+  primary key ("userId", "academyId", discipline)
+);
+
+-- Redirects the writes that devices queued for a roster entry before it was merged.
+create table roster_merges (
+  "entryId" uuid primary key,
+  "academyId" uuid not null references academies on delete cascade,
+  "userId" uuid not null references users on delete cascade
+);
+create index on roster_merges ("userId");
+
+create table belt_requirements (
+  "academyId" uuid not null references academies on delete cascade,
+  discipline text not null,
+  belt text not null,
+  "classCount" smallint,
+  "monthCount" smallint,
+  primary key ("academyId", discipline, belt)
+);
+`;

@@ -1,0 +1,65 @@
+import { ABSENCE_DAY_COUNT } from '@diario/core/rules/attendance';
+import type { DateRange } from '@diario/core/rules/dates';
+import { sql, type RawBuilder } from 'kysely';
+import type { AcademyCalendar } from './academy-calendar';
+
+// These fragments are correlated with a row of `memberships` that the outer query names `member`.
+
+export const BELONGS_TO_MEMBER = sql`"userId" = member."userId" and "academyId" = member."academyId"`;
+
+export function buildRangeFilter({ from, to }: DateRange) {
+  return sql`"localDate" between ${from} and ${to}`;
+}
+
+/**
+ * The definition of an attendance, which every count sums. It yields the member's `count` and
+ * `markCount` for each `localDate` and `sessionId`, over the marks and check-ins matching `filter`.
+ *
+ * A mark and one check-in count once together. The mark pairs with a check-in for the same class;
+ * failing that, with one on the same date that names no class.
+ */
+export function selectAttendances(filter: RawBuilder<unknown>) {
+  return sql`
+    select "localDate", "sessionId", "markCount",
+      case when "sessionId" is not null then greatest("markCount", "checkInCount")
+        else greatest(0, "checkInCount" - count(*) filter (where "checkInCount" = 0) over same_date)
+      end::int as count
+    from (
+      select "localDate", "sessionId",
+        count(*) filter (where "isMark")::int as "markCount",
+        count(*) filter (where not "isMark") as "checkInCount"
+      from (
+        select "localDate", "sessionId", true as "isMark"
+        from marks where ${BELONGS_TO_MEMBER} and ${filter}
+        union all
+        select "localDate", "sessionId", false
+        from checkins where ${BELONGS_TO_MEMBER} and ${filter}
+      ) records
+      group by "localDate", "sessionId"
+    ) classes
+    window same_date as (partition by "localDate")`;
+}
+
+export function buildApprovalDate({ utcOffset }: AcademyCalendar) {
+  return sql`(member."joinedAt" at time zone ${utcOffset}::interval)::date`;
+}
+
+/** Yields one row with the fields of `Absence`. Staff are never absent. */
+export function selectAbsence(calendar: AcademyCalendar) {
+  return sql`
+    select absent, case when absent and not "isPrivate" then "dayCount" end as "absentDayCount"
+    from (
+      select
+        ${calendar.today}::date
+          - coalesce(greatest(mark."localDate", checkin."localDate"), ${buildApprovalDate(calendar)})
+          as "dayCount",
+        (checkin.visibility = 'private'
+          and checkin."localDate" > coalesce(mark."localDate", '-infinity')) is true as "isPrivate"
+      from (select max("localDate") as "localDate" from marks where ${BELONGS_TO_MEMBER}) mark
+      left join (
+        select "localDate", visibility from checkins where ${BELONGS_TO_MEMBER}
+        order by "localDate" desc limit 1
+      ) checkin on true
+    ) latest,
+    lateral (select member.role = 'student' and "dayCount" >= ${sql.lit(ABSENCE_DAY_COUNT)} as absent) rule`;
+}

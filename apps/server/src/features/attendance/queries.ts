@@ -1,0 +1,82 @@
+import type {
+  AttendanceEntry,
+  AttendanceQuery,
+  AttendanceRow,
+  AttendanceSummary,
+} from '@diario/core/api/attendance';
+import type { DateRange } from '@diario/core/rules/dates';
+import { sql } from 'kysely';
+import type { Database } from '../../db/schema';
+import type { AcademyCalendar } from './academy-calendar';
+import {
+  BELONGS_TO_MEMBER,
+  buildRangeFilter,
+  selectAbsence,
+  selectAttendances,
+} from './attendance-sql';
+
+/** Every active student, and the staff who attended in `range`. */
+export function selectAttendanceRows(calendar: AcademyCalendar, range: DateRange) {
+  return sql<AttendanceRow>`
+    select member."userId", coalesce(profile."displayName", 'Sem nome') as "displayName",
+      profile."avatarHash", total.count, absence.*
+    from memberships member
+    left join profiles profile on profile.id = member."userId",
+    lateral (
+      select coalesce(sum(count), 0)::int as count
+      from (${selectAttendances(buildRangeFilter(range))}) attendance
+    ) total,
+    lateral (${selectAbsence(calendar)}) absence
+    where member."academyId" = ${calendar.academyId} and member.status = 'active'
+      and (member.role = 'student' or total.count > 0)`;
+}
+
+/** Totals of the whole academy, former members included. */
+export async function getAttendanceSummary(
+  db: Database,
+  query: AttendanceQuery,
+): Promise<AttendanceSummary> {
+  const { rows } = await sql<AttendanceSummary>`
+    with totals as (
+      select "localDate", "sessionId", sum(count) as count
+      from memberships member, lateral (${selectAttendances(buildRangeFilter(query))}) attendance
+      where member."academyId" = ${query.academyId}
+      group by "localDate", "sessionId"
+    ), classes as (
+      select s.id as "sessionId", s.weekday, s.date, s."startTime", s.discipline, s.level,
+        sum(count) as count, count(*) as "dateCount"
+      from totals join sessions s on s.id = totals."sessionId"
+      group by s.id
+    )
+    select
+      array(
+        select coalesce(sum(count), 0)::int
+        from generate_series(1, 7) weekday
+        left join totals on extract(isodow from "localDate") = weekday
+        group by weekday order by weekday
+      ) as "weekdayCounts",
+      (select coalesce(json_agg(classes order by date nulls first, weekday, "startTime"), '[]')
+        from classes) as classes`.execute(db);
+  return rows[0] as AttendanceSummary;
+}
+
+/** One student's marks and academy-visible check-ins, newest first. */
+export async function listAttendanceEntries(
+  db: Database,
+  query: AttendanceQuery & { userId: string },
+): Promise<AttendanceEntry[]> {
+  const filter = sql`${BELONGS_TO_MEMBER} and ${buildRangeFilter(query)}`;
+  const { rows } = await sql<AttendanceEntry>`
+    select entry.id, entry.kind, entry."localDate", entry.discipline, s."startTime", s.level
+    from memberships member,
+    lateral (
+      select id, 'mark' as kind, "localDate", "sessionId", discipline from marks where ${filter}
+      union all
+      select id, 'checkin', "localDate", "sessionId", discipline
+      from checkins where ${filter} and visibility = 'academy'
+    ) entry
+    left join sessions s on s.id = entry."sessionId"
+    where member."academyId" = ${query.academyId} and member."userId" = ${query.userId}
+    order by entry."localDate" desc, s."startTime", entry.kind desc`.execute(db);
+  return rows;
+}
