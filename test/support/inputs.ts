@@ -49,3 +49,13 @@ export function buildTechniqueInput(overrides = {}) {
     ...overrides,
   };
 }
+
+export function buildNoteInput(techniqueId, overrides = {}) {
+  return {
+    id: crypto.randomUUID(),
+    techniqueId,
+    kind: 'sparring',
+    text: 'Funcionou quando ele apoiou a mão.',
+    ...overrides,
+  };
+}

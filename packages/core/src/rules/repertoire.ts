@@ -1,7 +1,8 @@
 import { TECHNIQUE_TYPES, type Technique, type TechniqueType } from '../api/techniques';
+import { filterByDiscipline } from './disciplines';
 import { getArtPreset } from './positions';
 import { deduplicateNames, normalizeForSearch } from './search';
-import { filterByDiscipline, listUsedPositions } from './technique-names';
+import { listUsedPositions } from './technique-names';
 
 export interface RepertoireCell {
   position: string | null;

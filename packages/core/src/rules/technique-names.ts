@@ -1,4 +1,5 @@
 import type { Technique } from '../api/techniques';
+import { filterByDiscipline } from './disciplines';
 import { getArtPreset } from './positions';
 import {
   deduplicateNames,
@@ -28,10 +29,6 @@ export function listUsedPositions(techniques: readonly Technique[]): string[] {
 
 export function listUsedTags(techniques: readonly Technique[]): string[] {
   return rankNames(techniques.flatMap((technique) => technique.tags));
-}
-
-export function filterByDiscipline(techniques: readonly Technique[], discipline: string) {
-  return techniques.filter((technique) => isSameName(technique.discipline, discipline));
 }
 
 /** The user's own positions in `discipline`, then the art's. */

@@ -76,20 +76,24 @@ export function matchesFilters(technique: Technique, filters: TechniqueFilters):
   );
 }
 
-/** The techniques that contain every word of `query`, with matches by name first. */
+/** The techniques that contain every word of `query`, an exact name first and then matches by name. */
 export function searchTechniques(entries: readonly SearchEntry[], query: string): Technique[] {
   const terms = parseSearchTerms(query);
   if (terms.length === 0) return entries.map((entry) => entry.technique);
 
+  const exactName = terms.join('');
+  const exactMatches: Technique[] = [];
   const nameMatches: Technique[] = [];
   const otherMatches: Technique[] = [];
   for (const entry of entries) {
     const { name, all } = prepareSearchTexts(entry);
-    if (matchesSearchTerms(name, terms)) {
+    if (name === exactName) {
+      exactMatches.push(entry.technique);
+    } else if (matchesSearchTerms(name, terms)) {
       nameMatches.push(entry.technique);
     } else if (terms.every((term) => all.some((text) => text.includes(term)))) {
       otherMatches.push(entry.technique);
     }
   }
-  return nameMatches.concat(otherMatches);
+  return exactMatches.concat(nameMatches, otherMatches);
 }

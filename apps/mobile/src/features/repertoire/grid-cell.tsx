@@ -44,7 +44,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.md,
     borderWidth: 1,
   },
-  empty: { borderStyle: 'dashed', borderColor: colors.outline },
+  empty: { borderColor: colors.line },
   tinted: { borderColor: colors.accentMuted, backgroundColor: colors.accentTint },
   solid: { borderColor: colors.accent, backgroundColor: colors.accent },
 }));

@@ -1,7 +1,7 @@
 import type { Technique } from '@diario/core/api/techniques';
+import { filterByDiscipline } from '@diario/core/rules/disciplines';
 import { deduplicateNames } from '@diario/core/rules/search';
 import {
-  filterByDiscipline,
   listUsedDisciplines,
   listUsedPositions,
   listUsedTags,

@@ -5,8 +5,8 @@ import type { FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Star from 'lucide-react-native/icons/star';
 import { useEffect, useRef, useState } from 'react';
+import { Chip } from '../../ui/chip';
 import { EmptyState } from '../../ui/empty-state';
-import { IconButton } from '../../ui/icon-button';
 import { Column, Row } from '../../ui/layout';
 import { List } from '../../ui/list';
 import { getRowPosition } from '../../ui/row-frame';
@@ -35,20 +35,7 @@ export function LibraryList({ techniques }: { techniques: readonly Technique[] }
 
   return (
     <Column fill gap="sm">
-      <Row gap="xs">
-        <Column fill>
-          <SearchField label="Buscar técnicas e anotações" value={query} onChangeText={setQuery} />
-        </Column>
-        {(hasFavorites || filters.isFavorite) && (
-          <IconButton
-            label="Só favoritas"
-            icon={Star}
-            tone="accent"
-            checked={!!filters.isFavorite}
-            onPress={() => setFilters({ ...filters, isFavorite: !filters.isFavorite })}
-          />
-        )}
-      </Row>
+      <SearchField label="Buscar técnicas e anotações" value={query} onChangeText={setQuery} />
       <List
         ref={listRef}
         data={results}
@@ -61,11 +48,22 @@ export function LibraryList({ techniques }: { techniques: readonly Technique[] }
           />
         )}
         header={
-          <Column gap="sm">
+          <Column gap="xs">
             <LibraryFilters techniques={techniques} filters={filters} onChange={setFilters} />
-            <Text variant="caption" tone="muted" aria-live="polite">
-              {formatCount(results.length, 'técnica')}
-            </Text>
+            <Row justify="space-between" wrap>
+              <Text variant="caption" tone="muted" aria-live="polite">
+                {formatCount(results.length, 'técnica')}
+              </Text>
+              {(hasFavorites || filters.isFavorite) && (
+                <Chip
+                  role="checkbox"
+                  label="Favoritas"
+                  icon={Star}
+                  selected={filters.isFavorite}
+                  onPress={() => setFilters({ ...filters, isFavorite: !filters.isFavorite })}
+                />
+              )}
+            </Row>
           </Column>
         }
         empty={

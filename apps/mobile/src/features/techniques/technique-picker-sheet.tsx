@@ -38,7 +38,7 @@ export function TechniquePickerSheet({
   onClose,
 }: TechniquePickerSheetProps) {
   const { diary } = useAccount();
-  const { createId } = useServices();
+  const { clock, createId } = useServices();
   const showToast = useToast();
   const defaultDiscipline = useDefaultDiscipline();
   const [query, setQuery] = useState('');
@@ -49,7 +49,12 @@ export function TechniquePickerSheet({
   const isNewName = name !== '' && !isSameName(matches[0]?.name ?? '', name);
 
   async function createTechnique() {
-    const input = { id: createId(), name, discipline: discipline || defaultDiscipline };
+    const input = {
+      id: createId(),
+      name,
+      discipline: discipline || defaultDiscipline,
+      createdAt: clock.now().toISOString(),
+    };
     try {
       await diary.saveWrite(techniqueRoutes.create, input);
       setQuery('');

@@ -1,3 +1,4 @@
+import type { Timestamp } from '@diario/core/rules/dates';
 import { useEffect, useState } from 'react';
 import { useWatch, type DefaultValues, type FieldValues } from 'react-hook-form';
 import { pickChangedFields } from '../../data/changed-fields';
@@ -19,7 +20,7 @@ interface DraftFormOptions<Values> {
   /** Absent for a new row, whose id is made here and kept in the draft. */
   existingId?: string;
   initialValues: Values;
-  createRow: (input: Values & { id: string }) => Promise<unknown>;
+  createRow: (input: Values & { id: string; createdAt: Timestamp }) => Promise<unknown>;
   updateRow: (input: Partial<Values> & { id: string }) => Promise<unknown>;
   onSaved: (rowId: string) => void;
 }
@@ -32,7 +33,7 @@ function hasChanges<Values extends object>({ initialValues, values }: RowDraft<V
 export function useDraftForm<Values extends FieldValues>(options: DraftFormOptions<Values>) {
   const { schema, table, draft, existingId, createRow, updateRow, onSaved } = options;
   const { diary } = useAccount();
-  const { createId } = useServices();
+  const { clock, createId } = useServices();
   const { restoredValue } = draft;
   const restored = restoredValue && hasChanges(restoredValue) ? restoredValue : undefined;
   const [rowId] = useState(() => existingId ?? restoredValue?.rowId ?? createId());
@@ -45,7 +46,7 @@ export function useDraftForm<Values extends FieldValues>(options: DraftFormOptio
     }
     // Browser tabs share the draft, and a create with the id that another one saved is ignored.
     const id = diary.view.getValue().tables[table].has(rowId) ? createId() : rowId;
-    await createRow({ ...values, id });
+    await createRow({ ...values, id, createdAt: clock.now().toISOString() });
     return id;
   }
 

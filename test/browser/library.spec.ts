@@ -1,0 +1,84 @@
+import { requireSuccess } from '../support/api-client';
+import { buildTechniqueInput } from '../support/inputs';
+import { expect, test } from './fixtures';
+
+function clickButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+test('a technique and a note written offline reach a second device', async ({
+  server,
+  openApp,
+}) => {
+  const user = await server.createUser();
+  const phone = await openApp(user, { path: '/biblioteca' });
+  await clickButton(phone, 'Adicionar técnica');
+  await phone.context().setOffline(true);
+
+  await phone.getByRole('textbox', { name: 'Nome' }).fill('Mata-leão');
+  await clickButton(phone, 'Salvar');
+  await clickButton(phone, 'Adicionar anotação');
+  await phone.getByRole('textbox', { name: 'Anotação' }).fill('Esconder a mão atrás da nuca');
+  await clickButton(phone, 'Salvar');
+  const pendingBadges = phone.getByRole('main').getByText('Aguardando envio', { exact: true });
+  await expect(pendingBadges).toHaveCount(2);
+  await phone.context().setOffline(false);
+  await expect(pendingBadges).toHaveCount(0);
+
+  const laptop = await openApp(user, { path: '/biblioteca' });
+  await laptop.getByRole('searchbox').fill('mao atras');
+  await expect(laptop.getByRole('button', { name: /Mata-leão/ })).toBeVisible();
+});
+
+test('a draft survives the tab being closed', async ({ server, openApp }) => {
+  const page = await openApp(await server.createUser(), { path: '/tecnica/nova' });
+  await page.getByRole('textbox', { name: 'Descrição' }).fill('Dominar o punho');
+  await page.getByRole('radio', { name: 'Raspagem' }).click();
+
+  const reopenedPage = await page.context().newPage();
+  await page.close();
+  await reopenedPage.goto('/tecnica/nova');
+
+  await expect(reopenedPage.getByRole('textbox', { name: 'Descrição' })).toHaveValue(
+    'Dominar o punho',
+  );
+});
+
+test('a search made after scrolling shows its first result', async ({ server, openApp }) => {
+  const user = await server.createUser();
+  const names = ['Kimura', ...Array.from({ length: 60 }, (_, index) => `Kimura ${index}`)];
+  await Promise.all(names.map((name) => user.post('/techniques', buildTechniqueInput({ name }))));
+  const page = await openApp(user, { path: '/biblioteca' });
+  await page.getByText('61 técnicas').hover();
+  await page.mouse.wheel(0, 2_000);
+  await expect(page.getByText('61 técnicas')).not.toBeInViewport();
+
+  await page.getByRole('searchbox').fill('kimura');
+
+  await expect(page.getByText('Kimura', { exact: true })).toBeInViewport();
+});
+
+test('without Web Share, the summary is copied', async ({ server, openApp }) => {
+  const user = await server.createUser();
+  const { id } = await requireSuccess(user.post('/techniques', buildTechniqueInput()));
+  const permissions = ['clipboard-read', 'clipboard-write'];
+  const page = await openApp(user, { path: `/tecnica/${id}`, permissions });
+  await page.evaluate(() => delete Navigator.prototype.share);
+
+  await clickButton(page, 'Compartilhar resumo');
+
+  await expect(page.getByText('Texto copiado.')).toBeVisible();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(
+    'Kimura da guarda\nJiu-Jitsu · Finalização',
+  );
+});
+
+test('the repertoire fits 320 points with full-size targets', async ({ server, openApp }) => {
+  const viewport = { width: 320, height: 568 };
+  const page = await openApp(await server.createUser(), { path: '/repertorio', viewport });
+
+  const lastCell = page.getByRole('button', { name: /^Em pé · Defesa/ });
+
+  await expect(lastCell).toBeInViewport({ ratio: 1 });
+  expect((await lastCell.boundingBox()).width).toBeGreaterThanOrEqual(44);
+});

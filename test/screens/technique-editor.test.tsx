@@ -1,0 +1,109 @@
+import { techniqueRoutes } from '@diario/core/api/techniques';
+import { screen } from '@testing-library/react-native';
+import { buildTechniqueInput, NOW } from '../support/inputs';
+import { fillField, pressControl, waitForSentInputs } from './support/actions';
+import { renderApp } from './support/render-app';
+
+const technique = buildTechniqueInput({ tags: ['básico'] });
+const writes = [[techniqueRoutes.create, technique]];
+
+describe('a new technique', () => {
+  let app;
+
+  beforeEach(async () => {
+    app = await renderApp({ path: '/biblioteca', writes });
+    await pressControl('Nova técnica');
+    await fillField('Nome', 'Americana');
+  });
+
+  async function saveTechnique() {
+    await pressControl('Salvar');
+    const [input] = await waitForSentInputs(app.client, techniqueRoutes.create);
+    return input;
+  }
+
+  async function restartInEditor() {
+    screen.unmount();
+    await renderApp({ path: '/tecnica/nova', services: { openStore: async () => app.store } });
+  }
+
+  test('needs only a name', async () => {
+    await pressControl('Salvar');
+
+    expect(await screen.findByRole('heading', { name: 'Americana' })).toBeVisible();
+  });
+
+  test('is refused without a name', async () => {
+    await fillField('Nome', ' ');
+    await pressControl('Salvar');
+
+    expect(await screen.findByText('Dê um nome à técnica.')).toBeVisible();
+  });
+
+  test("is dated by the device's clock, however late it is sent", async () => {
+    expect(await saveTechnique()).toMatchObject({ createdAt: NOW });
+  });
+
+  test('takes a suggested position', async () => {
+    await fillField('Posição', 'meia');
+    await pressControl('Meia-guarda');
+
+    expect(await saveTechnique()).toMatchObject({ position: 'Meia-guarda' });
+  });
+
+  test('keeps the tag that was still being typed, in its known spelling', async () => {
+    await fillField('Tags', 'ombro, BASICO');
+
+    expect(await saveTechnique()).toMatchObject({ tags: ['ombro', 'básico'] });
+  });
+
+  test.each([
+    ['a,b,c,d,e,f,g,h,i,j,k', 'Escolha no máximo 10.'],
+    [`ombro,${'a'.repeat(81)}`, 'Use no máximo 80 caracteres.'],
+  ])('shows why its tags are refused (case %#)', async (typedText, expectedMessage) => {
+    await fillField('Tags', typedText);
+    await pressControl('Salvar');
+
+    expect(await screen.findByText(expectedMessage)).toBeVisible();
+  });
+
+  test('stays on screen when the storage is full', async () => {
+    jest.spyOn(app.store, 'commit').mockRejectedValue(new Error('Disk full'));
+
+    await pressControl('Salvar');
+
+    expect(await screen.findByText(/Não foi possível salvar neste aparelho/)).toBeVisible();
+    expect(screen.getByLabelText('Nome')).toHaveDisplayValue('Americana');
+  });
+
+  test('is restored from its draft after a restart', async () => {
+    await restartInEditor();
+
+    expect(await screen.findByLabelText('Nome')).toHaveDisplayValue('Americana');
+  });
+
+  test.each([
+    ['saved', ['Salvar']],
+    ['discarded', ['Voltar', 'Descartar']],
+  ])('leaves no draft once %s', async (_outcome, buttonNames) => {
+    for (const name of buttonNames) await pressControl(name);
+
+    await restartInEditor();
+
+    expect(await screen.findByLabelText('Nome')).toHaveDisplayValue('');
+  });
+});
+
+test('an edit sends only the changed fields', async () => {
+  const { client } = await renderApp({ path: `/tecnica/${technique.id}/editar`, writes });
+
+  await fillField('Nome', 'Kimura invertida');
+  await pressControl('Salvar');
+
+  expect(await waitForSentInputs(client, techniqueRoutes.update)).toEqual([
+    {
+      id: technique.id,
+      name: 'Kimura invertida',
+    },
+  ]);
+});
