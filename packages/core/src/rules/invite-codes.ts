@@ -14,3 +14,12 @@ export function formatInviteCode(inviteCode: string): string {
   const middle = INVITE_CODE_LENGTH / 2;
   return `${inviteCode.slice(0, middle)}-${inviteCode.slice(middle)}`;
 }
+
+export function buildInvitePath(inviteCode: string): string {
+  return `/convite/${inviteCode}`;
+}
+
+/** The code of the first invite link in `text`. */
+export function findLinkedInviteCode(text: string): string | undefined {
+  return /\/convite\/([\w-]+)/.exec(text)?.[1];
+}

@@ -7,6 +7,9 @@ import {
 import { useMemo } from 'react';
 import { useQuery } from '../../data/use-query';
 
+/** How often the panel looks for new join requests while it is on screen. */
+export const REQUEST_POLL_INTERVAL_MS = 10_000;
+
 const nameCollator = new Intl.Collator('pt-BR');
 
 function listByStatus(members: Member[], status: Member['status']): Member[] {

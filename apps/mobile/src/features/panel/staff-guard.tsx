@@ -33,3 +33,20 @@ export function StaffGuard({ title, back = true, children }: StaffGuardProps) {
     </Screen>
   );
 }
+
+export function OwnerGuard({ title, children }: Omit<StaffGuardProps, 'back'>) {
+  const refusal = (
+    <Screen title={title} back>
+      <EmptyState
+        icon={ClipboardList}
+        title="Só para responsáveis"
+        message="Peça a mudança a quem é responsável pela academia."
+      />
+    </Screen>
+  );
+  return (
+    <StaffGuard title={title}>
+      {(academy) => (academy.role === 'owner' ? children(academy) : refusal)}
+    </StaffGuard>
+  );
+}

@@ -1,0 +1,1 @@
+export { AcademySearchScreen as default } from '../../features/academies/academy-search-screen';

@@ -1,0 +1,1 @@
+export { MyAcademiesScreen as default } from '../../features/academies/my-academies-screen';

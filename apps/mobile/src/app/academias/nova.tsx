@@ -1,0 +1,1 @@
+export { NewAcademyScreen as default } from '../../features/academies/new-academy-screen';

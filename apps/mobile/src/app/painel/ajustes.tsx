@@ -1,0 +1,1 @@
+export { AcademySettingsScreen as default } from '../../features/academies/academy-settings-screen';

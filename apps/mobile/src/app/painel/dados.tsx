@@ -1,0 +1,1 @@
+export { EditAcademyScreen as default } from '../../features/academies/edit-academy-screen';

@@ -1,0 +1,80 @@
+import type { Member } from '@diario/core/api/memberships';
+import { toLocalDate } from '@diario/core/rules/dates';
+import { formatDate, formatNumber } from '@diario/core/rules/format';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Badge } from '../../ui/badge';
+import { Button } from '../../ui/button';
+import { SectionList } from '../../ui/section-list';
+import { Table, type TableColumn } from '../../ui/table';
+import { Text } from '../../ui/text';
+import { MemberBelts, MemberRow } from './member-row';
+import { PersonAvatar } from './person-avatar';
+import { RequestActions } from './request-actions';
+import { formatMemberRole } from './role-labels';
+
+interface MemberListProps {
+  requests: Member[];
+  members: Member[];
+  empty: ReactNode;
+}
+
+function openMember({ id }: Member) {
+  router.push(`/painel/membros/${id}`);
+}
+
+export function MemberList({ requests, members, ...listProps }: MemberListProps & { onRefresh: () => unknown }) {
+  return (
+    <SectionList
+      {...listProps}
+      sections={[
+        { title: 'Pedidos para entrar', detail: formatNumber(requests.length), items: requests },
+        { title: 'Na academia', detail: formatNumber(members.length), items: members },
+      ]}
+      renderRow={(member, position) =>
+        member.status === 'pending' ? (
+          <MemberRow {...position} member={member} actions={<RequestActions key={member.id} request={member} />} />
+        ) : (
+          <MemberRow {...position} member={member} chevron onPress={() => openMember(member)} />
+        )
+      }
+    />
+  );
+}
+
+const COLUMNS: TableColumn<Member>[] = [
+  {
+    title: 'Nome',
+    flex: 2.5,
+    renderCell: (member) => (
+      <>
+        <PersonAvatar person={member} size={32} />
+        <Text variant="bodyStrong">{member.displayName}</Text>
+      </>
+    ),
+  },
+  { title: 'Faixas', flex: 1.5, renderCell: (member) => <MemberBelts member={member} /> },
+  {
+    title: 'Papel',
+    flex: 1.2,
+    renderCell: (member) =>
+      member.status === 'pending' ? <Badge label="Pedido" /> : formatMemberRole(member),
+  },
+  { title: 'Desde', renderCell: ({ joinedAt }) => formatDate(toLocalDate(new Date(joinedAt))) },
+  {
+    title: 'Ações',
+    align: 'right',
+    renderCell: (member) =>
+      member.status === 'pending' ? (
+        <RequestActions key={member.id} request={member} />
+      ) : (
+        <Button variant="plain" label="Abrir" accessibilityLabel={`Abrir ${member.displayName}`} onPress={() => openMember(member)} />
+      ),
+  },
+];
+
+export function MemberTable({ requests, members, empty }: MemberListProps) {
+  return (
+    <Table label="Membros" columns={COLUMNS} data={[...requests, ...members]} keyExtractor={(member) => member.id} empty={empty} />
+  );
+}

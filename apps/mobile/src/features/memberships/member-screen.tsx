@@ -1,0 +1,98 @@
+import { membershipRoutes, type Member, type MemberBelt } from '@diario/core/api/memberships';
+import { formatRank } from '@diario/core/rules/belts';
+import { toLocalDate } from '@diario/core/rules/dates';
+import { formatDate } from '@diario/core/rules/format';
+import { useLocalSearchParams } from 'expo-router';
+import UserMinus from 'lucide-react-native/icons/user-minus';
+import { QueryFallback } from '../../data/query-fallback';
+import { useOnlineAction } from '../../data/use-online-action';
+import { Card } from '../../ui/card';
+import { EmptyState } from '../../ui/empty-state';
+import { goBack } from '../../ui/go-back';
+import { Row } from '../../ui/layout';
+import { ListRow } from '../../ui/list-row';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import type { MyAcademy } from '../academies/use-my-academies';
+import { RankBelt } from '../belts/rank-belt';
+import { StaffGuard } from '../panel/staff-guard';
+import { PersonAvatar } from './person-avatar';
+import { RoleField } from './role-field';
+import { formatMemberRole } from './role-labels';
+import { useMembers } from './use-members';
+
+const FALLBACK_TITLE = 'Membro';
+
+function MemberBeltCard({ belt }: { belt: MemberBelt }) {
+  return (
+    <Card>
+      <Row wrap justify="space-between">
+        <Text variant="bodyStrong">{belt.discipline}</Text>
+        <Text variant="caption" tone="muted">
+          {formatRank(belt.discipline, belt)}
+        </Text>
+      </Row>
+      <RankBelt {...belt} />
+    </Card>
+  );
+}
+
+function RemoveMemberRow({ member: { id, displayName } }: { member: Member }) {
+  const runAction = useOnlineAction();
+
+  async function removeMember() {
+    const confirmation = {
+      title: `Remover ${displayName}?`,
+      message: 'A pessoa deixa de ver o mural e os horários, e fica com o próprio diário e as graduações.',
+      confirmLabel: 'Remover',
+      destructive: true,
+    };
+    const options = { confirmation, successMessage: `${displayName} saiu da academia.` };
+    if (await runAction(membershipRoutes.update, { id, status: 'removed' }, options)) goBack();
+  }
+
+  return <ListRow title="Remover da academia" icon={UserMinus} tone="error" onPress={removeMember} />;
+}
+
+function MemberPage({ academy, membershipId }: { academy: MyAcademy; membershipId: string }) {
+  const { members, query } = useMembers(academy.id);
+  const member = members.find(({ id }) => id === membershipId);
+  if (!member) {
+    return (
+      <Screen title={FALLBACK_TITLE} back>
+        {query.data ? (
+          <EmptyState title="Essa pessoa não está na academia" message="Volte à lista de membros." />
+        ) : (
+          <QueryFallback query={query} />
+        )}
+      </Screen>
+    );
+  }
+
+  const isOwner = academy.role === 'owner';
+  const canRemove = member.id !== academy.membershipId && (isOwner || member.role === 'student');
+  const joinDate = formatDate(toLocalDate(new Date(member.joinedAt)));
+  return (
+    <Screen
+      title={member.displayName}
+      subtitle={`${formatMemberRole(member)} · desde ${joinDate}`}
+      leading={<PersonAvatar person={member} size={48} />}
+      back
+    >
+      {member.belts.map((belt) => (
+        <MemberBeltCard key={belt.discipline} belt={belt} />
+      ))}
+      {isOwner && !member.isRoster && <RoleField member={member} />}
+      {canRemove && !member.isRoster && <RemoveMemberRow member={member} />}
+    </Screen>
+  );
+}
+
+export function MemberScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <StaffGuard title={FALLBACK_TITLE}>
+      {(academy) => <MemberPage academy={academy} membershipId={id} />}
+    </StaffGuard>
+  );
+}

@@ -1,0 +1,53 @@
+import { router } from 'expo-router';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useState } from 'react';
+import { QueryFallback } from '../../data/query-fallback';
+import { useFocusedInterval } from '../../data/use-focused-interval';
+import { EmptyState } from '../../ui/empty-state';
+import { IconButton } from '../../ui/icon-button';
+import { Screen } from '../../ui/screen';
+import { SearchField } from '../../ui/search-field';
+import { useIsWide } from '../../ui/theme';
+import type { MyAcademy } from '../academies/use-my-academies';
+import { StaffGuard } from '../panel/staff-guard';
+import { MemberList, MemberTable } from './member-lists';
+import { ApproveAllButton } from './request-actions';
+import { REQUEST_POLL_INTERVAL_MS, useMembers, useNameSearch } from './use-members';
+
+const TITLE = 'Membros';
+
+function Members({ academy }: { academy: MyAcademy }) {
+  const isWide = useIsWide();
+  const [searchText, setSearchText] = useState('');
+  const { query, ...lists } = useMembers(academy.id, useFocusedInterval(REQUEST_POLL_INTERVAL_MS));
+  const requests = useNameSearch(lists.requests, searchText);
+  const members = useNameSearch(lists.members, searchText);
+  const empty = query.data ? (
+    <EmptyState title="Ninguém com esse nome" message="Confira a grafia ou convide a pessoa." />
+  ) : (
+    <QueryFallback query={query} />
+  );
+
+  return (
+    <Screen
+      title={TITLE}
+      subtitle={academy.name}
+      back
+      wide
+      scroll={false}
+      actions={<IconButton label="Convidar alunos" icon={UserPlus} onPress={() => router.push('/painel/convite')} />}
+      footer={requests.length > 1 && <ApproveAllButton academyId={academy.id} requests={requests} />}
+    >
+      <SearchField label="Buscar por nome" value={searchText} onChangeText={setSearchText} />
+      {isWide ? (
+        <MemberTable requests={requests} members={members} empty={empty} />
+      ) : (
+        <MemberList requests={requests} members={members} empty={empty} onRefresh={query.refresh} />
+      )}
+    </Screen>
+  );
+}
+
+export function MembersScreen() {
+  return <StaffGuard title={TITLE}>{(academy) => <Members academy={academy} />}</StaffGuard>;
+}

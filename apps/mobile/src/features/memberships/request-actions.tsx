@@ -1,0 +1,52 @@
+import { membershipRoutes, type Member } from '@diario/core/api/memberships';
+import { formatCount } from '@diario/core/rules/format';
+import Check from 'lucide-react-native/icons/check';
+import X from 'lucide-react-native/icons/x';
+import { useOnlineAction } from '../../data/use-online-action';
+import { Button } from '../../ui/button';
+import { IconButton } from '../../ui/icon-button';
+import { Row } from '../../ui/layout';
+
+export function RequestActions({ request: { id, displayName } }: { request: Member }) {
+  const runAction = useOnlineAction();
+
+  function approveRequest() {
+    const successMessage = `${displayName} entrou na academia.`;
+    return runAction(membershipRoutes.update, { id, status: 'active' }, { successMessage });
+  }
+
+  function declineRequest() {
+    const confirmation = {
+      title: `Recusar o pedido de ${displayName}?`,
+      message: 'A pessoa não recebe aviso e pode pedir de novo.',
+      confirmLabel: 'Recusar',
+      destructive: true,
+    };
+    return runAction(membershipRoutes.update, { id, status: 'removed' }, { confirmation });
+  }
+
+  return (
+    <Row gap="none">
+      <IconButton label={`Recusar ${displayName}`} icon={X} tone="muted" onPress={declineRequest} />
+      <IconButton label={`Aprovar ${displayName}`} icon={Check} variant="tinted" onPress={approveRequest} />
+    </Row>
+  );
+}
+
+/** Approves the `requests` on screen, and none that arrives after the tap. */
+export function ApproveAllButton({ academyId, requests }: { academyId: string; requests: Member[] }) {
+  const runAction = useOnlineAction();
+  const label = `Aprovar ${formatCount(requests.length, 'pedido')}`;
+  const confirmation = {
+    title: `${label}?`,
+    message: 'Essas pessoas passam a ver o mural, os horários e os membros.',
+    confirmLabel: 'Aprovar todos',
+  };
+  const approveRequests = () =>
+    runAction(
+      membershipRoutes.approveMany,
+      { academyId, ids: requests.map((request) => request.id) },
+      { confirmation, successMessage: 'Pedidos aprovados.' },
+    );
+  return <Button label={label} onPress={approveRequests} />;
+}
