@@ -23,6 +23,7 @@ export function createTestServices({ clock, client, store, credentials }) {
     saveDownload: jest.fn(async () => undefined),
     network: new Observable('unmetered'),
     subscribeToFocus: () => () => undefined,
+    printHtml: jest.fn(async () => undefined),
     applyAppearance: jest.fn(),
   };
 }

@@ -8,6 +8,7 @@ import { saveDownload } from './phone/download';
 import { subscribeToFocus } from './phone/focus';
 import { createGoogleService } from './phone/google';
 import { observeNetwork } from './phone/network';
+import { printHtml } from './phone/print';
 import { createReminderService } from './phone/reminders';
 import { shareText } from './phone/share';
 import { createSqliteStore } from './phone/sqlite-store';
@@ -27,6 +28,7 @@ export function createServices(serverUrl: string): Services {
     saveDownload,
     network: observeNetwork(),
     subscribeToFocus,
+    printHtml,
     applyAppearance,
   };
 }

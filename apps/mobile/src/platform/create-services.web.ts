@@ -9,6 +9,7 @@ import { subscribeToFocus } from './web/focus';
 import { createGoogleService } from './web/google';
 import { openIndexedDbStore } from './web/indexed-db-store';
 import { observeNetwork } from './web/network';
+import { printHtml } from './web/print';
 import { shareText } from './web/share';
 import { createTabCoordinator } from './web/tab-coordinator';
 
@@ -26,6 +27,7 @@ export function createServices(serverUrl: string): Services {
     saveDownload,
     network: observeNetwork(),
     subscribeToFocus,
+    printHtml,
     applyAppearance,
   };
 }

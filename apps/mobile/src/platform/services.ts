@@ -50,6 +50,8 @@ export interface Services {
   network: Observable<NetworkState>;
   /** Notifies when the app returns to the foreground. */
   subscribeToFocus: (listener: () => void) => () => void;
+  /** Opens the system print dialog for an HTML document. Cancelling it is not an error. */
+  printHtml: (html: string) => Promise<void>;
   /** Themes the window and the system's own controls, such as pickers and the keyboard. */
   applyAppearance: (preference: ThemePreference, backgroundColor: string) => void;
 }

@@ -20,7 +20,10 @@ interface SectionListProps<Item> extends Pick<ListProps<Item>, 'header' | 'empty
   renderRow: (item: Item, position: RowPosition) => ReactElement;
 }
 
-function listEntries<Item extends { id: string }>({ items, ...heading }: ListSection<Item>): Entry<Item>[] {
+function listEntries<Item extends { id: string }>({
+  items,
+  ...heading
+}: ListSection<Item>): Entry<Item>[] {
   if (items.length === 0) return [];
   const rows = items.map((item, index): Entry<Item> => {
     return { type: 'row', key: item.id, item, position: getRowPosition(index, items.length) };
@@ -29,7 +32,11 @@ function listEntries<Item extends { id: string }>({ items, ...heading }: ListSec
 }
 
 /** A virtualized list of titled cards. Empty sections are omitted, and ids must be unique. */
-export function SectionList<Item extends { id: string }>({ sections, renderRow, ...listProps }: SectionListProps<Item>) {
+export function SectionList<Item extends { id: string }>({
+  sections,
+  renderRow,
+  ...listProps
+}: SectionListProps<Item>) {
   return (
     <List
       {...listProps}

@@ -3,7 +3,10 @@ import { Card } from '../../ui/card';
 import { Column, type LayoutProps } from '../../ui/layout';
 import { Text } from '../../ui/text';
 
-export function AcademyCard({ academy, children }: { academy: AcademySummary } & Pick<LayoutProps, 'children'>) {
+export function AcademyCard({
+  academy,
+  children,
+}: { academy: AcademySummary } & Pick<LayoutProps, 'children'>) {
   return (
     <Card role="group" aria-label={academy.name}>
       <Column>

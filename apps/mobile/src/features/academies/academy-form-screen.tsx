@@ -20,10 +20,20 @@ interface AcademyFormScreenProps {
   onSaved: () => void;
 }
 
-export function AcademyFormScreen({ submitLabel, initialValues, onSave, onSaved, ...header }: AcademyFormScreenProps) {
+export function AcademyFormScreen({
+  submitLabel,
+  initialValues,
+  onSave,
+  onSaved,
+  ...header
+}: AcademyFormScreenProps) {
   const { form, submit, errorMessage } = useSchemaForm(academySchema, initialValues, saveAcademy);
   const { allowLeave } = useDiscardGuard(form.formState.isDirty);
-  const nameProps = { control: form.control, autoCapitalize: 'words', maxLength: MAX_LENGTH.name } as const;
+  const nameProps = {
+    control: form.control,
+    autoCapitalize: 'words',
+    maxLength: MAX_LENGTH.name,
+  } as const;
 
   async function saveAcademy(values: AcademyValues): Promise<void> {
     await onSave(values);

@@ -39,7 +39,12 @@ export function AcademySearchScreen() {
 
   return (
     <Screen title="Buscar academia" back scroll={false}>
-      <SearchField label="Nome ou código de convite" autoFocus value={searchText} onChangeText={setSearchText} />
+      <SearchField
+        label="Nome ou código de convite"
+        autoFocus
+        value={searchText}
+        onChangeText={setSearchText}
+      />
       <List
         gap="md"
         data={searchTerm ? (results ?? []) : []}

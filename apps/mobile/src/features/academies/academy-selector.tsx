@@ -11,6 +11,7 @@ import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { openTimetable } from '../timetable/navigation';
 import type { AcademySelection } from './use-selected-academy';
 
 /** The academy's name under a screen's title. It opens a menu that switches academy. */
@@ -29,7 +30,7 @@ export function AcademySelector({ selection }: { selection: AcademySelection }) 
     {
       label: 'Horários da semana',
       icon: CalendarDays,
-      onPress: () => router.push(`/academias/${academy.id}/horarios`),
+      onPress: () => openTimetable(academy.id),
     },
     { label: 'Minhas academias', icon: School, onPress: () => router.push('/academias') },
   ];

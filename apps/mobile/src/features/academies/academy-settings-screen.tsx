@@ -29,7 +29,11 @@ function AcademySettings({ academy }: { academy: MyAcademy }) {
       message: 'O código, o link e o QR code atuais deixam de valer. Quem já entrou continua.',
       confirmLabel: 'Gerar código',
     };
-    return runAction(academyRoutes.renewInviteCode, { id }, { confirmation, successMessage: 'Novo código gerado.' });
+    return runAction(
+      academyRoutes.renewInviteCode,
+      { id },
+      { confirmation, successMessage: 'Novo código gerado.' },
+    );
   }
 
   async function transferAcademy({ userId, displayName }: Member) {
@@ -39,7 +43,8 @@ function AcademySettings({ academy }: { academy: MyAcademy }) {
       confirmLabel: 'Transferir',
     };
     const options = { confirmation, successMessage: 'Academia transferida.' };
-    if (await runAction(academyRoutes.transfer, { id, userId }, options)) router.dismissTo('/painel');
+    if (await runAction(academyRoutes.transfer, { id, userId }, options))
+      router.dismissTo('/painel');
   }
 
   async function closeAcademy() {
@@ -57,7 +62,12 @@ function AcademySettings({ academy }: { academy: MyAcademy }) {
   return (
     <Screen title={TITLE} back>
       <AcademyCard academy={academy}>
-        <Button compact variant="tinted" label="Editar dados" onPress={() => router.push('/painel/dados')} />
+        <Button
+          compact
+          variant="tinted"
+          label="Editar dados"
+          onPress={() => router.push('/painel/dados')}
+        />
       </AcademyCard>
       <RowGroup>
         <ListRow
@@ -88,5 +98,7 @@ function AcademySettings({ academy }: { academy: MyAcademy }) {
 }
 
 export function AcademySettingsScreen() {
-  return <OwnerGuard title={TITLE}>{(academy) => <AcademySettings academy={academy} />}</OwnerGuard>;
+  return (
+    <OwnerGuard title={TITLE}>{(academy) => <AcademySettings academy={academy} />}</OwnerGuard>
+  );
 }

@@ -18,7 +18,9 @@ function AcademyEditor({ academy }: { academy: MyAcademy }) {
       title={TITLE}
       submitLabel="Salvar"
       initialValues={initialValues}
-      onSave={(values) => sendWrite(academyRoutes.update, { ...pickChangedFields(initialValues, values), id })}
+      onSave={(values) =>
+        sendWrite(academyRoutes.update, { ...pickChangedFields(initialValues, values), id })
+      }
       onSaved={goBack}
     />
   );

@@ -1,7 +1,9 @@
 import { academyRoutes } from '@diario/core/api/academies';
 import { hasStatus } from '@diario/core/api/errors';
+import { clearInitialURL } from 'expo-linking';
 import { router, useLocalSearchParams } from 'expo-router';
 import Unlink from 'lucide-react-native/icons/unlink';
+import { useEffect } from 'react';
 import { QueryFallback } from '../../data/query-fallback';
 import { useQuery } from '../../data/use-query';
 import { Button } from '../../ui/button';
@@ -41,11 +43,19 @@ function InviteContent({ inviteCode }: { inviteCode: string }) {
 /** Where an invite link leads. The request takes a tap, since it reveals the user to staff. */
 export function InviteScreen() {
   const { code } = useLocalSearchParams<{ code: string }>();
+  // Otherwise the next account to sign in on this phone would get the same invite.
+  useEffect(() => clearInitialURL(), [code]);
   return (
     <Screen
       title="Convite"
       back
-      footer={<Button variant="plain" label="Ir para o meu diário" onPress={() => router.dismissTo('/')} />}
+      footer={
+        <Button
+          variant="plain"
+          label="Ir para o meu diário"
+          onPress={() => router.dismissTo('/')}
+        />
+      }
     >
       <InviteContent inviteCode={code} />
     </Screen>

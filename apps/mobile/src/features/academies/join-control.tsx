@@ -25,7 +25,12 @@ function PendingStatus({ membershipId }: { membershipId: string }) {
   return (
     <Row wrap justify="space-between" role="status">
       <Badge label="Aguardando aprovação" icon={Clock} />
-      <Button variant="plain" label="Cancelar" accessibilityLabel="Cancelar pedido" onPress={cancelRequest} />
+      <Button
+        variant="plain"
+        label="Cancelar"
+        accessibilityLabel="Cancelar pedido"
+        onPress={cancelRequest}
+      />
     </Row>
   );
 }

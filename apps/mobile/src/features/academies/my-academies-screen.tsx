@@ -37,7 +37,12 @@ function MembershipCard({ academy }: { academy: MyAcademy }) {
         <Badge label={ROLE_LABELS[academy.role]} />
         <Row gap="lg">
           <Button variant="plain" label="Horários" onPress={() => openTimetable(academy.id)} />
-          <Button variant="plain" label="Sair" accessibilityLabel={`Sair de ${academy.name}`} onPress={leaveAcademy} />
+          <Button
+            variant="plain"
+            label="Sair"
+            accessibilityLabel={`Sair de ${academy.name}`}
+            onPress={leaveAcademy}
+          />
         </Row>
       </Row>
     </AcademyCard>

@@ -35,7 +35,9 @@ export function InviteCapture({ children }: { children: ReactNode }) {
     if (inviteCode) saveInviteCode(services, inviteCode).catch(ignoreStorageError);
   }, [services, inviteCode]);
 
-  const banner = inviteCode ? <Banner icon={School} message="O convite da academia abre em seguida" /> : null;
+  const banner = inviteCode ? (
+    <Banner icon={School} message="O convite da academia abre em seguida" />
+  ) : null;
   return <ScreenBannerContext value={banner}>{children}</ScreenBannerContext>;
 }
 

@@ -36,7 +36,11 @@ function InviteDetails({ academy: { name, inviteCode = '' } }: { academy: MyAcad
   const footer = (
     <>
       <Button label="Imprimir QR code" variant="tinted" icon={Printer} onPress={printPoster} />
-      <Button label="Compartilhar link" icon={Share2} onPress={() => shareText(formatInviteMessage(invite))} />
+      <Button
+        label="Compartilhar link"
+        icon={Share2}
+        onPress={() => shareText(formatInviteMessage(invite))}
+      />
     </>
   );
   return (

@@ -5,6 +5,7 @@ import { useToday } from '../../data/use-today';
 import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { ReviewSection } from '../techniques/review-section';
+import { TodaysClasses } from '../timetable/todays-classes';
 import { WeekCard } from './week-card';
 
 export function HomeScreen() {
@@ -16,6 +17,7 @@ export function HomeScreen() {
       footer={<Button label="Check-in" icon={Check} onPress={() => router.navigate('/check-in')} />}
     >
       <WeekCard />
+      <TodaysClasses />
       <ReviewSection />
     </Screen>
   );

@@ -23,7 +23,11 @@ function openMember({ id }: Member) {
   router.push(`/painel/membros/${id}`);
 }
 
-export function MemberList({ requests, members, ...listProps }: MemberListProps & { onRefresh: () => unknown }) {
+export function MemberList({
+  requests,
+  members,
+  ...listProps
+}: MemberListProps & { onRefresh: () => unknown }) {
   return (
     <SectionList
       {...listProps}
@@ -33,7 +37,11 @@ export function MemberList({ requests, members, ...listProps }: MemberListProps 
       ]}
       renderRow={(member, position) =>
         member.status === 'pending' ? (
-          <MemberRow {...position} member={member} actions={<RequestActions key={member.id} request={member} />} />
+          <MemberRow
+            {...position}
+            member={member}
+            actions={<RequestActions key={member.id} request={member} />}
+          />
         ) : (
           <MemberRow {...position} member={member} chevron onPress={() => openMember(member)} />
         )
@@ -68,13 +76,24 @@ const COLUMNS: TableColumn<Member>[] = [
       member.status === 'pending' ? (
         <RequestActions key={member.id} request={member} />
       ) : (
-        <Button variant="plain" label="Abrir" accessibilityLabel={`Abrir ${member.displayName}`} onPress={() => openMember(member)} />
+        <Button
+          variant="plain"
+          label="Abrir"
+          accessibilityLabel={`Abrir ${member.displayName}`}
+          onPress={() => openMember(member)}
+        />
       ),
   },
 ];
 
 export function MemberTable({ requests, members, empty }: MemberListProps) {
   return (
-    <Table label="Membros" columns={COLUMNS} data={[...requests, ...members]} keyExtractor={(member) => member.id} empty={empty} />
+    <Table
+      label="Membros"
+      columns={COLUMNS}
+      data={[...requests, ...members]}
+      keyExtractor={(member) => member.id}
+      empty={empty}
+    />
   );
 }

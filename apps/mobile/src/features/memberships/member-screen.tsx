@@ -43,7 +43,8 @@ function RemoveMemberRow({ member: { id, displayName } }: { member: Member }) {
   async function removeMember() {
     const confirmation = {
       title: `Remover ${displayName}?`,
-      message: 'A pessoa deixa de ver o mural e os horários, e fica com o próprio diário e as graduações.',
+      message:
+        'A pessoa deixa de ver o mural e os horários, e fica com o próprio diário e as graduações.',
       confirmLabel: 'Remover',
       destructive: true,
     };
@@ -51,7 +52,9 @@ function RemoveMemberRow({ member: { id, displayName } }: { member: Member }) {
     if (await runAction(membershipRoutes.update, { id, status: 'removed' }, options)) goBack();
   }
 
-  return <ListRow title="Remover da academia" icon={UserMinus} tone="error" onPress={removeMember} />;
+  return (
+    <ListRow title="Remover da academia" icon={UserMinus} tone="error" onPress={removeMember} />
+  );
 }
 
 function MemberPage({ academy, membershipId }: { academy: MyAcademy; membershipId: string }) {
@@ -61,7 +64,10 @@ function MemberPage({ academy, membershipId }: { academy: MyAcademy; membershipI
     return (
       <Screen title={FALLBACK_TITLE} back>
         {query.data ? (
-          <EmptyState title="Essa pessoa não está na academia" message="Volte à lista de membros." />
+          <EmptyState
+            title="Essa pessoa não está na academia"
+            message="Volte à lista de membros."
+          />
         ) : (
           <QueryFallback query={query} />
         )}

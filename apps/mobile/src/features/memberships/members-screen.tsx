@@ -35,8 +35,16 @@ function Members({ academy }: { academy: MyAcademy }) {
       back
       wide
       scroll={false}
-      actions={<IconButton label="Convidar alunos" icon={UserPlus} onPress={() => router.push('/painel/convite')} />}
-      footer={requests.length > 1 && <ApproveAllButton academyId={academy.id} requests={requests} />}
+      actions={
+        <IconButton
+          label="Convidar alunos"
+          icon={UserPlus}
+          onPress={() => router.push('/painel/convite')}
+        />
+      }
+      footer={
+        requests.length > 1 && <ApproveAllButton academyId={academy.id} requests={requests} />
+      }
     >
       <SearchField label="Buscar por nome" value={searchText} onChangeText={setSearchText} />
       {isWide ? (

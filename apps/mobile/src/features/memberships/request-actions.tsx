@@ -28,13 +28,24 @@ export function RequestActions({ request: { id, displayName } }: { request: Memb
   return (
     <Row gap="none">
       <IconButton label={`Recusar ${displayName}`} icon={X} tone="muted" onPress={declineRequest} />
-      <IconButton label={`Aprovar ${displayName}`} icon={Check} variant="tinted" onPress={approveRequest} />
+      <IconButton
+        label={`Aprovar ${displayName}`}
+        icon={Check}
+        variant="tinted"
+        onPress={approveRequest}
+      />
     </Row>
   );
 }
 
 /** Approves the `requests` on screen, and none that arrives after the tap. */
-export function ApproveAllButton({ academyId, requests }: { academyId: string; requests: Member[] }) {
+export function ApproveAllButton({
+  academyId,
+  requests,
+}: {
+  academyId: string;
+  requests: Member[];
+}) {
   const runAction = useOnlineAction();
   const label = `Aprovar ${formatCount(requests.length, 'pedido')}`;
   const confirmation = {

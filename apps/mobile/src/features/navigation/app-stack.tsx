@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import { SHEET_ROUTE_OPTIONS } from '../../ui/route-sheet';
 import { ScreenBannerContext } from '../../ui/screen';
+import { PendingInviteRedirect } from '../academies/pending-invite';
 import { ReminderScheduler } from '../reminders/reminder-scheduler';
 import { SyncBanner } from '../sync-status/sync-banner';
 
@@ -12,6 +13,7 @@ export function AppStack() {
   return (
     <ScreenBannerContext value={<SyncBanner />}>
       <ReminderScheduler />
+      <PendingInviteRedirect />
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Screen name="(tabs)" />
         {SHEET_ROUTES.map((name) => (

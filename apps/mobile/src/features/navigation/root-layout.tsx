@@ -4,6 +4,7 @@ import { AccountProvider } from '../../data/account-provider';
 import { useAccountManager } from '../../data/contexts';
 import { useDiary, useProfile } from '../../data/use-diary';
 import { useObservable } from '../../data/use-observable';
+import { InviteCapture } from '../academies/pending-invite';
 import { SignInScreen } from '../accounts/sign-in-screen';
 import { OnboardingScreen } from '../onboarding/onboarding-screen';
 import { AppStack } from './app-stack';
@@ -29,7 +30,13 @@ export function RootLayout() {
   }
   return (
     <AppTheme preference="system">
-      {authState.status === 'storageFailed' ? <StorageFailedScreen /> : <SignInScreen />}
+      {authState.status === 'storageFailed' ? (
+        <StorageFailedScreen />
+      ) : (
+        <InviteCapture>
+          <SignInScreen />
+        </InviteCapture>
+      )}
     </AppTheme>
   );
 }
@@ -40,7 +47,7 @@ function SignedInApp() {
   const setupScreen = hasPulled ? <OnboardingScreen /> : <FirstSyncScreen />;
   return (
     <AppTheme preference={profile?.theme ?? 'system'}>
-      {profile ? <AppStack /> : setupScreen}
+      {profile ? <AppStack /> : <InviteCapture>{setupScreen}</InviteCapture>}
     </AppTheme>
   );
 }

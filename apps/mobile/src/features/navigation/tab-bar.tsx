@@ -9,6 +9,7 @@ import { Icon, type IconComponent } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { createThemedStyles, radii, spacing, useIsWide } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { useIsStaff } from '../academies/use-my-academies';
 
 const RAIL_WIDTH = 216;
 // Five labels must fit a 320-point screen.
@@ -33,7 +34,7 @@ export const TABS: Tab[] = [
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   const isWide = useIsWide();
-  const isStaff = true;
+  const isStaff = useIsStaff();
   const selectedName = state.routes[state.index]?.name;
   const containerStyle = isWide
     ? [styles.rail, { paddingTop: insets.top, paddingLeft: insets.left }]

@@ -4,6 +4,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
+import { useFocusedInterval } from '../../data/use-focused-interval';
 import { Badge } from '../../ui/badge';
 import { ListRow, type ListRowProps } from '../../ui/list-row';
 import { RowGroup } from '../../ui/row-frame';
@@ -11,6 +12,8 @@ import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { AcademySelector } from '../academies/academy-selector';
 import { useStaffAcademy } from '../academies/use-selected-academy';
+import { REQUEST_POLL_INTERVAL_MS } from '../memberships/use-members';
+import { buildTimetablePath } from '../timetable/navigation';
 import { StaffGuard } from './staff-guard';
 
 function PanelLink({ href, ...rowProps }: ListRowProps & { href: string }) {
@@ -18,7 +21,7 @@ function PanelLink({ href, ...rowProps }: ListRowProps & { href: string }) {
 }
 
 export function PanelScreen() {
-  const selection = useStaffAcademy();
+  const selection = useStaffAcademy(useFocusedInterval(REQUEST_POLL_INTERVAL_MS));
   return (
     <StaffGuard title="Painel" back={false}>
       {({ id, role, pendingCount = 0 }) => (
@@ -36,7 +39,7 @@ export function PanelScreen() {
           </Section>
           <Section title="Academia">
             <RowGroup>
-              <PanelLink title="Horários" icon={CalendarDays} href={`/academias/${id}/horarios`} />
+              <PanelLink title="Horários" icon={CalendarDays} href={buildTimetablePath(id)} />
               <PanelLink title="Convidar alunos" icon={QrCode} href="/painel/convite" />
               {role === 'owner' && (
                 <PanelLink title="Ajustes da academia" icon={Settings} href="/painel/ajustes" />

@@ -1,5 +1,6 @@
 import { router, type Href } from 'expo-router';
 import Award from 'lucide-react-native/icons/award';
+import School from 'lucide-react-native/icons/school';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/button';
@@ -11,6 +12,7 @@ export function ProfileLinks() {
     <Row wrap>
       <ProfileLink label="Faixas" icon={Award} href="/faixas" />
       <ProfileLink label="Evolução" icon={TrendingUp} href="/evolucao" />
+      <ProfileLink label="Academias" icon={School} href="/academias" />
     </Row>
   );
 }

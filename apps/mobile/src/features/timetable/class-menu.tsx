@@ -24,12 +24,14 @@ export function ClassMenu({ academyClass, onEdit, onClose }: ClassMenuProps) {
     label: `Cancelar em ${formatDate(localDate, 'dd/MM')}`,
     description: 'Os alunos veem o aviso na tela Treino',
     icon: CalendarX,
-    onPress: () => runAction(sessionRoutes.cancelDate, cancellation, { successMessage: 'Aula cancelada.' }),
+    onPress: () =>
+      runAction(sessionRoutes.cancelDate, cancellation, { successMessage: 'Aula cancelada.' }),
   };
   const restoreAction: MenuAction = {
     label: 'Desfazer cancelamento',
     icon: CalendarCheck,
-    onPress: () => runAction(sessionRoutes.restoreDate, cancellation, { successMessage: 'Aula mantida.' }),
+    onPress: () =>
+      runAction(sessionRoutes.restoreDate, cancellation, { successMessage: 'Aula mantida.' }),
   };
 
   function deleteSession() {
@@ -39,7 +41,11 @@ export function ClassMenu({ academyClass, onEdit, onClose }: ClassMenuProps) {
       confirmLabel: 'Excluir',
       destructive: true,
     };
-    return runAction(sessionRoutes.remove, { id }, { confirmation, successMessage: 'Aula excluída.' });
+    return runAction(
+      sessionRoutes.remove,
+      { id },
+      { confirmation, successMessage: 'Aula excluída.' },
+    );
   }
 
   return (
@@ -49,7 +55,13 @@ export function ClassMenu({ academyClass, onEdit, onClose }: ClassMenuProps) {
       actions={[
         isCancelled ? restoreAction : cancelAction,
         { label: 'Editar aula', description: scope, icon: Pencil, onPress: onEdit },
-        { label: 'Excluir aula', description: scope, icon: Trash, destructive: true, onPress: deleteSession },
+        {
+          label: 'Excluir aula',
+          description: scope,
+          icon: Trash,
+          destructive: true,
+          onPress: deleteSession,
+        },
       ]}
     />
   );

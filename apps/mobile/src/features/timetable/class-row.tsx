@@ -55,7 +55,11 @@ export function ClassRow({ academyClass, showsAcademy, ...rowProps }: ClassRowPr
         <Text
           variant="bodyStrong"
           tone={tone}
-          style={{ flexShrink: 0, fontVariant: ['tabular-nums'], textDecorationLine: isCancelled ? 'line-through' : 'none' }}
+          style={{
+            flexShrink: 0,
+            fontVariant: ['tabular-nums'],
+            textDecorationLine: isCancelled ? 'line-through' : 'none',
+          }}
         >
           {startTime}
         </Text>

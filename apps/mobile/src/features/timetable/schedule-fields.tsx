@@ -6,7 +6,10 @@ import { DateField } from '../../ui/date-time-field';
 import { SegmentedControl } from '../../ui/segmented-control';
 import type { SessionValues } from './use-session-form';
 
-const WEEKDAY_OPTIONS = [1, 2, 3, 4, 5, 6, 7].map((value) => ({ value, label: formatShortWeekday(value) }));
+const WEEKDAY_OPTIONS = [1, 2, 3, 4, 5, 6, 7].map((value) => ({
+  value,
+  label: formatShortWeekday(value),
+}));
 
 const RECURRENCE_OPTIONS = [
   { value: 'weekly', label: 'Toda semana' },
@@ -24,9 +27,19 @@ function WeekdayField({ control, isNew }: Omit<ScheduleFieldsProps, 'defaultDate
   const { field, fieldState } = useController({ control, name: 'weekdays' });
   const fieldProps = { options: WEEKDAY_OPTIONS, error: fieldState.error?.message };
   return isNew ? (
-    <MultiChipGroup {...fieldProps} label="Dias da semana" values={field.value} onChange={field.onChange} />
+    <MultiChipGroup
+      {...fieldProps}
+      label="Dias da semana"
+      values={field.value}
+      onChange={field.onChange}
+    />
   ) : (
-    <ChipGroup {...fieldProps} label="Dia da semana" value={field.value[0]} onChange={(weekday) => field.onChange([weekday])} />
+    <ChipGroup
+      {...fieldProps}
+      label="Dia da semana"
+      value={field.value[0]}
+      onChange={(weekday) => field.onChange([weekday])}
+    />
   );
 }
 
@@ -41,11 +54,18 @@ export function ScheduleFields({ control, isNew, defaultDate }: ScheduleFieldsPr
           hideLabel
           options={RECURRENCE_OPTIONS}
           value={date.value ? 'oneOff' : 'weekly'}
-          onChange={(recurrence) => date.onChange(recurrence === 'oneOff' ? (date.value ?? defaultDate) : null)}
+          onChange={(recurrence) =>
+            date.onChange(recurrence === 'oneOff' ? (date.value ?? defaultDate) : null)
+          }
         />
       )}
       {date.value ? (
-        <DateField label="Data" value={date.value} onChange={date.onChange} error={fieldState.error?.message} />
+        <DateField
+          label="Data"
+          value={date.value}
+          onChange={date.onChange}
+          error={fieldState.error?.message}
+        />
       ) : (
         <WeekdayField control={control} isNew={isNew} />
       )}

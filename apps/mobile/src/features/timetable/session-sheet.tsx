@@ -22,7 +22,13 @@ interface SessionSheetProps {
   onClose: () => void;
 }
 
-export function SessionSheet({ academy, session, defaultDate, onSaved, onClose }: SessionSheetProps) {
+export function SessionSheet({
+  academy,
+  session,
+  defaultDate,
+  onSaved,
+  onClose,
+}: SessionSheetProps) {
   const { form, submit, errorMessage } = useSessionForm(academy, session, onSaved);
   const closeSheet = useGuardedClose(form.formState.isDirty, onClose);
   const { control } = form;
@@ -51,7 +57,12 @@ export function SessionSheet({ academy, session, defaultDate, onSaved, onClose }
         control={control}
         name="discipline"
         render={({ field: { value, onChange }, fieldState: { error } }) => (
-          <DisciplinePicker value={value} onChange={onChange} suggestions={academy.disciplines} error={error?.message} />
+          <DisciplinePicker
+            value={value}
+            onChange={onChange}
+            suggestions={academy.disciplines}
+            error={error?.message}
+          />
         )}
       />
       <FormTextField

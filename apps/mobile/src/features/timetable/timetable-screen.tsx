@@ -38,11 +38,21 @@ function WeekStepper({ weekStart, today, onChange }: WeekStepperProps) {
   const dateRange = `${formatDate(weekStart, 'dd/MM')} a ${formatDate(addDays(weekStart, 6))}`;
   return (
     <Row justify="space-between">
-      <IconButton label="Semana anterior" icon={ChevronLeft} variant="tinted" onPress={() => onChange(addDays(weekStart, -7))} />
+      <IconButton
+        label="Semana anterior"
+        icon={ChevronLeft}
+        variant="tinted"
+        onPress={() => onChange(addDays(weekStart, -7))}
+      />
       <Text variant="bodyStrong" align="center" aria-live="polite">
         {weekStart === getWeekStart(today) ? 'Esta semana' : dateRange}
       </Text>
-      <IconButton label="Próxima semana" icon={ChevronRight} variant="tinted" onPress={() => onChange(addDays(weekStart, 7))} />
+      <IconButton
+        label="Próxima semana"
+        icon={ChevronRight}
+        variant="tinted"
+        onPress={() => onChange(addDays(weekStart, 7))}
+      />
     </Row>
   );
 }
@@ -85,12 +95,22 @@ function Timetable({ academy }: { academy: MyAcademy }) {
       back
       wide
       scroll={false}
-      footer={isStaff && <Button label="Adicionar aula" icon={Plus} onPress={() => setEditor({})} />}
+      footer={
+        isStaff && <Button label="Adicionar aula" icon={Plus} onPress={() => setEditor({})} />
+      }
     >
       <WeekStepper weekStart={weekStart} today={today} onChange={setSelectedDate} />
-      {isWide ? <WeekTable {...viewProps} /> : <WeekList {...viewProps} today={today} onRefresh={query.refresh} />}
+      {isWide ? (
+        <WeekTable {...viewProps} />
+      ) : (
+        <WeekList {...viewProps} today={today} onRefresh={query.refresh} />
+      )}
       {menuClass && (
-        <ClassMenu academyClass={menuClass} onEdit={() => setEditor({ session: menuClass })} onClose={() => setMenuClass(undefined)} />
+        <ClassMenu
+          academyClass={menuClass}
+          onEdit={() => setEditor({ session: menuClass })}
+          onClose={() => setMenuClass(undefined)}
+        />
       )}
       {editor && (
         <SessionSheet

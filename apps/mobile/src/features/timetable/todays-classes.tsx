@@ -68,7 +68,11 @@ export function TodaysClasses() {
         <Section title="Aulas de hoje" action={{ label: 'Ver semana', onPress: openWeek }}>
           <RowGroup>
             {classes.map((academyClass) => (
-              <TodaysClassRow key={academyClass.id} academyClass={academyClass} showsAcademy={!soleAcademy} />
+              <TodaysClassRow
+                key={academyClass.id}
+                academyClass={academyClass}
+                showsAcademy={!soleAcademy}
+              />
             ))}
           </RowGroup>
         </Section>

@@ -27,14 +27,11 @@ export function useSessions(refreshIntervalMs?: number) {
   return { sessions, query };
 }
 
-/** The classes of all the user's academies on `date`, by start time, cancelled ones included. */
-export function useScheduleOn(date: LocalDate): AcademyClass[] {
-  const { sessions } = useSessions();
-  return useMemo(() => listClassesOn(sessions, date), [sessions, date]);
-}
-
-/** The classes that take place on `date`. */
+/** The classes of all the user's academies on `date`, by start time, except cancelled ones. */
 export function useClassesOn(date: LocalDate): AcademyClass[] {
-  const schedule = useScheduleOn(date);
-  return useMemo(() => schedule.filter(({ isCancelled }) => !isCancelled), [schedule]);
+  const { sessions } = useSessions();
+  return useMemo(
+    () => listClassesOn(sessions, date).filter(({ isCancelled }) => !isCancelled),
+    [sessions, date],
+  );
 }

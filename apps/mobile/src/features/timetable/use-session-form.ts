@@ -1,5 +1,10 @@
 import { localDateField } from '@diario/core/api/fields';
-import { sessionDetailsSchema, sessionRoutes, weekdaysField, type Session } from '@diario/core/api/timetable';
+import {
+  sessionDetailsSchema,
+  sessionRoutes,
+  weekdaysField,
+  type Session,
+} from '@diario/core/api/timetable';
 import { DEFAULT_DURATION_MIN } from '@diario/core/rules/limits';
 import { useRef } from 'react';
 import type { InferType } from 'yup';
@@ -19,7 +24,11 @@ const formSchema = sessionDetailsSchema.shape({
 export type SessionValues = InferType<typeof formSchema>;
 
 /** Edits `session`, or without one adds a one-off class or a weekly class on several weekdays. */
-export function useSessionForm(academy: MyAcademy, session: Session | undefined, onSaved: (values: SessionValues) => void) {
+export function useSessionForm(
+  academy: MyAcademy,
+  session: Session | undefined,
+  onSaved: (values: SessionValues) => void,
+) {
   const { createId } = useServices();
   const sendWrite = useOnlineWrite();
   // Ids are reused across attempts, so that a retry after a lost reply adds no duplicate.
@@ -34,7 +43,11 @@ export function useSessionForm(academy: MyAcademy, session: Session | undefined,
     const fields = { ...details, academyId: academy.id };
     return date
       ? sendWrite(sessionRoutes.create, { ...fields, date, id: getSessionId(date) })
-      : sendWrite(sessionRoutes.createMany, { ...fields, weekdays, ids: weekdays.map(getSessionId) });
+      : sendWrite(sessionRoutes.createMany, {
+          ...fields,
+          weekdays,
+          ids: weekdays.map(getSessionId),
+        });
   }
 
   const initialValues = {
