@@ -15,6 +15,9 @@ const config: ExpoConfig = {
     infoPlist: {
       CFBundleDevelopmentRegion: 'pt-BR',
       CFBundleLocalizations: ['pt-BR'],
+      NSCameraUsageDescription: 'A câmera é usada para fotografar e filmar as suas técnicas.',
+      NSPhotoLibraryUsageDescription:
+        'A galeria é usada para anexar fotos e vídeos às suas técnicas.',
     },
   },
   android: {
@@ -39,6 +42,14 @@ const config: ExpoConfig = {
       },
     ],
     'expo-sqlite',
+    [
+      'expo-audio',
+      {
+        microphonePermission: 'O microfone é usado para gravar o áudio das suas técnicas.',
+        enableBackgroundPlayback: false,
+      },
+    ],
+    ['react-native-permissions', { iosPermissions: ['Camera'] }],
   ],
 };
 

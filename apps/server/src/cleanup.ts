@@ -3,6 +3,7 @@ import { Mutex } from 'async-mutex';
 import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
 import { deleteExpiredCodes } from './features/accounts/codes';
 import { deleteExpiredSignIns } from './features/accounts/sign-ins';
+import { cleanUpMedia } from './features/media/cleanup';
 import { describeError } from './http/errors';
 import { deleteExpiredRateLimits } from './http/rate-limits';
 import type { Services } from './services';
@@ -14,6 +15,7 @@ const CLEANUP_TASKS: ((services: Services) => Promise<unknown>)[] = [
   deleteExpiredCodes,
   deleteExpiredRateLimits,
   deleteExpiredSignIns,
+  cleanUpMedia,
 ];
 
 /** A failed task is logged, and does not stop the others. */

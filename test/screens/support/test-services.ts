@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { Observable } from '@diario/core/sync/observable';
+import { createMemoryFileStore } from '../../../dev/stand-ins/memory-file-store';
 
 function createMemoryCredentialStore(initialCredentials) {
   let storedCredentials = initialCredentials;
@@ -22,6 +23,7 @@ export function createTestServices({ clock, client, store, credentials }) {
     shareText: jest.fn(async () => 'sheet'),
     saveDownload: jest.fn(async () => undefined),
     network: new Observable('unmetered'),
+    media: { openFileStore: () => createMemoryFileStore(), pickAvatar: jest.fn() },
     subscribeToFocus: () => () => undefined,
     printHtml: jest.fn(async () => undefined),
     applyAppearance: jest.fn(),

@@ -2,6 +2,7 @@ import type { DataClient } from '@diario/core/api/data-client';
 import { createUnauthorizedError, hasStatus, OfflineError } from '@diario/core/api/errors';
 import type { DeviceStore, TabCoordinator } from '@diario/core/sync/device-store';
 import { Diary } from '@diario/core/sync/diary';
+import { DeviceMedia } from '@diario/core/sync/media/device-media';
 import { Observable } from '@diario/core/sync/observable';
 import { Synchronizer } from '@diario/core/sync/synchronizer';
 import type { Services } from '../platform/services';
@@ -19,6 +20,7 @@ export interface Account {
   diary: Diary;
   synchronizer: Synchronizer;
   replyCache: ReplyCache;
+  media: DeviceMedia;
 }
 
 function createAccountClient(
@@ -48,7 +50,7 @@ export async function openAccount(
   userId: string,
   initialToken: string,
 ): Promise<Account> {
-  const { clock, createId } = services;
+  const { clock, createId, serverUrl, network } = services;
   const token = new Observable<string | null>(initialToken);
   const isServerReachable = new Observable(true);
   const client = createAccountClient(services, { token, isServerReachable });
@@ -59,16 +61,30 @@ export async function openAccount(
     ReplyCache.open(store),
   ]);
   const synchronizer = new Synchronizer({ diary, client, clock, tabs });
-  return { userId, token, isServerReachable, client, store, tabs, diary, synchronizer, replyCache };
+  const parts = { token, isServerReachable, client, store, tabs, diary, synchronizer };
+
+  const files = services.media.openFileStore(userId);
+  const media = new DeviceMedia({ ...parts, files, serverUrl, network, clock, createId });
+  token.subscribe(() => {
+    if (token.getValue() === null) media.close();
+  });
+  return { ...parts, userId, replyCache, media };
 }
 
-/** Deletes what the server has. Unsent writes wait for the account's next sign-in. */
-export async function clearAccountData({ synchronizer, diary, store }: Account): Promise<void> {
+/** Deletes what the server has. Unsent writes and files wait for the account's next sign-in. */
+export async function clearAccountData({
+  synchronizer,
+  diary,
+  store,
+  media,
+}: Account): Promise<void> {
+  await media.clearSyncedData();
   await synchronizer.runExclusive(() => diary.clearSyncedData());
   await store.clear(DISPOSABLE_PREFIX);
 }
 
 /** Deletes everything that the device holds for the account, unsent writes included. */
-export async function eraseAccountData({ synchronizer, store }: Account): Promise<void> {
+export async function eraseAccountData({ synchronizer, store, media }: Account): Promise<void> {
+  await media.deleteAllFiles();
   await synchronizer.runExclusive(() => store.clear(''));
 }

@@ -7,6 +7,7 @@ import { credentialStore } from './phone/credential-store';
 import { saveDownload } from './phone/download';
 import { subscribeToFocus } from './phone/focus';
 import { createGoogleService } from './phone/google';
+import { mediaServices } from './phone/media-services';
 import { observeNetwork } from './phone/network';
 import { printHtml } from './phone/print';
 import { createReminderService } from './phone/reminders';
@@ -27,6 +28,7 @@ export function createServices(serverUrl: string): Services {
     shareText,
     saveDownload,
     network: observeNetwork(),
+    media: mediaServices,
     subscribeToFocus,
     printHtml,
     applyAppearance,

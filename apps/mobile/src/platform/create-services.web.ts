@@ -8,6 +8,7 @@ import { saveDownload } from './web/download';
 import { subscribeToFocus } from './web/focus';
 import { createGoogleService } from './web/google';
 import { openIndexedDbStore } from './web/indexed-db-store';
+import { mediaServices } from './web/media-services';
 import { observeNetwork } from './web/network';
 import { printHtml } from './web/print';
 import { shareText } from './web/share';
@@ -26,6 +27,7 @@ export function createServices(serverUrl: string): Services {
     shareText,
     saveDownload,
     network: observeNetwork(),
+    media: mediaServices,
     subscribeToFocus,
     printHtml,
     applyAppearance,

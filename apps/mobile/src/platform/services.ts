@@ -4,8 +4,10 @@ import type { ThemePreference } from '@diario/core/api/profile';
 import type { Clock } from '@diario/core/rules/clock';
 import type { Timestamp } from '@diario/core/rules/dates';
 import type { DeviceStore, TabCoordinator } from '@diario/core/sync/device-store';
+import type { NetworkState } from '@diario/core/sync/network-state';
 import type { Observable } from '@diario/core/sync/observable';
 import type { GoogleService } from './google';
+import type { MediaServices } from './media-services';
 import type { ReminderService } from './reminders';
 
 export interface StoredCredentials extends Credentials {
@@ -18,9 +20,6 @@ export interface CredentialStore {
   /** Notifies of a save made in another browser tab. */
   subscribe?(listener: () => void): () => void;
 }
-
-/** "metered" is mobile data. A connection of unknown type counts as unmetered. */
-export type NetworkState = 'offline' | 'metered' | 'unmetered';
 
 /** A browser without the Web Share API copies to the clipboard instead. */
 export type ShareMethod = 'sheet' | 'clipboard';
@@ -48,6 +47,7 @@ export interface Services {
   /** Ends in the share sheet on phones, and in the downloads directory in a browser. */
   saveDownload: (download: Download) => Promise<void>;
   network: Observable<NetworkState>;
+  media: MediaServices;
   /** Notifies when the app returns to the foreground. */
   subscribeToFocus: (listener: () => void) => () => void;
   /** Opens the system print dialog for an HTML document. Cancelling it is not an error. */

@@ -8,6 +8,7 @@ export const MAX_VIDEO_DURATION_SEC = 60;
 export const MAX_AUDIO_DURATION_SEC = 300;
 export const MAX_PHOTO_SIDE_PX = 2048;
 export const THUMBNAIL_SIDE_PX = 480;
+export const PHOTO_EXTENSIONS = ['jpg', 'png', 'webp'];
 
 export function createUnsupportedMediaError(
   message = 'Esse tipo de arquivo não é aceito. Use foto (JPEG, PNG, WebP), vídeo (MP4, MOV, WebM) ou áudio (M4A, MP3, Ogg).',
@@ -34,8 +35,12 @@ export function createIncompleteFileError(): ApiError {
   );
 }
 
-export function validateMediaSize(sizeBytes: number): void {
+export function validateNotEmpty(sizeBytes: number): void {
   if (sizeBytes === 0) throw createRuleError('empty_file', 'O arquivo está vazio. Escolha outro.');
+}
+
+export function validateMediaSize(sizeBytes: number): void {
+  validateNotEmpty(sizeBytes);
   if (sizeBytes > MAX_MEDIA_BYTES) {
     const message = 'O arquivo passa do limite de 100 MB. Escolha um menor.';
     throw new ApiError(413, { code: 'too_large', message });

@@ -1,4 +1,4 @@
-import type { MediaKind } from '../api/media';
+import type { Media, MediaKind } from '../api/media';
 import { formatNumber } from './format';
 
 const KILOBYTE = 1024;
@@ -23,4 +23,15 @@ export function formatFileSize(sizeBytes: number): string {
   const [unitBytes, unit] = sizeBytes < GIGABYTE ? [MEGABYTE, 'MB'] : [GIGABYTE, 'GB'];
   const size = sizeBytes / unitBytes;
   return `${formatNumber(Number(size.toFixed(size < 10 ? 1 : 0)))} ${unit}`;
+}
+
+/** "Vídeo 2", for the item at `index` 1 of its technique. */
+export function formatMediaName({ kind }: Pick<Media, 'kind'>, index: number): string {
+  return `${MEDIA_KIND_LABELS[kind]} ${index + 1}`;
+}
+
+/** "0:30 · 12 MB", or only the size for a photo. */
+export function formatMediaDetails(media: Pick<Media, 'durationSec' | 'sizeBytes'>): string {
+  const size = formatFileSize(media.sizeBytes);
+  return media.durationSec === null ? size : `${formatClockDuration(media.durationSec)} · ${size}`;
 }

@@ -12,6 +12,7 @@ import { ListRow } from '../../ui/list-row';
 import { RowGroup } from '../../ui/row-frame';
 import { Section } from '../../ui/section';
 import { useConfirm } from '../../ui/use-confirm';
+import { useUnsentMediaCount } from '../media/use-technique-media';
 import { PrivacySheet } from './privacy-sheet';
 
 function formatSignOutMessage(unsentCount: number): string {
@@ -25,10 +26,11 @@ export function AccountSection() {
   const confirm = useConfirm();
   const email = useQuery(accountRoutes.get, {}).data?.email;
   const unsentCount = useDiary((view) => view.queue.filter((write) => !write.appliedAt).length);
+  const unsentMediaCount = useUnsentMediaCount();
   const [isPrivacyOpen, setIsPrivacyOpen] = useState(false);
 
   async function signOut() {
-    const message = formatSignOutMessage(unsentCount);
+    const message = formatSignOutMessage(unsentCount + unsentMediaCount);
     if (!(await confirm({ title: 'Sair da conta?', message, confirmLabel: 'Sair' }))) return;
     // The next sign-in starts at Home, not in Settings.
     router.dismissTo('/');

@@ -1,6 +1,7 @@
 import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { AccountSection } from '../accounts/account-section';
+import { StorageSection } from '../media/storage-section';
 import { ReminderSection } from '../reminders/reminder-section';
 import { ThemeSection } from './theme-section';
 
@@ -10,6 +11,7 @@ export function SettingsScreen() {
       <Column gap="xl">
         <ThemeSection />
         <ReminderSection />
+        <StorageSection />
         <AccountSection />
       </Column>
     </Screen>

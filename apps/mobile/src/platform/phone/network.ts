@@ -1,6 +1,6 @@
+import type { NetworkState } from '@diario/core/sync/network-state';
 import { Observable } from '@diario/core/sync/observable';
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
-import type { NetworkState } from '../services';
 import { subscribeToFocus } from './focus';
 
 function toNetworkState({ isConnected, details }: NetInfoState): NetworkState {

@@ -1,5 +1,5 @@
+import type { NetworkState } from '@diario/core/sync/network-state';
 import { Observable } from '@diario/core/sync/observable';
-import type { NetworkState } from '../services';
 
 /** The Network Information API, which only Chromium implements. */
 type NavigatorWithConnection = Navigator & { connection?: EventTarget & { type?: string } };

@@ -1,13 +1,14 @@
 import { mkdir, readdir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
-import { DAY_MS } from '@diario/core/rules/clock';
+import { DAY_MS, MINUTE_MS } from '@diario/core/rules/clock';
 import { sql } from 'kysely';
 import type { Services } from '../../services';
 import { getTemporaryDirectory } from './receive-file';
-import { getPathUserId, STORAGE_DIRECTORIES } from './storage-paths';
+import { listUserDirectories } from './storage-paths';
 
 /** A younger file may belong to an upload or a transaction that is still running. */
 const MIN_ORPHAN_AGE_MS = DAY_MS;
+export const SCAN_TURN_MS = 10 * MINUTE_MS;
 
 /** Deletes the files whose `media` rows are gone. A file that fails stays pending. */
 export async function deletePendingFiles({ db, mediaStore }: Services): Promise<void> {
@@ -30,20 +31,30 @@ function isOldEnough({ clock }: Services, modifiedAt: Date): boolean {
   return clock.now().getTime() - modifiedAt.getTime() > MIN_ORPHAN_AGE_MS;
 }
 
-/** Files of unknown users don't count, so that starting on the wrong database deletes nothing. */
-async function isUnreferenced({ db }: Services, path: string): Promise<boolean> {
-  const { rows } = await sql`
-    select from users where id = ${getPathUserId(path) ?? null} and not exists (
-      select from media where "storagePath" = ${path} or "thumbnailPath" = ${path})`.execute(db);
-  return rows.length > 0;
+/** Deletes the user's files that were stored by a transaction that never committed. */
+async function deleteOrphanFiles(services: Services, userId: string): Promise<void> {
+  const { db, mediaStore } = services;
+  const rows = await db
+    .selectFrom('media')
+    .select(['storagePath', 'thumbnailPath'])
+    .where('userId', '=', userId)
+    .execute();
+  const referencedPaths = new Set(rows.flatMap((row) => [row.storagePath, row.thumbnailPath]));
+
+  for (const directory of listUserDirectories(userId)) {
+    for await (const path of mediaStore.listPaths(directory)) {
+      const file = !referencedPaths.has(path) && (await mediaStore.findFile(path));
+      if (file && isOldEnough(services, file.modifiedAt)) await mediaStore.deleteFile(path);
+    }
+  }
 }
 
-async function deleteOrphanFiles(services: Services, directory: string): Promise<void> {
-  const { mediaStore } = services;
-  for await (const path of mediaStore.listPaths(directory)) {
-    const file = (await isUnreferenced(services, path)) && (await mediaStore.findFile(path));
-    if (file && isOldEnough(services, file.modifiedAt)) await mediaStore.deleteFile(path);
-  }
+/** Listing every file is costly, so the users take turns, by the first byte of their id. */
+async function listUserIdsToScan({ db, clock }: Services): Promise<string[]> {
+  const firstByte = Math.floor(clock.now().getTime() / SCAN_TURN_MS) % 256;
+  const { rows } = await sql<{ id: string }>`
+    select id from users where get_byte(uuid_send(id), 0) = ${firstByte}`.execute(db);
+  return rows.map(({ id }) => id);
 }
 
 async function deleteAbandonedUploads(services: Services): Promise<void> {
@@ -63,5 +74,5 @@ async function deleteAbandonedUploads(services: Services): Promise<void> {
 export async function cleanUpMedia(services: Services): Promise<void> {
   await deletePendingFiles(services);
   await deleteAbandonedUploads(services);
-  for (const directory of STORAGE_DIRECTORIES) await deleteOrphanFiles(services, directory);
+  for (const userId of await listUserIdsToScan(services)) await deleteOrphanFiles(services, userId);
 }

@@ -1,12 +1,14 @@
 import { stat } from 'node:fs/promises';
 import type { Media } from '@diario/core/api/media';
-import { createHeicError, createUnsupportedMediaError } from '@diario/core/rules/media-limits';
+import {
+  createHeicError,
+  createUnsupportedMediaError,
+  PHOTO_EXTENSIONS,
+} from '@diario/core/rules/media-limits';
 import { Semaphore } from 'async-mutex';
 import { fileTypeFromFile } from 'file-type';
 import { normalizeClip } from './normalize-clip';
 import { normalizePhoto } from './normalize-photo';
-
-const PHOTO_EXTENSIONS = ['jpg', 'png', 'webp'];
 
 /** Shared by the whole process, since it is the process's memory that it bounds. */
 const processingSlots = new Semaphore(2);

@@ -3,10 +3,6 @@ import type { Media } from '@diario/core/api/media';
 
 export type MediaKey = Pick<Media, 'userId' | 'techniqueId' | 'id'>;
 
-export const STORAGE_DIRECTORIES = ['media', 'thumbnails'];
-
-const PATH_PATTERN = /^\w+\/([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})\//;
-
 const CONTENT_TYPES: Record<string, string> = {
   jpg: 'image/jpeg',
   png: 'image/png',
@@ -27,9 +23,8 @@ export function buildThumbnailPath({ userId, techniqueId, id }: MediaKey): strin
   return `thumbnails/${userId}/${techniqueId}/${id}.jpg`;
 }
 
-/** Undefined for a path that this module did not build. */
-export function getPathUserId(path: string): string | undefined {
-  return PATH_PATTERN.exec(path)?.[1];
+export function listUserDirectories(userId: string): string[] {
+  return [`media/${userId}`, `thumbnails/${userId}`];
 }
 
 export function getExtension(path: string): string {

@@ -1,0 +1,96 @@
+import { formatMediaName } from '@diario/core/rules/media-text';
+import type { MediaItem } from '@diario/core/sync/media/media-items';
+import { useIsFocused } from 'expo-router';
+import { useRef, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Column, Row } from '../../ui/layout';
+import { createThemedStyles, radii, spacing } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { ClipSlide } from './clip-slide';
+import { MediaPill } from './media-pill';
+import { MediaThumbnail } from './media-thumbnail';
+import { PhotoSlide } from './photo-slide';
+import { UploadStatus } from './upload-status';
+import { useTechniqueMedia, type TechniqueMediaProps } from './use-technique-media';
+
+/** Renders nothing for a technique that has no media. */
+export function MediaCarousel({ techniqueId, media }: TechniqueMediaProps) {
+  const items = useTechniqueMedia(techniqueId, media);
+  return items.length > 0 && <Carousel key={techniqueId} items={items} />;
+}
+
+function Carousel({ items }: { items: readonly MediaItem[] }) {
+  const styles = useStyles();
+  const isFocused = useIsFocused();
+  const scrollView = useRef<ScrollView>(null);
+  const [width, setWidth] = useState(0);
+  const [scrolledIndex, setScrolledIndex] = useState(0);
+  const activeIndex = Math.max(0, Math.min(scrolledIndex, items.length - 1));
+
+  return (
+    <Column gap="sm">
+      <View style={styles.frame} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+        <ScrollView
+          ref={scrollView}
+          horizontal
+          pagingEnabled
+          showsHorizontalScrollIndicator={false}
+          scrollEventThrottle={50}
+          onScroll={({ nativeEvent }) => {
+            if (width > 0) setScrolledIndex(Math.round(nativeEvent.contentOffset.x / width));
+          }}
+        >
+          {items.map((item, index) => {
+            const Slide = item.kind === 'photo' ? PhotoSlide : ClipSlide;
+            const isActive = isFocused && index === activeIndex;
+            return (
+              <View key={item.id} style={[styles.slide, { width }]}>
+                <Slide item={item} name={formatMediaName(item, index)} isActive={isActive} />
+              </View>
+            );
+          })}
+        </ScrollView>
+        {items.length > 1 && (
+          <View style={styles.counter}>
+            <MediaPill label={`${activeIndex + 1}/${items.length}`} />
+          </View>
+        )}
+      </View>
+      {items.length > 1 && (
+        <Row wrap gap="xs" role="radiogroup" aria-label="Mídias">
+          {items.map((item, index) => (
+            <Touchable
+              key={item.id}
+              role="radio"
+              label={formatMediaName(item, index)}
+              aria-checked={index === activeIndex}
+              onPress={() => scrollView.current?.scrollTo({ x: index * width, animated: false })}
+              style={[styles.option, index === activeIndex && styles.activeOption]}
+            >
+              <MediaThumbnail item={item} />
+            </Touchable>
+          ))}
+        </Row>
+      )}
+      {items.map(
+        (item, index) =>
+          item.local && (
+            <UploadStatus key={item.id} entry={item.local} name={formatMediaName(item, index)} />
+          ),
+      )}
+    </Column>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  frame: {
+    aspectRatio: 5 / 4,
+    overflow: 'hidden',
+    borderRadius: radii.lg,
+    backgroundColor: colors.media,
+  },
+  slide: { height: '100%' },
+  counter: { position: 'absolute', right: spacing.sm, bottom: spacing.md, pointerEvents: 'none' },
+  option: { padding: 2, borderWidth: 2, borderRadius: radii.lg, borderColor: 'transparent' },
+  activeOption: { borderColor: colors.accent },
+}));

@@ -1,0 +1,108 @@
+import { MAX_AUDIO_DURATION_SEC } from '@diario/core/rules/media-limits';
+import { formatClockDuration } from '@diario/core/rules/media-text';
+import {
+  RecordingPresets,
+  setAudioModeAsync,
+  useAudioRecorder,
+  useAudioRecorderState,
+} from 'expo-audio';
+import Square from 'lucide-react-native/icons/square';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useServices } from '../../data/contexts';
+import type { PickedFile } from '../../platform/media-services';
+import { Button } from '../../ui/button';
+import { Column } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
+import { ProgressBar } from '../../ui/progress-bar';
+import { Sheet } from '../../ui/sheet';
+import { Text } from '../../ui/text';
+import { useGuardedClose } from '../../ui/use-discard-guard';
+import { useGuardedPress } from '../../ui/use-guarded-press';
+
+const SPEECH_BIT_RATE = 64_000;
+const RECORDING_OPTIONS = {
+  ...RecordingPresets.HIGH_QUALITY,
+  numberOfChannels: 1,
+  bitRate: SPEECH_BIT_RATE,
+  web: { ...RecordingPresets.HIGH_QUALITY.web, bitsPerSecond: SPEECH_BIT_RATE },
+};
+const POLL_INTERVAL_MS = 250;
+/** Early enough that the time taken to stop cannot put the file over the limit. */
+const AUTO_STOP_SEC = MAX_AUDIO_DURATION_SEC - 1;
+
+interface RecorderSheetProps {
+  onRecorded: (file: PickedFile) => void;
+  onClose: () => void;
+}
+
+/** Records from the moment it opens. The caller has already obtained the microphone permission. */
+export default function RecorderSheet({ onRecorded, onClose }: RecorderSheetProps) {
+  const { prepareRecording } = useServices().media;
+  const recorder = useAudioRecorder(RECORDING_OPTIONS);
+  const durationSec = useAudioRecorderState(recorder, POLL_INTERVAL_MS).durationMillis / 1000;
+  const [hasFailed, setHasFailed] = useState(false);
+  const requestClose = useGuardedClose(durationSec >= 1, onClose);
+
+  useEffect(() => {
+    async function startRecording() {
+      await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
+      await recorder.prepareToRecordAsync();
+      recorder.record();
+    }
+    const started = startRecording();
+    started.catch(() => setHasFailed(true));
+    return () => {
+      // Frees the microphone. `stop` rejects when the recorder is already stopped or released.
+      const stopped = started.then(() => recorder.stop());
+      void Promise.allSettled([
+        stopped,
+        setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true }),
+      ]);
+    };
+  }, [recorder]);
+
+  const { handlePress: finishRecording } = useGuardedPress(async () => {
+    await recorder.stop().catch(() => setHasFailed(true));
+    const { uri } = recorder;
+    if (!uri) return setHasFailed(true);
+    onRecorded({ prepare: () => prepareRecording(uri, durationSec) });
+    onClose();
+  });
+
+  const isAtLimit = durationSec >= AUTO_STOP_SEC;
+  const handleLimit = useEffectEvent(finishRecording);
+  useEffect(() => {
+    if (isAtLimit) void handleLimit();
+  }, [isAtLimit]);
+
+  return (
+    <Sheet
+      title="Gravando áudio"
+      onClose={requestClose}
+      footer={
+        <Button
+          label="Parar e anexar"
+          icon={Square}
+          disabled={durationSec < 1}
+          onPress={finishRecording}
+        />
+      }
+    >
+      {hasFailed && (
+        <Notice
+          tone="error"
+          message="Não foi possível gravar. Feche outros aplicativos que usam o microfone e tente de novo."
+        />
+      )}
+      <Column gap="sm">
+        <Text role="timer" variant="display" align="center">
+          {formatClockDuration(durationSec)}
+        </Text>
+        <ProgressBar label="Tempo gravado" value={durationSec} max={MAX_AUDIO_DURATION_SEC} />
+        <Text variant="caption" tone="muted" align="center">
+          A gravação termina sozinha aos 5 minutos.
+        </Text>
+      </Column>
+    </Sheet>
+  );
+}

@@ -1,0 +1,78 @@
+import type { MediaItem } from '@diario/core/sync/media/media-items';
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useIsOffline } from '../../data/use-is-offline';
+import { Column } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { createThemedStyles, spacing } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { MediaPill } from './media-pill';
+import { useFileUri } from './use-file-uri';
+import { useThumbnailUri } from './use-thumbnail-uri';
+
+const NOT_DOWNLOADED_MESSAGE = 'Esta mídia ainda não está neste aparelho. Conecte-se para abrir.';
+
+export interface SlideProps {
+  item: MediaItem;
+  name: string;
+  /** The slide is in view. Only then may it load its file. */
+  isActive: boolean;
+}
+
+export function SlidePoster({ item }: { item: MediaItem }) {
+  const uri = useThumbnailUri(item);
+  return uri ? <SlideImage uri={uri} label="" /> : null;
+}
+
+/** Skips the disk cache, which would keep a copy of the image after sign-out. */
+export function SlideImage({ uri, label }: { uri: string; label: string }) {
+  return (
+    <Image
+      source={{ uri }}
+      alt={label}
+      contentFit="contain"
+      cachePolicy="memory"
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
+export function SlideMessage({ message, onRetry }: { message: string; onRetry?: () => void }) {
+  return (
+    <Column role="status" align="center" justify="center" style={useStyles().message}>
+      <Text tone="onMedia" align="center" maxFontSizeMultiplier={1.4}>
+        {message}
+      </Text>
+      {onRetry && (
+        <Touchable label="Tentar de novo" onPress={onRetry}>
+          <MediaPill label="Tentar de novo" selected />
+        </Touchable>
+      )}
+    </Column>
+  );
+}
+
+interface MediaFileProps {
+  item: MediaItem;
+  children: (uri: string) => ReactNode;
+}
+
+/** Renders `children` once the item's file is available, and its download or error until then. */
+export function MediaFile({ item, children }: MediaFileProps) {
+  const isOffline = useIsOffline();
+  const { uri, downloadedFraction, errorMessage, retry } = useFileUri(item);
+  if (uri) return children(uri);
+  if (errorMessage) {
+    return (
+      <SlideMessage message={isOffline ? NOT_DOWNLOADED_MESSAGE : errorMessage} onRetry={retry} />
+    );
+  }
+  if (downloadedFraction === undefined)
+    return item.local ? null : <SlideMessage message="Abrindo…" />;
+  return <SlideMessage message={`Baixando… ${Math.floor(downloadedFraction * 100)}%`} />;
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  message: { position: 'absolute', inset: 0, padding: spacing.xl, backgroundColor: colors.scrim },
+}));

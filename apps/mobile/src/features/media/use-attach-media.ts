@@ -1,0 +1,61 @@
+import { useEffect, useRef, useState } from 'react';
+import { useAccount } from '../../data/contexts';
+import { getErrorMessage } from '../../data/error-message';
+import { PermissionError, type PickedFile } from '../../platform/media-services';
+import { useToast } from '../../ui/use-toast';
+
+type FileSource = () => Promise<PickedFile[]>;
+
+interface PermissionRefusal {
+  error: PermissionError;
+  onRetry: () => Promise<void>;
+}
+
+/** Prepares and stores picked files one by one. A file that is refused does not stop the others. */
+export function useAttachMedia(techniqueId: string) {
+  const { media } = useAccount();
+  const showToast = useToast();
+  const [preparedFraction, setPreparedFraction] = useState<number>();
+  const [errorMessages, setErrorMessages] = useState<string[]>([]);
+  const [permissionRefusal, setPermissionRefusal] = useState<PermissionRefusal>();
+  const isMounted = useRef(false);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
+
+  // The user may save and leave while a video is still being compressed.
+  function reportError(message: string): void {
+    if (isMounted.current) setErrorMessages((messages) => [...messages, message]);
+    else showToast(message);
+  }
+
+  async function attachFiles(files: PickedFile[]): Promise<void> {
+    for (const [index, file] of files.entries()) {
+      const reportProgress = (fraction: number) =>
+        setPreparedFraction((index + fraction) / files.length);
+      reportProgress(0);
+      try {
+        await media.attachMedia(techniqueId, await file.prepare(reportProgress));
+      } catch (error) {
+        reportError(file.name ? `${file.name}: ${getErrorMessage(error)}` : getErrorMessage(error));
+      }
+    }
+    setPreparedFraction(undefined);
+  }
+
+  async function attachFrom(source: FileSource): Promise<void> {
+    setErrorMessages([]);
+    setPermissionRefusal(undefined);
+    try {
+      await attachFiles(await source());
+    } catch (error) {
+      if (!(error instanceof PermissionError)) return reportError(getErrorMessage(error));
+      setPermissionRefusal({ error, onRetry: () => attachFrom(source) });
+    }
+  }
+
+  return { attachFrom, preparedFraction, errorMessages, permissionRefusal };
+}

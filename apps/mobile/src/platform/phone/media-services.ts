@@ -1,0 +1,73 @@
+import { UserFacingError } from '@diario/core/api/errors';
+import { createIncompleteFileError, MAX_VIDEO_DURATION_SEC } from '@diario/core/rules/media-limits';
+import { requestRecordingPermissionsAsync } from 'expo-audio';
+import { Linking, Platform } from 'react-native';
+import {
+  launchCamera,
+  launchImageLibrary,
+  type Asset,
+  type ImagePickerResponse,
+} from 'react-native-image-picker';
+import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
+import { PermissionError, type MediaServices, type PickedFile } from '../media-services';
+import { openFileStore } from './file-store';
+import { prepareAvatar, preparePhoto, prepareRecording, prepareVideo } from './prepare-media';
+
+const FAILURE_MESSAGES = {
+  camera: 'Não foi possível usar a câmera. Escolha da galeria ou tente de novo.',
+  photos: 'Não foi possível abrir o que você escolheu. Tente outra foto ou outro vídeo.',
+};
+
+function readAssets({ errorCode, assets = [] }: ImagePickerResponse, source: 'camera' | 'photos') {
+  if (errorCode === 'permission') throw new PermissionError(source);
+  if (errorCode) throw new UserFacingError(FAILURE_MESSAGES[source]);
+  return assets;
+}
+
+function toPickedFile({ uri, type, width }: Asset): PickedFile {
+  return {
+    async prepare(onProgress) {
+      const isVideo = type?.startsWith('video/');
+      // On iOS, the compressor never answers for a file that has no video track.
+      if (!uri || (isVideo && !width)) throw createIncompleteFileError();
+      return isVideo ? prepareVideo(uri, onProgress) : preparePhoto(uri);
+    },
+  };
+}
+
+/**
+ * On iOS the picker does not check the permission, and would open a black viewfinder. On Android
+ * it opens the system's camera app, which needs no permission of ours.
+ */
+async function requestCamera(): Promise<void> {
+  if (Platform.OS !== 'ios') return;
+  const status = await request(PERMISSIONS.IOS.CAMERA);
+  if (status === RESULTS.BLOCKED || status === RESULTS.DENIED) throw new PermissionError('camera');
+}
+
+export const mediaServices: MediaServices = {
+  openFileStore,
+  async captureMedia(kind) {
+    await requestCamera();
+    const response = await launchCamera({
+      mediaType: kind,
+      videoQuality: 'high',
+      durationLimit: MAX_VIDEO_DURATION_SEC,
+    });
+    return readAssets(response, 'camera').map(toPickedFile);
+  },
+  async pickFromGallery(maxCount) {
+    const response = await launchImageLibrary({ mediaType: 'mixed', selectionLimit: maxCount });
+    return readAssets(response, 'photos').map(toPickedFile);
+  },
+  async pickAvatar() {
+    const [asset] = readAssets(await launchImageLibrary({ mediaType: 'photo' }), 'photos');
+    return asset?.uri ? prepareAvatar(asset.uri) : undefined;
+  },
+  async requestMicrophone() {
+    const { granted } = await requestRecordingPermissionsAsync();
+    if (!granted) throw new PermissionError('microphone');
+  },
+  prepareRecording,
+  openSettings: () => Linking.openSettings(),
+};
