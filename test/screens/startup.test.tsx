@@ -1,0 +1,78 @@
+import { profileRoutes } from '@diario/core/api/profile';
+import { Observable } from '@diario/core/sync/observable';
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { createMemoryStore } from '../../dev/stand-ins/memory-store';
+import { NOW } from '../support/inputs';
+import { renderApp } from './support/render-app';
+
+const findHomeTab = () => screen.findByRole('tab', { name: 'Treino' });
+const findRetryButton = () => screen.findByRole('button', { name: 'Tentar de novo' });
+
+test('a new device shows progress, not onboarding, until its first pull ends', async () => {
+  await renderApp({
+    isSynced: false,
+    replies: { 'GET /sync': () => new Promise(() => undefined) },
+  });
+
+  expect(await screen.findByText('Baixando seu diário…')).toBeVisible();
+});
+
+test('a first sync that starts offline finishes on reconnection', async () => {
+  const network = new Observable('offline');
+  await renderApp({ isSynced: false, services: { network } });
+  await screen.findByText('Sem conexão');
+
+  await act(async () => network.setValue('unmetered'));
+
+  expect(await findHomeTab()).toBeVisible();
+});
+
+test('the first sync can be left by signing out', async () => {
+  await renderApp({ isSynced: false, services: { network: new Observable('offline') } });
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Sair' }));
+
+  expect(await screen.findByRole('button', { name: 'Entrar' })).toBeVisible();
+});
+
+test('a store that fails to open can be retried', async () => {
+  const openStore = jest
+    .fn()
+    .mockRejectedValueOnce(new Error('disk full'))
+    .mockResolvedValue(createMemoryStore());
+  await renderApp({ services: { openStore } });
+
+  await userEvent.press(await findRetryButton());
+
+  expect(await findHomeTab()).toBeVisible();
+});
+
+test('a render error shows a Portuguese message and can be retried', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+  const clock = { now: jest.fn(() => new Date(NaN)) };
+  await renderApp({ services: { clock } });
+  await screen.findByText('Não foi possível mostrar esta tela');
+  consoleError.mockRestore();
+
+  clock.now.mockImplementation(() => new Date(NOW));
+  await userEvent.press(await findRetryButton());
+
+  expect(await findHomeTab()).toBeVisible();
+});
+
+test('a link survives until the account has a profile', async () => {
+  const { client, services } = await renderApp({ path: '/biblioteca', profile: null });
+  expect(screen.queryByRole('tab', { name: 'Biblioteca' })).toBeNull();
+
+  await client.call(profileRoutes.save, { displayName: 'Ana Costa', weeklyGoal: 3 });
+  // A change of network triggers a pull.
+  await act(async () => services.network.setValue('metered'));
+
+  expect(await screen.findByRole('tab', { name: 'Biblioteca' })).toBeSelected();
+});
+
+test("the profile's theme is applied to the system", async () => {
+  const { services } = await renderApp({ profile: { theme: 'dark' } });
+
+  expect(services.applyAppearance).toHaveBeenLastCalledWith('dark', '#121317');
+});
