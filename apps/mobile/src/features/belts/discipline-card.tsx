@@ -16,9 +16,8 @@ import { BaselineSheet } from './baseline-sheet';
 import { CurrentBelt } from './current-belt';
 import { RankBelt } from './rank-belt';
 
-function formatPeriod({ from, to, classCount, isLowerBound }: BeltPeriod): string {
-  const text = `${formatTimeSpan(from, to)} · ${formatCount(classCount, 'treino')}`;
-  return isLowerBound ? `Pelo menos ${text}` : text;
+function formatPeriodLength({ from, to, isLowerBound }: BeltPeriod): string {
+  return `${isLowerBound ? 'Pelo menos ' : ''}${formatTimeSpan(from, to)}`;
 }
 
 /** The current belt, then the time and classes on each belt, latest first. */
@@ -38,9 +37,9 @@ export function DisciplineCard(history: BeltHistory) {
       {periods.map((period) => (
         <Row key={period.from} gap="md">
           <Column fill>
-            <Text variant="control">{period.belt}</Text>
+            <Text variant="control">{`${period.belt} · ${formatCount(period.classCount, 'treino')}`}</Text>
             <Text variant="caption" tone="muted">
-              {formatPeriod(period)}
+              {formatPeriodLength(period)}
             </Text>
           </Column>
           <Column aria-hidden>

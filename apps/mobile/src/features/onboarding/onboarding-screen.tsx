@@ -1,8 +1,7 @@
 import { profileRoutes } from '@diario/core/api/profile';
 import { getBeltLadder } from '@diario/core/rules/belt-ladders';
-import { useEffect, useState } from 'react';
-import { useController } from 'react-hook-form';
-import { BackHandler, Platform } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { useController, type Control } from 'react-hook-form';
 import { useAccount, useAccountManager } from '../../data/contexts';
 import { useRows } from '../../data/use-diary';
 import { useSchemaForm } from '../../data/use-schema-form';
@@ -10,6 +9,7 @@ import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { SubmitButton } from '../../ui/submit-button';
 import { Text } from '../../ui/text';
+import { useAndroidBack } from '../../ui/use-android-back';
 import { BaselineFields } from '../belts/baseline-fields';
 import { ProfileFields } from '../profile/profile-fields';
 import { profileFormSchema, useSaveDisciplines, type ProfileValues } from '../profile/profile-form';
@@ -29,7 +29,6 @@ export function OnboardingScreen() {
     DEFAULT_VALUES,
     completeStep,
   );
-  const { field: baselines } = useController({ control: form.control, name: 'baselines' });
 
   async function completeStep({ displayName, weeklyGoal, ...values }: ProfileValues) {
     if (step === 'profile' && values.disciplines.some(getBeltLadder)) return setStep('ranks');
@@ -48,19 +47,12 @@ export function OnboardingScreen() {
       setStep('ranks');
   }
 
-  // The steps are not routes, so Android's back button would otherwise close the app.
-  useEffect(() => {
-    if (Platform.OS !== 'android' || step === 'profile') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setStep('profile');
-      return true;
-    });
-    return () => subscription.remove();
-  }, [step]);
-
-  return step === 'profile' ? (
+  if (step === 'ranks') {
+    const footer = <SubmitButton label="Começar" errorMessage={errorMessage} onPress={submit} />;
+    return <RanksStep control={form.control} footer={footer} onBack={() => setStep('profile')} />;
+  }
+  return (
     <Screen
-      key={step}
       overline="Boas-vindas"
       title="Seu diário de treino"
       actions={<Button variant="plain" label="Sair" onPress={() => accountManager.signOut()} />}
@@ -71,17 +63,24 @@ export function OnboardingScreen() {
       <Text tone="muted">Conte o que você treina. Dá para mudar tudo depois, no perfil.</Text>
       <ProfileFields form={form} />
     </Screen>
-  ) : (
-    <Screen
-      key={step}
-      title="Sua graduação hoje"
-      back={() => setStep('profile')}
-      footer={<SubmitButton label="Começar" errorMessage={errorMessage} onPress={submit} />}
-    >
+  );
+}
+
+interface RanksStepProps {
+  control: Control<ProfileValues>;
+  footer: ReactNode;
+  onBack: () => void;
+}
+
+function RanksStep({ control, footer, onBack }: RanksStepProps) {
+  const { field, formState } = useController({ control, name: 'baselines' });
+  useAndroidBack(onBack);
+  return (
+    <Screen title="Sua graduação hoje" back={onBack} footer={footer}>
       <BaselineFields
-        baselines={baselines.value}
-        onChange={baselines.onChange}
-        errors={form.formState.errors.baselines}
+        baselines={field.value}
+        onChange={field.onChange}
+        errors={formState.errors.baselines}
       />
     </Screen>
   );

@@ -1,6 +1,9 @@
+import { durationField } from '@diario/core/api/fields';
+import { parseInput } from '@diario/core/api/parse-input';
 import { buildCheckInTimes } from '@diario/core/rules/check-in-defaults';
 import type { RefusedWrite } from '@diario/core/sync/queued-write';
 import { useState } from 'react';
+import { object } from 'yup';
 import { useAccount, useServices } from '../../data/contexts';
 import { getErrorMessage } from '../../data/error-message';
 import { useToday } from '../../data/use-today';
@@ -10,6 +13,8 @@ import { SubmitButton } from '../../ui/submit-button';
 import { TextField } from '../../ui/text-field';
 import { useGuardedClose } from '../../ui/use-discard-guard';
 import { listWriteFields, type WriteField } from './write-fields';
+
+const durationSchema = object({ durationMin: durationField });
 
 interface RefusedWriteSheetProps extends Pick<RefusedWrite, 'write' | 'refusal'> {
   onClose: () => void;
@@ -21,16 +26,21 @@ export function RefusedWriteSheet({ write, refusal, onClose }: RefusedWriteSheet
   const { clock } = useServices();
   const [changes, setChanges] = useState<Record<string, string>>({});
   const [errorMessage, setErrorMessage] = useState<string>();
+  const fields = listWriteFields(write);
   const closeSheet = useGuardedClose(Object.keys(changes).length > 0, onClose);
 
+  /** A check-in's instants must agree with its date. */
+  function rebuildTimes() {
+    const isStale = 'localDate' in changes || refusal.code === 'date_mismatch';
+    const localDate = changes.localDate ?? fields.find(({ name }) => name === 'localDate')?.value;
+    if (!isStale || !localDate || !('occurredAt' in write.input)) return {};
+    return buildCheckInTimes(localDate, undefined, clock.now());
+  }
+
   async function retryWrite() {
-    // A check-in's instants must agree with its date.
-    const times =
-      changes.localDate && 'occurredAt' in write.input
-        ? buildCheckInTimes(changes.localDate, undefined, clock.now())
-        : {};
     try {
-      await diary.retryWrite(write.key, { ...changes, ...times });
+      const duration = parseInput(durationSchema, changes);
+      await diary.retryWrite(write.key, { ...changes, ...duration, ...rebuildTimes() });
       onClose();
     } catch (error) {
       setErrorMessage(getErrorMessage(error));
@@ -46,7 +56,7 @@ export function RefusedWriteSheet({ write, refusal, onClose }: RefusedWriteSheet
         <SubmitButton label="Salvar e reenviar" errorMessage={errorMessage} onPress={retryWrite} />
       }
     >
-      {listWriteFields(write).map((field) => (
+      {fields.map((field) => (
         <WriteFieldInput
           key={field.name}
           {...field}
