@@ -24,7 +24,7 @@ export function HistorySearchScreen() {
 
   function changeQuery(text: string) {
     setQuery(text);
-    listRef.current?.scrollToTop();
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
   return (

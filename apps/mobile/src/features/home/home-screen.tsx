@@ -6,6 +6,7 @@ import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { ReviewSection } from '../techniques/review-section';
 import { TodaysClasses } from '../timetable/todays-classes';
+import { TodaysCheckIns } from './todays-check-ins';
 import { WeekCard } from './week-card';
 
 export function HomeScreen() {
@@ -18,6 +19,7 @@ export function HomeScreen() {
     >
       <WeekCard />
       <TodaysClasses />
+      <TodaysCheckIns />
       <ReviewSection />
     </Screen>
   );
