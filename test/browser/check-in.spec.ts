@@ -98,6 +98,7 @@ test('a double click on "Salvar" saves one check-in', async ({ user, openApp }) 
   const page = await openApp(user);
   await clickButton(page, 'Check-in');
 
+  // Above the Treino tab, so a second click after the sheet closes stays on Home.
   await page
     .getByRole('button', { name: 'Salvar' })
     .dblclick({ position: { x: 20, y: 30 }, delay: 20 });
@@ -218,7 +219,7 @@ test('an edit of a check-in deleted elsewhere shows its text until it is discard
   await expect(page.getByText('Pegada cruzada')).toBeVisible();
 
   await clickButton(page, 'Descartar');
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Descartar' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Descartar' }).click();
   await expect(page.getByText('Nada para revisar')).toBeVisible();
 });
 

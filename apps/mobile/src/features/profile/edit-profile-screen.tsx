@@ -13,6 +13,7 @@ import { SubmitButton } from '../../ui/submit-button';
 import { useDiscardGuard } from '../../ui/use-discard-guard';
 import { BaselineFields } from '../belts/baseline-fields';
 import { useMyDisciplines } from '../belts/use-my-disciplines';
+import { PhotoField } from './photo-field';
 import { ProfileFields } from './profile-fields';
 import { profileFormSchema, useSaveDisciplines, type ProfileValues } from './profile-form';
 
@@ -48,6 +49,7 @@ export function EditProfileScreen() {
       back
       footer={<SubmitButton label="Salvar" errorMessage={errorMessage} onPress={submit} />}
     >
+      <PhotoField control={form.control} />
       <ProfileFields form={form} savedNames={savedNames} />
       {removed.length > 0 && (
         <Notice message="Ao tirar uma modalidade, os treinos e as graduações dela continuam no histórico." />

@@ -1,0 +1,47 @@
+import { useController, useWatch, type Control } from 'react-hook-form';
+import { useServices } from '../../data/contexts';
+import { getErrorMessage } from '../../data/error-message';
+import { Avatar } from '../../ui/avatar';
+import { Button } from '../../ui/button';
+import { Field } from '../../ui/field';
+import { Row } from '../../ui/layout';
+import { useToast } from '../../ui/use-toast';
+import type { ProfileValues } from './profile-form';
+
+export function PhotoField({ control }: { control: Control<ProfileValues> }) {
+  const { media } = useServices();
+  const showToast = useToast();
+  const displayName = useWatch({ control, name: 'displayName' });
+  const { field, fieldState } = useController({ control, name: 'avatarUrl' });
+
+  async function pickPhoto() {
+    try {
+      const avatarUrl = await media.pickAvatar();
+      if (avatarUrl) field.onChange(avatarUrl);
+    } catch (error) {
+      showToast(getErrorMessage(error));
+    }
+  }
+
+  return (
+    <Field label="Foto" hideLabel error={fieldState.error?.message}>
+      <Row gap="lg" wrap>
+        <Avatar name={displayName} uri={field.value} size={72} />
+        <Button
+          variant="tinted"
+          compact
+          label={field.value ? 'Trocar foto' : 'Adicionar foto'}
+          onPress={pickPhoto}
+        />
+        {!!field.value && (
+          <Button
+            variant="plain"
+            label="Remover"
+            accessibilityLabel="Remover foto"
+            onPress={() => field.onChange(null)}
+          />
+        )}
+      </Row>
+    </Field>
+  );
+}

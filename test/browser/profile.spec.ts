@@ -1,0 +1,23 @@
+import sharp from 'sharp';
+import { expect, test } from './fixtures';
+
+test('a camera-sized photo is shrunk on the device and saved to the profile', async ({
+  server,
+  openApp,
+}) => {
+  const user = await server.createUser();
+  const create = { width: 3000, height: 2000, channels: 3, background: 'navy' } as const;
+  const buffer = await sharp({ create }).jpeg().toBuffer();
+  const page = await openApp(user, { path: '/editar-perfil' });
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Adicionar foto' }).click();
+  await (await fileChooser).setFiles({ name: 'foto.jpg', mimeType: 'image/jpeg', buffer });
+  await page.getByRole('button', { name: 'Trocar foto' }).waitFor();
+
+  const pendingResponse = page.waitForResponse('/profile');
+  await page.getByRole('button', { name: 'Salvar' }).click();
+
+  const response = await pendingResponse;
+  expect(response.request().postDataJSON().avatarUrl.length).toBeLessThan(buffer.length / 4);
+  expect((await response.json()).avatarUrl).toMatch(/^data:image\/jpeg/);
+});
