@@ -18,6 +18,7 @@ export function createTestServices({ clock, client, store, credentials }) {
     clock,
     createId: randomUUID,
     createClient: () => client,
+    createSocket: jest.fn(() => ({ send: jest.fn(), close: jest.fn() })),
     openStore: async () => store,
     credentials: createMemoryCredentialStore(credentials),
     shareText: jest.fn(async () => 'sheet'),

@@ -1,6 +1,7 @@
 import { hasStatus } from '@diario/core/api/errors';
 import { buildRequest } from '@diario/core/api/http-client';
 import type { Route } from '@diario/core/api/route';
+import type { Timestamp } from '@diario/core/rules/dates';
 import type { QueuedWrite } from '@diario/core/sync/queued-write';
 import { useCallback, useMemo } from 'react';
 import useSWR, { useSWRConfig } from 'swr';
@@ -20,12 +21,21 @@ interface QueryOptions<Reply> {
 export interface Query<Reply> {
   /** The latest reply, or the copy on the device. */
   data: Reply | undefined;
+  /** When the request for `data` started. */
+  requestedAt?: Timestamp;
   error: unknown;
   refresh: () => Promise<unknown>;
 }
 
 function isAccessLost(error: unknown): boolean {
   return hasStatus(error, 403, 404, 410);
+}
+
+/** The queued writes that a reply requested at `requestedAt` may lack. */
+export function listNewerWrites(queue: readonly QueuedWrite[], requestedAt: Timestamp = '') {
+  return queue.filter((write) =>
+    write.appliedAt ? write.appliedAt > requestedAt : !write.refusal,
+  );
 }
 
 /** Reads academy data. A null `input` skips the request. */
@@ -69,12 +79,10 @@ export function useQuery<Input extends object, Reply>(
   const data = useMemo(() => {
     if (!cached || isAccessLost(error)) return undefined;
     if (!applyWrite || !queue) return cached.reply;
-    return queue
-      .filter((write) => (write.appliedAt ? write.appliedAt > cached.requestedAt : !write.refusal))
-      .reduce(applyWrite, cached.reply);
+    return listNewerWrites(queue, cached.requestedAt).reduce(applyWrite, cached.reply);
   }, [cached, error, applyWrite, queue]);
   const refresh = useCallback(() => mutate(), [mutate]);
-  return { data, error, refresh };
+  return { data, requestedAt: cached?.requestedAt, error, refresh };
 }
 
 /** Returns a function that refetches every query on screen. */

@@ -21,6 +21,7 @@ export function createServices(serverUrl: string): Services {
     clock: systemClock,
     createId: randomUUID,
     createClient: (getToken) => createHttpClient({ serverUrl, getToken, fetch }),
+    createSocket: (url) => new WebSocket(url),
     openStore: async (userId) => createSqliteStore(await openDatabaseAsync(`diario-${userId}.db`)),
     credentials: credentialStore,
     google: createGoogleService(process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID),

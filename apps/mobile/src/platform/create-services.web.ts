@@ -20,6 +20,7 @@ export function createServices(serverUrl: string): Services {
     clock: systemClock,
     createId: randomUUID,
     createClient: (getToken) => createHttpClient({ serverUrl, getToken, fetch }),
+    createSocket: (url) => new WebSocket(url),
     openStore: (userId) => openIndexedDbStore(`diario-${userId}`),
     createTabCoordinator,
     credentials: credentialStore,

@@ -37,6 +37,7 @@ export interface Services {
   clock: Clock;
   createId: () => string;
   createClient: (getToken: () => string | null) => DataClient;
+  createSocket: (url: string) => WebSocket;
   openStore: (userId: string) => Promise<DeviceStore>;
   createTabCoordinator?: (userId: string) => TabCoordinator;
   credentials: CredentialStore;

@@ -14,6 +14,7 @@ import { RouteSheet } from '../../ui/route-sheet';
 import { Text } from '../../ui/text';
 import { useDiscardGuard } from '../../ui/use-discard-guard';
 import { useToast } from '../../ui/use-toast';
+import { CheckInLessons } from '../lessons/check-in-lessons';
 import { useUndoableDelete } from '../sync-status/use-undoable-delete';
 import { AudienceFields, AudienceLine } from './audience-fields';
 import { checkInFormSchema, useCheckInContext, useDefaultValues } from './check-in-values';
@@ -92,6 +93,7 @@ function CheckInForm({ original, sessionId }: { original?: CheckIn; sessionId?: 
       }
     >
       <ClassField form={form} context={context} />
+      <CheckInLessons form={form} />
       <TrainingFields form={form} context={context} />
       <FormTextField
         control={form.control}

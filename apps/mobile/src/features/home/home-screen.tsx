@@ -7,6 +7,7 @@ import { Screen } from '../../ui/screen';
 import { ReviewSection } from '../techniques/review-section';
 import { TodaysClasses } from '../timetable/todays-classes';
 import { TodaysCheckIns } from './todays-check-ins';
+import { UnreadAnnouncement } from '../wall/unread-announcement';
 import { WeekCard } from './week-card';
 
 export function HomeScreen() {
@@ -18,6 +19,7 @@ export function HomeScreen() {
       footer={<Button label="Check-in" icon={Check} onPress={() => router.navigate('/check-in')} />}
     >
       <WeekCard />
+      <UnreadAnnouncement />
       <TodaysClasses />
       <TodaysCheckIns />
       <ReviewSection />

@@ -1,8 +1,11 @@
 import { formatCount } from '@diario/core/rules/format';
 import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Flag from 'lucide-react-native/icons/flag';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import Settings from 'lucide-react-native/icons/settings';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import Users from 'lucide-react-native/icons/users';
 import { useFocusedInterval } from '../../data/use-focused-interval';
 import { Badge } from '../../ui/badge';
@@ -13,6 +16,7 @@ import { Section } from '../../ui/section';
 import { AcademySelector } from '../academies/academy-selector';
 import { useStaffAcademy } from '../academies/use-selected-academy';
 import { REQUEST_POLL_INTERVAL_MS } from '../memberships/use-members';
+import { ReportCountBadge } from '../moderation/report-count-badge';
 import { buildTimetablePath } from '../timetable/navigation';
 import { StaffGuard } from './staff-guard';
 
@@ -34,6 +38,18 @@ export function PanelScreen() {
                 icon={Users}
                 href="/painel/membros"
                 trailing={pendingCount > 0 && <Badge label={formatCount(pendingCount, 'pedido')} />}
+              />
+            </RowGroup>
+          </Section>
+          <Section title="Mural">
+            <RowGroup>
+              <PanelLink title="Publicar aviso" icon={Megaphone} href="/painel/aviso" />
+              <PanelLink title="Elogiar aluno" icon={Sparkles} href="/painel/elogio" />
+              <PanelLink
+                title="Denúncias"
+                icon={Flag}
+                href="/painel/denuncias"
+                trailing={<ReportCountBadge academyId={id} />}
               />
             </RowGroup>
           </Section>

@@ -2,6 +2,7 @@ import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { AccountSection } from '../accounts/account-section';
 import { StorageSection } from '../media/storage-section';
+import { BlockedSection } from '../moderation/blocked-section';
 import { ReminderSection } from '../reminders/reminder-section';
 import { ThemeSection } from './theme-section';
 
@@ -12,6 +13,7 @@ export function SettingsScreen() {
         <ThemeSection />
         <ReminderSection />
         <StorageSection />
+        <BlockedSection />
         <AccountSection />
       </Column>
     </Screen>

@@ -1,0 +1,1 @@
+export { PraiseScreen as default } from '../../features/wall/post-form';

@@ -1,0 +1,1 @@
+export { CheckInDayScreen as default } from '../features/wall/check-in-day-screen';

@@ -1,0 +1,122 @@
+import { copyRoutes } from '@diario/core/api/buddies';
+import type { Person } from '@diario/core/api/profile';
+import type { Technique } from '@diario/core/api/techniques';
+import { isWriteTo } from '@diario/core/sync/queued-write';
+import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import { useState } from 'react';
+import { useAccount, useServices } from '../../data/contexts';
+import { QueryFallback } from '../../data/query-fallback';
+import { useDiary } from '../../data/use-diary';
+import { useOutcomeToast } from '../../data/use-outcome-toast';
+import { Badge } from '../../ui/badge';
+import { Button } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
+import { List } from '../../ui/list';
+import { ListRow } from '../../ui/list-row';
+import { Notice } from '../../ui/notice';
+import { getRowPosition, type RowPosition } from '../../ui/row-frame';
+import { Sheet } from '../../ui/sheet';
+import { useTechniqueMedia } from '../media/use-technique-media';
+import { PersonAvatar } from '../memberships/person-avatar';
+import { SyncBadge } from '../sync-status/sync-badge';
+import { useBuddies } from './use-buddies';
+
+interface RecipientRowProps extends RowPosition {
+  person: Person;
+  techniqueId: string;
+  /** A send completed before this instant can be repeated. */
+  openedAt: string;
+  disabled: boolean;
+}
+
+function RecipientRow({ person, techniqueId, openedAt, disabled, ...position }: RecipientRowProps) {
+  const { diary } = useAccount();
+  const { createId } = useServices();
+  const reportOutcome = useOutcomeToast();
+  const send = useDiary(({ queue }) =>
+    queue
+      .filter((write) => isWriteTo(copyRoutes.create, write))
+      .filter(({ input }) => input.techniqueId === techniqueId && input.toUserId === person.userId)
+      .find(({ appliedAt }) => !appliedAt || appliedAt >= openedAt),
+  );
+
+  function sendTechnique() {
+    const input = { id: createId(), techniqueId, toUserId: person.userId };
+    return reportOutcome(diary.saveWrite(copyRoutes.create, input));
+  }
+
+  return (
+    <ListRow
+      {...position}
+      title={person.displayName}
+      leading={<PersonAvatar person={person} />}
+      subtitle={send && <SyncBadge rowId={send.input.id} />}
+      trailing={!!send?.appliedAt && <Badge label="Enviada" tone="done" icon={Check} />}
+      actions={
+        !send && (
+          <Button
+            label="Enviar"
+            accessibilityLabel={`Enviar para ${person.displayName}`}
+            variant="tinted"
+            compact
+            disabled={disabled}
+            onPress={sendTechnique}
+          />
+        )
+      }
+    />
+  );
+}
+
+interface SendTechniqueSheetProps {
+  technique: Technique;
+  onClose: () => void;
+}
+
+export function SendTechniqueSheet({ technique, onClose }: SendTechniqueSheetProps) {
+  const { buddies, query } = useBuddies();
+  const { clock } = useServices();
+  const [openedAt] = useState(() => clock.now().toISOString());
+  // The server copies only the files that it has.
+  const hasUnsentMedia = useTechniqueMedia(technique.id).some((item) => !item.row);
+
+  function openBuddies() {
+    onClose();
+    router.navigate('/parceiros');
+  }
+
+  const emptyState = (
+    <EmptyState
+      title="Você ainda não tem parceiros"
+      message="Adicione um colega da academia. Quando ele aceitar, vocês podem trocar técnicas."
+      action={{ label: 'Ver parceiros', variant: 'tinted', onPress: openBuddies }}
+    />
+  );
+  return (
+    <Sheet
+      title="Enviar a parceiro"
+      subtitle="Vai uma cópia com as mídias, sem as suas anotações."
+      scroll={false}
+      onClose={onClose}
+    >
+      {hasUnsentMedia && (
+        <Notice message="Há mídias desta técnica aguardando envio. Assim que terminarem, você pode enviar a cópia completa." />
+      )}
+      <List
+        data={buddies}
+        keyExtractor={(buddy) => buddy.id}
+        renderItem={({ item, index }) => (
+          <RecipientRow
+            {...getRowPosition(index, buddies.length)}
+            person={item.person}
+            techniqueId={technique.id}
+            openedAt={openedAt}
+            disabled={hasUnsentMedia}
+          />
+        )}
+        empty={query.data ? emptyState : <QueryFallback query={query} />}
+      />
+    </Sheet>
+  );
+}

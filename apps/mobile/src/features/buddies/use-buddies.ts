@@ -1,0 +1,29 @@
+import { buddyRoutes } from '@diario/core/api/buddies';
+import { useMemo } from 'react';
+import { useAccount } from '../../data/contexts';
+import { useQuery } from '../../data/use-query';
+
+/** Each list is sorted by name, and empty until `query.data` is known. */
+export function useBuddies() {
+  const { userId } = useAccount();
+  const query = useQuery(buddyRoutes.list, {});
+  const items = query.data?.items;
+  const lists = useMemo(() => {
+    const sorted = [...(items ?? [])].sort((first, second) =>
+      first.person.displayName.localeCompare(second.person.displayName, 'pt-BR'),
+    );
+    const requests = sorted.filter(({ status }) => status === 'pending');
+    return {
+      buddies: sorted.filter(({ status }) => status === 'accepted'),
+      receivedRequests: requests.filter(({ addresseeId }) => addresseeId === userId),
+      sentRequests: requests.filter(({ requesterId }) => requesterId === userId),
+    };
+  }, [items, userId]);
+  return { ...lists, query };
+}
+
+/** "Parceiros", or "Parceiros (2)" while two requests await an answer. */
+export function useBuddiesLabel(): string {
+  const requestCount = useBuddies().receivedRequests.length;
+  return requestCount > 0 ? `Parceiros (${requestCount})` : 'Parceiros';
+}

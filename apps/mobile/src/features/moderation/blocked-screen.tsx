@@ -1,0 +1,53 @@
+import { blockRoutes } from '@diario/core/api/moderation';
+import type { Person } from '@diario/core/api/profile';
+import { QueryFallback } from '../../data/query-fallback';
+import { useOnlineAction } from '../../data/use-online-action';
+import { useQuery } from '../../data/use-query';
+import { Button } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
+import { List } from '../../ui/list';
+import { ListRow } from '../../ui/list-row';
+import { getRowPosition } from '../../ui/row-frame';
+import { Screen } from '../../ui/screen';
+import { PersonAvatar } from '../memberships/person-avatar';
+
+function UnblockButton({ person: { userId, displayName } }: { person: Person }) {
+  const runAction = useOnlineAction();
+  return (
+    <Button
+      label="Desbloquear"
+      accessibilityLabel={`Desbloquear ${displayName}`}
+      variant="tinted"
+      compact
+      onPress={() => runAction(blockRoutes.remove, { userId })}
+    />
+  );
+}
+
+export function BlockedScreen() {
+  const query = useQuery(blockRoutes.list, {});
+  const people = query.data?.items ?? [];
+  const emptyState = (
+    <EmptyState
+      title="Você não bloqueou ninguém"
+      message="Para bloquear alguém, abra as opções de uma publicação ou de um comentário."
+    />
+  );
+  return (
+    <Screen title="Pessoas bloqueadas" back scroll={false}>
+      <List
+        data={people}
+        keyExtractor={(person) => person.userId}
+        renderItem={({ item, index }) => (
+          <ListRow
+            {...getRowPosition(index, people.length)}
+            title={item.displayName}
+            leading={<PersonAvatar person={item} />}
+            actions={<UnblockButton person={item} />}
+          />
+        )}
+        empty={query.data ? emptyState : <QueryFallback query={query} />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,100 @@
+import type { Post, PostGrading, SharedTechnique } from '@diario/core/api/posts';
+import { formatPostGrading } from '@diario/core/rules/post-text';
+import {
+  formatTechniqueClassification,
+  formatTechniqueSubtitle,
+} from '@diario/core/rules/technique-text';
+import { Column, Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { RankBelt } from '../belts/rank-belt';
+import { MediaCarousel } from '../media/media-carousel';
+import { TechniqueThumbnail } from '../media/technique-thumbnail';
+
+const PREVIEW_LINE_COUNT = 6;
+const PREVIEW_GRADING_COUNT = 4;
+
+export function TechniquePreview({ technique }: { technique: SharedTechnique }) {
+  return (
+    <Row gap="md">
+      <TechniqueThumbnail techniqueId={technique.id} media={technique.media} />
+      <Column fill>
+        <Text variant="bodyStrong">{technique.name}</Text>
+        <Text variant="caption" tone="muted">
+          {formatTechniqueSubtitle(technique)}
+        </Text>
+      </Column>
+    </Row>
+  );
+}
+
+function TechniqueDetails({ technique }: { technique: SharedTechnique }) {
+  const { id, media, name, description, tags } = technique;
+  return (
+    <Column gap="sm">
+      <MediaCarousel techniqueId={id} media={media} />
+      <Column>
+        <Text variant="title" headingLevel={2}>
+          {name}
+        </Text>
+        <Text variant="caption" tone="muted">
+          {[formatTechniqueClassification(technique), ...tags].join(' · ')}
+        </Text>
+      </Column>
+      {!!description && <Text selectable>{description}</Text>}
+    </Column>
+  );
+}
+
+function GradingList({ gradings, limit }: { gradings: PostGrading[]; limit: number }) {
+  const [first] = gradings;
+  if (first && gradings.length === 1) {
+    return (
+      <Column gap="sm">
+        <RankBelt {...first} />
+        <Text variant="control">{formatPostGrading(first)}</Text>
+      </Column>
+    );
+  }
+  return (
+    <Column gap="sm">
+      {gradings.slice(0, limit).map((grading) => (
+        <Row key={grading.id} gap="md">
+          <RankBelt {...grading} size="mini" />
+          <Column fill>
+            <Text variant="control">{grading.person.displayName}</Text>
+            <Text variant="caption" tone="muted">
+              {formatPostGrading(grading)}
+            </Text>
+          </Column>
+        </Row>
+      ))}
+      {gradings.length > limit && (
+        <Text variant="control" tone="accent">
+          e mais {gradings.length - limit}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+/** What a post shows under its byline. `isPreview` shortens it for a card. */
+export function PostBody({ post, isPreview }: { post: Post; isPreview?: boolean }) {
+  const { technique, gradings } = post;
+  if (technique) {
+    return isPreview ? (
+      <TechniquePreview technique={technique} />
+    ) : (
+      <TechniqueDetails technique={technique} />
+    );
+  }
+  if (gradings) {
+    return <GradingList gradings={gradings} limit={isPreview ? PREVIEW_GRADING_COUNT : Infinity} />;
+  }
+  const text = post.text ?? post.checkIn?.note;
+  if (!text) return null;
+  return isPreview ? (
+    <Text numberOfLines={PREVIEW_LINE_COUNT}>{text}</Text>
+  ) : (
+    <Text selectable>{text}</Text>
+  );
+}

@@ -1,0 +1,53 @@
+import { requireSuccess } from '../support/api-client';
+import { buildTechniqueInput } from '../support/inputs';
+import { uploadMedia } from '../support/media-api';
+import { createPortraitPhoto } from '../support/media-files';
+import { connectBuddies } from '../support/wall';
+import { clickButtons, expect, test } from './wall-fixtures';
+
+test('two members become buddies', async ({ openPath, ana, bruno }) => {
+  const anaPage = await openPath(ana, '/perfil');
+  await clickButtons(anaPage, 'Parceiros', 'Adicionar parceiro', /Bruno Nunes/);
+  await expect(anaPage.getByText('Pedidos enviados')).toBeVisible();
+
+  const brunoPage = await openPath(bruno, '/mural');
+  await clickButtons(brunoPage, 'Meus parceiros, 1 pedido', 'Aceitar Ana Costa');
+  await expect(brunoPage.getByText('Seus parceiros')).toBeVisible();
+});
+
+test("a technique sent offline reaches the buddy's library", async ({ openPath, ana, bruno }) => {
+  await connectBuddies(ana, bruno);
+  const { id } = await requireSuccess(ana.post('/techniques', buildTechniqueInput()));
+  const anaPage = await openPath(ana, `/tecnica/${id}`);
+  await clickButtons(anaPage, 'Enviar a parceiro');
+  await expect(anaPage.getByText('Bruno Nunes')).toBeVisible();
+  await anaPage.context().setOffline(true);
+  await clickButtons(anaPage, 'Enviar para Bruno Nunes');
+  await expect(anaPage.getByText('Aguardando envio', { exact: true })).toBeVisible();
+  await anaPage.context().setOffline(false);
+  await expect(anaPage.getByText('Enviada')).toBeVisible();
+
+  const brunoPage = await openPath(bruno, '/biblioteca');
+  await clickButtons(brunoPage, /Kimura da guarda/);
+  await expect(brunoPage.getByText('Recebida de Ana Costa').last()).toBeVisible();
+});
+
+test('a shared technique opens with its photo and is saved', async ({
+  openPath,
+  server,
+  ana,
+  bruno,
+}) => {
+  const { id } = await requireSuccess(ana.post('/techniques', buildTechniqueInput()));
+  await uploadMedia(server.url, ana, id, 'photo', await createPortraitPhoto());
+  const anaPage = await openPath(ana, `/tecnica/${id}`);
+  await expect(anaPage.getByRole('heading', { name: 'Kimura da guarda' })).toBeVisible();
+  await clickButtons(anaPage, 'Compartilhar no mural', 'Compartilhar');
+
+  const page = await openPath(bruno, '/mural');
+  await clickButtons(page, /Kimura da guarda/);
+  await expect(page.getByRole('heading', { name: 'Publicação' })).toBeVisible();
+  await expect(page.locator('img:visible').last()).toHaveJSProperty('naturalWidth', 90);
+  await clickButtons(page, 'Salvar na minha biblioteca', 'Na sua biblioteca');
+  await expect(page.getByText('Recebida de Ana Costa')).toBeVisible();
+});

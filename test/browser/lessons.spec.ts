@@ -1,0 +1,47 @@
+import { requireSuccess } from '../support/api-client';
+import { buildCheckInInput, buildTechniqueInput, TODAY } from '../support/inputs';
+import { listPosts } from '../support/wall';
+import { clickButtons, expect, getButton, test } from './wall-fixtures';
+
+function buildLessonPath(session) {
+  return `/painel/tecnica-da-aula?sessionId=${session.id}&localDate=${TODAY}`;
+}
+
+test('a student saves the technique of the class from their check-in', async ({
+  openPath,
+  academy,
+  ana,
+}) => {
+  const session = await academy.addSession();
+  const staffPage = await openPath(academy.owner, buildLessonPath(session));
+  await clickButtons(staffPage, 'Filmar nova técnica');
+  await staffPage.getByRole('textbox', { name: 'Nome' }).fill('Raspagem tesoura');
+  await clickButtons(staffPage, 'Salvar');
+  await expect(getButton(staffPage, 'Tirar Raspagem tesoura')).toBeVisible();
+  await expect.poll(() => listPosts(ana, academy)).toHaveLength(1);
+
+  const { id } = await requireSuccess(
+    ana.post('/checkins', buildCheckInInput({ sessionId: session.id })),
+  );
+  const page = await openPath(ana, `/check-in?id=${id}`);
+  await clickButtons(page, 'Salvar na minha biblioteca');
+  await expect(getButton(page, 'Na sua biblioteca')).toBeVisible();
+});
+
+test('roll call brings the technique to a check-in that names no class', async ({
+  openPath,
+  academy,
+  ana,
+}) => {
+  const session = await academy.addSession();
+  await requireSuccess(academy.owner.post('/techniques', buildTechniqueInput()));
+  const staffPage = await openPath(academy.owner, buildLessonPath(session));
+  await clickButtons(staffPage, 'Escolher da biblioteca', /Kimura da guarda/);
+  await expect.poll(() => listPosts(ana, academy)).toHaveLength(1);
+
+  const mark = { academyId: academy.id, sessionId: session.id, localDate: TODAY, userId: ana.id };
+  await requireSuccess(academy.owner.post('/marks', { id: crypto.randomUUID(), ...mark }));
+  const { id } = await requireSuccess(ana.post('/checkins', buildCheckInInput()));
+  const page = await openPath(ana, `/check-in?id=${id}`);
+  await expect(getButton(page, 'Abrir Kimura da guarda')).toBeVisible();
+});
