@@ -35,5 +35,6 @@ export default {
   projects: ['ios', 'android'].map(defineProject),
   testTimeout: 120_000,
   maxWorkers: 2,
+  // SWR's deduplication and retry timers outlive an unmounted app.
   forceExit: true,
 };

@@ -52,3 +52,23 @@ test('a dark profile theme applies before the bundle loads', async ({ server, op
 
   await expect(page.locator('html')).toHaveCSS('background-color', 'rgb(18, 19, 23)');
 });
+
+test('the controls of an unselected tab take no keyboard focus', async ({ server, openApp }) => {
+  const page = await openApp(await server.createUser());
+  await page.getByRole('tab', { name: 'Biblioteca' }).click();
+  const homeButton = page.getByRole('button', {
+    name: 'Check-in',
+    exact: true,
+    includeHidden: true,
+  });
+
+  await homeButton.focus();
+
+  await expect(homeButton).not.toBeFocused();
+});
+
+test("the router's sitemap is off", async ({ server, openApp }) => {
+  const page = await openApp(await server.createUser(), { path: '/_sitemap' });
+
+  await expect(page.getByRole('heading', { name: 'Página não encontrada' })).toBeVisible();
+});

@@ -10,7 +10,7 @@ export function StorageFailedScreen() {
       <EmptyState
         icon={HardDrive}
         title="Não foi possível abrir o diário neste aparelho"
-        message="Libere espaço e tente de novo. No navegador, permita que este site guarde dados."
+        message="Libere espaço e tente de novo. No navegador, use um endereço https e permita que o site guarde dados."
         action={{ label: 'Tentar de novo', onPress: () => accountManager.loadAccount() }}
       />
     </Screen>

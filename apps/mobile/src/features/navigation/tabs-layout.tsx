@@ -1,4 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
+import { useNavigationState } from 'expo-router/react-navigation';
+import type { ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useIsWide } from '../../ui/theme';
 import { TabBar, TABS } from './tab-bar';
 
@@ -7,11 +10,22 @@ export function TabsLayout() {
   return (
     <Tabs
       tabBar={(props) => <TabBar {...props} />}
+      screenLayout={({ route, children }) => <TabScene name={route.name}>{children}</TabScene>}
       screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
     >
       {TABS.map(({ name }) => (
         <Tabs.Screen key={name} name={name} />
       ))}
     </Tabs>
+  );
+}
+
+/** A browser keeps the other tabs beneath the selected one, where the keyboard would reach them. */
+function TabScene({ name, children }: { name: string; children: ReactNode }) {
+  const isSelected = useNavigationState((state) => state.routes[state.index]?.name === name);
+  return (
+    <View style={StyleSheet.absoluteFill} {...(Platform.OS === 'web' && { inert: !isSelected })}>
+      {children}
+    </View>
   );
 }
