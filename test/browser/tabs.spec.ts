@@ -42,7 +42,7 @@ test('two tabs send each queued write once', async ({ server, openApp }) => {
 
   await expect.poll(async () => (await user.get('/sync')).body.rows.checkins).toHaveLength(2);
   for (const tab of [firstTab, secondTab])
-    await expect(tab.getByText('aguardando envio')).toBeHidden();
+    await expect(tab.getByText('aguardando envio')).toHaveCount(0);
   await expect.poll(() => statuses).toEqual([201, 201]);
 });
 
