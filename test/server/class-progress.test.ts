@@ -91,7 +91,10 @@ describe('privacy', () => {
       monthCount: 0,
     };
     expect(await getProgress(academy, student)).toEqual(expected);
-    expect(body).toEqual({ items: [{ ...expected, academyId: academy.id }], next: null });
+    expect(body).toEqual({
+      items: [{ ...expected, academyId: academy.id, academyName: academy.name }],
+      next: null,
+    });
   });
 
   test("a student cannot read the class's progress", async () => {

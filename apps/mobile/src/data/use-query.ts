@@ -16,6 +16,10 @@ interface QueryOptions<Reply> {
   isTransient?: boolean;
   /** Polls while the app is visible and online. */
   refreshIntervalMs?: number;
+  /** Keeps the current reply, and makes no request. */
+  isPaused?: boolean;
+  /** Stands in until there is a reply, so that queued writes show. It needs a stable identity. */
+  initialReply?: Reply;
 }
 
 export interface Query<Reply> {
@@ -42,7 +46,13 @@ export function listNewerWrites(queue: readonly QueuedWrite[], requestedAt: Time
 export function useQuery<Input extends object, Reply>(
   route: Route<Input, Reply>,
   input: NoInfer<Input> | null,
-  { applyWrite, isTransient, refreshIntervalMs }: QueryOptions<NoInfer<Reply>> = {},
+  {
+    applyWrite,
+    isTransient,
+    refreshIntervalMs,
+    isPaused = false,
+    initialReply,
+  }: QueryOptions<NoInfer<Reply>> = {},
 ): Query<Reply> {
   const { clock } = useServices();
   const { client, replyCache } = useAccount();
@@ -61,10 +71,10 @@ export function useQuery<Input extends object, Reply>(
     }
   }
 
-  const fallbackData = useMemo(
-    () => (queryKey ? replyCache.readReply<Reply>(queryKey) : undefined),
-    [replyCache, queryKey],
-  );
+  const fallbackData = useMemo(() => {
+    const storedReply = queryKey ? replyCache.readReply<Reply>(queryKey) : undefined;
+    return storedReply ?? (initialReply ? { requestedAt: '', reply: initialReply } : undefined);
+  }, [replyCache, queryKey, initialReply]);
   const {
     data: cached,
     error,
@@ -73,6 +83,7 @@ export function useQuery<Input extends object, Reply>(
     fallbackData,
     keepPreviousData: isTransient,
     refreshInterval: refreshIntervalMs,
+    isPaused: () => isPaused,
     shouldRetryOnError: (cause) => !isAccessLost(cause),
   });
 

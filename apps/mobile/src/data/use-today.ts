@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@diario/core/rules/clock';
-import { toLocalDate, type LocalDate } from '@diario/core/rules/dates';
+import { toLocalDate, toLocalDateInZone, type LocalDate } from '@diario/core/rules/dates';
 import { useCallback, useMemo, useSyncExternalStore } from 'react';
 import { useServices } from './contexts';
 
@@ -25,6 +25,11 @@ function useClockValue<Value>(select: (now: Date) => Value): Value {
 /** The device's date. The component renders again after midnight. */
 export function useToday(): LocalDate {
   return useClockValue(toLocalDate);
+}
+
+/** Like `useToday`, in an academy's time zone. */
+export function useTodayInZone(timeZone: string): LocalDate {
+  return useClockValue((now) => toLocalDateInZone(now, timeZone));
 }
 
 /** The start of the current minute. */

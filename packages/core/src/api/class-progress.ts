@@ -2,7 +2,6 @@ import { object } from 'yup';
 import type { Rank } from '../rules/belts';
 import type { Absence } from './attendance';
 import { defineInteger, disciplineField, emptySchema, idField, nameField } from './fields';
-import type { Role } from './memberships';
 import type { Person } from './profile';
 import { defineReply, defineRoute, type Page } from './route';
 
@@ -23,7 +22,7 @@ export interface Progress {
 }
 
 export interface Student extends Person, Absence {
-  role: Role;
+  membershipId: string;
   isRoster: boolean;
   regularSessionIds: string[];
   progress: Progress[];
@@ -43,6 +42,7 @@ export interface ClassProgress extends Page<Student> {
 
 export interface OwnProgress extends Progress {
   academyId: string;
+  academyName: string;
 }
 
 /** A blank form field becomes null. */

@@ -43,3 +43,11 @@ export function formatAbsence({ absent, absentDayCount }: Absence): string | und
 export function formatClassDay({ date, weekday }: ClassAttendance): string {
   return date ? formatDate(date) : formatWeekday(weekday);
 }
+
+export function formatAttendanceCount(count: number): string {
+  return formatCount(count, 'presença');
+}
+
+export function formatRange({ from, to }: DateRange): string {
+  return `${formatDate(from)} a ${formatDate(to)}`;
+}

@@ -69,15 +69,25 @@ export function listBeltPeriods(history: BeltHistory, today: LocalDate): BeltPer
   });
 }
 
+/** The discipline's check-ins after the date of its current grading; with no grading, all of them. */
+export function listCheckInsSinceGrading({ userDiscipline, gradings, checkIns }: BeltHistory) {
+  const grading = findCurrentGrading(userDiscipline, gradings);
+  return filterByDiscipline(checkIns, userDiscipline.discipline).filter(
+    ({ localDate }) => !grading || localDate > grading.date,
+  );
+}
+
 /** "31 treinos em 4 meses desde o último grau", or the total while no grading sets the belt. */
-export function formatProgressSinceGrading(history: BeltHistory, today: LocalDate): string {
+export function formatProgressSinceGrading(
+  history: BeltHistory,
+  today: LocalDate,
+  classCount = listCheckInsSinceGrading(history).length,
+): string {
   const { discipline } = history.userDiscipline;
-  const checkIns = filterByDiscipline(history.checkIns, discipline);
   const grading = findCurrentGrading(history.userDiscipline, history.gradings);
-  if (!grading) return formatCount(checkIns.length, 'treino registrado', 'treinos registrados');
+  if (!grading) return formatCount(classCount, 'treino registrado', 'treinos registrados');
   if (grading.date >= today) return 'Graduação recebida hoje';
 
-  const classCount = checkIns.filter(({ localDate }) => localDate > grading.date).length;
   const degreeNoun = getBeltLadder(discipline)?.degreeNoun ?? 'grau';
   const reference = grading.degree > 0 ? `o último ${degreeNoun}` : 'a última graduação';
   return `${formatCount(classCount, 'treino')} em ${formatTimeSpan(grading.date, today)} desde ${reference}`;

@@ -1,3 +1,5 @@
+import { isSameName } from './search';
+
 const nameCollator = new Intl.Collator('pt-BR');
 
 export function sortByDisplayName<Item extends { displayName: string }>(
@@ -6,4 +8,9 @@ export function sortByDisplayName<Item extends { displayName: string }>(
   return [...people].sort((first, second) =>
     nameCollator.compare(first.displayName, second.displayName),
   );
+}
+
+export function hasSameFirstName(first: string, second: string): boolean {
+  const getFirstName = (fullName: string) => fullName.split(' ')[0] ?? '';
+  return isSameName(getFirstName(first), getFirstName(second));
 }

@@ -63,10 +63,18 @@ export class Diary {
     { isUndoable }: { isUndoable?: boolean } = {},
   ): Promise<string> {
     const write = { ...this.buildWrite(route, parseInput(route.schema, values)), isUndoable };
-    await this.updateQueue((queue) =>
-      appendWrite(queue, { ...write, sequence: (queue.at(-1)?.sequence ?? 0) + 1 }),
-    );
+    await this.enqueueWrites([write]);
     return write.key;
+  }
+
+  /** Queues one write for each of `inputs`: all of them, or none. */
+  async saveWrites<Input extends object>(
+    route: QueuedRoute<Input>,
+    inputs: readonly NoInfer<Input>[],
+  ): Promise<void> {
+    await this.enqueueWrites(
+      inputs.map((values) => this.buildWrite(route, parseInput(route.schema, values))),
+    );
   }
 
   /** Resolves with false when the undo window has ended, since the write may have been sent. */
@@ -144,6 +152,16 @@ export class Diary {
   private buildWrite(route: QueuedRoute, input: object): Omit<QueuedWrite, 'sequence'> {
     const savedAt = this.options.clock.now().toISOString();
     return { key: this.options.createId(), routeId: route.id, label: route.label, input, savedAt };
+  }
+
+  private enqueueWrites(writes: readonly Omit<QueuedWrite, 'sequence'>[]): Promise<void> {
+    return this.updateQueue((storedQueue) =>
+      writes.reduce(
+        (queue, write) =>
+          appendWrite(queue, { ...write, sequence: (queue.at(-1)?.sequence ?? 0) + 1 }),
+        storedQueue,
+      ),
+    );
   }
 
   private updateQueue(update: (queue: DiaryState['queue']) => DiaryState['queue']): Promise<void> {

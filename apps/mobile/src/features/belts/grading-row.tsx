@@ -23,7 +23,13 @@ const DELETE_CONFIRMED_PROMPT = {
   destructive: true,
 };
 
-export function GradingRow({ grading, ...position }: RowPosition & { grading: Grading }) {
+interface GradingRowProps extends RowPosition {
+  grading: Grading;
+  /** Replaces the menu of the grading's owner, for staff. */
+  actions?: MenuAction[];
+}
+
+export function GradingRow({ grading, actions, ...position }: GradingRowProps) {
   const { id, discipline, belt, degree, confirmed } = grading;
   const confirm = useConfirm();
   const deleteWithUndo = useUndoableDelete();
@@ -62,7 +68,7 @@ export function GradingRow({ grading, ...position }: RowPosition & { grading: Gr
         <MenuButton
           label={`Opções de ${title}`}
           title={title}
-          actions={confirmed ? [deleteAction] : [editAction, deleteAction]}
+          actions={actions ?? (confirmed ? [deleteAction] : [editAction, deleteAction])}
         />
       }
     />

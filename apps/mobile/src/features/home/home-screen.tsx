@@ -4,6 +4,8 @@ import Check from 'lucide-react-native/icons/check';
 import { useToday } from '../../data/use-today';
 import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
+import { MarkOffer } from '../roll-call/mark-offer';
+import { RollCallShortcuts } from '../roll-call/roll-call-shortcuts';
 import { ReviewSection } from '../techniques/review-section';
 import { TodaysClasses } from '../timetable/todays-classes';
 import { TodaysCheckIns } from './todays-check-ins';
@@ -20,6 +22,8 @@ export function HomeScreen() {
     >
       <WeekCard />
       <UnreadAnnouncement />
+      <MarkOffer />
+      <RollCallShortcuts />
       <TodaysClasses />
       <TodaysCheckIns />
       <ReviewSection />

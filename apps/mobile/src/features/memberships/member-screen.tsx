@@ -15,7 +15,10 @@ import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import type { MyAcademy } from '../academies/use-my-academies';
 import { RankBelt } from '../belts/rank-belt';
+import { MemberProgress } from '../class-progress/member-progress';
+import { MemberGradings } from '../gradings/member-gradings';
 import { StaffGuard } from '../panel/staff-guard';
+import { MemberRosterActions } from '../roster/member-roster-actions';
 import { PersonAvatar } from './person-avatar';
 import { RoleField } from './role-field';
 import { formatMemberRole } from './role-labels';
@@ -23,7 +26,7 @@ import { useMembers } from './use-members';
 
 const FALLBACK_TITLE = 'Membro';
 
-function MemberBeltCard({ belt }: { belt: MemberBelt }) {
+function MemberBeltCard({ member, belt }: { member: Member; belt: MemberBelt }) {
   return (
     <Card>
       <Row wrap justify="space-between">
@@ -33,6 +36,7 @@ function MemberBeltCard({ belt }: { belt: MemberBelt }) {
         </Text>
       </Row>
       <RankBelt {...belt} />
+      <MemberProgress member={member} discipline={belt.discipline} />
     </Card>
   );
 }
@@ -86,8 +90,10 @@ function MemberPage({ academy, membershipId }: { academy: MyAcademy; membershipI
       back
     >
       {member.belts.map((belt) => (
-        <MemberBeltCard key={belt.discipline} belt={belt} />
+        <MemberBeltCard key={belt.discipline} member={member} belt={belt} />
       ))}
+      <MemberGradings academy={academy} member={member} />
+      <MemberRosterActions academy={academy} member={member} />
       {isOwner && !member.isRoster && <RoleField member={member} />}
       {canRemove && !member.isRoster && <RemoveMemberRow member={member} />}
     </Screen>

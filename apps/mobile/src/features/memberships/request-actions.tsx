@@ -1,13 +1,14 @@
 import { membershipRoutes, type Member } from '@diario/core/api/memberships';
 import { formatCount } from '@diario/core/rules/format';
-import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import { useOnlineAction } from '../../data/use-online-action';
 import { Button } from '../../ui/button';
 import { IconButton } from '../../ui/icon-button';
 import { Row } from '../../ui/layout';
+import { ApproveButton } from '../roster/approve-button';
 
-export function RequestActions({ request: { id, displayName } }: { request: Member }) {
+export function RequestActions({ request }: { request: Member }) {
+  const { id, displayName } = request;
   const runAction = useOnlineAction();
 
   function approveRequest() {
@@ -28,12 +29,7 @@ export function RequestActions({ request: { id, displayName } }: { request: Memb
   return (
     <Row gap="none">
       <IconButton label={`Recusar ${displayName}`} icon={X} tone="muted" onPress={declineRequest} />
-      <IconButton
-        label={`Aprovar ${displayName}`}
-        icon={Check}
-        variant="tinted"
-        onPress={approveRequest}
-      />
+      <ApproveButton request={request} onApprove={approveRequest} />
     </Row>
   );
 }

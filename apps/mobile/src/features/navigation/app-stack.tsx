@@ -3,6 +3,7 @@ import { SHEET_ROUTE_OPTIONS } from '../../ui/route-sheet';
 import { ScreenBannerContext } from '../../ui/screen';
 import { PendingInviteRedirect } from '../academies/pending-invite';
 import { ReminderScheduler } from '../reminders/reminder-scheduler';
+import { RollCallPreloader } from '../roll-call/roll-call-preloader';
 import { SyncBanner } from '../sync-status/sync-banner';
 
 /** The routes, by file path under app/, that render a `RouteSheet`. */
@@ -13,6 +14,7 @@ export function AppStack() {
   return (
     <ScreenBannerContext value={<SyncBanner />}>
       <ReminderScheduler />
+      <RollCallPreloader />
       <PendingInviteRedirect />
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Screen name="(tabs)" />

@@ -1,14 +1,20 @@
 import { formatCount } from '@diario/core/rules/format';
 import { router } from 'expo-router';
+import Award from 'lucide-react-native/icons/award';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Flag from 'lucide-react-native/icons/flag';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import Settings from 'lucide-react-native/icons/settings';
 import Sparkles from 'lucide-react-native/icons/sparkles';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import Contact from 'lucide-react-native/icons/contact';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
 import Users from 'lucide-react-native/icons/users';
 import { useFocusedInterval } from '../../data/use-focused-interval';
 import { Badge } from '../../ui/badge';
+import { Button } from '../../ui/button';
 import { ListRow, type ListRowProps } from '../../ui/list-row';
 import { RowGroup } from '../../ui/row-frame';
 import { Screen } from '../../ui/screen';
@@ -17,6 +23,7 @@ import { AcademySelector } from '../academies/academy-selector';
 import { useStaffAcademy } from '../academies/use-selected-academy';
 import { REQUEST_POLL_INTERVAL_MS } from '../memberships/use-members';
 import { ReportCountBadge } from '../moderation/report-count-badge';
+import { ROLL_CALL_PATH } from '../roll-call/navigation';
 import { buildTimetablePath } from '../timetable/navigation';
 import { StaffGuard } from './staff-guard';
 
@@ -29,7 +36,12 @@ export function PanelScreen() {
   return (
     <StaffGuard title="Painel" back={false}>
       {({ id, role, pendingCount = 0 }) => (
-        <Screen title="Painel">
+        <Screen
+          title="Painel"
+          footer={
+            <Button label="Chamada" icon={ListChecks} onPress={() => router.push(ROLL_CALL_PATH)} />
+          }
+        >
           <AcademySelector selection={selection} />
           <Section title="Turma">
             <RowGroup>
@@ -39,6 +51,10 @@ export function PanelScreen() {
                 href="/painel/membros"
                 trailing={pendingCount > 0 && <Badge label={formatCount(pendingCount, 'pedido')} />}
               />
+              <PanelLink title="Alunos sem conta" icon={Contact} href="/painel/sem-conta" />
+              <PanelLink title="Presença" icon={ChartColumn} href="/painel/presenca" />
+              <PanelLink title="Progresso da turma" icon={TrendingUp} href="/painel/progresso" />
+              <PanelLink title="Dia de graduação" icon={Award} href="/painel/graduacao" />
             </RowGroup>
           </Section>
           <Section title="Mural">

@@ -1,7 +1,6 @@
 import type { AttendanceRow, ClassAttendance } from '@diario/core/api/attendance';
-import { ABSENCE_DAY_COUNT, formatClassDay } from '@diario/core/rules/attendance';
+import { ABSENCE_DAY_COUNT, formatClassDay, formatRange } from '@diario/core/rules/attendance';
 import type { DateRange } from '@diario/core/rules/dates';
-import { formatDate } from '@diario/core/rules/format';
 import { sortByDisplayName } from '@diario/core/rules/people';
 import writeExcelFile from 'write-excel-file/node';
 
@@ -33,7 +32,7 @@ export function buildAttendanceSpreadsheet(
   students: readonly AttendanceRow[],
   classes: readonly ClassAttendance[],
 ): Promise<Buffer> {
-  const countTitle = `Presenças de ${formatDate(range.from)} a ${formatDate(range.to)}`;
+  const countTitle = `Presenças de ${formatRange(range)}`;
   const studentColumns: Column<AttendanceRow>[] = [
     { title: 'Aluno', width: 36, getValue: (row) => row.displayName },
     { title: countTitle, width: 40, getValue: (row) => row.count },

@@ -70,7 +70,7 @@ function selectRegularSessionIds({ today }: AcademyCalendar) {
 export function selectStudents(calendar: AcademyCalendar, progress: RawBuilder<Progress>) {
   return sql<Student>`
     select member."userId", coalesce(profile."displayName", 'Sem nome') as "displayName",
-      profile."avatarHash", member.role, member."isRoster", absence.*,
+      profile."avatarHash", member.id as "membershipId", member."isRoster", absence.*,
       array(${selectRegularSessionIds(calendar)}) as "regularSessionIds",
       array(select to_json(progress) from (${progress}) progress) as progress
     from memberships member

@@ -23,7 +23,9 @@ async function listOwnProgress(context: CallerContext, academyId: string): Promi
   const calendar = await getAcademyCalendar(context, academyId);
   const progress = selectProgress(calendar, await listDisciplineSpellings(db, academyId));
   const { rows } = await sql<OwnProgress>`
-    select member."academyId", progress.* from memberships member, lateral (${progress}) progress
+    select member."academyId", academy.name as "academyName", progress.*
+    from memberships member join academies academy on academy.id = member."academyId",
+    lateral (${progress}) progress
     where member."academyId" = ${academyId} and member."userId" = ${caller.userId}`.execute(db);
   return rows;
 }

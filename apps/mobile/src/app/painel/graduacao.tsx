@@ -1,0 +1,1 @@
+export { GradingDayScreen as default } from '../../features/gradings/grading-day-screen';

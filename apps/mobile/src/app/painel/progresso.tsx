@@ -1,0 +1,1 @@
+export { ClassProgressScreen as default } from '../../features/class-progress/class-progress-screen';

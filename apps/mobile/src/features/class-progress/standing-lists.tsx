@@ -1,0 +1,95 @@
+import {
+  formatClassCount,
+  formatCurrentRank,
+  formatMonthCount,
+  formatProgressCounts,
+  type Standing,
+} from '@diario/core/rules/class-progress';
+import { formatNumber } from '@diario/core/rules/format';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Badge } from '../../ui/badge';
+import { ListRow } from '../../ui/list-row';
+import { SectionList } from '../../ui/section-list';
+import { Table, type TableColumn } from '../../ui/table';
+import { Text } from '../../ui/text';
+import { PersonAvatar } from '../memberships/person-avatar';
+import { buildOpenColumn, NAME_COLUMN } from '../memberships/person-columns';
+import { RankCaption } from './rank-caption';
+
+interface StandingListProps {
+  standings: Standing[];
+  empty: ReactNode;
+}
+
+function openMember({ membershipId }: Standing) {
+  router.push(`/painel/membros/${membershipId}`);
+}
+
+function CurrentRank({ standing }: { standing: Standing }) {
+  const { discipline, rank } = standing;
+  return <RankCaption discipline={discipline} rank={rank} text={formatCurrentRank(standing)} />;
+}
+
+/** Those who have reached the academy's requirement, then the others. */
+export function groupByEligibility(standings: Standing[]) {
+  const eligible = standings.filter((standing) => standing.isEligible);
+  const others = standings.filter((standing) => !standing.isEligible);
+  return [
+    { title: 'Atingiram o esperado', items: eligible },
+    { title: eligible.length > 0 ? 'Demais alunos' : 'Alunos', items: others },
+  ].map((section) => ({ ...section, detail: formatNumber(section.items.length) }));
+}
+
+export function StandingList({
+  standings,
+  ...listProps
+}: StandingListProps & { onRefresh: () => unknown }) {
+  return (
+    <SectionList
+      {...listProps}
+      sections={groupByEligibility(standings)}
+      renderRow={(standing, position) => (
+        <ListRow
+          {...position}
+          title={standing.displayName}
+          leading={<PersonAvatar person={standing} />}
+          subtitle={
+            <>
+              <CurrentRank standing={standing} />
+              <Text variant="caption" tone={standing.isEligible ? 'done' : 'muted'}>
+                {formatProgressCounts(standing)}
+              </Text>
+            </>
+          }
+          onPress={() => openMember(standing)}
+        />
+      )}
+    />
+  );
+}
+
+const COLUMNS: TableColumn<Standing>[] = [
+  NAME_COLUMN,
+  { title: 'Graduação', flex: 2.5, renderCell: (standing) => <CurrentRank standing={standing} /> },
+  { title: 'Aulas', flex: 1.6, renderCell: formatClassCount },
+  { title: 'Na chamada', renderCell: ({ markCount }) => formatNumber(markCount) },
+  { title: 'Tempo', flex: 1.6, renderCell: formatMonthCount },
+  {
+    title: 'Esperado',
+    renderCell: ({ isEligible }) => isEligible && <Badge label="Atingiu" tone="done" />,
+  },
+  buildOpenColumn(openMember),
+];
+
+export function StandingTable({ standings, empty }: StandingListProps) {
+  return (
+    <Table
+      label="Progresso dos alunos"
+      columns={COLUMNS}
+      data={groupByEligibility(standings).flatMap((section) => section.items)}
+      keyExtractor={(standing) => standing.id}
+      empty={empty}
+    />
+  );
+}
