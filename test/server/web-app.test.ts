@@ -69,6 +69,7 @@ test('a precompressed file is sent to a client that accepts it', async () => {
   });
 
   expect(headers['content-encoding']).toBe('br');
+  expect(headers.vary).toContain('Accept-Encoding');
 });
 
 test("the content security policy allows only this origin's scripts", async () => {

@@ -22,6 +22,11 @@ export function registerWebApp(app: FastifyInstance, webDirectory?: string): voi
   // Encapsulated, so that the media routes can configure `sendFile` separately.
   void app.register(async (scope) => {
     if (webDirectory) {
+      // @fastify/static picks a precompressed file without telling shared caches what it varies by.
+      scope.addHook('onRequest', (_request, reply, done) => {
+        reply.header('vary', 'Origin, Accept-Encoding');
+        done();
+      });
       await scope.register(fastifyStatic, {
         root: webDirectory,
         wildcard: false,
