@@ -4,6 +4,7 @@ import { useTable } from '../../data/use-diary';
 import { useToday } from '../../data/use-today';
 import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
+import { TechniqueThumbnail } from '../media/technique-thumbnail';
 import { openTechnique } from './navigation';
 import { usePracticeById } from './use-practice';
 
@@ -21,6 +22,7 @@ export function ReviewSection() {
   return (
     <Section title="Para revisar">
       <ListRow
+        leading={<TechniqueThumbnail techniqueId={technique.id} />}
         title={technique.name}
         subtitle={lastDate ? `Treinada ${formatTimeSince(lastDate, today)}` : 'Ainda não treinada'}
         chevron

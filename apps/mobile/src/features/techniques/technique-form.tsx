@@ -16,6 +16,8 @@ import { SubmitButton } from '../../ui/submit-button';
 import { useDiscardGuard } from '../../ui/use-discard-guard';
 import { DisciplinePicker } from '../belts/discipline-picker';
 import { useMyDisciplines } from '../belts/use-my-disciplines';
+import { MediaField } from '../media/media-field';
+import { useTechniqueMedia } from '../media/use-technique-media';
 import { DraftNotice } from './draft-notice';
 import { PositionField } from './position-field';
 import { TagsField } from './tags-field';
@@ -35,10 +37,10 @@ interface TechniqueFormProps {
 }
 
 export function TechniqueForm({ title, onSaved, ...options }: TechniqueFormProps) {
-  const { diary } = useAccount();
+  const { diary, media } = useAccount();
   const disciplineNames = useMyDisciplines().map((row) => row.discipline);
 
-  const { form, submit, errorMessage, hasChanges, isRestored } = useDraftForm({
+  const { form, submit, errorMessage, rowId, hasChanges, isRestored } = useDraftForm({
     ...options,
     schema: techniqueContentSchema,
     table: 'techniques',
@@ -49,7 +51,11 @@ export function TechniqueForm({ title, onSaved, ...options }: TechniqueFormProps
       onSaved(id);
     },
   });
-  const { allowLeave } = useDiscardGuard(hasChanges, options.draft.clear);
+  // Media added to an existing technique is saved at once.
+  const hasUnsavedMedia = useTechniqueMedia(rowId).length > 0 && !options.existingId;
+  const { allowLeave } = useDiscardGuard(hasChanges || hasUnsavedMedia, () =>
+    Promise.allSettled([options.draft.clear(), media.discardDraft(rowId)]),
+  );
   const { control } = form;
 
   return (
@@ -59,6 +65,7 @@ export function TechniqueForm({ title, onSaved, ...options }: TechniqueFormProps
       footer={<SubmitButton label="Salvar" errorMessage={errorMessage} onPress={submit} />}
     >
       {isRestored && <DraftNotice />}
+      <MediaField techniqueId={rowId} />
       <FormTextField control={control} name="name" label="Nome" maxLength={MAX_LENGTH.name} />
       <Controller
         control={control}

@@ -7,6 +7,8 @@ import { Icon } from '../../ui/icon';
 import { ListRow } from '../../ui/list-row';
 import type { RowPosition } from '../../ui/row-frame';
 import { Text } from '../../ui/text';
+import { TechniqueThumbnail } from '../media/technique-thumbnail';
+import { UploadBadge } from '../media/upload-badge';
 import { SyncBadge } from '../sync-status/sync-badge';
 
 interface TechniqueRowProps extends RowPosition {
@@ -22,6 +24,7 @@ export const TechniqueRow = memo(function TechniqueRow({
   return (
     <ListRow
       {...position}
+      leading={<TechniqueThumbnail techniqueId={technique.id} />}
       title={technique.name}
       subtitle={
         <>
@@ -39,6 +42,7 @@ export const TechniqueRow = memo(function TechniqueRow({
           )}
         </>
       }
+      actions={<UploadBadge techniqueId={technique.id} />}
       onPress={() => onOpen(technique.id)}
     />
   );

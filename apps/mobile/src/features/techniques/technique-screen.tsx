@@ -10,6 +10,7 @@ import { List } from '../../ui/list';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
+import { MediaCarousel } from '../media/media-carousel';
 import { TechniqueSharing } from '../buddies/technique-sharing';
 import { LinksSection } from './links-section';
 import { MissingTechniqueScreen } from './missing-technique-screen';
@@ -60,6 +61,7 @@ function TechniqueDetail({ technique }: { technique: Technique }) {
         )}
         header={
           <Column gap="lg">
+            <MediaCarousel techniqueId={id} />
             <TechniqueOverview technique={technique} />
             <TechniqueSharing technique={technique} />
             <LinksSection technique={technique} />
