@@ -1,4 +1,4 @@
-import sharp from 'sharp';
+import { createPortraitPhoto } from '../support/media-files';
 import { expect, test } from './fixtures';
 
 test('a camera-sized photo is shrunk on the device and saved to the profile', async ({
@@ -6,8 +6,7 @@ test('a camera-sized photo is shrunk on the device and saved to the profile', as
   openApp,
 }) => {
   const user = await server.createUser();
-  const create = { width: 3000, height: 2000, channels: 3, background: 'navy' } as const;
-  const buffer = await sharp({ create }).jpeg().toBuffer();
+  const buffer = await createPortraitPhoto({ width: 2000, height: 3000 });
   const page = await openApp(user, { path: '/editar-perfil' });
   const fileChooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: 'Adicionar foto' }).click();

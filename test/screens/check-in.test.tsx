@@ -70,6 +70,15 @@ test('"Sem academia" drops the class and the wall', async () => {
   });
 });
 
+test('"Sem academia" holds when the discipline changes', async () => {
+  await renderSheet();
+  await pressControl('Sem academia', 'radio');
+  await pressControl('Mais modalidades');
+  await pressControl('Muay Thai', 'radio');
+
+  expect(screen.getByRole('radio', { name: 'Sem academia' })).toBeChecked();
+});
+
 test('another discipline drops the class and the attire', async () => {
   const { client } = await renderSheet();
   await pressControl('Mais modalidades');

@@ -27,7 +27,11 @@ export function TrainingFields({ form, context }: CheckInFieldProps & { context:
   });
 
   function selectDiscipline(name: string) {
-    if (name !== discipline) setCheckInValues(form, getDefaultsForDiscipline(name, context));
+    if (name === discipline) return;
+    const defaults = getDefaultsForDiscipline(name, context);
+    const isAcademyDeclined =
+      !form.getValues('academyId') && !!getDefaultsForDiscipline(discipline, context).academyId;
+    setCheckInValues(form, isAcademyDeclined ? { ...defaults, academyId: null } : defaults);
   }
 
   return (

@@ -5,10 +5,12 @@ import { RowGroup } from '../../ui/row-frame';
 import { Section } from '../../ui/section';
 import { HistoryRow } from '../check-ins/history-row';
 
-/** Keeps a two-tap check-in within reach, so that its note can be written later. */
+/** Today's check-ins that no class row opens, so that their notes can be written later. */
 export function TodaysCheckIns() {
   const today = useToday();
-  const checkIns = useRows('checkins').filter(({ localDate }) => localDate === today);
+  const checkIns = useRows('checkins').filter(
+    ({ localDate, sessionId }) => localDate === today && !sessionId,
+  );
   if (checkIns.length === 0) return null;
   return (
     <Section title="Registrado hoje">
