@@ -31,7 +31,7 @@ export function AccountSection() {
 
   async function signOut() {
     const message = formatSignOutMessage(unsentCount + unsentMediaCount);
-    if (!(await confirm({ title: 'Sair da conta?', message, confirmLabel: 'Sair' }))) return;
+    if (!(await confirm({ title: 'Sair agora?', message, confirmLabel: 'Sair da conta' }))) return;
     // The next sign-in starts at Home, not in Settings.
     router.dismissTo('/');
     await accountManager.signOut();
