@@ -2,6 +2,13 @@ import type { ExpoConfig } from 'expo/config';
 
 const APPLICATION_ID = 'app.diariodetreino';
 
+/** iOS returns from Google through a URL scheme: the client id with its labels reversed. */
+function listGooglePlugins(iosClientId: string | undefined): [string, object][] {
+  if (!iosClientId) return [];
+  const iosUrlScheme = iosClientId.split('.').reverse().join('.');
+  return [['@react-native-google-signin/google-signin', { iosUrlScheme }]];
+}
+
 const config: ExpoConfig = {
   name: 'Diário de Treino',
   slug: 'diario-de-treino',
@@ -30,6 +37,8 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', lang: 'pt-BR' },
   plugins: [
+    ...listGooglePlugins(process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID),
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: '#28397A' }],
     ['expo-router', { sitemap: false }],
     ['expo-secure-store', { faceIDPermission: false }],
     [

@@ -9,7 +9,15 @@ import { createReminderService } from '../../apps/mobile/src/platform/phone/remi
 import { buildCheckInInput } from '../support/inputs';
 import { renderApp } from './support/render-app';
 
-jest.mock('expo-notifications');
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { DEFAULT: 5 },
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  cancelAllScheduledNotificationsAsync: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+}));
 
 let scheduledTimes;
 

@@ -1,4 +1,6 @@
 import { accountRoutes, loginSchema } from '@diario/core/api/accounts';
+import { useEffect, useRef } from 'react';
+import { Keyboard, useWindowDimensions, type ScrollView } from 'react-native';
 import { useAccountManager } from '../../data/contexts';
 import { getErrorMessage } from '../../data/error-message';
 import { useObservable } from '../../data/use-observable';
@@ -17,6 +19,8 @@ import { GoogleSignIn } from './google-sign-in';
 import { PrivacyLink } from './privacy-link';
 import { useAuthConfig } from './use-auth-config';
 import { usePublicClient } from './use-public-client';
+
+const TALL_WINDOW_HEIGHT = 720;
 
 const SIGN_OUT_MESSAGES = {
   tokenRefused: 'Entre de novo para continuar. O que você registrou segue guardado neste aparelho.',
@@ -39,10 +43,20 @@ export function LoginStep({ defaultEmail, onNeedCode }: LoginStepProps) {
   );
   const startCodeFlow = (purpose: CodePurpose) => onNeedCode(purpose, form.getValues('email'));
 
+  // The fields come last, where the keyboard would cover them.
+  const scrollRef = useRef<ScrollView>(null);
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      scrollRef.current?.scrollToEnd(),
+    );
+    return () => subscription.remove();
+  }, []);
+
   return (
     <Screen
       title="Entrar"
       hideTitle
+      scrollRef={scrollRef}
       actions={
         <Button
           variant="tinted"
@@ -94,10 +108,15 @@ export function LoginStep({ defaultEmail, onNeedCode }: LoginStepProps) {
 }
 
 function Brand() {
+  const isTall = useWindowDimensions().height >= TALL_WINDOW_HEIGHT;
   return (
     <Column gap="lg" justify="center" style={{ flexGrow: 1 }}>
-      <Text variant="display" headingLevel={1} maxFontSizeMultiplier={1.2}>
-        {'Diário\nde Treino'}
+      <Text
+        variant={isTall ? 'display' : 'largeTitle'}
+        headingLevel={1}
+        maxFontSizeMultiplier={1.2}
+      >
+        {isTall ? 'Diário\nde Treino' : 'Diário de Treino'}
       </Text>
       <Column aria-hidden>
         <RankBelt discipline="Jiu-Jitsu" belt="Azul" degree={2} />
