@@ -16,7 +16,7 @@ const ARGON2_OPTIONS = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
 // Keyboards differ in whether "ã" is one code point or two.
 const UNICODE_FORM = 'NFKC';
 
-function hashPassword(password: string): Promise<string> {
+export function hashPassword(password: string): Promise<string> {
   return hash(password.normalize(UNICODE_FORM), ARGON2_OPTIONS);
 }
 
