@@ -1,12 +1,13 @@
 import { checkInRoutes } from '@diario/core/api/check-ins';
 import { profileRoutes } from '@diario/core/api/profile';
 import { Observable } from '@diario/core/sync/observable';
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { lightFormat } from 'date-fns/lightFormat';
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 import { createReminderService } from '../../apps/mobile/src/platform/phone/reminders';
 import { buildCheckInInput } from '../support/inputs';
+import { pressControl } from './support/actions';
 import { renderApp } from './support/render-app';
 
 jest.mock('expo-notifications', () => ({
@@ -59,7 +60,7 @@ function waitForFirstReminders(...expectedTimes) {
 }
 
 async function toggleReminder() {
-  await userEvent.press(await screen.findByRole('switch', { name: /Lembrete diário/ }));
+  await pressControl(/Lembrete diário/, 'switch');
 }
 
 test('turning the reminder on asks for permission and schedules it', async () => {
@@ -98,7 +99,7 @@ test("a refused permission is explained, with a button to the system's settings"
   await renderWithReminder(null);
 
   await toggleReminder();
-  await userEvent.press(await screen.findByRole('button', { name: 'Abrir configurações' }));
+  await pressControl('Abrir configurações');
 
   expect(screen.getByText(/notificações estão bloqueadas/)).toBeVisible();
   expect(Linking.openSettings).toHaveBeenCalled();
@@ -120,8 +121,8 @@ test('signing out cancels the reminders', async () => {
   await renderWithReminder('20:00');
   await waitForFirstReminders('12/03 20:00', '13/03 20:00');
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Sair' }));
-  await userEvent.press(await screen.findByRole('button', { name: 'Sair da conta' }));
+  await pressControl('Sair');
+  await pressControl('Sair da conta');
 
   await waitForFirstReminders();
 });

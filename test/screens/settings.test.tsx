@@ -1,20 +1,17 @@
 import { createConflictError, OfflineError } from '@diario/core/api/errors';
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { pressControl } from './support/actions';
 import { renderApp } from './support/render-app';
 
-async function pressControl(role, name) {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
-
 async function requestDeletion() {
-  await pressControl('button', 'Excluir minha conta');
-  await pressControl('button', 'Excluir');
+  await pressControl('Excluir minha conta');
+  await pressControl('Excluir');
 }
 
 test('a chosen theme reaches the platform at once', async () => {
   const { services } = await renderApp({ path: '/ajustes' });
 
-  await pressControl('radio', 'Escuro');
+  await pressControl('Escuro', 'radio');
 
   await waitFor(() => expect(screen.getByRole('radio', { name: 'Escuro' })).toBeChecked());
   expect(JSON.stringify(services.applyAppearance.mock.lastCall)).toContain('dark');
@@ -23,9 +20,9 @@ test('a chosen theme reaches the platform at once', async () => {
 test('signing out says that unsent writes will wait on the device', async () => {
   const { services } = await renderApp({ path: '/ajustes' });
   act(() => services.network.setValue('offline'));
-  await pressControl('radio', 'Escuro');
+  await pressControl('Escuro', 'radio');
 
-  await pressControl('button', 'Sair');
+  await pressControl('Sair');
 
   expect(await screen.findByText(/Há 1 registro aguardando envio/)).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import { ApiError, createRuleError, OfflineError } from '@diario/core/api/errors';
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
+import { fillField, pressControl } from './support/actions';
 import { renderApp, USER_ID } from './support/render-app';
 
 const EMAIL = 'ana@example.com';
@@ -20,20 +21,10 @@ async function renderSignIn({ replies = {}, requestIdToken = jest.fn() } = {}) {
   return app;
 }
 
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
-async function fillFields(valuesByLabel) {
-  for (const [label, value] of Object.entries(valuesByLabel)) {
-    await userEvent.paste(await screen.findByLabelText(label), value);
-  }
-}
-
 async function openCodeStep(submitLabel = 'Enviar código') {
-  await fillFields({ 'E-mail': EMAIL });
-  await pressButton('Esqueci minha senha');
-  await pressButton(submitLabel);
+  await fillField('E-mail', EMAIL);
+  await pressControl('Esqueci minha senha');
+  await pressControl(submitLabel);
   await screen.findByLabelText('Código');
 }
 
@@ -41,8 +32,9 @@ test('a right password opens Home', async () => {
   const logIn = jest.fn(() => CREDENTIALS);
   await renderSignIn({ replies: { 'POST /auth/login': logIn } });
 
-  await fillFields({ 'E-mail': ' Ana@Example.com ', Senha: 'minha frase' });
-  await pressButton('Entrar');
+  await fillField('E-mail', ' Ana@Example.com ');
+  await fillField('Senha', 'minha frase');
+  await pressControl('Entrar');
 
   expect(await screen.findByRole('heading', { name: 'Treino' })).toBeVisible();
   expect(logIn).toHaveBeenCalledWith({ email: EMAIL, password: 'minha frase' });
@@ -54,8 +46,9 @@ test.each([
 ])('a sign-in that fails with $name shows why and keeps the typed text', async (error) => {
   await renderSignIn({ replies: { 'POST /auth/login': () => Promise.reject(error) } });
 
-  await fillFields({ 'E-mail': EMAIL, Senha: 'minha frase' });
-  await pressButton('Entrar');
+  await fillField('E-mail', EMAIL);
+  await fillField('Senha', 'minha frase');
+  await pressControl('Entrar');
 
   expect(await screen.findByText(error.message)).toBeVisible();
   expect(screen.getByLabelText('Senha')).toHaveDisplayValue('minha frase');
@@ -66,8 +59,9 @@ test('a forgotten password is replaced with a code', async () => {
   await renderSignIn({ replies: { 'POST /auth/password': setPassword } });
 
   await openCodeStep();
-  await fillFields({ Código: '1234 5678', 'Nova senha': 'minha frase' });
-  await pressButton('Salvar senha');
+  await fillField('Código', '1234 5678');
+  await fillField('Nova senha', 'minha frase');
+  await pressControl('Salvar senha');
 
   expect(await screen.findByRole('heading', { name: 'Treino' })).toBeVisible();
   expect(setPassword).toHaveBeenCalledWith({
@@ -82,8 +76,9 @@ test('a refused code shows its message once', async () => {
   await renderSignIn({ replies: { 'POST /auth/password': () => Promise.reject(error) } });
 
   await openCodeStep();
-  await fillFields({ Código: '12345678', 'Nova senha': 'minha frase' });
-  await pressButton('Salvar senha');
+  await fillField('Código', '12345678');
+  await fillField('Nova senha', 'minha frase');
+  await pressControl('Salvar senha');
 
   expect(await screen.findAllByText(error.message)).toHaveLength(1);
 });
@@ -95,7 +90,7 @@ test('a code can be sent again after a minute', async () => {
   expect(screen.getByRole('button', { name: 'Reenviar código em 60 s' })).toBeDisabled();
 
   clock.advanceTime(60_000);
-  await pressButton('Reenviar código');
+  await pressControl('Reenviar código');
 
   expect(sendCode).toHaveBeenCalledTimes(2);
 });
@@ -131,9 +126,9 @@ test.each([
     .mockResolvedValue('id-token');
   await renderSignIn({ requestIdToken, replies: { 'POST /auth/google': () => CREDENTIALS } });
 
-  await pressButton('Continuar com o Google');
+  await pressControl('Continuar com o Google');
   expect(await screen.findByText(message)).toBeVisible();
-  await pressButton('Tentar de novo');
+  await pressControl('Tentar de novo');
 
   expect(await screen.findByRole('heading', { name: 'Treino' })).toBeVisible();
 });
@@ -147,9 +142,9 @@ test('the Google button is hidden when the server has no client id', async () =>
 test('sign-up mentions children and links the privacy notice', async () => {
   await renderSignIn();
 
-  await pressButton('Criar conta');
+  await pressControl('Criar conta');
   expect(screen.getByText(/Crianças não criam conta/)).toBeVisible();
-  await pressButton('Privacidade');
+  await pressControl('Privacidade');
 
   expect(await screen.findByText(/escreva para contato@example.com/)).toBeVisible();
 });
