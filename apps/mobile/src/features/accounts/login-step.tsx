@@ -75,7 +75,8 @@ export function LoginStep({ defaultEmail, onNeedCode }: LoginStepProps) {
       }
     >
       <Brand />
-      <StatusNotice />
+      <SignOutNotice />
+      <ConnectionNotice />
       <GoogleSignIn />
       <FormTextField
         control={form.control}
@@ -126,14 +127,15 @@ function Brand() {
   );
 }
 
-/** Why signing in is impossible now or, failing that, why the user was signed out. */
-function StatusNotice() {
+function SignOutNotice() {
   const authState = useObservable(useAccountManager().state);
-  const { error, mutate } = useAuthConfig();
-  if (error) {
-    const action = { label: 'Tentar de novo', onPress: () => mutate() };
-    return <Notice message={getErrorMessage(error)} action={action} />;
-  }
   if (authState.status !== 'signedOut' || !authState.reason) return null;
   return <Notice message={SIGN_OUT_MESSAGES[authState.reason]} />;
+}
+
+function ConnectionNotice() {
+  const { error, mutate } = useAuthConfig();
+  if (!error) return null;
+  const action = { label: 'Tentar de novo', onPress: () => mutate() };
+  return <Notice message={getErrorMessage(error)} action={action} />;
 }

@@ -1,7 +1,7 @@
 import type { accountRoutes, Credentials } from '@diario/core/api/accounts';
 import { ApiError, createRuleError } from '@diario/core/api/errors';
 import type { InputOf } from '@diario/core/api/route';
-import { hash, verify } from '@node-rs/argon2';
+import { hash, hashSync, verify } from '@node-rs/argon2';
 import { limitFailures, resetRateLimits } from '../../http/rate-limits';
 import type { PublicContext } from '../../http/router';
 import { redeemCode, verifyCode } from './codes';
@@ -13,6 +13,8 @@ import { findOrInsertUser } from './users';
 /** The library's default algorithm is Argon2id; these are OWASP's minimum costs for it. */
 const ARGON2_OPTIONS = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
 
+const DUMMY_PASSWORD_HASH = hashSync(crypto.randomUUID(), ARGON2_OPTIONS);
+
 // Keyboards differ in whether "ã" is one code point or two.
 const UNICODE_FORM = 'NFKC';
 
@@ -22,9 +24,11 @@ export function hashPassword(password: string): Promise<string> {
 
 /** Costs one Argon2 run even without `passwordHash`, so that its duration reveals no account. */
 async function verifyPassword(passwordHash: string | null, password: string): Promise<boolean> {
-  if (passwordHash) return verify(passwordHash, password.normalize(UNICODE_FORM));
-  await hashPassword(password);
-  return false;
+  const isMatch = await verify(
+    passwordHash ?? DUMMY_PASSWORD_HASH,
+    password.normalize(UNICODE_FORM),
+  );
+  return isMatch && passwordHash !== null;
 }
 
 function createInvalidCredentialsError(): ApiError {
