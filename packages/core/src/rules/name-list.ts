@@ -8,8 +8,8 @@ const MAX_NAME_COUNT = 500;
 // Chat apps insert zero-width and direction characters around list markers.
 const INVISIBLE_CHARACTERS = /\p{Cf}/gu;
 
-/** From the first letter to the last letter, digit or closing delimiter, after any "a)" marker. */
-const NAME_PATTERN = /(?!\p{L}\))\p{L}(.*[\p{L}\d)"”])?/u;
+/** From the first letter after any "1º" or "a)" to the last letter, digit or closing delimiter. */
+const NAME_PATTERN = /(?![ºª]|\p{L}\))\p{L}(.*[\p{L}\d)"”])?/u;
 
 /** A line such as "Turma infantil:". */
 const HEADING_PATTERN = /:[\s*_]*$/;

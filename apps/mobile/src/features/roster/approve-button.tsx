@@ -5,8 +5,8 @@ import Merge from 'lucide-react-native/icons/merge';
 import { useState } from 'react';
 import { ActionSheet } from '../../ui/action-sheet';
 import { IconButton } from '../../ui/icon-button';
+import { useMembers } from '../memberships/use-members';
 import { useMergeEntry } from './use-merge-entry';
-import { useRoster } from './use-roster';
 
 /** Approves a join request. When a roster entry has the same first name, it offers the merge. */
 export function ApproveButton({
@@ -17,16 +17,16 @@ export function ApproveButton({
   onApprove: () => unknown;
 }) {
   const mergeEntry = useMergeEntry();
-  const { entries } = useRoster(request.academyId);
+  const { members, archived } = useMembers(request.academyId);
   const [isChoosing, setIsChoosing] = useState(false);
   const label = `Aprovar ${request.displayName}`;
-  const mergeActions = entries
-    .filter((entry) => hasSameFirstName(entry.displayName, request.displayName))
+  const mergeActions = [...members, ...archived]
+    .filter((entry) => entry.isRoster && hasSameFirstName(entry.displayName, request.displayName))
     .map((entry) => ({
       label: `Juntar a ${entry.displayName}`,
       description: 'Traz as presenças e graduações desse aluno sem conta.',
       icon: Merge,
-      onPress: () => mergeEntry(entry, request),
+      onPress: () => mergeEntry({ id: entry.userId, displayName: entry.displayName }, request),
     }));
 
   return (

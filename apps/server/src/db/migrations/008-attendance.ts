@@ -10,10 +10,12 @@ create table marks (
   unique ("sessionId", "localDate", "userId")
 );
 create index on marks ("userId", "academyId", "localDate", "sessionId") include (discipline);
-create index on marks ("academyId", "localDate");
+create index on marks ("academyId", "localDate") include ("userId", "sessionId");
 
 create index on checkins ("userId", "academyId", "localDate", "sessionId")
   include (discipline, visibility) where "academyId" is not null;
+create index on checkins ("academyId", "localDate")
+  include ("userId", "sessionId") where "academyId" is not null;
 
 -- Lets staff delete a student's grading twice, when only its id is known.
 create index on tombstones (id) where "table" = 'gradings';

@@ -3,8 +3,7 @@ import type { DateRange } from '@diario/core/rules/dates';
 import { sql, type RawBuilder } from 'kysely';
 import type { AcademyCalendar } from './academy-calendar';
 
-// These fragments are correlated with a row of `memberships` that the outer query names `member`.
-
+/** Here and below, `member` is a row of `memberships` in the outer query. */
 export const BELONGS_TO_MEMBER = sql`"userId" = member."userId" and "academyId" = member."academyId"`;
 
 export function buildRangeFilter({ from, to }: DateRange) {
@@ -12,32 +11,32 @@ export function buildRangeFilter({ from, to }: DateRange) {
 }
 
 /**
- * The definition of an attendance, which every count sums. It yields the member's `count` and
- * `markCount` for each `localDate` and `sessionId`, over the marks and check-ins matching `filter`.
+ * The definition of an attendance, which every count sums. It yields `count` and `markCount` for
+ * each `userId`, `localDate` and `sessionId`, over the marks and check-ins matching `filter`.
  *
  * A mark and one check-in count once together. The mark pairs with a check-in for the same class;
  * failing that, with one on the same date that names no class.
  */
 export function selectAttendances(filter: RawBuilder<unknown>) {
   return sql`
-    select "localDate", "sessionId", "markCount",
+    select "userId", "localDate", "sessionId", "markCount",
       case when "sessionId" is not null then greatest("markCount", "checkInCount")
         else greatest(0, "checkInCount" - count(*) filter (where "checkInCount" = 0) over same_date)
       end::int as count
     from (
-      select "localDate", "sessionId",
+      select "userId", "localDate", "sessionId",
         count(*) filter (where "isMark")::int as "markCount",
         count(*) filter (where not "isMark") as "checkInCount"
       from (
-        select "localDate", "sessionId", true as "isMark"
-        from marks where ${BELONGS_TO_MEMBER} and ${filter}
+        select "userId", "localDate", "sessionId", true as "isMark"
+        from marks where ${filter}
         union all
-        select "localDate", "sessionId", false
-        from checkins where ${BELONGS_TO_MEMBER} and ${filter}
+        select "userId", "localDate", "sessionId", false
+        from checkins where ${filter}
       ) records
-      group by "localDate", "sessionId"
+      group by "localDate", "userId", "sessionId"
     ) classes
-    window same_date as (partition by "localDate")`;
+    window same_date as (partition by "localDate", "userId")`;
 }
 
 export function buildApprovalDate({ utcOffset }: AcademyCalendar) {

@@ -4,7 +4,8 @@ import type {
   AttendanceRow,
   AttendanceSummary,
 } from '@diario/core/api/attendance';
-import type { DateRange } from '@diario/core/rules/dates';
+import { ABSENCE_DAY_COUNT } from '@diario/core/rules/attendance';
+import { addDays } from '@diario/core/rules/dates';
 import { sql } from 'kysely';
 import type { Database } from '../../db/schema';
 import type { AcademyCalendar } from './academy-calendar';
@@ -15,19 +16,29 @@ import {
   selectAttendances,
 } from './attendance-sql';
 
-/** Every active student, and the staff who attended in `range`. */
-export function selectAttendanceRows(calendar: AcademyCalendar, range: DateRange) {
+function selectAcademyAttendances(query: AttendanceQuery) {
+  return selectAttendances(sql`"academyId" = ${query.academyId} and ${buildRangeFilter(query)}`);
+}
+
+/** Every active student, and the staff who attended in the range. */
+export function selectAttendanceRows(calendar: AcademyCalendar, query: AttendanceQuery) {
+  // A recent attendance in the range rules absence out. "offset 0" stops the planner from
+  // flattening the subquery, so that its index lookups are skipped for those students.
+  const isRecent = sql`total."lastDate" > ${addDays(calendar.today, -ABSENCE_DAY_COUNT)}`;
   return sql<AttendanceRow>`
     select member."userId", coalesce(profile."displayName", 'Sem nome') as "displayName",
-      profile."avatarHash", total.count, absence.*
+      profile."avatarHash", coalesce(total.count, 0) as count,
+      absence.absent is true as absent, absence."absentDayCount"
     from memberships member
-    left join profiles profile on profile.id = member."userId",
-    lateral (
-      select coalesce(sum(count), 0)::int as count
-      from (${selectAttendances(buildRangeFilter(range))}) attendance
-    ) total,
-    lateral (${selectAbsence(calendar)}) absence
-    where member."academyId" = ${calendar.academyId} and member.status = 'active'
+    left join profiles profile on profile.id = member."userId"
+    left join (
+      select "userId", sum(count) as count, max("localDate") as "lastDate"
+      from (${selectAcademyAttendances(query)}) attendance group by "userId"
+    ) total on total."userId" = member."userId"
+    left join lateral (
+      select * from (${selectAbsence(calendar)}) absence where (${isRecent}) is not true offset 0
+    ) absence on true
+    where member."academyId" = ${query.academyId} and member.status = 'active'
       and (member.role = 'student' or total.count > 0)`;
 }
 
@@ -39,8 +50,7 @@ export async function getAttendanceSummary(
   const { rows } = await sql<AttendanceSummary>`
     with totals as (
       select "localDate", "sessionId", sum(count) as count
-      from memberships member, lateral (${selectAttendances(buildRangeFilter(query))}) attendance
-      where member."academyId" = ${query.academyId}
+      from (${selectAcademyAttendances(query)}) attendance
       group by "localDate", "sessionId"
     ), classes as (
       select s.id as "sessionId", s.weekday, s.date, s."startTime", s.discipline, s.level,

@@ -24,7 +24,8 @@ export function selectProgress(calendar: AcademyCalendar, spellings: string[]) {
     calendar.disciplines.find((name) => isSameName(name, spelling)),
   );
   const isInDiscipline = sql`discipline = any(taught.spellings)`;
-  const isAfterGrading = sql`"localDate" > coalesce(grading.date, '-infinity')`;
+  const isCounted = sql`${BELONGS_TO_MEMBER} and ${isInDiscipline}
+    and "localDate" > coalesce(grading.date, '-infinity')`;
   return sql<Progress>`
     select taught.name as discipline, to_json(rank) as rank,
       grading.id is not null as "hasGrading",
@@ -48,7 +49,7 @@ export function selectProgress(calendar: AcademyCalendar, spellings: string[]) {
     age(${calendar.today}::timestamp, coalesce(grading.date, ${buildApprovalDate(calendar)})) elapsed,
     lateral (
       select coalesce(sum(count), 0) as count, coalesce(sum("markCount"), 0) as "markCount"
-      from (${selectAttendances(sql`${isInDiscipline} and ${isAfterGrading}`)}) attendance
+      from (${selectAttendances(isCounted)}) attendance
     ) total,
     lateral (
       select coalesce(sum("classCount"), 0) as count from starting_ranks
@@ -62,7 +63,8 @@ export function selectProgress(calendar: AcademyCalendar, spellings: string[]) {
 function selectRegularSessionIds({ today }: AcademyCalendar) {
   const isRecent = buildRangeFilter(getRecentRange(today, REGULAR_WINDOW_DAYS));
   return sql`
-    select "sessionId" from (${selectAttendances(isRecent)}) attendance
+    select "sessionId"
+    from (${selectAttendances(sql`${BELONGS_TO_MEMBER} and ${isRecent}`)}) attendance
     where "sessionId" is not null
     group by "sessionId" having sum("markCount") > 0 or count(*) > 1`;
 }

@@ -1,0 +1,59 @@
+import { addConfirmedGrading, addRosterEntry, getProgress } from '../support/attendance';
+import { clickButton, selectOption } from '../support/page-controls';
+import { expect, test } from './panel-fixtures';
+
+test("acceptance check 9: an instructor's blue belt grading is current and confirmed", async ({
+  academy,
+  openPath,
+}) => {
+  const page = await openPath('/painel', {
+    user: await academy.addMember('Rafael Lima', 'instructor'),
+  });
+  await clickButton(page, 'Membros');
+  await clickButton(page, /Ana Costa/);
+  await clickButton(page, 'Registrar graduação');
+  await selectOption(page, 'Azul');
+  await clickButton(page, 'Salvar');
+  await expect(page.getByText('Confirmada')).toBeVisible();
+
+  const studentPage = await openPath('/faixas', { user: academy.student });
+  await expect(studentPage.getByText('Confirmada')).toBeVisible();
+  await studentPage.goto('/perfil');
+  await expect(studentPage.getByLabel('Jiu-Jitsu: Azul', { exact: true })).toBeVisible();
+});
+
+test('staff correct a grading', async ({ academy, openPath }) => {
+  await addConfirmedGrading(academy, academy.student);
+  const page = await openPath(`/painel/membros/${academy.student.membershipId}`);
+  await clickButton(page, 'Opções de Azul');
+  await clickButton(page, 'Corrigir');
+  await selectOption(page, 'Roxa');
+  await clickButton(page, 'Salvar');
+  await expect
+    .poll(() => getProgress(academy, academy.student))
+    .toMatchObject({ rank: { belt: 'Roxa' } });
+});
+
+test('grading day records proposed and adjusted ranks, with one post', async ({
+  academy,
+  openPath,
+}) => {
+  const child = await addRosterEntry(academy, 'Davi Rocha', { belt: 'Cinza', degree: 4 });
+  const page = await openPath('/painel');
+  await clickButton(page, 'Dia de graduação');
+  await page.getByRole('checkbox', { name: 'Davi Rocha' }).click();
+  await clickButton(page, 'Ajustar graduação de Ana Costa');
+  await selectOption(page, 'Azul');
+  await clickButton(page, 'Usar esta graduação');
+  await clickButton(page, 'Continuar com 2 alunos');
+  await page.getByRole('checkbox', { name: 'Publicar no mural' }).click();
+  await clickButton(page, 'Registrar 2 graduações');
+
+  await expect(page.getByRole('heading', { name: 'Painel' })).toBeVisible();
+  await expect
+    .poll(() => getProgress(academy, child))
+    .toMatchObject({ rank: { belt: 'Cinza e preta' } });
+  expect((await getProgress(academy, academy.student)).rank).toEqual({ belt: 'Azul', degree: 0 });
+  const { body } = await academy.student.get(`/posts?academyId=${academy.id}`);
+  expect(body.items).toMatchObject([{ kind: 'grading' }]);
+});
