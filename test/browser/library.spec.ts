@@ -44,18 +44,32 @@ test('a draft survives the tab being closed', async ({ server, openApp }) => {
   );
 });
 
-test('a search made after scrolling shows its first result', async ({ server, openApp }) => {
-  const user = await server.createUser();
-  const names = ['Kimura', ...Array.from({ length: 60 }, (_, index) => `Kimura ${index}`)];
-  await Promise.all(names.map((name) => user.post('/techniques', buildTechniqueInput({ name }))));
-  const page = await openApp(user, { path: '/biblioteca' });
-  await page.getByText('61 técnicas').hover();
-  await page.mouse.wheel(0, 2_000);
-  await expect(page.getByText('61 técnicas')).not.toBeInViewport();
+test.describe('a scrolled library', () => {
+  let page;
 
-  await page.getByRole('searchbox').fill('kimura');
+  test.beforeEach(async ({ server, openApp }) => {
+    const user = await server.createUser();
+    const names = ['Kimura', ...Array.from({ length: 60 }, (_, index) => `Kimura ${index}`)];
+    await Promise.all(names.map((name) => user.post('/techniques', buildTechniqueInput({ name }))));
+    page = await openApp(user, { path: '/biblioteca' });
+    await page.getByText('61 técnicas').hover();
+    await page.mouse.wheel(0, 2_000);
+    await expect(page.getByText('61 técnicas')).not.toBeInViewport();
+  });
 
-  await expect(page.getByText('Kimura', { exact: true })).toBeInViewport();
+  test('shows the first result of a new search', async () => {
+    await page.getByRole('searchbox').fill('kimura');
+
+    await expect(page.getByText('Kimura', { exact: true })).toBeInViewport();
+  });
+
+  test('stays virtualized while another screen covers it', async () => {
+    await clickButton(page, 'Repertório');
+    await clickButton(page, 'Voltar');
+
+    await expect(page.getByRole('searchbox')).toBeVisible();
+    expect(await page.getByRole('button', { name: /^Kimura/ }).count()).toBeLessThan(40);
+  });
 });
 
 test('without Web Share, the summary is copied', async ({ server, openApp }) => {

@@ -28,6 +28,15 @@
       #root {
         display: flex;
       }
+      /*
+       * The stack navigator hides a covered screen with `display: none`. FlashList then measures
+       * each row as 0 high, renders all of them and loses its scroll position, so keep the layout.
+       */
+      #root [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+        content-visibility: hidden;
+      }
       html {
         color-scheme: light;
         background: #f6f3ec;
