@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { buildAcademyInput, createAcademy } from '../support/academies';
+import { addRosterEntry } from '../support/attendance';
 import { buildCheckInInput, buildTechniqueInput } from '../support/inputs';
 import { setUpServer } from '../support/server-fixture';
 
@@ -135,7 +136,7 @@ describe('closing', () => {
 
   test('roster entries are deleted, archived ones included', async () => {
     const academy = await createAcademy(server);
-    const entries = [await academy.addRosterEntry('Davi'), await academy.addRosterEntry('Lia')];
+    const entries = [await addRosterEntry(academy, 'Davi'), await addRosterEntry(academy, 'Lia')];
     await academy.owner.patch(`/memberships/${entries[1].id}`, { status: 'removed' });
     await academy.owner.delete(`/academies/${academy.id}`);
     const userIds = entries.map((entry) => entry.userId);
@@ -151,7 +152,9 @@ describe('closing', () => {
 
   test('check-ins sent during the closure are kept, and private', async () => {
     const academy = await createAcademy(server);
-    const students = await Promise.all(['Ana', 'Bruno', 'Carla'].map((name) => academy.addMember(name)));
+    const students = await Promise.all(
+      ['Ana', 'Bruno', 'Carla'].map((name) => academy.addMember(name)),
+    );
     const sharing = { academyId: academy.id, visibility: 'academy' };
     await Promise.all([
       academy.owner.delete(`/academies/${academy.id}`),

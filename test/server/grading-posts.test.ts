@@ -3,6 +3,7 @@ import { createGradingPost } from '@diario/server/features/wall/grading-posts';
 import { beforeEach, expect, it } from 'vitest';
 import { createAcademy } from '../support/academies';
 import { requireSuccess } from '../support/api-client';
+import { addRosterEntry } from '../support/attendance';
 import { buildGradingInput } from '../support/inputs';
 import { setUpServer } from '../support/server-fixture';
 import { connectBuddies, listItems, listPosts } from '../support/wall';
@@ -15,7 +16,7 @@ beforeEach(async () => {
   academy = await createAcademy(server);
   ana = await academy.addMember('Ana Costa');
   bruno = await academy.addMember('Bruno Nunes');
-  const rosterEntry = await academy.addRosterEntry('Davi Rocha');
+  const rosterEntry = await addRosterEntry(academy, 'Davi Rocha');
   gradingIds = [];
   for (const userId of [ana.id, bruno.id, rosterEntry.userId]) {
     const input = buildGradingInput({ userId, academyId: academy.id });

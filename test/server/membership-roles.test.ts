@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { createAcademy } from '../support/academies';
+import { addRosterEntry } from '../support/attendance';
 import { setUpServer } from '../support/server-fixture';
 
 const RACE_REPEAT_COUNT = 5;
@@ -34,12 +35,15 @@ test.each([
   ['owner', 'pending', { role: 'owner' }, 422],
   ['owner', 'student', { status: 'pending' }, 422],
   ['owner', 'removed', { status: 'active' }, 409],
-])('caller %s, target %s, changes %j: status %i', async (callerState, state, changes, expectedStatus) => {
-  const academy = await createAcademy(server);
-  const caller = await academy.addMember('Ana', callerState);
-  const member = await academy.addMember('Bruno', state);
-  expect((await updateMembership(caller, member, changes)).status).toBe(expectedStatus);
-});
+])(
+  'caller %s, target %s, changes %j: status %i',
+  async (callerState, state, changes, expectedStatus) => {
+    const academy = await createAcademy(server);
+    const caller = await academy.addMember('Ana', callerState);
+    const member = await academy.addMember('Bruno', state);
+    expect((await updateMembership(caller, member, changes)).status).toBe(expectedStatus);
+  },
+);
 
 test.each([
   ['pending', { status: 'removed' }, 200],
@@ -62,7 +66,7 @@ test('a role in one academy grants nothing in another', async () => {
 
 test('a roster entry cannot hold a role', async () => {
   const academy = await createAcademy(server);
-  const { id } = await academy.addRosterEntry('Davi Rocha');
+  const { id } = await addRosterEntry(academy, 'Davi Rocha');
   const { body } = await academy.owner.patch(`/memberships/${id}`, { role: 'owner' });
   expect(body.code).toBe('roster_role');
 });
@@ -77,15 +81,21 @@ describe.each([{ role: 'student' }, { status: 'removed' }])('owners given %j', (
   test.each([
     ['each other', [1, 0], 403],
     ['themselves', [0, 1], 409],
-  ])('one remains when two change %s at once', { repeats: RACE_REPEAT_COUNT }, async (_, targetIndexes, refusalStatus) => {
-    const academy = await createAcademy(server);
-    const owners = [academy.owner, await academy.addMember('Rafael Lima', 'owner')];
-    const replies = await Promise.all(
-      owners.map((owner, index) => updateMembership(owner, owners[targetIndexes[index]], changes)),
-    );
-    expect(replies.map((reply) => reply.status).sort()).toEqual([200, refusalStatus]);
-    const remaining = await listOwners(academy);
-    expect(remaining).toHaveLength(1);
-    expect(remaining[0].ownerId).toBe(remaining[0].userId);
-  });
+  ])(
+    'one remains when two change %s at once',
+    { repeats: RACE_REPEAT_COUNT },
+    async (_, targetIndexes, refusalStatus) => {
+      const academy = await createAcademy(server);
+      const owners = [academy.owner, await academy.addMember('Rafael Lima', 'owner')];
+      const replies = await Promise.all(
+        owners.map((owner, index) =>
+          updateMembership(owner, owners[targetIndexes[index]], changes),
+        ),
+      );
+      expect(replies.map((reply) => reply.status).sort()).toEqual([200, refusalStatus]);
+      const remaining = await listOwners(academy);
+      expect(remaining).toHaveLength(1);
+      expect(remaining[0].ownerId).toBe(remaining[0].userId);
+    },
+  );
 });

@@ -1,8 +1,10 @@
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import { createAcademy } from '../support/academies';
-import { buildCheckInInput, buildDisciplineInput, NOW } from '../support/inputs';
+import { addRosterEntry } from '../support/attendance';
+import { buildCheckInInput, buildDisciplineInput, buildGradingInput, NOW } from '../support/inputs';
 import { setUpServer } from '../support/server-fixture';
+import { connectBuddies } from '../support/wall';
 
 const server = await setUpServer();
 
@@ -18,7 +20,9 @@ describe('joining', () => {
   test('a code typed in lower case with spaces and hyphens makes a pending request', async () => {
     const { id, inviteCode } = await createAcademy(server);
     const typedCode = ` ${inviteCode.slice(0, 4)} - ${inviteCode.slice(4)}`.toLowerCase();
-    const { status, body } = await requestMembership(await server.createUser(), { inviteCode: typedCode });
+    const { status, body } = await requestMembership(await server.createUser(), {
+      inviteCode: typedCode,
+    });
     expect(status).toBe(201);
     expect(body).toMatchObject({ academyId: id, status: 'pending', role: 'student' });
   });
@@ -29,7 +33,9 @@ describe('joining', () => {
     [{ inviteCode: '00000000' }, 404],
     [{ academyId: '00000000-0000-4000-8000-000000000000' }, 404],
   ])('a request with %j is refused with %i', async (fields, expectedStatus) => {
-    expect((await requestMembership(await server.createUser(), fields)).status).toBe(expectedStatus);
+    expect((await requestMembership(await server.createUser(), fields)).status).toBe(
+      expectedStatus,
+    );
   });
 
   test('parallel requests leave one membership', async () => {
@@ -57,7 +63,9 @@ describe('joining', () => {
     const academy = await createAcademy(server);
     const { membershipId } = await academy.addMember('Ana Costa', 'pending');
     server.clock.setTime('2026-03-20T12:00:00.000Z');
-    const { body } = await academy.owner.patch(`/memberships/${membershipId}`, { status: 'active' });
+    const { body } = await academy.owner.patch(`/memberships/${membershipId}`, {
+      status: 'active',
+    });
     expect(body.joinedAt).toBe('2026-03-20T12:00:00.000Z');
   });
 
@@ -70,10 +78,18 @@ describe('joining', () => {
       await otherAcademy.addMember('Davi', 'pending'),
     ];
     const ids = users.map((user) => user.membershipId);
-    const { body } = await academy.owner.post('/memberships/approvals', { academyId: academy.id, ids });
+    const { body } = await academy.owner.post('/memberships/approvals', {
+      academyId: academy.id,
+      ids,
+    });
     const replies = await Promise.all(users.map((user) => user.get('/memberships')));
     expect(body).toEqual({ approvedCount: 2 });
-    expect(replies.map((reply) => reply.body.items[0]?.status)).toEqual(['active', 'active', undefined, 'pending']);
+    expect(replies.map((reply) => reply.body.items[0]?.status)).toEqual([
+      'active',
+      'active',
+      undefined,
+      'pending',
+    ]);
   });
 });
 
@@ -86,7 +102,9 @@ describe('listing', () => {
       await academy.addMember('Bruno Nunes', 'pending');
     }
     const { items } = (await user.get('/memberships')).body;
-    expect(items.map(({ academy }) => [academy.name, academy.inviteCode, academy.pendingCount])).toEqual([
+    expect(
+      items.map(({ academy }) => [academy.name, academy.inviteCode, academy.pendingCount]),
+    ).toEqual([
       ['instructor', expect.any(String), 1],
       ['pending', undefined, undefined],
       ['student', undefined, undefined],
@@ -98,7 +116,7 @@ describe('listing', () => {
     const student = await academy.addMember('Ana');
     await academy.addMember('Bruno', 'pending');
     await academy.addMember('Carla', 'removed');
-    await academy.addRosterEntry('Davi');
+    await addRosterEntry(academy, 'Davi');
     const listNames = async (user) =>
       (await listMembers(user, academy)).map((member) => member.displayName).sort();
     expect(await listNames(student)).toEqual(['Ana', 'Helena Prado']);
@@ -162,6 +180,31 @@ test("leaving withdraws the member's posts from that academy only", async () => 
   const withdrawn = { academyId: academy.id, visibility: 'private' };
   const { rows } = (await student.get(`/sync?cursor=${cursor}`)).body;
   expect(rows.checkins).toMatchObject([withdrawn, withdrawn]);
-  const posts = server.db.selectFrom('posts').select('academyId').where('authorId', '=', student.id);
+  const posts = server.db
+    .selectFrom('posts')
+    .select('academyId')
+    .where('authorId', '=', student.id);
   expect(await posts.execute()).toEqual([{ academyId: otherAcademy.id }]);
+});
+
+test("leaving takes the member's grading off the wall", async () => {
+  const academy = await createAcademy(server);
+  const student = await academy.addMember();
+  const countPosts = async () =>
+    (await academy.owner.get(`/posts?academyId=${academy.id}`)).body.items.length;
+  await academy.owner.post(
+    '/gradings',
+    buildGradingInput({ userId: student.id, academyId: academy.id, postToWall: true }),
+  );
+  expect(await countPosts()).toBe(1);
+  await student.patch(`/memberships/${student.membershipId}`, { status: 'removed' });
+  expect(await countPosts()).toBe(0);
+});
+
+test("a buddy's photo stays visible after they leave", async () => {
+  const academy = await createAcademy(server);
+  const student = await academy.addMember();
+  await connectBuddies(student, academy.owner);
+  await student.patch(`/memberships/${student.membershipId}`, { status: 'removed' });
+  expect((await academy.owner.get(`/avatars/${student.id}`)).status).toBe(200);
 });

@@ -50,19 +50,10 @@ export async function createAcademy(server, { owner = undefined, ...overrides } 
     return { ...user, membershipId: id };
   }
 
-  /** Resolves with the entry as the member list shows it. */
-  async function addRosterEntry(displayName) {
-    const id = crypto.randomUUID();
-    await requireSuccess(founder.post('/roster', { id, academyId: academy.id, displayName }));
-    const members = await requireSuccess(founder.get(`/memberships?academyId=${academy.id}`));
-    return members.items.find((member) => member.userId === id);
-  }
-
   return {
     ...academy,
     owner: { ...founder, membershipId: ownMembership.id },
     addUser,
-    addRosterEntry,
     addMember: async (displayName?, state?) => addUser(await server.createUser(displayName), state),
     addSession: (fields?) =>
       requireSuccess(founder.post('/sessions', buildSessionInput(academy.id, fields))),

@@ -1,13 +1,50 @@
+import { randomUUID } from 'node:crypto';
 import { buildAcademyInput, buildSessionInput } from '../../support/academies';
+import { NOW } from '../../support/inputs';
+import { USER_ID } from './render-app';
 
-export const ACADEMY = buildAcademyInput();
+export const ACADEMY = buildAcademyInput({ inviteCode: 'ACDEFGHJ' });
 
-export const SESSION = { ...buildSessionInput(ACADEMY.id), date: null, cancelledDates: [] };
+export function buildMember(displayName, overrides = {}) {
+  return {
+    id: randomUUID(),
+    academyId: ACADEMY.id,
+    userId: randomUUID(),
+    role: 'student',
+    status: 'active',
+    joinedAt: NOW,
+    isRoster: false,
+    displayName,
+    avatarHash: null,
+    belts: [],
+    ...overrides,
+  };
+}
 
-const MEMBERSHIP = { id: crypto.randomUUID(), role: 'student', status: 'active', academy: ACADEMY };
+export function buildSession(overrides = {}) {
+  return { date: null, cancelledDates: [], ...buildSessionInput(ACADEMY.id, overrides) };
+}
 
-/** The replies that a student of `ACADEMY` gets. */
-export const STUDENT_REPLIES = {
-  'GET /memberships': () => ({ items: [MEMBERSHIP], next: null }),
-  'GET /sessions': () => ({ items: [SESSION], next: null }),
-};
+/** `replies` for `renderApp`, for a user who has `role` and `status` in each of `academies`. */
+export function buildAcademyReplies({
+  role = 'student',
+  status = 'active',
+  academies = [ACADEMY],
+  sessions = [],
+  members = [],
+} = {}) {
+  const memberships = academies.map((academy) =>
+    buildMember('Ana Costa', { userId: USER_ID, academyId: academy.id, academy, role, status }),
+  );
+  return {
+    'GET /memberships': ({ academyId }) => ({
+      items: academyId ? [memberships[0], ...members] : memberships,
+      next: null,
+    }),
+    'GET /sessions': () => ({ items: sessions, next: null }),
+  };
+}
+
+export const SESSION = buildSession();
+
+export const STUDENT_REPLIES = buildAcademyReplies({ sessions: [SESSION] });

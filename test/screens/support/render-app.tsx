@@ -18,6 +18,7 @@ function setLaunchPath(path) {
   const linking = jest.requireMock('expo-linking');
   const url = `diariodetreino://${path}`;
   jest.spyOn(linking, 'getLinkingURL').mockReturnValue(url);
+  jest.spyOn(linking, 'useLinkingURL').mockReturnValue(url);
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(url);
 }
 

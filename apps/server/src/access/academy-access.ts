@@ -59,7 +59,7 @@ export const allowMembershipChange = definePolicy(
   },
 );
 
-/** A photo is visible to fellow members, and to the staff who review that user's join request. */
+/** A photo is visible to fellow members, buddies and the staff who review a join request. */
 export const allowAvatarViewers = definePolicy(
   async ({ userId }: { userId: string }, { db, caller }) => {
     if (userId === caller.userId) return;
@@ -68,6 +68,10 @@ export const allowAvatarViewers = definePolicy(
       where viewer."userId" = ${caller.userId} and viewer.status = 'active'
         and subject."userId" = ${userId} and subject.status <> 'removed'
         and (viewer.role <> 'student' or (subject.status = 'active' and not subject."isRoster"))
+      union all
+      select from buddies
+      where status = 'accepted' and ("requesterId", "addresseeId")
+        in ((${caller.userId}, ${userId}), (${userId}, ${caller.userId}))
       limit 1`.execute(db);
     if (rows.length === 0) throw createForbiddenError();
   },

@@ -62,5 +62,8 @@ const styles = StyleSheet.create({
     alignSelf: 'flex-start',
     maxWidth: '100%',
     gap: spacing.xs,
+    // The name sits at the top of the touch target, close to the title.
+    paddingBottom: spacing.md,
+    marginBottom: -spacing.sm,
   },
 });

@@ -1,4 +1,5 @@
 import { membershipRoutes, type Member } from '@diario/core/api/memberships';
+import { sortByDisplayName } from '@diario/core/rules/people';
 import {
   matchesSearchTerms,
   normalizeForSearch,
@@ -10,12 +11,8 @@ import { useQuery } from '../../data/use-query';
 /** How often the panel looks for new join requests while it is on screen. */
 export const REQUEST_POLL_INTERVAL_MS = 10_000;
 
-const nameCollator = new Intl.Collator('pt-BR');
-
 function listByStatus(members: Member[], status: Member['status']): Member[] {
-  return members
-    .filter((member) => member.status === status)
-    .sort((first, second) => nameCollator.compare(first.displayName, second.displayName));
+  return sortByDisplayName(members.filter((member) => member.status === status));
 }
 
 /** Each list is sorted by name. Only staff get `requests`, `archived` and roster entries. */

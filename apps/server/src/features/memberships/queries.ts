@@ -3,8 +3,10 @@ import type { Page } from '@diario/core/api/route';
 import { findPresetDiscipline } from '@diario/core/rules/disciplines';
 import { isSameName } from '@diario/core/rules/search';
 import { sql } from 'kysely';
+import { queryJsonRows } from '../../db/json-queries';
 import type { Database } from '../../db/schema';
-import { JsonText } from '../../http/json-text';
+import type { JsonText } from '../../http/json-text';
+import { formatTimestamp } from '../wall/post-sql';
 
 export function findMembership(
   db: Database,
@@ -84,20 +86,18 @@ export async function listMembers(
   const isListed = isStaff
     ? sql`(m.status <> 'removed' or m."isRoster")`
     : sql`m.status = 'active' and not m."isRoster"`;
-  const { rows } = await sql<{ items: string }>`
-    select coalesce(json_agg(member), '[]')::text as items from (
-      select m.id, m."academyId", m."userId", m.role, m.status, m."isRoster",
-        to_char(m."joinedAt" at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "joinedAt",
-        coalesce(p."displayName", 'Sem nome') as "displayName", p."avatarHash",
-        array(
-          select json_build_object(
-            'discipline', d.discipline, 'belt', d."currentBelt", 'degree', d."currentDegree")
-          from disciplines d where d."userId" = m."userId" and d.discipline = any(${disciplines})
-          order by array_position(${disciplines}::text[], d.discipline)
-        ) as belts
-      from memberships m left join profiles p on p.id = m."userId"
-      where m."academyId" = ${academyId} and ${isListed}
-      order by m."joinedAt", m.id
-    ) member`.execute(db);
-  return new JsonText(`{"items":${rows[0]?.items},"next":null}`);
+  const members = sql<Member>`
+    select m.id, m."academyId", m."userId", m.role, m.status, m."isRoster",
+      ${formatTimestamp('m.joinedAt')} as "joinedAt",
+      coalesce(p."displayName", 'Sem nome') as "displayName", p."avatarHash",
+      array(
+        select json_build_object(
+          'discipline', d.discipline, 'belt', d."currentBelt", 'degree', d."currentDegree")
+        from disciplines d where d."userId" = m."userId" and d.discipline = any(${disciplines})
+        order by array_position(${disciplines}::text[], d.discipline)
+      ) as belts
+    from memberships m left join profiles p on p.id = m."userId"
+    where m."academyId" = ${academyId} and ${isListed}
+    order by m."joinedAt", m.id`;
+  return queryJsonRows(db, members);
 }

@@ -18,6 +18,11 @@ export async function withdrawWallSources(
     delete from posts
     where "academyId" = ${academyId} and "authorId" = any(${userIds})
       and kind in ('checkin', 'technique')`.execute(db);
+  // A trigger deletes a grading post with its last grading.
+  await sql`
+    delete from post_gradings link using gradings, posts
+    where gradings.id = link."gradingId" and gradings."userId" = any(${userIds})
+      and posts.id = link."postId" and posts."academyId" = ${academyId}`.execute(db);
 
   for (const { table, changes } of SOURCES) {
     const ownerColumn = sql.ref(getOwnerColumn(table));
