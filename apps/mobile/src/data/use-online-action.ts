@@ -1,3 +1,4 @@
+import type { CallOptions } from '@diario/core/api/data-client';
 import type { Route } from '@diario/core/api/route';
 import type { ConfirmOptions } from '../ui/overlay-context';
 import { useConfirm } from '../ui/use-confirm';
@@ -5,7 +6,7 @@ import { useToast } from '../ui/use-toast';
 import { getErrorMessage } from './error-message';
 import { useOnlineWrite } from './use-online-write';
 
-interface OnlineActionOptions {
+interface OnlineActionOptions extends CallOptions {
   confirmation?: ConfirmOptions;
   successMessage?: string;
 }
@@ -19,11 +20,11 @@ export function useOnlineAction() {
   return async function runAction<Input extends object>(
     route: Route<Input>,
     input: NoInfer<Input>,
-    { confirmation, successMessage }: OnlineActionOptions = {},
+    { confirmation, successMessage, ...callOptions }: OnlineActionOptions = {},
   ): Promise<boolean> {
     if (confirmation && !(await confirm(confirmation))) return false;
     try {
-      await sendWrite(route, input);
+      await sendWrite(route, input, callOptions);
     } catch (error) {
       showToast(getErrorMessage(error));
       return false;

@@ -1,3 +1,4 @@
+import type { CallOptions } from '@diario/core/api/data-client';
 import { parseInput } from '@diario/core/api/parse-input';
 import type { Route } from '@diario/core/api/route';
 import { useAccount } from './contexts';
@@ -13,8 +14,9 @@ export function useOnlineWrite() {
   return async <Input extends object, Reply>(
     route: Route<Input, Reply>,
     input: NoInfer<Input>,
+    options?: CallOptions,
   ): Promise<Reply> => {
-    const reply = await client.call(route, parseInput(route.schema, input));
+    const reply = await client.call(route, parseInput(route.schema, input), options);
     void requestSync();
     await refreshQueries();
     return reply;

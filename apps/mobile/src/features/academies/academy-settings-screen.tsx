@@ -1,5 +1,6 @@
 import { academyRoutes } from '@diario/core/api/academies';
 import type { Member } from '@diario/core/api/memberships';
+import { MINUTE_MS } from '@diario/core/rules/clock';
 import { formatInviteCode } from '@diario/core/rules/invite-codes';
 import { router } from 'expo-router';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
@@ -55,7 +56,8 @@ function AcademySettings({ academy }: { academy: MyAcademy }) {
       confirmLabel: 'Encerrar',
       destructive: true,
     };
-    const options = { confirmation, successMessage: 'Academia encerrada.' };
+    // Deleting years of posts can exceed the default timeout.
+    const options = { confirmation, successMessage: 'Academia encerrada.', timeoutMs: MINUTE_MS };
     if (await runAction(academyRoutes.close, { id }, options)) router.dismissTo('/');
   }
 
