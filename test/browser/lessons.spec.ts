@@ -1,4 +1,5 @@
 import { requireSuccess } from '../support/api-client';
+import { addMark } from '../support/attendance';
 import { buildCheckInInput, buildTechniqueInput, TODAY } from '../support/inputs';
 import { listPosts } from '../support/wall';
 import { clickButtons, expect, getButton, test } from './wall-fixtures';
@@ -39,8 +40,7 @@ test('roll call brings the technique to a check-in that names no class', async (
   await clickButtons(staffPage, 'Escolher da biblioteca', /Kimura da guarda/);
   await expect.poll(() => listPosts(ana, academy)).toHaveLength(1);
 
-  const mark = { academyId: academy.id, sessionId: session.id, localDate: TODAY, userId: ana.id };
-  await requireSuccess(academy.owner.post('/marks', { id: crypto.randomUUID(), ...mark }));
+  await addMark(academy, session, ana);
   const { id } = await requireSuccess(ana.post('/checkins', buildCheckInInput()));
   const page = await openPath(ana, `/check-in?id=${id}`);
   await expect(getButton(page, 'Abrir Kimura da guarda')).toBeVisible();

@@ -57,6 +57,11 @@ describe('GET /posts', () => {
     expect((await postTechnique(student, academy, { discipline })).authorRank).toEqual(rank);
   });
 
+  it('names an author who has no profile', async () => {
+    const post = await postCheckIn(await academy.addMember(null), academy);
+    expect(post.author.displayName).toBe('Sem nome');
+  });
+
   it('lists each post once across pages, newest first', async () => {
     const expectedIds = [];
     for (let index = 0; index < 41; index++) {

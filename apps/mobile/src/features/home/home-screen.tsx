@@ -8,8 +8,8 @@ import { MarkOffer } from '../roll-call/mark-offer';
 import { RollCallShortcuts } from '../roll-call/roll-call-shortcuts';
 import { ReviewSection } from '../techniques/review-section';
 import { TodaysClasses } from '../timetable/todays-classes';
-import { TodaysCheckIns } from './todays-check-ins';
 import { UnreadAnnouncement } from '../wall/unread-announcement';
+import { TodaysCheckIns } from './todays-check-ins';
 import { WeekCard } from './week-card';
 
 export function HomeScreen() {

@@ -42,9 +42,11 @@ export function ReportCard({ report }: { report: ReportedContent }) {
           <Badge key={reason} label={REPORT_REASON_LABELS[reason]} tone="muted" />
         ))}
       </Row>
-      <Row wrap gap="xl">
+      <Row wrap>
+        <Row fill>
+          <Button label="Abrir" variant="plain" onPress={() => openPost(post)} />
+        </Row>
         <Button label="Manter" variant="tinted" compact onPress={keepContent} />
-        <Button label="Abrir" variant="plain" onPress={() => openPost(post)} />
         <Button label="Excluir" variant="danger" compact onPress={deleteContent} />
       </Row>
     </Card>

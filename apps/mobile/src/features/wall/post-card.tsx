@@ -78,7 +78,7 @@ export const PostCard = memo(function PostCard({ post, today }: { post: Post; to
 
 const styles = StyleSheet.create({
   card: { padding: 0 },
-  content: { padding: spacing.lg, gap: spacing.sm },
+  content: { padding: spacing.lg, gap: spacing.md },
   aboveFooter: { paddingBottom: 0 },
   footer: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   commentButton: { alignItems: 'flex-end' },

@@ -22,6 +22,7 @@ import { CommentItem } from './comment-item';
 import { PostBody } from './post-body';
 import { PostMenu } from './post-menu';
 import { SaveTechniqueButton } from './save-technique-button';
+import { useMarkAsRead } from './use-unread-announcements';
 import { useWallUpdates } from './use-wall-updates';
 
 const TITLE = 'Publicação';
@@ -45,6 +46,7 @@ function Thread({ postId }: { postId: string }) {
   const { postQuery, commentQuery, post, comments } = useThread(postId);
   const today = useToday();
   const listRef = useRef<FlashListRef<Comment>>(null);
+  useMarkAsRead(postId);
 
   if (!post) {
     return (

@@ -6,6 +6,7 @@ import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import { useState, type ComponentProps } from 'react';
+import { StyleSheet } from 'react-native';
 import { QueryFallback } from '../../data/query-fallback';
 import { MenuButton } from '../../ui/action-sheet';
 import { ChipGroup } from '../../ui/chip-group';
@@ -13,6 +14,7 @@ import { EmptyState } from '../../ui/empty-state';
 import { Column } from '../../ui/layout';
 import type { Option } from '../../ui/option';
 import { Screen } from '../../ui/screen';
+import { spacing } from '../../ui/theme';
 import { AcademySelector } from '../academies/academy-selector';
 import { NoAcademyState } from '../academies/no-academy-state';
 import { useSelectedAcademy } from '../academies/use-selected-academy';
@@ -91,7 +93,7 @@ export function WallScreen() {
   );
   return (
     <Screen title="Mural" scroll={false} actions={actions}>
-      <Column>
+      <Column style={styles.controls}>
         <AcademySelector selection={selection} />
         <ChipGroup
           label="Filtro do mural"
@@ -105,3 +107,6 @@ export function WallScreen() {
     </Screen>
   );
 }
+
+// The selector's touch target already supplies the space under the title.
+const styles = StyleSheet.create({ controls: { marginTop: -spacing.md } });

@@ -5,10 +5,12 @@ export function formatTimestamp(column: string) {
   return sql`to_char(${sql.ref(column)} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 }
 
-/** The `Person` whose user id is in `column`. */
+/** The `Person` whose user id is in `column`. An API client can join without a profile. */
 export function buildPersonJson(column: string) {
   return sql`(select to_json(person) from (
-    select id as "userId", "displayName", "avatarHash" from profiles where id = ${sql.ref(column)}
+    select ${sql.ref(column)} as "userId", coalesce("displayName", 'Sem nome') as "displayName",
+      "avatarHash"
+    from (select) one_row left join profiles on profiles.id = ${sql.ref(column)}
   ) person)`;
 }
 
