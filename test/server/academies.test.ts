@@ -138,9 +138,10 @@ describe('closing', () => {
     const academy = await createAcademy(server);
     const entries = [await addRosterEntry(academy, 'Davi'), await addRosterEntry(academy, 'Lia')];
     await academy.owner.patch(`/memberships/${entries[1].id}`, { status: 'removed' });
-    await academy.owner.delete(`/academies/${academy.id}`);
-    const userIds = entries.map((entry) => entry.userId);
+    const userIds = entries.map((entry) => entry.id);
     const users = server.db.selectFrom('users').select('id').where('id', 'in', userIds);
+    expect(await users.execute()).toHaveLength(2);
+    await academy.owner.delete(`/academies/${academy.id}`);
     expect(await users.execute()).toEqual([]);
   });
 

@@ -18,7 +18,7 @@ beforeEach(async () => {
   bruno = await academy.addMember('Bruno Nunes');
   const rosterEntry = await addRosterEntry(academy, 'Davi Rocha');
   gradingIds = [];
-  for (const userId of [ana.id, bruno.id, rosterEntry.userId]) {
+  for (const userId of [ana.id, bruno.id, rosterEntry.id]) {
     const input = buildGradingInput({ userId, academyId: academy.id });
     gradingIds.push((await requireSuccess(academy.owner.post('/gradings', input))).id);
   }

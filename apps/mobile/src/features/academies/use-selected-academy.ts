@@ -1,11 +1,7 @@
 import { isStaffRole } from '@diario/core/api/memberships';
-import useSWRImmutable from 'swr/immutable';
-import { useAccount } from '../../data/contexts';
-import { DISPOSABLE_PREFIX } from '../../data/reply-cache';
 import type { Query } from '../../data/use-query';
+import { useStoredText } from '../../data/use-stored-text';
 import { useMyAcademies, type MyAcademy } from './use-my-academies';
-
-const STORE_KEY = `${DISPOSABLE_PREFIX}selected-academy`;
 
 export interface AcademySelection {
   /** Undefined while loading, and when `academies` is empty. */
@@ -17,19 +13,11 @@ export interface AcademySelection {
 }
 
 function useSelection(academies: MyAcademy[], query: Query<unknown>): AcademySelection {
-  const { store } = useAccount();
   const {
-    data: selectedId,
+    text: selectedId,
     isLoading,
-    mutate,
-  } = useSWRImmutable(STORE_KEY, async () => (await store.load(STORE_KEY)).get(STORE_KEY) ?? null);
-
-  function selectAcademy(academyId: string) {
-    void mutate(academyId, { revalidate: false });
-    // After a failed commit, the selection still holds until the app restarts.
-    store.commit(new Map([[STORE_KEY, academyId]])).catch(() => undefined);
-  }
-
+    saveText: selectAcademy,
+  } = useStoredText('selected-academy');
   if (isLoading) {
     return { academy: undefined, academies, selectAcademy, query: { ...query, data: undefined } };
   }

@@ -7,9 +7,8 @@ import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
 import { SectionList } from '../../ui/section-list';
 import { Table, type TableColumn } from '../../ui/table';
-import { Text } from '../../ui/text';
 import { MemberBelts, MemberRow } from './member-row';
-import { PersonAvatar } from './person-avatar';
+import { NAME_COLUMN } from './person-columns';
 import { RequestActions } from './request-actions';
 import { formatMemberRole } from './role-labels';
 
@@ -51,16 +50,7 @@ export function MemberList({
 }
 
 const COLUMNS: TableColumn<Member>[] = [
-  {
-    title: 'Nome',
-    flex: 2.5,
-    renderCell: (member) => (
-      <>
-        <PersonAvatar person={member} size={32} />
-        <Text variant="bodyStrong">{member.displayName}</Text>
-      </>
-    ),
-  },
+  NAME_COLUMN,
   { title: 'Faixas', flex: 1.5, renderCell: (member) => <MemberBelts member={member} /> },
   {
     title: 'Papel',

@@ -1,6 +1,6 @@
 import { isStaffRole } from '@diario/core/api/memberships';
 import type { Session } from '@diario/core/api/timetable';
-import { addDays, getWeekStart, toLocalDateInZone, type LocalDate } from '@diario/core/rules/dates';
+import { addDays, getWeekStart, type LocalDate } from '@diario/core/rules/dates';
 import { formatDate } from '@diario/core/rules/format';
 import { useLocalSearchParams } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
@@ -9,7 +9,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { QueryFallback } from '../../data/query-fallback';
-import { useCurrentMinute } from '../../data/use-today';
+import { useTodayInZone } from '../../data/use-today';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { IconButton } from '../../ui/icon-button';
@@ -61,7 +61,7 @@ function Timetable({ academy }: { academy: MyAcademy }) {
   const isWide = useIsWide();
   const showToast = useToast();
   const isStaff = isStaffRole(academy.role);
-  const today = toLocalDateInZone(useCurrentMinute(), academy.timeZone);
+  const today = useTodayInZone(academy.timeZone);
   const { sessions, query } = useSessions();
   const [selectedDate = today, setSelectedDate] = useState<LocalDate>();
   const [menuClass, setMenuClass] = useState<AcademyClass>();
