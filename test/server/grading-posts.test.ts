@@ -3,8 +3,7 @@ import { createGradingPost } from '@diario/server/features/wall/grading-posts';
 import { beforeEach, expect, it } from 'vitest';
 import { createAcademy } from '../support/academies';
 import { requireSuccess } from '../support/api-client';
-import { addRosterEntry } from '../support/attendance';
-import { buildGradingInput } from '../support/inputs';
+import { addConfirmedGrading, addRosterEntry } from '../support/attendance';
 import { setUpServer } from '../support/server-fixture';
 import { connectBuddies, listItems, listPosts } from '../support/wall';
 import { subscribeToWall } from '../support/wall-socket';
@@ -16,11 +15,9 @@ beforeEach(async () => {
   academy = await createAcademy(server);
   ana = await academy.addMember('Ana Costa');
   bruno = await academy.addMember('Bruno Nunes');
-  const rosterEntry = await addRosterEntry(academy, 'Davi Rocha');
   gradingIds = [];
-  for (const userId of [ana.id, bruno.id, rosterEntry.id]) {
-    const input = buildGradingInput({ userId, academyId: academy.id });
-    gradingIds.push((await requireSuccess(academy.owner.post('/gradings', input))).id);
+  for (const student of [ana, bruno, await addRosterEntry(academy)]) {
+    gradingIds.push((await addConfirmedGrading(academy, student)).id);
   }
   const options = { userId: academy.owner.id, now: server.clock.now() };
   await runDiaryTransaction(server.db, options, (transaction) =>

@@ -1,14 +1,7 @@
 import { act } from '@testing-library/react-native';
 import { ACADEMY_ID, buildPage } from '../../support/wall-replies';
-import { renderApp, USER_ID } from './render-app';
-
-const ACADEMY = {
-  id: ACADEMY_ID,
-  name: 'Academia Exemplo',
-  city: 'São Paulo',
-  disciplines: ['Jiu-Jitsu'],
-  timeZone: 'America/Sao_Paulo',
-};
+import { ACADEMY, buildAcademyReplies } from './academy-replies';
+import { renderApp } from './render-app';
 
 /** Renders the app for a member of one academy whose wall holds `entries`. */
 export async function renderWall({
@@ -17,19 +10,11 @@ export async function renderWall({
   replies = {},
   ...options
 } = {}) {
-  const membership = {
-    id: crypto.randomUUID(),
-    userId: USER_ID,
-    academyId: ACADEMY_ID,
-    role,
-    status: 'active',
-    academy: ACADEMY,
-  };
   const app = await renderApp({
     path: '/mural',
     ...options,
     replies: {
-      'GET /memberships': ({ academyId }) => buildPage(academyId ? [] : [membership]),
+      ...buildAcademyReplies({ role, academies: [{ ...ACADEMY, id: ACADEMY_ID }] }),
       'GET /wall': () => ({ ...buildPage([...entries]), pinned: [] }),
       'GET /posts/:id': ({ id }) => entries.find((entry) => entry.id === id),
       'GET /comments': () => buildPage([]),

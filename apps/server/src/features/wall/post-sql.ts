@@ -29,11 +29,15 @@ const CHECK_IN_JSON = sql`(select to_json(shown) from (
   select discipline, "durationMin", note from checkins where id = p."refId"
 ) shown)`;
 
+const MEDIA_JSON = sql`(select to_json(shown) from (
+  select m.id, m."userId", m."techniqueId", m.kind, m."storagePath", m."thumbnailPath",
+    m."durationSec", m."sizeBytes", ${formatTimestamp('m.createdAt')} as "createdAt",
+    ${formatTimestamp('m.updatedAt')} as "updatedAt"
+) shown)`;
+
 const TECHNIQUE_JSON = sql`(select to_json(shown) from (
   select t.id, t.name, t.discipline, t.type, t.position, t.tags, t.description, array(
-    select to_jsonb(m) - 'version' || jsonb_build_object(
-      'createdAt', ${formatTimestamp('m.createdAt')}, 'updatedAt', ${formatTimestamp('m.updatedAt')})
-    from media m where m."techniqueId" = t.id order by m."createdAt", m.id
+    select ${MEDIA_JSON} from media m where m."techniqueId" = t.id order by m."createdAt", m.id
   ) as media
   from techniques t where t.id = p."refId"
 ) shown)`;
