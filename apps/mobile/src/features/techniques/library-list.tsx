@@ -20,7 +20,7 @@ import { useTechniqueSearch } from './use-technique-search';
 export function LibraryList({ techniques }: { techniques: readonly Technique[] }) {
   const [query, setQuery] = useState('');
   const [filters, setFilters] = useState<TechniqueFilters>({});
-  const results = useTechniqueSearch(query, filters);
+  const { results, prepareSearch } = useTechniqueSearch(query, filters);
   const hasFavorites = techniques.some((technique) => technique.isFavorite);
 
   const listRef = useRef<FlashListRef<Technique>>(null);
@@ -35,7 +35,12 @@ export function LibraryList({ techniques }: { techniques: readonly Technique[] }
 
   return (
     <Column fill gap="sm">
-      <SearchField label="Buscar técnicas e anotações" value={query} onChangeText={setQuery} />
+      <SearchField
+        label="Buscar técnicas e anotações"
+        value={query}
+        onChangeText={setQuery}
+        onFocus={prepareSearch}
+      />
       <List
         ref={listRef}
         data={results}

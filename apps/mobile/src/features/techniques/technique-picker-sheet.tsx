@@ -4,7 +4,7 @@ import { formatTechniqueSubtitle } from '@diario/core/rules/technique-text';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useAccount, useServices } from '../../data/contexts';
-import { getErrorMessage } from '../../data/error-message';
+import { useOutcomeToast } from '../../data/use-outcome-toast';
 import { Button } from '../../ui/button';
 import { CheckboxRow } from '../../ui/checkbox-row';
 import { EmptyState } from '../../ui/empty-state';
@@ -13,7 +13,6 @@ import { ListRow } from '../../ui/list-row';
 import { getRowPosition } from '../../ui/row-frame';
 import { SearchField } from '../../ui/search-field';
 import { Sheet } from '../../ui/sheet';
-import { useToast } from '../../ui/use-toast';
 import { useDefaultDiscipline } from './use-default-discipline';
 import { useTechniqueSearch } from './use-technique-search';
 
@@ -39,10 +38,10 @@ export function TechniquePickerSheet({
 }: TechniquePickerSheetProps) {
   const { diary } = useAccount();
   const { clock, createId } = useServices();
-  const showToast = useToast();
+  const reportOutcome = useOutcomeToast();
   const defaultDiscipline = useDefaultDiscipline();
   const [query, setQuery] = useState('');
-  const matches = useTechniqueSearch(query);
+  const { results: matches, prepareSearch } = useTechniqueSearch(query);
   const results = matches.filter(({ id }) => !excludedIds.includes(id));
   const name = query.trim();
   // Search ranks an exact name first.
@@ -55,13 +54,9 @@ export function TechniquePickerSheet({
       discipline: discipline || defaultDiscipline,
       createdAt: clock.now().toISOString(),
     };
-    try {
-      await diary.saveWrite(techniqueRoutes.create, input);
-      setQuery('');
-      onSelect(input.id);
-    } catch (error) {
-      showToast(getErrorMessage(error));
-    }
+    if (!(await reportOutcome(diary.saveWrite(techniqueRoutes.create, input)))) return;
+    setQuery('');
+    onSelect(input.id);
   }
 
   function renderRow({ item, index }: { item: Technique; index: number }) {
@@ -93,6 +88,7 @@ export function TechniquePickerSheet({
         autoCapitalize="sentences"
         value={query}
         onChangeText={setQuery}
+        onFocus={prepareSearch}
       />
       {isNewName && (
         <Button

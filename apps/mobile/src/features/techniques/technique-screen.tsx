@@ -2,7 +2,7 @@ import type { TechniqueNote } from '@diario/core/api/notes';
 import type { Technique } from '@diario/core/api/techniques';
 import { compareNewestFirst } from '@diario/core/rules/technique-search';
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useRow, useRows } from '../../data/use-diary';
 import { useToday } from '../../data/use-today';
 import { Column } from '../../ui/layout';
@@ -41,9 +41,10 @@ function TechniqueDetail({ technique }: { technique: Technique }) {
   const [noteSheet, setNoteSheet] = useState<{ note?: TechniqueNote } | null>(null);
 
   const updateTechnique = useUpdateTechnique();
+  const markAsRead = useEffectEvent(() => updateTechnique({ id, isUnread: false }));
   useEffect(() => {
-    if (isUnread) void updateTechnique({ id, isUnread: false });
-  }, [id, isUnread, updateTechnique]);
+    if (isUnread) void markAsRead();
+  }, [isUnread]);
 
   return (
     <Screen

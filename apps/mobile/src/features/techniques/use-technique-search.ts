@@ -1,4 +1,3 @@
-import type { Technique } from '@diario/core/api/techniques';
 import {
   buildSearchEntries,
   matchesFilters,
@@ -25,7 +24,7 @@ function prepareInBatches(entries: readonly SearchEntry[]): () => void {
 }
 
 /** The user's techniques that match. `filters` must keep its identity between keystrokes. */
-export function useTechniqueSearch(query: string, filters?: TechniqueFilters): Technique[] {
+export function useTechniqueSearch(query: string, filters?: TechniqueFilters) {
   const techniques = useTable('techniques');
   const notes = useTable('notes');
   const entries = useMemo(
@@ -38,5 +37,10 @@ export function useTechniqueSearch(query: string, filters?: TechniqueFilters): T
     () => (filters ? entries.filter((entry) => matchesFilters(entry.technique, filters)) : entries),
     [entries, filters],
   );
-  return useMemo(() => searchTechniques(filteredEntries, query), [filteredEntries, query]);
+  const results = useMemo(() => searchTechniques(filteredEntries, query), [filteredEntries, query]);
+  return {
+    results,
+    /** For the field's `onFocus`: finishes the remaining batches while the keyboard opens. */
+    prepareSearch: () => entries.forEach(prepareSearchTexts),
+  };
 }

@@ -1,22 +1,12 @@
 import type { InputOf } from '@diario/core/api/route';
 import { techniqueRoutes } from '@diario/core/api/techniques';
-import { useCallback } from 'react';
 import { useAccount } from '../../data/contexts';
-import { getErrorMessage } from '../../data/error-message';
-import { useToast } from '../../ui/use-toast';
+import { useOutcomeToast } from '../../data/use-outcome-toast';
 
-/** For one-tap changes, which have no form to show a failure in. */
+/** For one-tap changes: a failure shows as a toast. */
 export function useUpdateTechnique() {
   const { diary } = useAccount();
-  const showToast = useToast();
-  return useCallback(
-    async (changes: InputOf<typeof techniqueRoutes.update>) => {
-      try {
-        await diary.saveWrite(techniqueRoutes.update, changes);
-      } catch (error) {
-        showToast(getErrorMessage(error));
-      }
-    },
-    [diary, showToast],
-  );
+  const reportOutcome = useOutcomeToast();
+  return (changes: InputOf<typeof techniqueRoutes.update>) =>
+    reportOutcome(diary.saveWrite(techniqueRoutes.update, changes));
 }
