@@ -1,4 +1,5 @@
 import { techniqueRoutes } from '@diario/core/api/techniques';
+import { deletePendingFiles } from '@diario/server/features/media/cleanup';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { buildTechniqueInput } from '../support/inputs';
 import { createTechniqueOwner } from '../support/media-api';
@@ -31,6 +32,23 @@ function waitForNoFiles({ files }) {
 test('an eleventh file is refused on the device', async () => {
   for (let count = 0; count < 10; count += 1) await attachUnsentPhoto();
   await expect(attachUnsentPhoto()).rejects.toThrow('até 10 mídias');
+});
+
+test('a file that a restored server has lost is uploaded again', async () => {
+  const id = await attachUploadedPhoto();
+  // The database of before the upload has no row, no tombstone and no record of the cursor.
+  await server.db.deleteFrom('media').where('id', '=', id).execute();
+  await deletePendingFiles(server.services);
+  for (const table of ['diaries', 'diary_writes']) {
+    await server.db
+      .updateTable(table)
+      .set({ stamp: 'backup' })
+      .where('userId', '=', owner.id)
+      .execute();
+  }
+
+  await device.synchronize();
+  await expect.poll(owner.listMedia, { timeout: 10_000 }).toMatchObject([{ id }]);
 });
 
 describe('a draft', () => {

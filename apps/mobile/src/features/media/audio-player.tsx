@@ -20,7 +20,7 @@ interface AudioPlayerProps {
 }
 
 /** Mounted by a press on "play", so it starts at once. */
-export default function AudioPlayer({ uri, durationSec }: AudioPlayerProps) {
+export function AudioPlayer({ uri, durationSec }: AudioPlayerProps) {
   const player = useAudioPlayer(uri);
   const { playing, currentTime, duration, error } = useAudioPlayerStatus(player);
 

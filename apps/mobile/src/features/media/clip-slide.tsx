@@ -3,17 +3,15 @@ import { formatClockDuration, formatMediaDetails } from '@diario/core/rules/medi
 import Mic from 'lucide-react-native/icons/mic';
 import Play from 'lucide-react-native/icons/play';
 import Repeat from 'lucide-react-native/icons/repeat';
-import { lazy, Suspense, useState } from 'react';
+import { Suspense, useState } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { createThemedStyles, radii, spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { AudioPlayer, VideoPlayer } from './lazy-clip-components';
 import { MediaPill } from './media-pill';
 import { MediaFile, SlidePoster, type SlideProps } from './slide-parts';
-
-const VideoPlayer = lazy(() => import('./video-player'));
-const AudioPlayer = lazy(() => import('./audio-player'));
 
 const MIN_PLAYBACK_RATE = 0.25;
 
@@ -62,7 +60,7 @@ export function ClipSlide({ item, name, isActive }: SlideProps) {
           </View>
         </Touchable>
       )}
-      {isVideo && (
+      {isVideo && isActive && (
         <Row style={styles.controls}>
           <Touchable
             label={`Velocidade ${rateLabel}`}

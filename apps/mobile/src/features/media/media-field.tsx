@@ -3,7 +3,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import Mic from 'lucide-react-native/icons/mic';
 import Video from 'lucide-react-native/icons/video';
-import { lazy, Suspense, useState } from 'react';
+import { Suspense, useState } from 'react';
 import { useServices } from '../../data/contexts';
 import type { PickedFile } from '../../platform/media-services';
 import { Field } from '../../ui/field';
@@ -15,11 +15,10 @@ import { Text } from '../../ui/text';
 import { createThemedStyles, radii, spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { AttachmentList } from './attachment-list';
+import { RecorderSheet } from './lazy-clip-components';
 import { PermissionNotice } from './permission-notice';
 import { useAttachMedia } from './use-attach-media';
 import { useTechniqueMedia } from './use-technique-media';
-
-const RecorderSheet = lazy(() => import('./recorder-sheet'));
 
 /** Attaches and removes a technique's files. Each change is stored at once, apart from the form. */
 export function MediaField({ techniqueId }: { techniqueId: string }) {
@@ -95,7 +94,7 @@ export function MediaField({ techniqueId }: { techniqueId: string }) {
 const useStyles = createThemedStyles(({ colors }) => ({
   source: {
     flexGrow: 1,
-    minWidth: 62,
+    minWidth: 64,
     alignItems: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.xs,

@@ -26,7 +26,7 @@ function ImageThumbnail({ item }: { item: MediaItem }) {
       {uri && (
         <Image
           source={{ uri }}
-          alt=""
+          accessibilityLabel=""
           recyclingKey={item.id}
           cachePolicy="memory"
           style={StyleSheet.absoluteFill}

@@ -36,7 +36,7 @@ interface RecorderSheetProps {
 }
 
 /** Records from the moment it opens. The caller has already obtained the microphone permission. */
-export default function RecorderSheet({ onRecorded, onClose }: RecorderSheetProps) {
+export function RecorderSheet({ onRecorded, onClose }: RecorderSheetProps) {
   const { prepareRecording } = useServices().media;
   const recorder = useAudioRecorder(RECORDING_OPTIONS);
   const durationSec = useAudioRecorderState(recorder, POLL_INTERVAL_MS).durationMillis / 1000;

@@ -30,7 +30,7 @@ export function SlideImage({ uri, label }: { uri: string; label: string }) {
   return (
     <Image
       source={{ uri }}
-      alt={label}
+      accessibilityLabel={label}
       contentFit="contain"
       cachePolicy="memory"
       style={StyleSheet.absoluteFill}

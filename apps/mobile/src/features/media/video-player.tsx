@@ -18,7 +18,7 @@ function lacksPicture(view: VideoView | null): boolean {
 }
 
 /** Mounted by a press on "play", so it starts as soon as it can. */
-export default function VideoPlayer({ uri, playbackRate, isLooping }: VideoPlayerProps) {
+export function VideoPlayer({ uri, playbackRate, isLooping }: VideoPlayerProps) {
   const player = useVideoPlayer(uri);
   const { status } = useEvent(player, 'statusChange', { status: player.status });
   const view = useRef<VideoView>(null);

@@ -1,0 +1,47 @@
+// The part of expo-file-system that the media adapters use. A file is only its size.
+
+export const sizesByUri = new Map();
+
+export const Paths = { document: 'file:///app', cache: 'file:///cache' };
+
+function joinUris(parts) {
+  return parts.map((part) => part.uri ?? part).join('/');
+}
+
+function moveFile(uri, targetUri) {
+  const sizeBytes = sizesByUri.get(uri);
+  sizesByUri.delete(uri);
+  sizesByUri.set(targetUri, sizeBytes);
+}
+
+/** As iOS does on each update of the app. */
+export function moveAppDirectory(targetUri) {
+  for (const uri of [...sizesByUri.keys()]) moveFile(uri, uri.replace(Paths.document, targetUri));
+  Paths.document = targetUri;
+}
+
+export class Directory {
+  constructor(...parts) {
+    this.uri = joinUris(parts);
+  }
+
+  create() {}
+}
+
+export class File {
+  constructor(...parts) {
+    this.uri = joinUris(parts);
+    this.name = this.uri.split('/').at(-1);
+    this.extension = `.${this.name.split('.').at(-1)}`;
+    this.exists = sizesByUri.has(this.uri);
+    this.size = sizesByUri.get(this.uri) ?? 0;
+  }
+
+  delete() {
+    sizesByUri.delete(this.uri);
+  }
+
+  async move(target) {
+    moveFile(this.uri, target.uri);
+  }
+}
