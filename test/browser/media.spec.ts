@@ -115,6 +115,24 @@ test('a file picked before the app is killed is back in the editor', async ({
   await expect(getButton(nextPage, 'Remover Vídeo 1')).toBeVisible();
 });
 
+test('on mobile data a video waits, and "Enviar agora" sends it with its progress shown', async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp(await server.createUser(), EDITOR);
+  await page.addInitScript(
+    "Object.defineProperty(navigator.connection, 'type', { value: 'cellular' })",
+  );
+  await page.reload();
+  // Holds the upload open.
+  await page.route('/media/**', () => undefined);
+  await pickFromGallery(page, { 'aula.mp4': video });
+  await saveTechnique(page);
+  await getButton(page, 'Enviar agora (4 KB)').click();
+
+  await expect(page.getByRole('progressbar', { name: 'Envio: Vídeo 1' })).toBeVisible();
+});
+
 test('recorded audio reaches the server', async ({ server, openApp }) => {
   const user = await server.createUser();
   const page = await openApp(user, { ...EDITOR, permissions: ['microphone'] });

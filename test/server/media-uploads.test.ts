@@ -3,6 +3,10 @@ import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { request } from 'node:http';
 import { join } from 'node:path';
 import { MEGABYTE } from '@diario/core/rules/media-text';
+import {
+  createUploadLimiter,
+  MAX_UPLOADS_PER_USER,
+} from '@diario/server/features/media/upload-limiter';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { createTechniqueOwner, uploadMedia } from '../support/media-api';
 import {
@@ -101,6 +105,16 @@ describe('limits', () => {
 
     expect(replies.filter(({ body }) => body.code === 'media_limit')).toHaveLength(3);
     expect(listFiles(MEDIA_DIR)).toHaveLength(10);
+  });
+
+  test("an upload beyond an account's parallel limit is a 429 until the others end", async () => {
+    const runUpload = createUploadLimiter();
+    const startUpload = () => runUpload(owner.id, async () => 'stored');
+    const uploads = Array.from({ length: MAX_UPLOADS_PER_USER }, startUpload);
+
+    await expect(startUpload()).rejects.toMatchObject({ status: 429 });
+    await Promise.all(uploads);
+    expect(await startUpload()).toBe('stored');
   });
 
   test('a file that would exceed the quota is refused with the quota in the message', async () => {

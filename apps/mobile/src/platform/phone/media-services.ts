@@ -52,7 +52,8 @@ export const mediaServices: MediaServices = {
     const response = await launchCamera({
       mediaType: kind,
       videoQuality: 'high',
-      durationLimit: MAX_VIDEO_DURATION_SEC,
+      // A camera app that stops slightly late must not produce a clip that is then refused.
+      durationLimit: MAX_VIDEO_DURATION_SEC - 1,
     });
     return readAssets(response, 'camera').map(toPickedFile);
   },
