@@ -3,8 +3,14 @@ import { createTechniqueOwner } from '../support/media-api';
 import { createPortraitPhoto, listFiles, readFixture } from '../support/media-files';
 import { expect, test } from './fixtures';
 
+// Chromium's headless shell supports getUserMedia only with the second flag.
+const FAKE_MICROPHONE_ARGS = [
+  '--use-fake-device-for-media-stream',
+  '--use-fake-ui-for-media-stream',
+];
+
 test.use({
-  launchOptions: { executablePath: findChromium(), args: ['--use-fake-device-for-media-stream'] },
+  launchOptions: { executablePath: findChromium(), args: FAKE_MICROPHONE_ARGS },
 });
 
 const EDITOR = { path: '/tecnica/nova' };
