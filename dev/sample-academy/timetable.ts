@@ -41,19 +41,8 @@ export const NO_GI_CLASS = {
   durationMin: 90,
 };
 
-/** The weekly classes, with next Monday's evening class cancelled and a seminar next Saturday. */
-export async function addTimetable({
-  owner,
-  academyId,
-  timeline,
-}: SampleContext): Promise<Session[]> {
-  const sessions: Session[] = [];
-  for (const weeklyClass of [...Object.values(GROUP_CLASSES), NO_GI_CLASS]) {
-    const ids = weeklyClass.weekdays.map(() => crypto.randomUUID());
-    const input = { ...weeklyClass, academyId, ids };
-    sessions.push(...(await owner.callRoute(sessionRoutes.createMany, input)).items);
-  }
-
+/** Cancels next Monday's class, and adds a seminar on the Saturday after it. */
+async function addExceptions({ owner, academyId, timeline }: SampleContext, sessions: Session[]) {
   const nextMonday = addDays(getWeekStart(timeline.getDate(0)), 7);
   for (const { id } of sessions.filter((session) => session.weekday === 1)) {
     await owner.callRoute(sessionRoutes.cancelDate, { id, date: nextMonday });
@@ -66,5 +55,16 @@ export async function addTimetable({
     discipline: JIU_JITSU,
     level: 'Seminário de meia-guarda',
   });
+}
+
+export async function addTimetable(context: SampleContext): Promise<Session[]> {
+  const { owner, academyId, timeline } = context;
+  const sessions: Session[] = [];
+  for (const weeklyClass of [...Object.values(GROUP_CLASSES), NO_GI_CLASS]) {
+    const ids = weeklyClass.weekdays.map(() => crypto.randomUUID());
+    const input = { ...weeklyClass, academyId, ids };
+    sessions.push(...(await owner.callRoute(sessionRoutes.createMany, input)).items);
+  }
+  timeline.scheduleOnDay(1, () => addExceptions(context, sessions));
   return sessions;
 }
