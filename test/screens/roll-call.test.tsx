@@ -1,0 +1,77 @@
+import { classProgressRoutes } from '@diario/core/api/class-progress';
+import { markRoutes } from '@diario/core/api/marks';
+import { screen } from '@testing-library/react-native';
+import { TODAY } from '../support/inputs';
+import { buildAcademyReplies } from './support/academy-replies';
+import { fillField, listSentInputs, pressControl, waitForSentInputs } from './support/actions';
+import { renderApp } from './support/render-app';
+import { buildStudent, renderPanel, TODAYS_SESSION } from './support/render-panel';
+
+const bruno = buildStudent('Bruno Nunes');
+const lia = buildStudent('Lia Torres', { regularSessionIds: [TODAYS_SESSION.id] });
+
+/** Opens the roll call from Home, with no connection and for the first time. */
+async function openRollCallOffline() {
+  const app = await renderPanel('/', [bruno, lia]);
+  await screen.findByRole('button', { name: /^Chamada/ });
+  await app.goOffline();
+  await pressControl(/^Chamada/);
+  return app;
+}
+
+describe('roll call', () => {
+  it('lists the regulars first', async () => {
+    await renderPanel('/painel/chamada', [bruno, lia]);
+    expect((await screen.findAllByRole('checkbox'))[0]).toHaveTextContent(/Lia Torres/);
+  });
+
+  it("sends a mark for today's class", async () => {
+    const { client } = await renderPanel('/painel/chamada', [bruno]);
+    await pressControl(/Bruno Nunes/, 'checkbox');
+    expect(await waitForSentInputs(client, markRoutes.create)).toMatchObject([
+      { userId: bruno.userId, sessionId: TODAYS_SESSION.id, localDate: TODAY },
+    ]);
+  });
+
+  it('marks and unmarks offline', async () => {
+    await openRollCallOffline();
+    await pressControl(/Bruno Nunes/, 'checkbox');
+    expect(await screen.findByText('1 presente')).toBeVisible();
+    await pressControl(/Bruno Nunes/, 'checkbox');
+    expect(await screen.findByText('0 presentes')).toBeVisible();
+  });
+
+  it('adds and marks a newcomer offline', async () => {
+    await openRollCallOffline();
+    await fillField('Buscar aluno', 'Davi Rocha');
+    await pressControl('Adicionar e marcar presença');
+    expect(
+      await screen.findByRole('checkbox', { name: /Davi Rocha/, checked: true }),
+    ).toBeVisible();
+  });
+});
+
+describe("a student's Home", () => {
+  function renderHome() {
+    const mark = { ...TODAYS_SESSION, sessionId: TODAYS_SESSION.id, localDate: TODAY };
+    return renderApp({
+      replies: {
+        ...buildAcademyReplies({ sessions: [TODAYS_SESSION] }),
+        'GET /marks/own': () => ({ items: [mark], next: null }),
+      },
+    });
+  }
+
+  it('neither offers nor preloads the roll call', async () => {
+    const { client } = await renderHome();
+    await screen.findByText('Aulas de hoje');
+    expect(screen.queryByText('Chamada')).toBeNull();
+    expect(listSentInputs(client, classProgressRoutes.list)).toEqual([]);
+  });
+
+  it('dismisses the offer to log a marked class', async () => {
+    await renderHome();
+    await pressControl('Dispensar sugestão de check-in');
+    expect(screen.queryByText('Sua presença foi marcada')).toBeNull();
+  });
+});
