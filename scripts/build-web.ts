@@ -1,22 +1,4 @@
-import { readdir, readFile, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
-import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
-import { exportApp } from './export-app';
-import { WEB_BUILD_DIRECTORY } from './paths';
-import { generateServiceWorker } from './service-worker';
+import { MOBILE_DIRECTORY, WEB_BUILD_DIRECTORY } from './paths';
+import { buildWebApp } from './web-app';
 
-const BROTLI_OPTIONS = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
-
-async function compressTextFiles(directory: string): Promise<void> {
-  const fileNames = await readdir(directory, { recursive: true });
-  for (const fileName of fileNames.filter((name) => /\.(js|css|html|json)$/.test(name))) {
-    const filePath = join(directory, fileName);
-    const content = await readFile(filePath);
-    await writeFile(`${filePath}.br`, brotliCompressSync(content, BROTLI_OPTIONS));
-    await writeFile(`${filePath}.gz`, gzipSync(content));
-  }
-}
-
-exportApp(WEB_BUILD_DIRECTORY, ['--platform', 'web']);
-await generateServiceWorker(WEB_BUILD_DIRECTORY);
-await compressTextFiles(WEB_BUILD_DIRECTORY);
+await buildWebApp(MOBILE_DIRECTORY, WEB_BUILD_DIRECTORY);

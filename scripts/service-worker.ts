@@ -1,13 +1,12 @@
 import { readdir } from 'node:fs/promises';
 import { join, parse, sep } from 'node:path';
 import { generateSW } from 'workbox-build';
-import { MOBILE_DIRECTORY } from './paths';
 
 const MAX_PRECACHED_FILE_BYTES = 10 * 1024 * 1024;
 
 /** The first URL segment of each route file, such as "mural" for `(tabs)/mural.tsx`. */
-async function listFirstSegments(): Promise<string[]> {
-  const routePaths = await readdir(join(MOBILE_DIRECTORY, 'src/app'), { recursive: true });
+async function listFirstSegments(appDirectory: string): Promise<string[]> {
+  const routePaths = await readdir(join(appDirectory, 'src/app'), { recursive: true });
   const segments = routePaths
     .map((routePath) => routePath.split(sep).find((segment) => !segment.startsWith('(')) ?? '')
     .map((segment) => parse(segment).name)
@@ -15,9 +14,13 @@ async function listFirstSegments(): Promise<string[]> {
   return [...new Set(segments)];
 }
 
-export async function generateServiceWorker(webDirectory: string): Promise<void> {
+export async function generateServiceWorker(
+  appDirectory: string,
+  webDirectory: string,
+): Promise<void> {
+  const firstSegments = await listFirstSegments(appDirectory);
   // Only the app's own paths get the shell, so that an API path always reaches the server.
-  const appPathPattern = new RegExp(`^/(${(await listFirstSegments()).join('|')})?([/?]|$)`);
+  const appPathPattern = new RegExp(`^/(${firstSegments.join('|')})?([/?]|$)`);
   const { warnings } = await generateSW({
     globDirectory: webDirectory,
     globPatterns: ['**/*'],

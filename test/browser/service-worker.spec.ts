@@ -1,7 +1,7 @@
 import { cp, mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { WEB_BUILD_DIRECTORY } from '../../scripts/paths';
+import { MOBILE_DIRECTORY, WEB_BUILD_DIRECTORY } from '../../scripts/paths';
 import { generateServiceWorker } from '../../scripts/service-worker';
 import { expect, test as base } from './fixtures';
 
@@ -31,7 +31,7 @@ async function downloadSecondRelease(page, webDirectory) {
   const indexPath = join(webDirectory, 'index.html');
   const html = await readFile(indexPath, 'utf8');
   await writeFile(indexPath, html.replace('<body>', '<body id="second-release">'));
-  await generateServiceWorker(webDirectory);
+  await generateServiceWorker(MOBILE_DIRECTORY, webDirectory);
 
   const registration = await page.evaluateHandle(() => navigator.serviceWorker.ready);
   const checkForUpdate = () =>
