@@ -8,6 +8,7 @@ import timetable from './migrations/006-timetable';
 import wall from './migrations/007-wall';
 import wallTriggers from './migrations/007-wall-triggers';
 import attendance from './migrations/008-attendance';
+import imports from './migrations/009-imports';
 import type { Database } from './schema';
 
 function defineMigration(statements: string): Migration {
@@ -24,6 +25,7 @@ const MIGRATIONS = {
   '007-wall': defineMigration(wall),
   '007-wall-triggers': defineMigration(wallTriggers),
   '008-attendance': defineMigration(attendance),
+  '009-imports': defineMigration(imports),
 };
 
 /** Kysely holds an advisory lock meanwhile, so servers that start together migrate once. */

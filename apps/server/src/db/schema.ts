@@ -3,6 +3,7 @@ import type { AcademyTables } from './tables/academies';
 import type { AccountTables } from './tables/accounts';
 import type { AttendanceTables } from './tables/attendance';
 import type { DiaryTables } from './tables/diary';
+import type { ImportTables } from './tables/imports';
 import type { MediaTables } from './tables/media';
 import type { TimetableTables } from './tables/timetable';
 import type { WallTables } from './tables/wall';
@@ -13,6 +14,7 @@ export interface Schema
     AccountTables,
     DiaryTables,
     MediaTables,
+    ImportTables,
     AcademyTables,
     TimetableTables,
     AttendanceTables,

@@ -9,6 +9,7 @@ import {
   idField,
   idSchema,
   nameField,
+  timeZoneField,
   transformString,
 } from './fields';
 import { defineReply, defineRoute, type Page } from './route';
@@ -30,17 +31,6 @@ export interface Academy extends AcademySummary {
   ownerId: string | null;
   createdAt: Timestamp;
 }
-
-function isTimeZone(timeZone: string | undefined): boolean {
-  try {
-    new Intl.DateTimeFormat('pt-BR', { timeZone });
-    return true;
-  } catch {
-    return false;
-  }
-}
-
-const timeZoneField = nameField.test('timeZone', 'Fuso horário inválido.', isTimeZone);
 
 export const inviteCodeField = nameField
   .transform(transformString(normalizeInviteCode))

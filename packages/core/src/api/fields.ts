@@ -135,6 +135,17 @@ export const timestampField = string()
     (text) => typeof text !== 'string' || isTimestamp(text),
   );
 
+function isTimeZone(timeZone: string | undefined): boolean {
+  try {
+    new Intl.DateTimeFormat('pt-BR', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+export const timeZoneField = nameField.test('timeZone', 'Fuso horário inválido.', isTimeZone);
+
 export type Visibility = 'private' | 'academy';
 
 export const visibilityField = defineEnum<Visibility>(['private', 'academy']);

@@ -23,7 +23,8 @@ export function buildRequest(route: Pick<Route, 'id' | 'hasFileBody'>, input: ob
 
   const queryEntries = [...fields]
     .filter(([, value]) => value !== undefined && value !== null)
-    .map(([name, value]): [string, string] => [name, String(value)]);
+    // An array repeats its parameter.
+    .flatMap(([name, value]) => [value].flat().map((item): [string, string] => [name, String(item)]));
   const query = new URLSearchParams(queryEntries).toString();
   return { method, path: query ? `${path}?${query}` : path, body: undefined };
 }

@@ -8,6 +8,9 @@ export type LocalDate = string;
 /** An instant in UTC, as `Date.toISOString` writes it. It sorts as text. */
 export type Timestamp = string;
 
+/** For requests that name no time zone. */
+export const DEFAULT_TIME_ZONE = 'America/Sao_Paulo';
+
 export interface DateRange {
   from: LocalDate;
   to: LocalDate;

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { resetRateLimits } from '../../http/rate-limits';
 import type { CallerContext, WriteContext } from '../../http/router';
 import { releaseAllOwnerships } from '../academies/ownership';
+import { deleteUploads } from '../imports/uploads';
 import { deleteCode } from './codes';
 import { getEmailLimit, LIMITED_ACTIONS } from './limits';
 
@@ -33,6 +34,7 @@ export async function deleteAccount(context: WriteContext): Promise<void> {
     .where('id', '=', caller.userId)
     .returning('email')
     .executeTakeFirstOrThrow();
+  await deleteUploads(context);
   if (!email) return;
   await deleteCode(context, email);
   await resetRateLimits(

@@ -3,28 +3,7 @@ import { ABSENCE_DAY_COUNT, formatClassDay, formatRange } from '@diario/core/rul
 import type { DateRange } from '@diario/core/rules/dates';
 import { sortByDisplayName } from '@diario/core/rules/people';
 import writeExcelFile from 'write-excel-file/node';
-
-interface Column<Row> {
-  title: string;
-  width: number;
-  getValue: (row: Row) => string | number | null;
-}
-
-/** The "@" format keeps a name such as "=SOMA(A1)" as text, also after the cell is edited. */
-function buildCell(value: string | number | null) {
-  return typeof value === 'string' ? { value, type: String, format: '@' } : value;
-}
-
-function buildSheet<Row>(name: string, columns: Column<Row>[], rows: readonly Row[]) {
-  const header = columns.map(({ title }) => ({ value: title, fontWeight: 'bold' as const }));
-  const body = rows.map((row) => columns.map(({ getValue }) => buildCell(getValue(row))));
-  return {
-    sheet: name,
-    data: [header, ...body],
-    columns: columns.map(({ width }) => ({ width })),
-    stickyRowsCount: 1,
-  };
-}
+import { buildSheet, type Column } from '../exports/sheet';
 
 /** XLSX rather than CSV: its typed cells don't depend on Excel's separator, encoding or locale. */
 export function buildAttendanceSpreadsheet(

@@ -11,6 +11,8 @@ export interface IncomingFile {
   body: Readable;
   /** The size that the sender declared, which the body must match. */
   sizeBytes?: number;
+  /** Replaces the size limit of media. It runs after each chunk, and throws to refuse the file. */
+  validateSize?: (receivedBytes: number, firstChunk?: Buffer) => void;
 }
 
 /** Inside `MEDIA_DIR`, so that the disk store can move a file into place with a rename. */
@@ -18,15 +20,18 @@ export function getTemporaryDirectory(settings: Settings): string {
   return join(settings.MEDIA_DIR, 'tmp');
 }
 
-async function* readChunks({ body, sizeBytes }: IncomingFile, stallTimeoutMs: number) {
+async function* readChunks(file: IncomingFile, stallTimeoutMs: number) {
+  const { body, sizeBytes, validateSize = validateMediaSize } = file;
   const stallTimer = setTimeout(() => body.destroy(new Error('Upload stalled')), stallTimeoutMs);
   let receivedBytes = 0;
+  let firstChunk: Buffer | undefined;
   try {
     // Destroying a request closes its socket, so a refusal would never reach the client.
     for await (const chunk of body.iterator({ destroyOnReturn: false }) as AsyncIterable<Buffer>) {
       stallTimer.refresh();
       receivedBytes += chunk.length;
-      validateMediaSize(receivedBytes);
+      firstChunk ??= chunk;
+      validateSize(receivedBytes, firstChunk);
       if (receivedBytes > (sizeBytes ?? Infinity)) {
         throw createRuleError('size_mismatch', 'O arquivo é maior do que o tamanho informado.');
       }
@@ -37,7 +42,7 @@ async function* readChunks({ body, sizeBytes }: IncomingFile, stallTimeoutMs: nu
   } finally {
     clearTimeout(stallTimer);
   }
-  validateMediaSize(receivedBytes);
+  validateSize(receivedBytes, firstChunk);
   if (receivedBytes < (sizeBytes ?? 0)) throw createIncompleteFileError();
 }
 

@@ -14,11 +14,15 @@ function buildSignature(secret: string, path: string, signInId: string, expiresA
   return `${claims}_${digest}`;
 }
 
-/** An address for players and image tags, which cannot send the bearer token. */
-export function createSignedAddress({ settings, clock }: Services, signInId: string, path: string) {
+export function createSignature({ settings, clock }: Services, signInId: string, path: string) {
   const intervalIndex = Math.floor(clock.now().getTime() / SIGNING_INTERVAL_MS);
   const expiresAtMs = (intervalIndex + 2) * SIGNING_INTERVAL_MS;
-  const signature = buildSignature(settings.JWT_SECRET, path, signInId, expiresAtMs);
+  return buildSignature(settings.JWT_SECRET, path, signInId, expiresAtMs);
+}
+
+/** An address for players and image tags, which cannot send the bearer token. */
+export function createSignedAddress(services: Services, signInId: string, path: string) {
+  const signature = createSignature(services, signInId, path);
   return buildRequest(mediaRoutes.download, { path, signature }).path;
 }
 

@@ -1,0 +1,68 @@
+import { buildCheckIn } from '@diario/core/api/check-ins';
+import type { ImportOptions } from '@diario/core/api/imports';
+import { DEFAULT_TIME_ZONE } from '@diario/core/rules/dates';
+import { createDisciplineResolver } from '@diario/core/rules/import/name-cells';
+import { readRowValues } from '@diario/core/rules/import/row-reader';
+import type { Sheet } from '@diario/core/rules/import/table';
+import type { CallerContext } from '../../http/router';
+import { mapInBatches } from './batches';
+import { createTimeResolver } from './check-in-times';
+import { buildRowContext, planCheckIns, type CheckInCandidate, type ImportPlanner } from './plan';
+import { readValidRows } from './problems';
+import { analyzeSheets } from './sheet-layout';
+
+async function planWithOwnSpellings(
+  { db, caller }: CallerContext,
+  candidates: readonly CheckInCandidate[],
+) {
+  const stored = await db
+    .selectFrom('checkins')
+    .select(['id', 'localDate', 'discipline', 'durationMin', 'note'])
+    .where('userId', '=', caller.userId)
+    .execute();
+  const disciplines = await db
+    .selectFrom('disciplines')
+    .select('discipline')
+    .where('userId', '=', caller.userId)
+    .execute();
+  const resolveDiscipline = createDisciplineResolver(
+    [...stored, ...disciplines].map((row) => row.discipline),
+  );
+  const respelled = await mapInBatches(candidates, (candidate) => ({
+    ...candidate,
+    discipline: resolveDiscipline(candidate.discipline),
+  }));
+  return planCheckIns(respelled, stored);
+}
+
+export async function createSpreadsheetPlanner(
+  context: CallerContext,
+  sheets: readonly Sheet[],
+  options: ImportOptions,
+): Promise<ImportPlanner> {
+  const { rows, format, layout, problems } = await analyzeSheets(sheets, options);
+  const timeZone = options.timeZone ?? DEFAULT_TIME_ZONE;
+  const resolveTimes = createTimeResolver(timeZone, format.settings.isUtc, context.now);
+  const rowContext = buildRowContext(context);
+
+  const candidates = await readValidRows(rows, problems, (row): CheckInCandidate => {
+    const { startTime, ...values } = readRowValues(row, row.dateCell, format);
+    const input = { ...values, ...resolveTimes(values.localDate, startTime), id: crypto.randomUUID() };
+    return { ...buildCheckIn(input, rowContext), location: { line: row.line, section: row.section } };
+  });
+
+  return async (planContext) => {
+    const { rows: checkins, report } = await planWithOwnSpellings(planContext, candidates);
+    const allProblems = [...problems, ...report.problems].sort(
+      (first, second) =>
+        (first.section ?? '').localeCompare(second.section ?? '') || first.line - second.line,
+    );
+    return {
+      report: { ...report, problems: allProblems, layout },
+      rows: { checkins },
+      media: [],
+      replacements: [],
+      sourceIdsByRowId: new Map(),
+    };
+  };
+}

@@ -1,0 +1,89 @@
+import { buffer } from 'node:stream/consumers';
+import { createTooLargeError, validateSpreadsheetSize } from '@diario/core/rules/import/limits';
+import type { Sheet, SheetRow } from '@diario/core/rules/import/table';
+import { ZipArchive } from 'archiver';
+import readExcelFile from 'read-excel-file/node';
+import { mapInBatches } from './batches';
+import { createDamagedFileError } from './problems';
+import { appendRow } from './sheet-builder';
+import type { ZipEntries } from './zip-reader';
+
+const WORKBOOK_PATH = 'xl/workbook.xml';
+const MAX_GRID_CELL_COUNT = 10_000_000;
+const ADDRESS_ATTRIBUTE = /[\s:]r\s*=\s*["']([A-Z]*)([^"']*)/g;
+const EPOCH_1900_MS = Date.UTC(1899, 11, 30);
+const EPOCH_1904_MS = Date.UTC(1904, 0, 1);
+
+export function isWorkbook(entries: ZipEntries): boolean {
+  return entries.has(WORKBOOK_PATH);
+}
+
+/** read-excel-file fills the grid up to the last cell, so one distant cell could exhaust memory. */
+function countGridCells(xml: string): number {
+  if (!xml.includes('sheetData')) return 0;
+  let lastRow = 0;
+  let lastCellRow = 0;
+  let lastColumn = 0;
+  for (const [, letters = '', digits] of xml.matchAll(ADDRESS_ATTRIBUTE)) {
+    const row = Number(digits);
+    if (Number.isNaN(row)) throw createDamagedFileError();
+    const column = [...letters].reduce((sum, letter) => sum * 26 + parseInt(letter, 36) - 9, 0);
+    lastRow = Math.max(lastRow, row);
+    lastColumn = Math.max(lastColumn, column);
+    if (letters) lastCellRow = Math.max(lastCellRow, row);
+  }
+  return lastRow + lastCellRow * lastColumn;
+}
+
+/** read-excel-file unpacks without limits, so it gets a copy that holds only measured entries. */
+async function repackWithinLimits(entries: ZipEntries): Promise<Buffer> {
+  validateSpreadsheetSize([...entries.values()].reduce((sum, entry) => sum + entry.sizeBytes, 0));
+  const copy = new ZipArchive({ store: true });
+  let gridCellCount = 0;
+  for (const [name, entry] of entries) {
+    if (!/\.(xml|rels)$/.test(name)) continue;
+    const bytes = await entry.readBytes();
+    gridCellCount += countGridCells(bytes.toString());
+    if (gridCellCount > MAX_GRID_CELL_COUNT) {
+      throw createTooLargeError(
+        'A planilha usa linhas e colunas demais. Copie só os treinos para uma planilha nova.',
+      );
+    }
+    copy.append(bytes, { name });
+  }
+  const [repacked] = await Promise.all([buffer(copy), copy.finalize()]);
+  return repacked;
+}
+
+/** A time or a duration arrives as a date near the workbook's epoch, and becomes "h:mm:ss". */
+function formatDateCell(date: Date): string {
+  if (Number.isNaN(date.getTime())) return '#####';
+  const epochMs = Math.round(date.getTime() / 1000) * 1000;
+  const [day = '', time = ''] = new Date(epochMs).toISOString().split(/[T.]/);
+  if (day >= '1905') return time === '00:00:00' ? day : `${day} ${time}`;
+  const elapsedMs = epochMs - (epochMs >= EPOCH_1904_MS ? EPOCH_1904_MS : EPOCH_1900_MS);
+  return `${Math.floor(elapsedMs / 3_600_000)}${time.slice(2)}`;
+}
+
+/** Typed cells become unambiguous text, so that XLSX and CSV share every later step. */
+function formatCell(value: unknown): string {
+  if (value instanceof Date) return formatDateCell(value);
+  if (typeof value === 'boolean') return value ? 'Sim' : 'Não';
+  return typeof value === 'string' || typeof value === 'number' ? String(value) : '';
+}
+
+export async function readXlsx(entries: ZipEntries): Promise<Sheet[]> {
+  const worksheets = await readExcelFile(await repackWithinLimits(entries)).catch(() => {
+    throw createDamagedFileError();
+  });
+  const sheets: Sheet[] = [];
+  for (const { sheet: name, data } of worksheets) {
+    const section = worksheets.length > 1 ? name : undefined;
+    const rows: SheetRow[] = [];
+    await mapInBatches(data, (values, index) =>
+      appendRow(rows, { line: index + 1, section }, values.map(formatCell)),
+    );
+    sheets.push({ name, rows });
+  }
+  return sheets;
+}

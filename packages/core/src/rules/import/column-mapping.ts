@@ -1,0 +1,87 @@
+import { COLUMN_FIELDS, NO_COLUMN, type ColumnField, type ColumnMapping } from '../../api/imports';
+import { MAX_DURATION_MIN, MIN_DURATION_MIN } from '../limits';
+import { AMBIGUOUS_TIME_TITLE, normalizeTitle, TITLE_PATTERNS } from './column-titles';
+import { isDateCell } from './date-cells';
+import { findDurationMin } from './duration-cells';
+import { findAttire, findKnownDiscipline } from './name-cells';
+import { listColumnIndexes, sampleCells, type Table } from './table';
+import { findTimeOfDay } from './time-cells';
+
+/** "1:30" is a duration sooner than a class at half past one in the morning. */
+const EARLIEST_CLASS_MINUTE = 5 * 60;
+
+interface Column {
+  index: number;
+  /** Normalized. */
+  title: string;
+  sample: string[];
+}
+
+function hasMajority({ sample }: Column, isMatch: (cell: string) => unknown): boolean {
+  return sample.filter(isMatch).length > sample.length / 2;
+}
+
+function hasDates(column: Column): boolean {
+  return hasMajority(column, isDateCell);
+}
+
+function hasClassTimes(column: Column): boolean {
+  return hasMajority(column, (cell) => {
+    const time = findTimeOfDay(cell);
+    return time && (time.minuteOfDay >= EARLIEST_CLASS_MINUTE || isDateCell(cell));
+  });
+}
+
+/** Under an unknown title, a bare number may be a weight or a count of rounds. */
+function hasDurations(column: Column): boolean {
+  return hasMajority(column, (cell) => {
+    const minutes = findDurationMin(cell, { unit: 'minutes', hasMinuteClocks: false }) ?? 0;
+    const isInRange = minutes >= MIN_DURATION_MIN && minutes <= MAX_DURATION_MIN;
+    return isInRange && (!column.title || /h|min/i.test(cell));
+  });
+}
+
+/** `titled` has the free columns whose title names the field, best first; `free` has all of them. */
+type ColumnFinder = (titled: Column[], free: Column[]) => Column | undefined;
+
+const COLUMN_FINDERS: Record<ColumnField, ColumnFinder> = {
+  dateColumn: (titled, free) =>
+    titled.find(hasDates) ??
+    free.find(hasDates) ??
+    titled[0] ??
+    free.find(({ sample }) => sample.some(isDateCell)),
+  disciplineColumn: (titled, free) =>
+    titled[0] ?? free.find((column) => hasMajority(column, findKnownDiscipline)),
+  durationColumn: (titled, free) =>
+    titled.find((column) => !(AMBIGUOUS_TIME_TITLE.test(column.title) && hasClassTimes(column))) ??
+    free.find((column) => hasDurations(column) && !hasClassTimes(column)),
+  startTimeColumn: (titled) => titled.find(hasClassTimes),
+  endTimeColumn: (titled) => titled.find(hasClassTimes),
+  attireColumn: (titled) => titled.find((column) => hasMajority(column, findAttire)),
+  noteColumn: (titled, free) =>
+    titled[0] ??
+    free.find((column) => !column.title && hasMajority(column, (cell) => /\D \D/.test(cell))),
+};
+
+/** Completes `corrections` by the columns' titles and contents. No column is proposed twice. */
+export function proposeColumns(table: Table, corrections: Partial<ColumnMapping>): ColumnMapping {
+  // Cells past the header usually come from an unquoted delimiter, and form no column.
+  const indexes = listColumnIndexes(table).slice(0, table.titles.length || undefined);
+  const columns = indexes.map((index) => ({
+    index,
+    title: normalizeTitle(table.titles[index] ?? ''),
+    sample: sampleCells(table, index),
+  }));
+  const usedIndexes = new Set(COLUMN_FIELDS.map((field) => corrections[field]));
+
+  const entries = COLUMN_FIELDS.map((field) => {
+    const free = columns.filter(({ index }) => !usedIndexes.has(index));
+    const titled = TITLE_PATTERNS[field].flatMap((pattern) =>
+      free.filter(({ title }) => pattern.test(title)),
+    );
+    const index = corrections[field] ?? COLUMN_FINDERS[field](titled, free)?.index ?? NO_COLUMN;
+    usedIndexes.add(index);
+    return [field, index];
+  });
+  return Object.fromEntries(entries) as ColumnMapping;
+}

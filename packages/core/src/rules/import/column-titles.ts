@@ -1,0 +1,52 @@
+import { COLUMN_FIELDS, type ColumnField } from '../../api/imports';
+import { normalizeCell } from './cell-text';
+
+/** Titles that name a duration in some files and a time of day in others. */
+export const AMBIGUOUS_TIME_TITLE = /^(time|horas?|hours?)$/;
+
+/** Patterns of normalized titles, best match first. */
+export const TITLE_PATTERNS: Record<ColumnField, RegExp[]> = {
+  dateColumn: [
+    /^(datas?|dates?|dt)\b/,
+    /^(dias?|day|quando|when)\b/,
+    /^(start|inicio)\b/,
+    /\b(data|date|datetime|timestamp)\b/,
+  ],
+  disciplineColumn: [
+    /\b(modalidades?|disciplinas?|discipline|modality)\b/,
+    /^(artes?( marcia(l|is))?|(martial )?arts?|lutas?|esportes?|sports?|estilo|style)$/,
+    /^((activity|workout|sport|exercise) type|tipo d[ea] atividade)$/,
+    /^(atividade|activity|habito|habit)$/,
+  ],
+  durationColumn: [
+    /\b(duracao|duration|dur)\b/,
+    /^(tempo|min|mins|minutos|minutes|length|carga horaria)( (h|min|s|seg))?$/,
+    AMBIGUOUS_TIME_TITLE,
+    /^((elapsed|total|training|mat) time|tempo (decorrido|total|de treino|de aula|em))\b/,
+    /^(tempo|horas|minutos|moving time)\b|\b(hours|minutes|seconds)\b|^time (h|min|s)$/,
+  ],
+  startTimeColumn: [/\b(inicio|start|entrada)\b/, /^(horario|hora)\b/, AMBIGUOUS_TIME_TITLE],
+  endTimeColumn: [/\b(fim|termino|end|saida)\b/],
+  attireColumn: [/^(kimono|quimono|gi|gi no gi|traje|attire)$/],
+  noteColumn: [
+    /^(observac(ao|oes)|obs|anotac(ao|oes))\b/,
+    /^(notas?|notes?|comentarios?|comments?)\b/,
+    /\b(descricao|description|notes?|resumo|detalhes|details|conteudo|memo)\b/,
+    /^(titulo|title|tecnicas?|techniques?)$/,
+  ],
+};
+
+/** "Duração (min)" and "duracaoMin" both become "duracao min". */
+export function normalizeTitle(title: string): string {
+  return normalizeCell(title.replace(/([a-z]{2})([A-Z][a-z])/g, '$1 $2'))
+    .replace(/[^a-z\d]+/g, ' ')
+    .trim();
+}
+
+/** The fields that `cells` would name as a header row. */
+export function listTitledFields(cells: readonly string[]): ColumnField[] {
+  const titles = cells.filter(Boolean).map(normalizeTitle);
+  return COLUMN_FIELDS.filter((field) =>
+    TITLE_PATTERNS[field].some((pattern) => titles.some((title) => pattern.test(title))),
+  );
+}

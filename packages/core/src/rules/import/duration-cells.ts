@@ -1,0 +1,101 @@
+import { UserFacingError } from '../../api/errors';
+import type { DurationUnit } from '../../api/imports';
+import { formatDuration } from '../format';
+import { MAX_DURATION_MIN, MIN_DURATION_MIN } from '../limits';
+import { normalizeCell, quoteCell } from './cell-text';
+
+export interface DurationFormat {
+  /** The unit of bare numbers. */
+  unit: DurationUnit;
+  /** The column has a value such as "45:00", which can only be minutes and seconds. */
+  hasMinuteClocks: boolean;
+}
+
+const MINUTES_PER_UNIT: Record<DurationUnit, number> = { hours: 60, minutes: 1, seconds: 1 / 60 };
+const MAX_TYPICAL_HOURS = 3;
+const MIN_TYPICAL_SECONDS = 1_200;
+
+const TITLE_UNITS: [DurationUnit, RegExp][] = [
+  ['minutes', /\b(min|mins|minutos|minutes)\b/],
+  ['seconds', /\b(s|seg|secs?|segundos|seconds)\b/],
+  ['hours', /\b(h|hs|hrs?|horas?|hours?)\b/],
+];
+
+const NUMBER = String.raw`(\d+(?:\.\d+)?)`;
+const BARE_NUMBER = new RegExp(`^${NUMBER}$`);
+const GROUPED_NUMBER = /^\d{1,2}\.\d{3}(\.\d+)?$/;
+const CLOCK = /^(\d+):([0-5]\d)(?::([0-5]\d(?:\.\d+)?))?(h|hs|hrs?)?$/;
+const NUMBERS_WITH_UNITS = new RegExp(
+  `^(?:pt)?(?:${NUMBER}(?:h|hs|hrs?|horas?|hours?)(?:e|and)?)?` +
+    `(?:${NUMBER}(?:m|mins?|minutos?|minutes?|['’]|$))?` +
+    `(?:${NUMBER}(?:s|seg|secs?|segundos?|seconds?))?$`,
+);
+
+function normalizeDuration(cell: string): string {
+  return normalizeCell(cell)
+    .replace(/ ?([a-z]+)\.? ?/g, '$1')
+    .replaceAll(',', '.');
+}
+
+/** Bare numbers are minutes, unless the title names a unit or the values fit only another one. */
+function detectUnit(normalizedTitle: string, texts: readonly string[]): DurationUnit {
+  const titleUnit = TITLE_UNITS.find(([, pattern]) => pattern.test(normalizedTitle));
+  if (titleUnit) return titleUnit[0];
+  const numbers = texts
+    .filter((text) => BARE_NUMBER.test(text) && !GROUPED_NUMBER.test(text))
+    .map(Number)
+    .filter((value) => value > 0);
+  const isMajority = (matches: number[]) => matches.length > numbers.length / 2;
+  if (isMajority(numbers.filter((value) => value >= MIN_TYPICAL_SECONDS))) return 'seconds';
+  const isHours =
+    isMajority(numbers.filter((value) => value <= MAX_TYPICAL_HOURS)) &&
+    numbers.every((value) => value * 60 <= MAX_DURATION_MIN);
+  return isHours ? 'hours' : 'minutes';
+}
+
+export function detectDurationFormat(
+  normalizedTitle: string,
+  cells: readonly string[],
+): DurationFormat {
+  const texts = cells.map(normalizeDuration);
+  return {
+    unit: detectUnit(normalizedTitle, texts),
+    hasMinuteClocks: texts.some((text) => /^(2[4-9]|[3-9]\d):\d\d$/.test(text)),
+  };
+}
+
+function convertClock(match: RegExpExecArray, { hasMinuteClocks }: DurationFormat): number {
+  const [, first, second, third, hourSuffix] = match;
+  const isMinuteClock =
+    hasMinuteClocks && !third && !hourSuffix && Number(first) >= MIN_DURATION_MIN;
+  if (isMinuteClock) return Number(first) + Number(second) / 60;
+  return Number(first) * 60 + Number(second) + Number(third ?? 0) / 60;
+}
+
+/** Undefined for text that is no duration, or is an ambiguous one such as "5.400" minutes. */
+export function findDurationMin(cell: string, format: DurationFormat): number | undefined {
+  const text = normalizeDuration(cell);
+  if (GROUPED_NUMBER.test(text) && format.unit !== 'hours') {
+    const minutesIfSeconds = Number(text.replace('.', '')) / 60;
+    if (format.unit === 'seconds') return minutesIfSeconds;
+    if (minutesIfSeconds <= MAX_DURATION_MIN) return undefined;
+  }
+  if (BARE_NUMBER.test(text)) return Number(text) * MINUTES_PER_UNIT[format.unit];
+  const clock = CLOCK.exec(text);
+  if (clock) return convertClock(clock, format);
+  const parts = text ? NUMBERS_WITH_UNITS.exec(text) : null;
+  if (!parts) return undefined;
+  const [, hours = 0, minutes = 0, seconds = 0] = parts;
+  return Number(hours) * 60 + Number(minutes) + Number(seconds) / 60;
+}
+
+/** Returns whole minutes, or throws a `UserFacingError` that quotes `sourceText`. */
+export function validateDuration(exactMin: number | undefined, sourceText: string): number {
+  const subject = `A duração ${quoteCell(sourceText)}`;
+  const fix = 'Escreva com a unidade, como 1h30 ou 90 min.';
+  if (exactMin === undefined) throw new UserFacingError(`${subject} não está clara. ${fix}`);
+  const durationMin = Math.round(exactMin);
+  if (durationMin >= MIN_DURATION_MIN && durationMin <= MAX_DURATION_MIN) return durationMin;
+  const range = `${formatDuration(MIN_DURATION_MIN)} a ${formatDuration(MAX_DURATION_MIN)}`;
+  throw new UserFacingError(`${subject} está fora do limite de ${range}. ${fix}`);
+}

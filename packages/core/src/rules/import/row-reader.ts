@@ -1,0 +1,81 @@
+import type { CheckIn } from '../../api/check-ins';
+import { UserFacingError } from '../../api/errors';
+import { isWithinLength } from '../../api/fields';
+import type { ImportedCheckIn, SheetSettings } from '../../api/imports';
+import { formatNumber } from '../format';
+import { DEFAULT_DURATION_MIN, MAX_LENGTH } from '../limits';
+import { isBlankCell, quoteCell } from './cell-text';
+import { resolveDate, type DateCell } from './date-cells';
+import { findDurationMin, validateDuration, type DurationFormat } from './duration-cells';
+import { findAttire } from './name-cells';
+import { getCell, type SheetRow } from './table';
+import { findTimeOfDay, type TimeOfDay } from './time-cells';
+
+const MINUTES_PER_DAY = 24 * 60;
+
+export interface RowFormat {
+  settings: SheetSettings;
+  durationFormat: DurationFormat;
+  /** False when every date is at midnight, which is how programs write a date with no time. */
+  hasDateTimes: boolean;
+  defaultDiscipline?: string;
+  /** Set for a CSV whose rows should be no wider than this. */
+  maxCellCount?: number;
+}
+
+export interface RowValues extends ImportedCheckIn, Pick<CheckIn, 'attire'> {
+  startTime?: TimeOfDay;
+}
+
+function validateLength(subject: string, text: string, maxLength: number): string {
+  if (isWithinLength(text, maxLength)) return text;
+  throw new UserFacingError(
+    `${subject} ${quoteCell(text)} passa de ${formatNumber(maxLength)} caracteres. Encurte o texto.`,
+  );
+}
+
+/** An unquoted delimiter splits a note or a decimal number, and shifts the cells after it. */
+function validateCellCount({ cells }: SheetRow, maxCellCount = Infinity): void {
+  if (cells.length <= maxCellCount) return;
+  throw new UserFacingError(
+    `O trecho ${quoteCell(cells.at(-1) ?? '')} ficou fora das colunas. Ponha entre aspas o texto que contém o separador, ou dê um título à coluna.`,
+  );
+}
+
+function readDiscipline(row: SheetRow, { settings, defaultDiscipline }: RowFormat): string {
+  const cell = getCell(row, settings.disciplineColumn);
+  if (!isBlankCell(cell)) return validateLength('A modalidade', cell, MAX_LENGTH.name);
+  if (defaultDiscipline) return defaultDiscipline;
+  throw new UserFacingError('Falta a modalidade. Escolha uma para as linhas que não a informam.');
+}
+
+function readDuration(row: SheetRow, format: RowFormat, startTime?: TimeOfDay): number {
+  const cell = getCell(row, format.settings.durationColumn);
+  if (!isBlankCell(cell)) return validateDuration(findDurationMin(cell, format.durationFormat), cell);
+
+  const endCell = getCell(row, format.settings.endTimeColumn);
+  const endTime = findTimeOfDay(endCell);
+  if (!startTime || !endTime) return DEFAULT_DURATION_MIN;
+  const elapsedMin =
+    (endTime.minuteOfDay - startTime.minuteOfDay + MINUTES_PER_DAY) % MINUTES_PER_DAY;
+  return validateDuration(elapsedMin, `até ${endCell}`);
+}
+
+/** Throws a `UserFacingError` for the first cell that cannot be read. */
+export function readRowValues(row: SheetRow, dateCell: DateCell, format: RowFormat): RowValues {
+  const { settings } = format;
+  const localDate = resolveDate(dateCell, settings.dateOrder);
+  validateCellCount(row, format.maxCellCount);
+  const startTime =
+    findTimeOfDay(getCell(row, settings.startTimeColumn)) ??
+    (format.hasDateTimes ? dateCell.time : undefined);
+  const note = getCell(row, settings.noteColumn);
+  return {
+    localDate,
+    startTime,
+    discipline: readDiscipline(row, format),
+    durationMin: readDuration(row, format, startTime),
+    note: validateLength('A anotação', note, MAX_LENGTH.checkInNote) || null,
+    attire: findAttire(getCell(row, settings.attireColumn)) ?? null,
+  };
+}

@@ -1,0 +1,135 @@
+import { createRuleError } from '../../api/errors';
+import type { ImportProblem } from '../../api/imports';
+import { groupBy } from '../totals';
+import { isBlankCell, quoteCell } from './cell-text';
+import { listTitledFields, normalizeTitle } from './column-titles';
+import { isDateCell } from './date-cells';
+import { validateRowCount } from './limits';
+
+export const HEADER_SEARCH_ROW_COUNT = 50;
+/** A title block may state a period and the date of the export. */
+const MAX_DATED_TITLE_ROW_COUNT = 3;
+const SAMPLE_SIZE = 200;
+
+export interface SheetRow extends Pick<ImportProblem, 'line' | 'section'> {
+  /** Trimmed, without trailing empty cells. */
+  cells: string[];
+}
+
+/** A CSV file or one sheet of a workbook, without its empty rows. */
+export interface Sheet {
+  name: string;
+  isCsv?: boolean;
+  rows: SheetRow[];
+}
+
+export interface Table {
+  /** Empty when there is no header row. */
+  titles: string[];
+  rows: SheetRow[];
+}
+
+interface SheetTable extends Table, Sheet {
+  problems: ImportProblem[];
+}
+
+export function hasDateCell(cells: readonly string[]): boolean {
+  return cells.some(isDateCell);
+}
+
+/** The row with the most known titles, else the one just above the first date, else -1. */
+function findHeaderIndex(rows: readonly SheetRow[], datedIndexes: readonly number[]): number {
+  let best = { index: -1, score: 0 };
+  const candidates = rows.slice(0, datedIndexes[MAX_DATED_TITLE_ROW_COUNT]);
+  for (const [index, { cells }] of candidates.entries()) {
+    const fields = listTitledFields(cells);
+    const isBelowDates = index > (datedIndexes[0] ?? Infinity);
+    if (datedIndexes.includes(index) || (isBelowDates && !fields.includes('dateColumn'))) continue;
+    const score = 2 * fields.length + Number(index + 1 === datedIndexes[0]);
+    if (score > best.score) best = { index, score };
+  }
+  return best.index;
+}
+
+function isTotalRow({ cells }: SheetRow): boolean {
+  return /^((sub)?tota(l|is)|soma)\b/i.test(cells.find(Boolean) ?? '') && !hasDateCell(cells);
+}
+
+function isRepeatedHeader({ cells }: SheetRow, titles: readonly string[]): boolean {
+  return cells.length === titles.length && cells.every((cell, index) => cell === titles[index]);
+}
+
+/** Undefined for a sheet that has neither dates nor a title for them. */
+function findTable({ name, rows }: Sheet): SheetTable | undefined {
+  const topRows = rows.slice(0, HEADER_SEARCH_ROW_COUNT);
+  const datedIndexes = topRows.flatMap(({ cells }, index) => (hasDateCell(cells) ? index : []));
+  const headerIndex = findHeaderIndex(topRows, datedIndexes);
+  const titles = rows[headerIndex]?.cells ?? [];
+  if (datedIndexes.length === 0 && !listTitledFields(titles).includes('dateColumn')) return;
+
+  const message = 'A linha fica acima do cabeçalho. Se for um treino, mova-a para baixo dele.';
+  const problems = topRows
+    .filter(({ cells }, index) => index < headerIndex && isDateCell(cells.find(Boolean) ?? ''))
+    .map(({ line, section }) => ({ line, section, message }));
+  const dataRows = rows
+    .slice(headerIndex + 1)
+    .filter((row) => !isRepeatedHeader(row, titles) && !isTotalRow(row));
+  return { name, titles, rows: dataRows, problems };
+}
+
+function describeSkippedTable({ name, rows }: SheetTable): ImportProblem {
+  return {
+    line: rows[0]?.line ?? 1,
+    section: name,
+    message: `A aba ${quoteCell(name)} tem outras colunas e ficou de fora. Importe-a em seguida, escolhendo essa aba.`,
+  };
+}
+
+/** People keep one sheet per year, so the sheets with the same header form one table. */
+function findLargestGroup(tables: readonly SheetTable[]): SheetTable[] {
+  const countRows = (group: Table[]) => group.reduce((sum, { rows }) => sum + rows.length, 0);
+  const groups = groupBy(tables, ({ titles }) => titles.map(normalizeTitle).join());
+  return [...groups.values()].sort((first, second) => countRows(second) - countRows(first))[0] ?? [];
+}
+
+/** Finds the header and the data rows. Throws a 422 when there are none, and a 413 for too many. */
+export function selectTable(sheets: readonly Sheet[], sheetName?: string) {
+  const tables = sheets.flatMap((sheet) => findTable(sheet) ?? []).filter(({ rows }) => rows[0]);
+  const candidates = sheetName ? tables.filter(({ name }) => name === sheetName) : tables;
+  const selected = findLargestGroup(candidates);
+  if (!selected[0]) {
+    throw createRuleError(
+      'no_rows',
+      'Não encontramos treinos nesse arquivo. Use uma linha por treino e uma coluna de datas, como 25/01/2026.',
+    );
+  }
+  const table: Table = { titles: selected[0].titles, rows: selected.flatMap(({ rows }) => rows) };
+  validateRowCount(table.rows.length);
+  return {
+    table,
+    sheetNames: tables.map(({ name }) => name),
+    selectedSheetNames: selected.map(({ name }) => name),
+    problems: candidates.flatMap((candidate) =>
+      selected.includes(candidate) ? candidate.problems : describeSkippedTable(candidate),
+    ),
+  };
+}
+
+/** Empty for `NO_COLUMN`. */
+export function getCell({ cells }: SheetRow, columnIndex: number): string {
+  return cells[columnIndex] ?? '';
+}
+
+export function listColumnIndexes({ titles, rows }: Table): number[] {
+  const count = rows.reduce((max, { cells }) => Math.max(max, cells.length), titles.length);
+  return Array.from({ length: count }, (_, index) => index);
+}
+
+/** The column's filled cells in rows spread evenly over the table. */
+export function sampleCells({ rows }: Table, columnIndex: number): string[] {
+  const sampleSize = Math.min(rows.length, SAMPLE_SIZE);
+  return Array.from({ length: sampleSize }, (_, index) => {
+    const row = rows[Math.floor((index * rows.length) / sampleSize)];
+    return row ? getCell(row, columnIndex) : '';
+  }).filter((cell) => !isBlankCell(cell));
+}

@@ -1,0 +1,33 @@
+import { normalizeCell } from './cell-text';
+
+export interface TimeOfDay {
+  minuteOfDay: number;
+  /** The offset from UTC, where the cell states one. */
+  offsetMin?: number;
+}
+
+const CLOCK = String.raw`(\d{1,2})(?::(\d\d)(?::\d\d(?:[.,]\d+)?)? ?h?|h(?:(\d\d)(?:min)?|r?s)?|(?= ?[ap]\.?m))`;
+const MERIDIEM = String.raw`(?: ?([ap])\.?m\.?)?`;
+const OFFSET = String.raw` ?(z|utc|gmt)?(?:([+-])(\d\d?):?(\d\d)?)?`;
+const TRAILING_TIME = new RegExp(`(?:^|[ t])${CLOCK}${MERIDIEM}${OFFSET}$`);
+
+/** Splits normalized `text` into its trailing time of day, if it has one, and what comes before. */
+export function splitTrailingTime(text: string): { prefix: string; time?: TimeOfDay } {
+  const match = TRAILING_TIME.exec(text);
+  if (!match) return { prefix: text };
+  const [, hours, minutes = 0, meridiem, utcMarker, sign, offsetHours = 0, offsetMinutes = 0] =
+    match;
+  if (Number(hours) > 23 || Number(minutes) > 59) return { prefix: text };
+
+  const hour = meridiem ? (Number(hours) % 12) + (meridiem === 'p' ? 12 : 0) : Number(hours);
+  const time: TimeOfDay = { minuteOfDay: hour * 60 + Number(minutes) };
+  if (utcMarker ?? sign) {
+    time.offsetMin = (sign === '-' ? -1 : 1) * (Number(offsetHours) * 60 + Number(offsetMinutes));
+  }
+  return { prefix: text.slice(0, match.index), time };
+}
+
+/** Reads "19:30", "19h30", "7:30 PM" and the time of a date-time. */
+export function findTimeOfDay(cell: string): TimeOfDay | undefined {
+  return splitTrailingTime(normalizeCell(cell)).time;
+}
