@@ -23,6 +23,7 @@ export function createTestServices({ clock, client, store, credentials }) {
     credentials: createMemoryCredentialStore(credentials),
     shareText: jest.fn(async () => 'sheet'),
     saveDownload: jest.fn(async () => undefined),
+    pickDocument: jest.fn(async () => undefined),
     network: new Observable('unmetered'),
     media: { openFileStore: () => createMemoryFileStore(), pickAvatar: jest.fn() },
     subscribeToFocus: () => () => undefined,

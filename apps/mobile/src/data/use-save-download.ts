@@ -11,7 +11,7 @@ export function useSaveDownload() {
   return <Input extends object>(
     route: Route<Input>,
     input: NoInfer<Input>,
-    file: Pick<Download, 'fileName' | 'mimeType'>,
+    file: Omit<Download, 'url' | 'headers'>,
   ): Promise<void> =>
     saveDownload({
       ...file,

@@ -4,6 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { applyAppearance } from './phone/appearance';
 import { credentialStore } from './phone/credential-store';
+import { pickDocument } from './phone/document-picker';
 import { saveDownload } from './phone/download';
 import { subscribeToFocus } from './phone/focus';
 import { createGoogleService } from './phone/google';
@@ -28,6 +29,7 @@ export function createServices(serverUrl: string): Services {
     reminders: createReminderService(),
     shareText,
     saveDownload,
+    pickDocument,
     network: observeNetwork(),
     media: mediaServices,
     subscribeToFocus,

@@ -4,6 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import type { Services } from './services';
 import { applyAppearance } from './web/appearance';
 import { credentialStore } from './web/credential-store';
+import { pickDocument } from './web/document-picker';
 import { saveDownload } from './web/download';
 import { subscribeToFocus } from './web/focus';
 import { createGoogleService } from './web/google';
@@ -27,6 +28,7 @@ export function createServices(serverUrl: string): Services {
     google: createGoogleService(),
     shareText,
     saveDownload,
+    pickDocument,
     network: observeNetwork(),
     media: mediaServices,
     subscribeToFocus,

@@ -4,6 +4,7 @@ import type { ThemePreference } from '@diario/core/api/profile';
 import type { Clock } from '@diario/core/rules/clock';
 import type { Timestamp } from '@diario/core/rules/dates';
 import type { DeviceStore, TabCoordinator } from '@diario/core/sync/device-store';
+import type { TransferRequest } from '@diario/core/sync/media/file-store';
 import type { NetworkState } from '@diario/core/sync/network-state';
 import type { Observable } from '@diario/core/sync/observable';
 import type { GoogleService } from './google';
@@ -29,6 +30,17 @@ export interface Download {
   headers: Record<string, string>;
   fileName: string;
   mimeType: string;
+  /** `url` works without `headers`, so a browser leaves it to its own download manager. */
+  isSigned?: boolean;
+  /** Phones only, as is `onProgress`. */
+  signal?: AbortSignal;
+  onProgress?: (receivedBytes: number) => void;
+}
+
+export interface PickedDocument {
+  name: string;
+  /** Streams the file in a POST request, and resolves with the reply whatever its status. */
+  upload(request: TransferRequest): Promise<{ status: number; body: string }>;
 }
 
 /** What the entry point injects into the app. A service that a platform lacks is absent. */
@@ -47,6 +59,8 @@ export interface Services {
   shareText: (text: string) => Promise<ShareMethod>;
   /** Ends in the share sheet on phones, and in the downloads directory in a browser. */
   saveDownload: (download: Download) => Promise<void>;
+  /** Opens the system's file picker. Resolves with undefined when the user cancels. */
+  pickDocument: () => Promise<PickedDocument | undefined>;
   network: Observable<NetworkState>;
   media: MediaServices;
   /** Notifies when the app returns to the foreground. */

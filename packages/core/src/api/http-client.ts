@@ -24,7 +24,9 @@ export function buildRequest(route: Pick<Route, 'id' | 'hasFileBody'>, input: ob
   const queryEntries = [...fields]
     .filter(([, value]) => value !== undefined && value !== null)
     // An array repeats its parameter.
-    .flatMap(([name, value]) => [value].flat().map((item): [string, string] => [name, String(item)]));
+    .flatMap(([name, value]) =>
+      [value].flat().map((item): [string, string] => [name, String(item)]),
+    );
   const query = new URLSearchParams(queryEntries).toString();
   return { method, path: query ? `${path}?${query}` : path, body: undefined };
 }

@@ -61,6 +61,8 @@ export interface SheetLayout {
   selectedSheetNames: string[];
   columns: SheetColumn[];
   settings: SheetSettings;
+  /** A date that reads differently in each order, when no cell of the column proves one. */
+  ambiguousDate?: string;
   hasTimes: boolean;
   excludedRowCount: number;
 }

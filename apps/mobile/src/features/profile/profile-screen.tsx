@@ -8,6 +8,7 @@ import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
 import { HistoryList } from '../check-ins/history-list';
 import { useCheckInsWhileFocused } from '../check-ins/use-check-ins-while-focused';
+import { ImportButton } from '../imports/import-button';
 import { BeltsCard } from './belts-card';
 import { EditProfileButton } from './edit-profile-button';
 import { ProfileLinks } from './profile-links';
@@ -53,7 +54,9 @@ export function ProfileScreen() {
               compact: true,
               onPress: () => router.navigate('/check-in'),
             }}
-          />
+          >
+            <ImportButton />
+          </EmptyState>
         }
       />
     </Screen>

@@ -1,6 +1,7 @@
 import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { AccountSection } from '../accounts/account-section';
+import { TransferSection } from '../imports/transfer-section';
 import { StorageSection } from '../media/storage-section';
 import { BlockedSection } from '../moderation/blocked-section';
 import { ReminderSection } from '../reminders/reminder-section';
@@ -13,6 +14,7 @@ export function SettingsScreen() {
         <ThemeSection />
         <ReminderSection />
         <StorageSection />
+        <TransferSection />
         <BlockedSection />
         <AccountSection />
       </Column>

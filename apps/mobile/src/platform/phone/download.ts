@@ -11,9 +11,14 @@ function resetDownloadDirectory(): Directory {
   return directory;
 }
 
-export async function saveDownload({ url, headers, fileName, mimeType }: Download): Promise<void> {
+export async function saveDownload(download: Download): Promise<void> {
+  const { url, headers, fileName, mimeType, signal, onProgress } = download;
   const file = new File(resetDownloadDirectory(), fileName);
-  await File.downloadFileAsync(url, file, { headers }).catch((cause: unknown) => {
+  await File.downloadFileAsync(url, file, {
+    headers,
+    signal,
+    onProgress: ({ bytesWritten }) => onProgress?.(bytesWritten),
+  }).catch((cause: unknown) => {
     throw new UserFacingError('Não foi possível baixar o arquivo. Confira a conexão.', { cause });
   });
   await Share.open({ url: file.uri, type: mimeType, title: 'Compartilhar', failOnCancel: false });

@@ -1,8 +1,18 @@
-import type { FileStore } from '@diario/core/sync/media/file-store';
+import type { FileStore, TransferRequest } from '@diario/core/sync/media/file-store';
 import { Directory, File, Paths } from 'expo-file-system';
 
 export function deleteIfPresent(file: File): void {
   if (file.exists) file.delete();
+}
+
+export function uploadFile(httpMethod: 'PUT' | 'POST', request: TransferRequest, file: File) {
+  const { url, headers, signal, onProgress } = request;
+  return file.upload(url, {
+    httpMethod,
+    headers,
+    signal,
+    onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent, totalBytes),
+  });
 }
 
 /** Uses the document directory, which the system never evicts, unlike the cache. */
@@ -26,13 +36,7 @@ export function openFileStore(userId: string): FileStore {
     },
     measureUsedBytes: () => Promise.resolve(getDirectory().size ?? 0),
     deleteFile: (name) => Promise.resolve(deleteIfPresent(getFile(name))),
-    uploadFile: (name, { url, headers, signal, onProgress }) =>
-      getFile(name).upload(url, {
-        httpMethod: 'PUT',
-        headers,
-        signal,
-        onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent, totalBytes),
-      }),
+    uploadFile: (name, request) => uploadFile('PUT', request, getFile(name)),
     async downloadFile(name, { url, headers, signal, onProgress }) {
       // On Android, a failed download leaves part of the file at its destination.
       const getPartialFile = () => new File(Paths.cache, `download-${name}`);

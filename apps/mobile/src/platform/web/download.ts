@@ -16,11 +16,14 @@ async function fetchBlob({ url, headers, mimeType }: Download): Promise<Blob> {
   return response.blob().catch(throwOfflineError);
 }
 
+function clickDownloadLink(href: string, fileName: string): void {
+  Object.assign(document.createElement('a'), { href, download: fileName }).click();
+}
+
 export async function saveDownload(download: Download): Promise<void> {
-  const link = document.createElement('a');
-  link.href = URL.createObjectURL(await fetchBlob(download));
-  link.download = download.fileName;
-  link.click();
+  if (download.isSigned) return clickDownloadLink(download.url, download.fileName);
+  const blobUrl = URL.createObjectURL(await fetchBlob(download));
+  clickDownloadLink(blobUrl, download.fileName);
   // Safari reads the Blob only after the user confirms the download.
-  setTimeout(() => URL.revokeObjectURL(link.href), 10 * MINUTE_MS);
+  setTimeout(() => URL.revokeObjectURL(blobUrl), 10 * MINUTE_MS);
 }

@@ -1,25 +1,10 @@
 import { StorageError } from '@diario/core/sync/device-store';
-import type { FileStore, TransferRequest } from '@diario/core/sync/media/file-store';
+import type { FileStore } from '@diario/core/sync/media/file-store';
 import { openDB, type DBSchema, type IDBPDatabase } from 'idb';
+import { sendRequest, uploadBlob } from './send-request';
 
 interface FileSchema extends DBSchema {
   files: { key: string; value: Blob };
-}
-
-/** A PUT when there is a `body`, otherwise a GET. `fetch` cannot report the progress of an upload. */
-function sendRequest({ url, headers, signal, onProgress }: TransferRequest, body?: Blob) {
-  return new Promise<{ status: number; blob: Blob }>((resolve, reject) => {
-    signal.throwIfAborted();
-    const request = new XMLHttpRequest();
-    request.open(body ? 'PUT' : 'GET', url);
-    request.responseType = 'blob';
-    for (const [name, value] of Object.entries(headers)) request.setRequestHeader(name, value);
-    (body ? request.upload : request).onprogress = ({ loaded, total }) => onProgress(loaded, total);
-    request.onload = () => resolve({ status: request.status, blob: request.response as Blob });
-    request.onerror = request.onabort = ({ type }) => reject(new Error(`Request ended: ${type}`));
-    signal.addEventListener('abort', () => request.abort());
-    request.send(body);
-  });
 }
 
 export function openFileStore(userId: string): FileStore {
@@ -68,13 +53,12 @@ export function openFileStore(userId: string): FileStore {
     async uploadFile(name, request) {
       const file = await findBlob(name);
       if (!file) throw new Error(`No stored file is named ${name}`);
-      const { status, blob } = await sendRequest(request, file);
-      return { status, body: await blob.text() };
+      return uploadBlob('PUT', request, file);
     },
     async downloadFile(name, request) {
       // Otherwise the browser's cache would keep a second copy, which sign-out cannot delete.
       const headers = { ...request.headers, 'cache-control': 'no-store' };
-      const { status, blob } = await sendRequest({ ...request, headers });
+      const { status, blob } = await sendRequest('GET', { ...request, headers });
       if (status !== 200) throw new Error(`Download of ${name} failed with status ${status}`);
       await saveBlob(name, blob);
     },

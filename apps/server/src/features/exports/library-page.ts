@@ -45,13 +45,17 @@ function renderMedia(media: Media, index: number): Markup {
       : html`<audio src="${file}" preload="none" controls></audio>`;
   return html`<figure class="${media.kind}">
     ${player}
-    <figcaption class="caption"><a href="${file}">${name}</a> · ${formatMediaDetails(media)}</figcaption>
+    <figcaption class="caption">
+      <a href="${file}">${name}</a> · ${formatMediaDetails(media)}
+    </figcaption>
   </figure>`;
 }
 
 function renderNote({ kind, createdAt, text, url }: TechniqueNote): Markup {
   return html`<div class="note">
-    <p class="caption"><b>${NOTE_KIND_LABELS[kind]}</b> · ${formatInstantDate(new Date(createdAt))}</p>
+    <p class="caption">
+      <b>${NOTE_KIND_LABELS[kind]}</b> · ${formatInstantDate(new Date(createdAt))}
+    </p>
     ${renderText(text)} ${url && html`<a href="${url}" rel="noreferrer">${url}</a>`}
   </div>`;
 }
@@ -77,8 +81,7 @@ function renderTechnique(technique: Technique, library: Library): Markup {
       <h3>${name}</h3>
       <p class="caption">${details.filter(Boolean).join(' · ')}</p>
     </div>
-    ${media && html`<div class="media">${media.map(renderMedia)}</div>`}
-    ${renderText(description)}
+    ${media && html`<div class="media">${media.map(renderMedia)}</div>`} ${renderText(description)}
     ${tags.length > 0 && html`<p class="tags">${tags}</p>`}
     ${renderLinks('Continuações', technique.followUpIds, library)}
     ${renderLinks('Contra-ataques', technique.counterIds, library)}
@@ -126,7 +129,12 @@ export function renderLibraryPage(diary: DiaryRows, exportedAt: Date): string {
           <p class="caption">Diário de Treino</p>
           <h1>${title}</h1>
           <p class="caption">${summary}</p>
-          <input type="search" aria-label="Buscar" placeholder="Buscar técnicas e anotações" hidden />
+          <input
+            type="search"
+            aria-label="Buscar"
+            placeholder="Buscar técnicas e anotações"
+            hidden
+          />
           ${links.length > 1 && html`<nav aria-label="Modalidades">${links}</nav>`}
         </header>
         <main>

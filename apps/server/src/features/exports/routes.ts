@@ -23,7 +23,9 @@ export function registerExportRoutes(router: Router): void {
       : await authenticateToken(context, readBearerToken(request));
     const snapshot = await readSnapshot(db, userId);
     const fileName = buildArchiveFileName(toLocalDateInZone(now, DEFAULT_TIME_ZONE));
-    reply.type(ARCHIVE_MIME_TYPE).header('content-disposition', `attachment; filename="${fileName}"`);
+    reply
+      .type(ARCHIVE_MIME_TYPE)
+      .header('content-disposition', `attachment; filename="${fileName}"`);
     return createArchiveStream(mediaStore, snapshot, now);
   });
 }

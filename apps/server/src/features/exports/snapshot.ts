@@ -9,6 +9,8 @@ import { ARCHIVE_FORMAT, ARCHIVE_FORMAT_VERSION, ARCHIVE_PATHS } from './archive
 /** Columns that mean nothing outside this server. */
 const INTERNAL_COLUMNS = new Set([
   'version',
+  'editTimes',
+  'isFileMissing',
   'userId',
   'ownerId',
   'recordedBy',

@@ -16,7 +16,8 @@ interface ArchiveEntry {
 function listStoredFiles(media: Media): { name: string; path: string }[] {
   const { file, posterFile } = getArchivePaths(media);
   const files = [{ name: file, path: media.storagePath }];
-  if (posterFile && media.thumbnailPath) files.push({ name: posterFile, path: media.thumbnailPath });
+  if (posterFile && media.thumbnailPath)
+    files.push({ name: posterFile, path: media.thumbnailPath });
   return files;
 }
 
@@ -60,7 +61,11 @@ async function appendEntries(archive: ZipArchive, entries: AsyncIterable<Archive
 }
 
 /** archiver switches to ZIP64 past 4 GB or 65,535 entries. A failure destroys the stream. */
-export function createArchiveStream(mediaStore: MediaStore, snapshot: Snapshot, now: Date): Readable {
+export function createArchiveStream(
+  mediaStore: MediaStore,
+  snapshot: Snapshot,
+  now: Date,
+): Readable {
   const archive = new ZipArchive();
   appendEntries(archive, generateEntries(mediaStore, snapshot, now)).catch((error: Error) =>
     archive.destroy(error),

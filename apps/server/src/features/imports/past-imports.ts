@@ -46,7 +46,9 @@ async function deleteImportedRows({ db, diary }: WriteContext, importId: string)
       .select('id')
       .where(sql<boolean>`"techniqueId" = any(${listIds('techniques')})`)
       .execute();
-    await diary.deleteRows(table, [...new Set([...listIds(table), ...children.map(({ id }) => id)])]);
+    await diary.deleteRows(table, [
+      ...new Set([...listIds(table), ...children.map(({ id }) => id)]),
+    ]);
   }
   for (const table of ['checkins', 'techniques', 'gradings', 'disciplines'] as const) {
     await diary.deleteRows(table, listIds(table));
@@ -65,7 +67,9 @@ export async function undoImport(
   await deleteImportedRows(context, record.id);
   for (const { table, id, previous, changes } of record.replacements) {
     const current: Record<string, unknown> = { ...(await diary.findRow(table, id)) };
-    const reverted = Object.entries(previous).filter(([field]) => current[field] === changes[field]);
+    const reverted = Object.entries(previous).filter(
+      ([field]) => current[field] === changes[field],
+    );
     if (reverted.length > 0) await diary.updateRow(table, id, Object.fromEntries(reverted));
   }
   await recomputeCurrentBelts(diary);

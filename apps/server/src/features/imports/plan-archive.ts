@@ -33,7 +33,9 @@ function planReplacements(archive: Archive, stored: DiaryRows): Replacement[] {
       listReplacements('profiles', PROFILE_FIELDS, row, archive.profile),
     ),
     ...stored.disciplines.flatMap((row) => {
-      const archived = archive.disciplines.find((other) => isSameName(other.discipline, row.discipline));
+      const archived = archive.disciplines.find((other) =>
+        isSameName(other.discipline, row.discipline),
+      );
       return listReplacements('disciplines', BASELINE_FIELDS, row, archived);
     }),
   ];

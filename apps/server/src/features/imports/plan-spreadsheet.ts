@@ -47,8 +47,15 @@ export async function createSpreadsheetPlanner(
 
   const candidates = await readValidRows(rows, problems, (row): CheckInCandidate => {
     const { startTime, ...values } = readRowValues(row, row.dateCell, format);
-    const input = { ...values, ...resolveTimes(values.localDate, startTime), id: crypto.randomUUID() };
-    return { ...buildCheckIn(input, rowContext), location: { line: row.line, section: row.section } };
+    const input = {
+      ...values,
+      ...resolveTimes(values.localDate, startTime),
+      id: crypto.randomUUID(),
+    };
+    return {
+      ...buildCheckIn(input, rowContext),
+      location: { line: row.line, section: row.section },
+    };
   });
 
   return async (planContext) => {

@@ -76,7 +76,8 @@ export async function readArchive(
     const locations = items.map((_, index) => ({ line: index + 1, section: SECTION_NAMES[table] }));
     return readValidRows(locations, problems, (location) => {
       const fields: unknown = items[location.line - 1];
-      if (!fields || typeof fields !== 'object') throw new UserFacingError('O registro é inválido.');
+      if (!fields || typeof fields !== 'object')
+        throw new UserFacingError('O registro é inválido.');
       const row = readRow({ ...fields, ...PRIVATE_FIELDS }, location);
       if (ids.has(row.id)) throw new UserFacingError('O registro aparece duas vezes no arquivo.');
       ids.add(row.id);

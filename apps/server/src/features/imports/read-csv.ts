@@ -1,7 +1,7 @@
 import { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
 import { createRuleError } from '@diario/core/api/errors';
-import { listTitledFields } from '@diario/core/rules/import/column-titles';
+import { countKnownTitles } from '@diario/core/rules/import/column-titles';
 import { MAX_COLUMN_COUNT } from '@diario/core/rules/import/limits';
 import {
   hasDateCell,
@@ -29,7 +29,7 @@ function detectDelimiter(text: string): string | undefined {
     const options = { delimiter, preview: HEADER_SEARCH_ROW_COUNT };
     const { data } = Papa.parse<string[]>(text.slice(0, CHUNK_LENGTH), options);
     const rows = data.map((cells) => cells.slice(0, MAX_COLUMN_COUNT).map((cell) => cell.trim()));
-    const titleCount = Math.max(0, ...rows.map((cells) => listTitledFields(cells).length));
+    const titleCount = Math.max(0, ...rows.map((cells) => countKnownTitles(cells)));
     return titleCount + rows.filter(hasDateCell).length;
   });
   return DELIMITERS[scores.indexOf(Math.max(...scores))];
@@ -73,9 +73,9 @@ function parseRows(text: string, delimiter: string | undefined): Promise<SheetRo
 }
 
 export async function readCsv(bytes: Buffer): Promise<Sheet[]> {
-  const decoded = iconv.decode(bytes, jschardet.detect(bytes, { detectEncodings }).encoding as string);
-  if (decoded.slice(0, CHUNK_LENGTH).includes('\0')) throw createUnsupportedFileError();
-  const text = decoded.replace(/\r\n?/g, '\n');
+  const { encoding } = jschardet.detect(bytes, { detectEncodings });
+  if (!encoding) throw createUnsupportedFileError();
+  const text = iconv.decode(bytes, encoding).replace(/\r\n?/g, '\n');
   const delimiter = DELIMITER_DECLARATION.exec(text)?.[1] ?? detectDelimiter(text);
   return [{ name: '', isCsv: true, rows: await parseRows(text, delimiter) }];
 }

@@ -28,7 +28,8 @@ async function createZipPlanner(
   entries: ZipEntries,
   options: ImportOptions,
 ): Promise<ImportPlanner> {
-  if (isWorkbook(entries)) return createSpreadsheetPlanner(context, await readXlsx(entries), options);
+  if (isWorkbook(entries))
+    return createSpreadsheetPlanner(context, await readXlsx(entries), options);
   const manifest = findManifestEntry(entries);
   if (!manifest) throw createUnsupportedFileError();
   const archive = await readArchive(context, await readManifest(manifest.entry), (path) =>

@@ -10,7 +10,8 @@ import type { ZipEntries } from './zip-reader';
 
 const WORKBOOK_PATH = 'xl/workbook.xml';
 const MAX_GRID_CELL_COUNT = 10_000_000;
-const ADDRESS_ATTRIBUTE = /[\s:]r\s*=\s*["']([A-Z]*)([^"']*)/g;
+/** `r="12"` on a row and `r="B12"` on a cell. */
+const ADDRESS_ATTRIBUTE = /(?<!\sxmlns:)\br\s*=\s*["']([A-Z]*)([^"']*)/g;
 const EPOCH_1900_MS = Date.UTC(1899, 11, 30);
 const EPOCH_1904_MS = Date.UTC(1904, 0, 1);
 
@@ -42,14 +43,15 @@ async function repackWithinLimits(entries: ZipEntries): Promise<Buffer> {
   let gridCellCount = 0;
   for (const [name, entry] of entries) {
     if (!/\.(xml|rels)$/.test(name)) continue;
-    const bytes = await entry.readBytes();
-    gridCellCount += countGridCells(bytes.toString());
+    const xml = (await entry.readBytes()).toString();
+    gridCellCount += countGridCells(xml);
     if (gridCellCount > MAX_GRID_CELL_COUNT) {
       throw createTooLargeError(
         'A planilha usa linhas e colunas demais. Copie só os treinos para uma planilha nova.',
       );
     }
-    copy.append(bytes, { name });
+    // An error cell such as #REF! would be read as a blank, so it is retyped as text.
+    copy.append(xml.replace(/(<c [^<>]*)\bt="e"/g, '$1t="str"'), { name });
   }
   const [repacked] = await Promise.all([buffer(copy), copy.finalize()]);
   return repacked;

@@ -40,7 +40,8 @@ async function* readVerifiedChunks(openStream: () => Promise<Readable>, expected
 async function listEntries(zip: yauzl.ZipFile): Promise<ZipEntries> {
   const entries = new Map<string, ZipEntry>();
   for await (const entry of zip.eachEntry()) {
-    const readChunks = () => readVerifiedChunks(() => zip.openReadStreamPromise(entry), entry.crc32);
+    const readChunks = () =>
+      readVerifiedChunks(() => zip.openReadStreamPromise(entry), entry.crc32);
     entries.set(entry.fileName, {
       sizeBytes: entry.uncompressedSize,
       readBytes: () => buffer(readChunks()),

@@ -43,10 +43,9 @@ export function normalizeTitle(title: string): string {
     .trim();
 }
 
-/** The fields that `cells` would name as a header row. */
-export function listTitledFields(cells: readonly string[]): ColumnField[] {
+/** How many of `cells` are a title for one of `fields`. */
+export function countKnownTitles(cells: readonly string[], fields: readonly ColumnField[] = COLUMN_FIELDS): number {
+  const patterns = fields.flatMap((field) => TITLE_PATTERNS[field]);
   const titles = cells.filter(Boolean).map(normalizeTitle);
-  return COLUMN_FIELDS.filter((field) =>
-    TITLE_PATTERNS[field].some((pattern) => titles.some((title) => pattern.test(title))),
-  );
+  return titles.filter((title) => patterns.some((pattern) => pattern.test(title))).length;
 }

@@ -24,7 +24,8 @@ const MONTH_PATTERNS = [
   /^nov(embro|ember)?$/,
   /^(dez(embro)?|dec(ember)?)$/,
 ];
-const PORTUGUESE_WEEKDAY = /^(seg(unda)?|ter(ca)?|qua(rta)?|qui(nta)?|sex(ta)?|sab(ado)?|dom(ingo)?)$/;
+const PORTUGUESE_WEEKDAY =
+  /^(seg(unda)?|ter(ca)?|qua(rta)?|qui(nta)?|sex(ta)?|sab(ado)?|dom(ingo)?)$/;
 const ENGLISH_WEEKDAY = /^(mon|tues?|wed(nes)?|thu(rs?)?|fri|sat(ur)?|sun)(day)?$/;
 const CONNECTIVE = /^(feira|de|of|as|at|)$/;
 const IGNORED_TOKENS = [CONNECTIVE, PORTUGUESE_WEEKDAY, ENGLISH_WEEKDAY];
@@ -95,6 +96,12 @@ export function isDateCell(cell: string): boolean {
 export function detectDateOrder(cells: readonly DateCell[]): DateOrder {
   const countValid = (order: DateOrder) => cells.filter((cell) => cell[order]).length;
   return countValid('monthFirst') > countValid('dayFirst') ? 'monthFirst' : 'dayFirst';
+}
+
+export function findAmbiguousDate(cells: readonly DateCell[]): string | undefined {
+  const orderDependent = cells.filter((cell) => cell.dayFirst !== cell.monthFirst);
+  const isOrderProven = orderDependent.some((cell) => !cell.dayFirst || !cell.monthFirst);
+  return isOrderProven ? undefined : orderDependent[0]?.text;
 }
 
 function describeInvalidDate(cell: DateCell, order: DateOrder): string {

@@ -49,9 +49,10 @@ export function proposeFilter(
   columns: readonly SheetColumn[],
   corrections: Partial<RowFilter>,
 ): RowFilter {
-  const filterColumn = corrections.filterColumn ?? columns.findIndex(isAttendanceColumn);
-  const filterValues = corrections.filterValues ?? listAffirmativeValues(columns[filterColumn]);
-  return { filterColumn, filterValues };
+  const { filterColumn, filterValues = [] } = corrections;
+  if (filterColumn !== undefined) return { filterColumn, filterValues };
+  const index = columns.findIndex(isAttendanceColumn);
+  return { filterColumn: index, filterValues: listAffirmativeValues(columns[index]) };
 }
 
 export function matchesFilter(row: SheetRow, { filterColumn, filterValues }: RowFilter): boolean {

@@ -27,7 +27,12 @@ export interface RowValues extends ImportedCheckIn, Pick<CheckIn, 'attire'> {
   startTime?: TimeOfDay;
 }
 
-function validateLength(subject: string, text: string, maxLength: number): string {
+function validateText(subject: string, text: string, maxLength: number): string {
+  if (text.includes('\ufffd')) {
+    throw new UserFacingError(
+      `${subject} ${quoteCell(text)} tem caracteres ilegíveis. Corrija-os ou salve a planilha como .xlsx.`,
+    );
+  }
   if (isWithinLength(text, maxLength)) return text;
   throw new UserFacingError(
     `${subject} ${quoteCell(text)} passa de ${formatNumber(maxLength)} caracteres. Encurte o texto.`,
@@ -43,15 +48,16 @@ function validateCellCount({ cells }: SheetRow, maxCellCount = Infinity): void {
 }
 
 function readDiscipline(row: SheetRow, { settings, defaultDiscipline }: RowFormat): string {
-  const cell = getCell(row, settings.disciplineColumn);
-  if (!isBlankCell(cell)) return validateLength('A modalidade', cell, MAX_LENGTH.name);
+  const cell = getCell(row, settings.disciplineColumn).replace(/\s+/g, ' ');
+  if (!isBlankCell(cell)) return validateText('A modalidade', cell, MAX_LENGTH.name);
   if (defaultDiscipline) return defaultDiscipline;
   throw new UserFacingError('Falta a modalidade. Escolha uma para as linhas que não a informam.');
 }
 
 function readDuration(row: SheetRow, format: RowFormat, startTime?: TimeOfDay): number {
   const cell = getCell(row, format.settings.durationColumn);
-  if (!isBlankCell(cell)) return validateDuration(findDurationMin(cell, format.durationFormat), cell);
+  if (!isBlankCell(cell))
+    return validateDuration(findDurationMin(cell, format.durationFormat), cell);
 
   const endCell = getCell(row, format.settings.endTimeColumn);
   const endTime = findTimeOfDay(endCell);
@@ -75,7 +81,7 @@ export function readRowValues(row: SheetRow, dateCell: DateCell, format: RowForm
     startTime,
     discipline: readDiscipline(row, format),
     durationMin: readDuration(row, format, startTime),
-    note: validateLength('A anotação', note, MAX_LENGTH.checkInNote) || null,
+    note: validateText('A anotação', note, MAX_LENGTH.checkInNote) || null,
     attire: findAttire(getCell(row, settings.attireColumn)) ?? null,
   };
 }

@@ -2,7 +2,7 @@ import { createRuleError } from '../../api/errors';
 import type { ImportProblem } from '../../api/imports';
 import { groupBy } from '../totals';
 import { isBlankCell, quoteCell } from './cell-text';
-import { listTitledFields, normalizeTitle } from './column-titles';
+import { countKnownTitles, normalizeTitle } from './column-titles';
 import { isDateCell } from './date-cells';
 import { validateRowCount } from './limits';
 
@@ -29,7 +29,7 @@ export interface Table {
   rows: SheetRow[];
 }
 
-interface SheetTable extends Table, Sheet {
+export interface SheetTable extends Table, Sheet {
   problems: ImportProblem[];
 }
 
@@ -37,15 +37,20 @@ export function hasDateCell(cells: readonly string[]): boolean {
   return cells.some(isDateCell);
 }
 
+function hasDateTitle(cells: readonly string[]): boolean {
+  return countKnownTitles(cells, ['dateColumn']) > 0;
+}
+
 /** The row with the most known titles, else the one just above the first date, else -1. */
 function findHeaderIndex(rows: readonly SheetRow[], datedIndexes: readonly number[]): number {
-  let best = { index: -1, score: 0 };
+  const firstDatedIndex = datedIndexes[0] ?? Infinity;
   const candidates = rows.slice(0, datedIndexes[MAX_DATED_TITLE_ROW_COUNT]);
+  let best = { index: -1, score: 0 };
   for (const [index, { cells }] of candidates.entries()) {
-    const fields = listTitledFields(cells);
-    const isBelowDates = index > (datedIndexes[0] ?? Infinity);
-    if (datedIndexes.includes(index) || (isBelowDates && !fields.includes('dateColumn'))) continue;
-    const score = 2 * fields.length + Number(index + 1 === datedIndexes[0]);
+    const isCaption = cells.length === 1 && (rows[firstDatedIndex]?.cells.length ?? 0) > 1;
+    const isPlausible = hasDateTitle(cells) || (index < firstDatedIndex && !isCaption);
+    if (!isPlausible || datedIndexes.includes(index)) continue;
+    const score = 2 * countKnownTitles(cells) + Number(index + 1 === firstDatedIndex);
     if (score > best.score) best = { index, score };
   }
   return best.index;
@@ -59,13 +64,13 @@ function isRepeatedHeader({ cells }: SheetRow, titles: readonly string[]): boole
   return cells.length === titles.length && cells.every((cell, index) => cell === titles[index]);
 }
 
-/** Undefined for a sheet that has neither dates nor a title for them. */
-function findTable({ name, rows }: Sheet): SheetTable | undefined {
+/** Finds the header and the data rows. Undefined for a sheet with no dates or no data. */
+export function findTable({ name, rows }: Sheet): SheetTable | undefined {
   const topRows = rows.slice(0, HEADER_SEARCH_ROW_COUNT);
   const datedIndexes = topRows.flatMap(({ cells }, index) => (hasDateCell(cells) ? index : []));
   const headerIndex = findHeaderIndex(topRows, datedIndexes);
   const titles = rows[headerIndex]?.cells ?? [];
-  if (datedIndexes.length === 0 && !listTitledFields(titles).includes('dateColumn')) return;
+  if (datedIndexes.length === 0 && !hasDateTitle(titles)) return;
 
   const message = 'A linha fica acima do cabeçalho. Se for um treino, mova-a para baixo dele.';
   const problems = topRows
@@ -73,8 +78,8 @@ function findTable({ name, rows }: Sheet): SheetTable | undefined {
     .map(({ line, section }) => ({ line, section, message }));
   const dataRows = rows
     .slice(headerIndex + 1)
-    .filter((row) => !isRepeatedHeader(row, titles) && !isTotalRow(row));
-  return { name, titles, rows: dataRows, problems };
+    .filter((row) => !isRepeatedHeader(row, titles) && !isTotalRow(row) && !row.cells.every(isBlankCell));
+  return dataRows.length > 0 ? { name, titles, rows: dataRows, problems } : undefined;
 }
 
 function describeSkippedTable({ name, rows }: SheetTable): ImportProblem {
@@ -89,12 +94,13 @@ function describeSkippedTable({ name, rows }: SheetTable): ImportProblem {
 function findLargestGroup(tables: readonly SheetTable[]): SheetTable[] {
   const countRows = (group: Table[]) => group.reduce((sum, { rows }) => sum + rows.length, 0);
   const groups = groupBy(tables, ({ titles }) => titles.map(normalizeTitle).join());
-  return [...groups.values()].sort((first, second) => countRows(second) - countRows(first))[0] ?? [];
+  return (
+    [...groups.values()].sort((first, second) => countRows(second) - countRows(first))[0] ?? []
+  );
 }
 
-/** Finds the header and the data rows. Throws a 422 when there are none, and a 413 for too many. */
-export function selectTable(sheets: readonly Sheet[], sheetName?: string) {
-  const tables = sheets.flatMap((sheet) => findTable(sheet) ?? []).filter(({ rows }) => rows[0]);
+/** Throws a 422 when there are no rows to read, and a 413 for too many. */
+export function selectTable(tables: readonly SheetTable[], sheetName?: string) {
   const candidates = sheetName ? tables.filter(({ name }) => name === sheetName) : tables;
   const selected = findLargestGroup(candidates);
   if (!selected[0]) {

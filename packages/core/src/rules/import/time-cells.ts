@@ -6,7 +6,7 @@ export interface TimeOfDay {
   offsetMin?: number;
 }
 
-const CLOCK = String.raw`(\d{1,2})(?::(\d\d)(?::\d\d(?:[.,]\d+)?)? ?h?|h(?:(\d\d)(?:min)?|r?s)?|(?= ?[ap]\.?m))`;
+const CLOCK = String.raw`(\d{1,2})(?:[:h](\d\d)(?::\d\d(?:[.,]\d+)?| ?h|min)?|h(?:r?s)?|(?= ?[ap]\.?m))`;
 const MERIDIEM = String.raw`(?: ?([ap])\.?m\.?)?`;
 const OFFSET = String.raw` ?(z|utc|gmt)?(?:([+-])(\d\d?):?(\d\d)?)?`;
 const TRAILING_TIME = new RegExp(`(?:^|[ t])${CLOCK}${MERIDIEM}${OFFSET}$`);
@@ -17,6 +17,8 @@ export function splitTrailingTime(text: string): { prefix: string; time?: TimeOf
   if (!match) return { prefix: text };
   const [, hours, minutes = 0, meridiem, utcMarker, sign, offsetHours = 0, offsetMinutes = 0] =
     match;
+  // With no date before it, "19:00-20:30" is a time range and not a time with an offset.
+  if (sign && match.index === 0) return { prefix: text };
   if (Number(hours) > 23 || Number(minutes) > 59) return { prefix: text };
 
   const hour = meridiem ? (Number(hours) % 12) + (meridiem === 'p' ? 12 : 0) : Number(hours);

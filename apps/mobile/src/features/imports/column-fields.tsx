@@ -1,0 +1,101 @@
+import {
+  COLUMN_FIELDS,
+  NO_COLUMN,
+  type ColumnField,
+  type DateOrder,
+  type DurationUnit,
+} from '@diario/core/api/imports';
+import { StyleSheet, View } from 'react-native';
+import { ChipGroup } from '../../ui/chip-group';
+import { ListRow } from '../../ui/list-row';
+import type { Option } from '../../ui/option';
+import { RowGroup } from '../../ui/row-frame';
+import { SelectChip } from '../../ui/select-chip';
+import { SwitchRow } from '../../ui/switch-row';
+import type { SettingsProps } from './use-preview';
+
+const FIELD_LABELS: Record<ColumnField, string> = {
+  dateColumn: 'Data',
+  disciplineColumn: 'Modalidade',
+  durationColumn: 'Duração',
+  startTimeColumn: 'Início',
+  endTimeColumn: 'Fim',
+  attireColumn: 'Kimono',
+  noteColumn: 'Anotação',
+};
+
+const DATE_ORDERS: Option<DateOrder>[] = [
+  { value: 'dayFirst', label: 'Dia/mês' },
+  { value: 'monthFirst', label: 'Mês/dia' },
+];
+
+const DURATION_UNITS: Option<DurationUnit>[] = [
+  { value: 'minutes', label: 'Minutos' },
+  { value: 'hours', label: 'Horas' },
+  { value: 'seconds', label: 'Segundos' },
+];
+
+export function ColumnFields({ state, layout }: SettingsProps) {
+  const { options, correctOptions, selectSheet } = state;
+  const settings = { ...layout.settings, ...options };
+  const columnOptions = layout.columns.map(({ title }, value) => ({ value, label: title }));
+  const optionalColumnOptions = [{ value: NO_COLUMN, label: 'Nenhuma' }, ...columnOptions];
+
+  return (
+    <>
+      {layout.sheetNames.length > 1 && (
+        <ChipGroup
+          label="Ler só uma aba"
+          hint={`Abas lidas: ${layout.selectedSheetNames.join(', ')}`}
+          options={layout.sheetNames.map((name) => ({ value: name, label: name }))}
+          value={options.sheetName}
+          onChange={selectSheet}
+          onClear={() => selectSheet(undefined)}
+        />
+      )}
+      <RowGroup>
+        {COLUMN_FIELDS.map((field) => (
+          <ListRow
+            key={field}
+            title={FIELD_LABELS[field]}
+            subtitle={layout.columns[settings[field]]?.example}
+            actions={
+              <View style={styles.choice}>
+                <SelectChip
+                  label={FIELD_LABELS[field]}
+                  options={field === 'dateColumn' ? columnOptions : optionalColumnOptions}
+                  value={settings[field]}
+                  onChange={(index) => correctOptions({ [field]: index })}
+                />
+              </View>
+            }
+          />
+        ))}
+      </RowGroup>
+      <ChipGroup
+        label="Ordem das datas"
+        options={DATE_ORDERS}
+        value={settings.dateOrder}
+        onChange={(dateOrder) => correctOptions({ dateOrder })}
+      />
+      {settings.durationColumn !== NO_COLUMN && (
+        <ChipGroup
+          label="Durações sem unidade estão em"
+          options={DURATION_UNITS}
+          value={settings.durationUnit}
+          onChange={(durationUnit) => correctOptions({ durationUnit })}
+        />
+      )}
+      {layout.hasTimes && (
+        <SwitchRow
+          label="Horários em UTC"
+          subtitle="Ligue se os treinos da noite aparecem no dia seguinte."
+          checked={settings.isUtc}
+          onChange={(isUtc) => correctOptions({ isUtc })}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ choice: { maxWidth: '55%' } });

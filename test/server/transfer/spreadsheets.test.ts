@@ -1,0 +1,215 @@
+import iconv from 'iconv-lite';
+import { describe, expect, test } from 'vitest';
+import writeExcelFile from 'write-excel-file/node';
+import { requireSuccess } from '../../support/api-client';
+import { setUpServer } from '../../support/server-fixture';
+import { packZip, sendImport, unpackZip } from '../../support/transfer';
+
+const server = await setUpServer();
+const user = await server.createUser();
+
+function previewFile(file, query = {}) {
+  return requireSuccess(
+    sendImport(server.url, user, file, { dryRun: true, discipline: 'Judô', ...query }),
+  );
+}
+
+async function previewRows(file, query?) {
+  const { checkins, problems } = await previewFile(file, query);
+  expect(problems).toEqual([]);
+  return checkins.map(Object.values);
+}
+
+const NOTE = 'Raspagem; pressão, “gancho” – ok';
+
+describe('CSV', () => {
+  test.each([
+    [
+      'UTF-8 with commas',
+      `Data,Modalidade,Duração,Nota\n2026-01-06,Jiu-Jitsu,90,"${NOTE}"\n2026-02-14,Karatê,60,\n`,
+    ],
+    [
+      'Windows-1252 with semicolons',
+      iconv.encode(
+        `Data;Modalidade;Duração (min);Observações\r\n06/01/2026;Jiu-Jitsu;90;"${NOTE}"\r\n14/02/2026;Karatê;60;\r\n;;;\r\n`,
+        'windows-1252',
+      ),
+    ],
+    [
+      'a typed sheet with a title and a total',
+      `\ufeffDias de treino;;;\n;;;\nDIA; arte ;Tempo;Obs\n6/1/26;BJJ;1h30;"${NOTE}"\n\n14/2/26;KARATE;;\nTotal;;2h30;`,
+    ],
+    [
+      'UTF-16 with tabs',
+      iconv.encode(
+        `Notes\tDate\tSport\tMinutes\r\n${NOTE}\t1/6/2026\tjiu jitsu\t90\r\n\t2/14/2026\tKarate\t60`,
+        'utf-16le',
+        { addBOM: true },
+      ),
+    ],
+    [
+      'a declared separator',
+      `sep=|\nData|Luta|Horas|Obs\n06/01/2026|Jiu-Jitsu|1,5|${NOTE}\n14/02/2026|Karatê|1|`,
+    ],
+    ['serial numbers as dates', `Date,Sport,Duration,Notes\n46028,BJJ,90,"${NOTE}"\n46067,Karate,60,`],
+    ['no header', `06/01/2026;Jiu-Jitsu;90;"${NOTE}"\n14/02/2026;Karatê;60;`],
+  ])('%s gives the same check-ins', async (_name, file) => {
+    expect(await previewRows(file)).toEqual([
+      ['2026-01-06', 'Jiu-Jitsu', 90, NOTE],
+      ['2026-02-14', 'Karatê', 60, null],
+    ]);
+  });
+
+  test.each([
+    ['a date that does not exist', '31/02/2026,60,', '31/02/2026'],
+    ['a future date', '13/03/2026,60,', '13/03/2026 está no futuro'],
+    ['a long note', `01/03/2026,60,${'a'.repeat(1_001)}`, 'passa de 1.000 caracteres'],
+    ['an unquoted comma', '01/03/2026,60,Quedas, pegadas', '“pegadas” ficou fora das colunas'],
+    ['a lost accent', '01/03/2026,60,Press\ufffdo', 'caracteres ilegíveis'],
+  ])('%s is a problem on its line', async (_name, row, expectedMessage) => {
+    const result = await previewFile(`Data,Duração,Nota\n27/02/2026,60,\n${row}\n03/03/2026,45,`);
+
+    expect(result.checkins).toHaveLength(2);
+    expect(result.problems).toEqual([
+      { line: 3, message: expect.stringContaining(expectedMessage) },
+    ]);
+  });
+
+  test('quoted cells survive the boundaries between chunks', async () => {
+    const note = `Disse "oss",\n${'a'.repeat(900)}`;
+    const rows = Array.from(
+      { length: 2_000 },
+      (_, index) => `${40_000 + index},"${note.replaceAll('"', '""')}"`,
+    );
+
+    const { checkins } = await previewFile(['Data,Nota', ...rows].join('\r\n'));
+
+    expect(checkins.filter((checkIn) => checkIn.note === note)).toHaveLength(2_000);
+  });
+
+  test('a column "Time" of times of day is not the duration', async () => {
+    expect(await previewRows('Date,Time\n2026-01-06,07:00')).toEqual([
+      ['2026-01-06', 'Judô', 60, null],
+    ]);
+  });
+
+  test('a start and an end give the duration', async () => {
+    expect(await previewRows('Data;Início;Fim\n06/01/2026;19h;20h15')).toEqual([
+      ['2026-01-06', 'Judô', 75, null],
+    ]);
+  });
+
+  test('a column that proves no date order is read day first, and flagged', async () => {
+    const { checkins, layout } = await previewFile('Data\n01/01/2026\n01/02/2026');
+
+    expect(checkins[1].localDate).toBe('2026-02-01');
+    expect(layout.ambiguousDate).toBe('01/02/2026');
+  });
+
+  test('corrections replace the proposed columns and date order', async () => {
+    const file = 'Data,Modalidade,Nota,Relato\n01/02/2026,Corrida,8,Dia bom';
+    const query = { disciplineColumn: -1, noteColumn: 3, dateOrder: 'monthFirst' };
+
+    expect(await previewRows(file, query)).toEqual([['2026-01-02', 'Judô', 60, 'Dia bom']]);
+  });
+});
+
+describe("other apps' exports", () => {
+  const HABIT_FILE =
+    'Date,Value,Notes\n2026-02-09,YES_MANUAL,Quedas\n2026-02-08,YES_AUTO,\n2026-02-07,SKIP,\n2026-02-06,YES_MANUAL,\n2026-02-05,NO,\n2026-02-03,YES_MANUAL,';
+  const ACTIVITY_FILE = [
+    'Activity ID,Activity Date,Activity Name,Activity Type,Activity Description,Elapsed Time,Distance',
+    '1700000001,"Jan 7, 2026, 12:30:00 AM",Treino noturno,Workout,Quedas,5400,0',
+    '1700000002,"Jan 8, 2026, 9:00:00 AM",Corrida matinal,Run,,1800,5.2',
+  ].join('\n');
+
+  test('a filter keeps only the rows with the chosen value', async () => {
+    const rows = await previewRows(HABIT_FILE, { filterColumn: 1, filterValues: 'YES_MANUAL' });
+
+    expect(rows).toEqual([
+      ['2026-02-09', 'Judô', 60, 'Quedas'],
+      ['2026-02-06', 'Judô', 60, null],
+      ['2026-02-03', 'Judô', 60, null],
+    ]);
+  });
+
+  test('a column of ticks is proposed as the filter, with its values', async () => {
+    const { layout } = await previewFile(HABIT_FILE);
+
+    expect(layout.settings).toMatchObject({ filterColumn: 1, filterValues: ['YES_MANUAL'] });
+    expect(layout.columns[1].values).toContainEqual({ value: 'SKIP', count: 1 });
+    expect(layout.excludedRowCount).toBe(3);
+  });
+
+  test('an activity log in seconds and UTC is dated in the time zone', async () => {
+    const query = { filterColumn: 3, filterValues: 'Workout', disciplineColumn: -1, isUtc: true };
+
+    expect(await previewRows(ACTIVITY_FILE, query)).toEqual([['2026-01-06', 'Judô', 90, 'Quedas']]);
+  });
+
+  test('a watch log gives its durations as h:mm:ss under "Time"', async () => {
+    const file =
+      'Activity Type,Date,Favorite,Title,Distance,Time\nMixed Martial Arts,2026-01-06 19:02:11,false,"Sparring","--","01:14:52"';
+
+    expect(await previewRows(file)).toEqual([['2026-01-06', 'MMA', 75, 'Sparring']]);
+  });
+
+  test.each([
+    ['2026-01-07T01:00:00Z', '2026-01-06'],
+    ['2026-01-07T01:00:00+09:00', '2026-01-07'],
+    ['2026-01-07T00:00:00Z', '2026-01-07'],
+  ])('a column with only %s gives the local date %s', async (cell, expectedDate) => {
+    const { checkins } = await previewFile(`Date\n${cell}`, { timeZone: 'America/Manaus' });
+
+    expect(checkins[0].localDate).toBe(expectedDate);
+  });
+});
+
+describe('XLSX', () => {
+  const buildDateCell = (date) => ({ value: new Date(date), type: Date, format: 'mm/dd/yyyy' });
+
+  test('date and time cells are read by value, whatever their format', async () => {
+    const file = await writeExcelFile([
+      ['Meus treinos'],
+      [null, 'Data', 'Duração'],
+      [null, buildDateCell('2026-02-01'), { value: 1.5 / 24, type: Number, format: 'h:mm' }],
+      [null, buildDateCell('2026-02-03'), 45],
+    ]).toBuffer();
+
+    expect(await previewRows(file)).toEqual([
+      ['2026-02-01', 'Judô', 90, null],
+      ['2026-02-03', 'Judô', 45, null],
+    ]);
+  });
+
+  test('an error cell is a problem, not a blank', async () => {
+    const files = await unpackZip(await writeExcelFile([['Data', 'Duração'], ['06/01/2026', 45]]).toBuffer());
+    const path = 'xl/worksheets/sheet1.xml';
+    files[path] = String(files[path]).replace(/<c r="B2".*?<\/c>/, '<c r="B2" t="e"><v>#REF!</v></c>');
+
+    const { problems } = await previewFile(await packZip(files));
+
+    expect(problems).toEqual([{ line: 2, message: expect.stringContaining('#REF!') }]);
+  });
+
+  test('sheets with one header are read together, and another is reported', async () => {
+    const file = await writeExcelFile([
+      {
+        sheet: 'Peso',
+        data: [
+          ['Data', 'Kg'],
+          ['01/01/2026', 80],
+        ],
+      },
+      { sheet: '2025', data: [['Data'], ['05/05/2025']] },
+      { sheet: '2026', data: [['Data'], ['06/01/2026']] },
+    ]).toBuffer();
+
+    const { checkins, problems } = await previewFile(file);
+
+    expect(checkins.map((checkIn) => checkIn.localDate)).toEqual(['2025-05-05', '2026-01-06']);
+    expect(problems).toMatchObject([
+      { section: 'Peso', message: expect.stringContaining('ficou de fora') },
+    ]);
+  });
+});
