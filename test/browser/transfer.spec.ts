@@ -7,8 +7,7 @@ import { createTechniqueOwner } from '../support/media-api';
 import { createPortraitPhoto } from '../support/media-files';
 import { downloadExport, pullRows, unpackZip } from '../support/transfer';
 import { expect, test } from './fixtures';
-
-const clickButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
+import { clickButton } from './page-actions';
 
 async function chooseFile(page, name, content) {
   const fileChooser = page.waitForEvent('filechooser');

@@ -51,7 +51,10 @@ describe('CSV', () => {
       'a declared separator',
       `sep=|\nData|Luta|Horas|Obs\n06/01/2026|Jiu-Jitsu|1,5|${NOTE}\n14/02/2026|Karatê|1|`,
     ],
-    ['serial numbers as dates', `Date,Sport,Duration,Notes\n46028,BJJ,90,"${NOTE}"\n46067,Karate,60,`],
+    [
+      'serial numbers as dates',
+      `Date,Sport,Duration,Notes\n46028,BJJ,90,"${NOTE}"\n46067,Karate,60,`,
+    ],
     ['no header', `06/01/2026;Jiu-Jitsu;90;"${NOTE}"\n14/02/2026;Karatê;60;`],
   ])('%s gives the same check-ins', async (_name, file) => {
     expect(await previewRows(file)).toEqual([
@@ -183,9 +186,17 @@ describe('XLSX', () => {
   });
 
   test('an error cell is a problem, not a blank', async () => {
-    const files = await unpackZip(await writeExcelFile([['Data', 'Duração'], ['06/01/2026', 45]]).toBuffer());
+    const files = await unpackZip(
+      await writeExcelFile([
+        ['Data', 'Duração'],
+        ['06/01/2026', 45],
+      ]).toBuffer(),
+    );
     const path = 'xl/worksheets/sheet1.xml';
-    files[path] = String(files[path]).replace(/<c r="B2".*?<\/c>/, '<c r="B2" t="e"><v>#REF!</v></c>');
+    files[path] = String(files[path]).replace(
+      /<c r="B2".*?<\/c>/,
+      '<c r="B2" t="e"><v>#REF!</v></c>',
+    );
 
     const { problems } = await previewFile(await packZip(files));
 

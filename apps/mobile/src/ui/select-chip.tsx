@@ -13,6 +13,8 @@ import { Sheet } from './sheet';
 interface SelectChipProps<Value extends OptionValue> extends SingleChoiceProps<Value> {
   /** The sheet's title, and the chip's text while nothing is selected. */
   label: string;
+  /** Replaces `label` on the chip, where the label already stands beside it. */
+  placeholder?: string;
   /** Makes the choice optional, as in a filter: the sheet offers "Limpar". */
   onClear?: () => unknown;
 }
@@ -20,6 +22,7 @@ interface SelectChipProps<Value extends OptionValue> extends SingleChoiceProps<V
 /** A dropdown-style chip that opens its options in a sheet. */
 export function SelectChip<Value extends OptionValue>({
   label,
+  placeholder,
   options,
   value,
   onChange,
@@ -27,6 +30,7 @@ export function SelectChip<Value extends OptionValue>({
 }: SelectChipProps<Value>) {
   const [isOpen, setIsOpen] = useState(false);
   const selected = options.find((option) => option.value === value);
+  const valueText = selected?.label ?? placeholder;
 
   function selectValue(nextValue: Value) {
     setIsOpen(false);
@@ -41,8 +45,8 @@ export function SelectChip<Value extends OptionValue>({
   return (
     <>
       <Chip
-        label={selected?.label ?? label}
-        accessibilityLabel={selected ? `${label}: ${selected.label}` : label}
+        label={valueText ?? label}
+        accessibilityLabel={valueText ? `${label}: ${valueText}` : label}
         selected={!!selected}
         trailingIcon={ChevronDown}
         onPress={() => setIsOpen(true)}

@@ -6,13 +6,12 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useAccountManager } from '../../data/contexts';
-import { useDiary } from '../../data/use-diary';
 import { useQuery } from '../../data/use-query';
 import { ListRow } from '../../ui/list-row';
 import { RowGroup } from '../../ui/row-frame';
 import { Section } from '../../ui/section';
 import { useConfirm } from '../../ui/use-confirm';
-import { useUnsentMediaCount } from '../media/use-technique-media';
+import { useUnsentCount } from '../sync-status/use-unsent-count';
 import { PrivacySheet } from './privacy-sheet';
 
 function formatSignOutMessage(unsentCount: number): string {
@@ -25,12 +24,11 @@ export function AccountSection() {
   const accountManager = useAccountManager();
   const confirm = useConfirm();
   const email = useQuery(accountRoutes.get, {}).data?.email;
-  const unsentCount = useDiary((view) => view.queue.filter((write) => !write.appliedAt).length);
-  const unsentMediaCount = useUnsentMediaCount();
+  const unsentCount = useUnsentCount();
   const [isPrivacyOpen, setIsPrivacyOpen] = useState(false);
 
   async function signOut() {
-    const message = formatSignOutMessage(unsentCount + unsentMediaCount);
+    const message = formatSignOutMessage(unsentCount);
     if (!(await confirm({ title: 'Sair agora?', message, confirmLabel: 'Sair da conta' }))) return;
     // The next sign-in starts at Home, not in Settings.
     router.dismissTo('/');

@@ -6,7 +6,7 @@ import FileArchive from 'lucide-react-native/icons/file-archive';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Images from 'lucide-react-native/icons/images';
 import { Platform } from 'react-native';
-import { useDiary, useRows, useTable } from '../../data/use-diary';
+import { useRows, useTable } from '../../data/use-diary';
 import { useIsOffline } from '../../data/use-is-offline';
 import { Button } from '../../ui/button';
 import { Column } from '../../ui/layout';
@@ -16,7 +16,7 @@ import { ProgressCard } from '../../ui/progress-card';
 import { RowGroup } from '../../ui/row-frame';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
-import { useUnsentMediaCount } from '../media/use-technique-media';
+import { useUnsentCount } from '../sync-status/use-unsent-count';
 import { useExport } from './use-export';
 
 export function ExportScreen() {
@@ -24,10 +24,7 @@ export function ExportScreen() {
   const techniqueCount = useTable('techniques').size;
   const media = useRows('media');
   const mediaBytes = sumSizeBytes(media);
-  const unsentWriteCount = useDiary(
-    (view) => view.queue.filter((write) => !write.appliedAt).length,
-  );
-  const unsentCount = unsentWriteCount + useUnsentMediaCount();
+  const unsentCount = useUnsentCount();
 
   return (
     <Screen title="Exportar tudo" back footer={<ExportControls mediaBytes={mediaBytes} />}>

@@ -64,7 +64,8 @@ export function ColumnFields({ state, layout }: SettingsProps) {
                 <SelectChip
                   label={FIELD_LABELS[field]}
                   options={field === 'dateColumn' ? columnOptions : optionalColumnOptions}
-                  value={settings[field]}
+                  placeholder="Nenhuma"
+                  value={settings[field] === NO_COLUMN ? undefined : settings[field]}
                   onChange={(index) => correctOptions({ [field]: index })}
                 />
               </View>

@@ -1,4 +1,5 @@
 import { importRoutes } from '@diario/core/api/imports';
+import { MINUTE_MS } from '@diario/core/rules/clock';
 import { useOnlineAction } from '../../data/use-online-action';
 
 /** Returns a function that asks first, and resolves true once the import is undone. */
@@ -17,6 +18,7 @@ export function useUndoImport() {
           destructive: true,
         },
         successMessage: 'Importação desfeita',
+        timeoutMs: MINUTE_MS,
       },
     );
 }

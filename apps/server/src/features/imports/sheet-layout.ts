@@ -2,7 +2,11 @@ import { setImmediate } from 'node:timers/promises';
 import { NO_COLUMN, type ImportOptions, type SheetLayout } from '@diario/core/api/imports';
 import { normalizeTitle } from '@diario/core/rules/import/column-titles';
 import { proposeColumns } from '@diario/core/rules/import/column-mapping';
-import { detectDateOrder, findAmbiguousDate, parseDateCell } from '@diario/core/rules/import/date-cells';
+import {
+  detectDateOrder,
+  findAmbiguousDate,
+  parseDateCell,
+} from '@diario/core/rules/import/date-cells';
 import { detectDurationFormat } from '@diario/core/rules/import/duration-cells';
 import { describeColumn, matchesFilter, proposeFilter } from '@diario/core/rules/import/row-filter';
 import type { RowFormat } from '@diario/core/rules/import/row-reader';
@@ -27,7 +31,10 @@ async function findTables(sheets: readonly Sheet[]) {
 
 /** Decides how `sheets` are read: by `options` where given, and otherwise by their contents. */
 export async function analyzeSheets(sheets: readonly Sheet[], options: ImportOptions) {
-  const { table, problems, ...sheetNames } = selectTable(await findTables(sheets), options.sheetName);
+  const { table, problems, ...sheetNames } = selectTable(
+    await findTables(sheets),
+    options.sheetName,
+  );
   const columns = listColumnIndexes(table).map((index) => describeColumn(table, index));
   const mapping = proposeColumns(table, options);
   const getTitle = (columnIndex: number) => normalizeTitle(table.titles[columnIndex] ?? '');

@@ -44,7 +44,10 @@ export function normalizeTitle(title: string): string {
 }
 
 /** How many of `cells` are a title for one of `fields`. */
-export function countKnownTitles(cells: readonly string[], fields: readonly ColumnField[] = COLUMN_FIELDS): number {
+export function countKnownTitles(
+  cells: readonly string[],
+  fields: readonly ColumnField[] = COLUMN_FIELDS,
+): number {
   const patterns = fields.flatMap((field) => TITLE_PATTERNS[field]);
   const titles = cells.filter(Boolean).map(normalizeTitle);
   return titles.filter((title) => patterns.some((pattern) => pattern.test(title))).length;

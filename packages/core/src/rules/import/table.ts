@@ -78,7 +78,9 @@ export function findTable({ name, rows }: Sheet): SheetTable | undefined {
     .map(({ line, section }) => ({ line, section, message }));
   const dataRows = rows
     .slice(headerIndex + 1)
-    .filter((row) => !isRepeatedHeader(row, titles) && !isTotalRow(row) && !row.cells.every(isBlankCell));
+    .filter(
+      (row) => !isRepeatedHeader(row, titles) && !isTotalRow(row) && !row.cells.every(isBlankCell),
+    );
   return dataRows.length > 0 ? { name, titles, rows: dataRows, problems } : undefined;
 }
 
