@@ -3,7 +3,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     include: ['test/**/*.test.ts'],
-    exclude: ['test/screens/**', 'test/bundles/**'],
+    exclude: ['test/screens/**', 'test/bundles/**', 'test/restore/**'],
     globalSetup: 'test/support/template-database.ts',
     env: { TZ: 'America/Sao_Paulo' },
     testTimeout: 60_000,

@@ -1,13 +1,13 @@
 import { readFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 import { build } from 'esbuild';
 import { SERVER_BUNDLE_PATH, SERVER_DIRECTORY } from './paths';
 
 const { dependencies } = JSON.parse(await readFile(join(SERVER_DIRECTORY, 'package.json'), 'utf8'));
 
 await build({
-  entryPoints: [join(SERVER_DIRECTORY, 'src/main.ts')],
-  outfile: SERVER_BUNDLE_PATH,
+  entryPoints: ['src/main.ts', 'src/check-media.ts'].map((path) => join(SERVER_DIRECTORY, path)),
+  outdir: dirname(SERVER_BUNDLE_PATH),
   bundle: true,
   // The workspaces are TypeScript source, so only they are bundled.
   external: Object.keys(dependencies).filter((name) => !name.startsWith('@diario/')),

@@ -1,12 +1,24 @@
 import { createHttpClient } from '@diario/core/api/http-client';
 import { Diary } from '@diario/core/sync/diary';
 import { Synchronizer } from '@diario/core/sync/synchronizer';
+import { Mutex } from 'async-mutex';
 import { createMemoryStore } from '../../dev/stand-ins/memory-store';
+
+/** Its locks work and its broadcasts never arrive, so each tab is as stale as it can be. */
+export function createSilentTabCoordinator() {
+  const mutexes = {};
+  return {
+    runExclusive: (name, task) => (mutexes[name] ??= new Mutex()).runExclusive(task),
+    broadcast: () => undefined,
+    subscribe: () => () => undefined,
+  };
+}
 
 /** The real sync engine. Opening a second device on the same `store` simulates an app restart. */
 export async function openTestDevice(server, user, options = {}) {
   const {
     store = createMemoryStore(),
+    tabs,
     clock = server.clock,
     fetch = globalThis.fetch,
     client = createHttpClient({ serverUrl: server.url, getToken: () => user.token, fetch }),
@@ -15,9 +27,10 @@ export async function openTestDevice(server, user, options = {}) {
     userId: user.id,
     store,
     clock,
+    tabs,
     createId: () => crypto.randomUUID(),
   });
-  const synchronizer = new Synchronizer({ diary, client, clock });
+  const synchronizer = new Synchronizer({ diary, client, clock, tabs });
   return {
     store,
     diary,

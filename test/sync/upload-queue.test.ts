@@ -1,12 +1,12 @@
 import { techniqueRoutes } from '@diario/core/api/techniques';
 import { MINUTE_MS } from '@diario/core/rules/clock';
-import { Mutex } from 'async-mutex';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { buildTechniqueInput } from '../support/inputs';
 import { createTechniqueOwner } from '../support/media-api';
 import { openMediaDevice } from '../support/media-device';
 import { readFixture } from '../support/media-files';
 import { setUpServer } from '../support/server-fixture';
+import { createSilentTabCoordinator } from '../support/test-device';
 
 const server = await setUpServer();
 let owner;
@@ -63,12 +63,7 @@ test('a stalled upload does not hold up the next', async () => {
 });
 
 test('two tabs send a file once', async () => {
-  const mutexes = {};
-  const tabs = {
-    runExclusive: (name, task) => (mutexes[name] ??= new Mutex()).runExclusive(task),
-    broadcast: () => undefined,
-    subscribe: () => () => undefined,
-  };
+  const tabs = createSilentTabCoordinator();
   const options = { store: device.store, files: device.files, tabs, networkState: 'offline' };
   const firstTab = await openMediaDevice(server, owner, options);
   const id = await firstTab.attachFile('photo');

@@ -15,6 +15,7 @@ import { registerMediaRoutes } from './features/media/routes';
 import { registerMembershipRoutes } from './features/memberships/routes';
 import { registerModerationRoutes } from './features/moderation/routes';
 import { registerProfileRoutes } from './features/profile/routes';
+import { registerRecoveryRoutes } from './features/recovery/routes';
 import { registerRollCallRoutes } from './features/roll-call/routes';
 import { registerRosterRoutes } from './features/roster/routes';
 import { registerSyncRoutes } from './features/sync/routes';
@@ -52,6 +53,7 @@ export function createServer(services: Services, webDirectory?: string) {
   registerMembershipRoutes(router);
   registerModerationRoutes(router);
   registerProfileRoutes(router);
+  registerRecoveryRoutes(router);
   registerRollCallRoutes(router);
   registerRosterRoutes(router);
   registerSyncRoutes(router);

@@ -78,8 +78,10 @@ export async function clearAccountData({
   store,
   media,
 }: Account): Promise<void> {
-  await media.clearSyncedData();
-  await synchronizer.runExclusive(() => diary.clearSyncedData());
+  await synchronizer.runExclusive(async () => {
+    await media.clearSyncedData();
+    await diary.clearSyncedData();
+  });
   await store.clear(DISPOSABLE_PREFIX);
 }
 

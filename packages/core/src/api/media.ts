@@ -18,6 +18,8 @@ export interface Media extends DiaryRow {
   durationSec: number | null;
   sizeBytes: number;
   createdAt: Timestamp;
+  /** The row outlived its file in a restore, so a device that holds the file uploads it again. */
+  isFileMissing?: boolean | null;
 }
 
 const mediaIdSchema = object({ techniqueId: idField.required(), id: idField.required() });

@@ -48,13 +48,15 @@ export const noteSchema = object({
 
 export type NoteContent = InferType<typeof noteSchema>;
 
+export const newNoteSchema = noteSchema
+  .concat(idSchema)
+  .shape({ techniqueId: idField.required(), createdAt: timestampField });
+
 export const noteRoutes = {
   create: defineQueuedRoute({
     id: 'POST /notes',
     label: 'Anotação',
-    schema: noteSchema
-      .concat(idSchema)
-      .shape({ techniqueId: idField.required(), createdAt: timestampField }),
+    schema: newNoteSchema,
     reply: defineReply<TechniqueNote>(201),
   }),
   update: defineQueuedRoute({

@@ -1,7 +1,7 @@
 import { object } from 'yup';
 import type { CheckIn } from './check-ins';
 import type { UserDiscipline } from './disciplines';
-import { defineOptionalText } from './fields';
+import { defineOptionalText, idField } from './fields';
 import type { Grading } from './gradings';
 import type { Media } from './media';
 import type { TechniqueNote } from './notes';
@@ -32,6 +32,9 @@ export const TABLE_NAMES: readonly TableName[] = [
   'checkins',
 ];
 
+/** A lost `media` row comes back with the upload of its file instead. */
+export const RECOVERABLE_TABLE_NAMES = TABLE_NAMES.filter((table) => table !== 'media');
+
 export function mapTables<Value>(getValue: (table: TableName) => Value): Record<TableName, Value> {
   const entries = TABLE_NAMES.map((table) => [table, getValue(table)]);
   return Object.fromEntries(entries) as Record<TableName, Value>;
@@ -48,10 +51,19 @@ export interface PullPage {
   applied: string[];
 }
 
+/** The error code of a write whose idempotency key was cancelled. */
+export const CANCELLED_KEY_CODE = 'key_cancelled';
+
 export const syncRoutes = {
   pull: defineRoute({
     id: 'GET /sync',
     schema: object({ cursor: defineOptionalText(200) }),
     reply: defineReply<PullPage>(),
+  }),
+  /** Unless the write with this idempotency key is already applied, it never will be. */
+  cancelWrite: defineRoute({
+    id: 'POST /sync/cancellations',
+    schema: object({ key: idField.required() }),
+    reply: defineReply(),
   }),
 };

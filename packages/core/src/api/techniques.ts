@@ -88,18 +88,17 @@ export const techniqueSchema = techniqueContentSchema.shape({
   isUnread: booleanField,
 });
 
+export const newTechniqueSchema = techniqueSchema.concat(idSchema).shape({
+  createdAt: timestampField,
+  receivedFromName: defineOptionalText(MAX_LENGTH.name),
+  copiedFromId: idField.nullable(),
+});
+
 export const techniqueRoutes = {
   create: defineQueuedRoute({
     id: 'POST /techniques',
     label: 'Técnica',
-    // A copy's origin is accepted so that a device can restore a copy that the server lost.
-    schema: techniqueSchema
-      .concat(idSchema)
-      .shape({
-        createdAt: timestampField,
-        receivedFromName: defineOptionalText(MAX_LENGTH.name),
-        copiedFromId: idField.nullable(),
-      }),
+    schema: newTechniqueSchema,
     reply: defineReply<Technique>(201),
   }),
   update: defineQueuedRoute({

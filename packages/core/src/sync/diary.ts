@@ -21,7 +21,7 @@ import {
   updateWrite,
 } from './queue';
 import { getRemainingUndoMs, type QueuedWrite } from './queued-write';
-import { listRecoveryWrites } from './recovery';
+import { listRecoveryWrites, requeueLostWrites } from './recovery';
 import { applyPullPages, createEmptyReplica } from './replica';
 
 const CHANGE_TOPIC = 'diary';
@@ -32,6 +32,10 @@ export interface DiaryOptions {
   clock: Clock;
   createId: () => string;
   tabs?: TabCoordinator;
+}
+
+function throwStorageError(cause: unknown): never {
+  throw new StorageError({ cause });
 }
 
 /** One account's diary on this device. Every change is stored before `view` shows it. */
@@ -79,10 +83,13 @@ export class Diary {
 
   /** Resolves with false when the undo window has ended, since the write may have been sent. */
   async undoWrite(key: string): Promise<boolean> {
-    const write = this.state.queue.find((queued) => queued.key === key);
-    if (!write || getRemainingUndoMs(write, this.options.clock.now()) === 0) return false;
-    await this.removeWrite(key);
-    return true;
+    let isUndone = false;
+    await this.updateQueue((queue) => {
+      const write = queue.find((queued) => queued.key === key);
+      isUndone = !!write && getRemainingUndoMs(write, this.options.clock.now()) > 0;
+      return isUndone ? queue.filter((queued) => queued !== write) : queue;
+    });
+    return isUndone;
   }
 
   /** Queues a refused write again, with `changes` to its input. */
@@ -106,13 +113,19 @@ export class Diary {
     return this.updateQueue((queue) => queue.filter((write) => write.key !== key));
   }
 
+  /** Does nothing when a pull has listed `key`. */
   markRefused(key: string, refusal: ErrorBody): Promise<void> {
     return this.updateQueue((queue) => updateWrite(queue, key, { refusal }));
   }
 
-  /** The pending writes, once every change in progress is stored. */
+  /** Gives a write a new idempotency key. Safe only when the server has cancelled `key`. */
+  replaceKey(key: string): Promise<void> {
+    return this.updateQueue((queue) => updateWrite(queue, key, { key: this.options.createId() }));
+  }
+
+  /** The pending writes, once every change in progress in any tab is stored. */
   readPendingWrites(): Promise<readonly QueuedWrite[]> {
-    return this.mutex.runExclusive(() => this.view.getValue().pendingWrites);
+    return this.runExclusive(() => this.view.getValue().pendingWrites);
   }
 
   /** Stores a complete pull and dequeues the writes that it lists, in one transaction. */
@@ -122,15 +135,17 @@ export class Diary {
       const appliedKeys = new Set(pages.flatMap((page) => page.applied));
       const now = this.options.clock.now();
       const queue = removeAbandonedWrites(settleWrites(state.queue, appliedKeys, now), now);
+      if (!pages[0]?.reset) return { replica, queue };
 
       // Recovered rows go first, since queued writes may edit them.
-      const lost = pages[0]?.reset ? listRecoveryWrites(state.replica, replica) : [];
+      const lost = listRecoveryWrites(state.replica, replica);
       const firstSequence = (queue[0]?.sequence ?? 0) - lost.length;
       const recoveryWrites = lost.map(({ route, input }, index) => ({
         ...this.buildWrite(route, input),
         sequence: firstSequence + index,
       }));
-      return { replica, queue: [...recoveryWrites, ...queue] };
+      const laterWrites = requeueLostWrites(queue, appliedKeys, state.replica);
+      return { replica, queue: [...recoveryWrites, ...laterWrites] };
     });
   }
 
@@ -144,8 +159,16 @@ export class Diary {
 
   /** Takes in what other tabs have stored. */
   reload(): Promise<void> {
-    return this.mutex.runExclusive(async () => {
-      this.publishState(await reloadDiaryState(this.options.store, this.state));
+    return this.runExclusive(() => undefined);
+  }
+
+  /** Runs `task` on the stored state, which no tab can change meanwhile. */
+  private runExclusive<Result>(task: () => Result | Promise<Result>): Promise<Result> {
+    const { tabs, store } = this.options;
+    if (!tabs) return this.mutex.runExclusive(task);
+    return tabs.runExclusive('diary', async () => {
+      this.publishState(await reloadDiaryState(store, this.state).catch(throwStorageError));
+      return task();
     });
   }
 
@@ -169,15 +192,11 @@ export class Diary {
   }
 
   private updateState(update: (state: DiaryState) => DiaryState): Promise<void> {
-    return this.mutex.runExclusive(async () => {
+    return this.runExclusive(async () => {
       const nextState = update(this.state);
       const changes = diffDiaryStates(this.state, nextState);
       if (changes.size === 0) return;
-      try {
-        await this.options.store.commit(changes);
-      } catch (cause) {
-        throw new StorageError({ cause });
-      }
+      await this.options.store.commit(changes).catch(throwStorageError);
       this.publishState(nextState);
       this.options.tabs?.broadcast(CHANGE_TOPIC);
     });

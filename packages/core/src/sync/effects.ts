@@ -1,11 +1,13 @@
 import { buildCheckIn, buildCheckInChanges, checkInRoutes } from '../api/check-ins';
-import type { RowContext } from '../api/diary-row';
+import { pickNewerFields, type RowContext } from '../api/diary-row';
 import { buildDiscipline, buildDisciplineChanges, disciplineRoutes } from '../api/disciplines';
 import { buildGrading, gradingRoutes } from '../api/gradings';
 import { mediaRoutes } from '../api/media';
 import { buildNote, noteRoutes } from '../api/notes';
 import { buildProfile, profileRoutes } from '../api/profile';
+import { recoveryRoutes } from '../api/recovery';
 import type { QueuedRoute, RouteId } from '../api/route';
+import { RECOVERABLE_TABLE_NAMES, type RowByTable, type TableName } from '../api/sync';
 import { buildTechnique, techniqueRoutes } from '../api/techniques';
 import { deriveCurrentBelt } from '../rules/belts';
 import { isSameName } from '../rules/search';
@@ -17,6 +19,15 @@ type Effect<Input> = (editor: TableEditor, input: Input, context: RowContext) =>
 
 function defineEffect<Input extends object>(route: QueuedRoute<Input>, effect: Effect<Input>) {
   return [route.id, effect as Effect<object>] as const;
+}
+
+function defineRecoveryEffect(table: Exclude<TableName, 'media'>) {
+  return defineEffect<object>(recoveryRoutes[table], (editor, input) => {
+    const copy = input as RowByTable[typeof table];
+    const stored = editor.tables[table].get(copy.id);
+    if (stored) editor.updateRow(table, copy.id, pickNewerFields(stored, copy) ?? {});
+    else editor.putRow(table, copy);
+  });
 }
 
 const EFFECTS = new Map<RouteId, Effect<object>>([
@@ -78,6 +89,9 @@ const EFFECTS = new Map<RouteId, Effect<object>>([
   defineEffect(noteRoutes.remove, (editor, { id }) => editor.deleteRow('notes', id)),
 
   defineEffect(mediaRoutes.remove, (editor, { id }) => editor.deleteRow('media', id)),
+
+  ...RECOVERABLE_TABLE_NAMES.map(defineRecoveryEffect),
+  defineEffect(recoveryRoutes.tombstones, (editor, { table, id }) => editor.deleteRow(table, id)),
 ]);
 
 /** Returns `tables` as they will be once the server has applied `writes`. */

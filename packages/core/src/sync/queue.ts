@@ -14,8 +14,11 @@ type Queue = readonly QueuedWrite[];
 /** How long an applied academy write is kept, to be laid over cached replies that predate it. */
 const APPLIED_RETENTION_MS = 7 * DAY_MS;
 
+/** An applied write never changes. */
 export function updateWrite(queue: Queue, key: string, changes: Partial<QueuedWrite>): Queue {
-  return queue.map((write) => (write.key === key ? { ...write, ...changes } : write));
+  return queue.map((write) =>
+    write.key === key && !write.appliedAt ? { ...write, ...changes } : write,
+  );
 }
 
 /** Removes a refused write and its dependents. */

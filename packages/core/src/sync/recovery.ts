@@ -1,12 +1,8 @@
-import { checkInRoutes } from '../api/check-ins';
-import { disciplineRoutes } from '../api/disciplines';
-import { gradingRoutes } from '../api/gradings';
-import { mediaRoutes } from '../api/media';
-import { noteRoutes } from '../api/notes';
-import { profileRoutes } from '../api/profile';
+import { pickNewerFields, type DiaryRow } from '../api/diary-row';
+import { recoveryRoutes } from '../api/recovery';
 import type { QueuedRoute } from '../api/route';
-import { TABLE_NAMES, type RowByTable, type TableName } from '../api/sync';
-import { techniqueRoutes } from '../api/techniques';
+import { RECOVERABLE_TABLE_NAMES } from '../api/sync';
+import { getTargetId, type QueuedWrite } from './queued-write';
 import type { Replica } from './replica';
 
 export interface RecoveryWrite {
@@ -14,57 +10,40 @@ export interface RecoveryWrite {
   input: object;
 }
 
-interface RecoveryRoutes<Row> {
-  create: QueuedRoute;
-  update: QueuedRoute;
-  remove?: QueuedRoute;
-  /** Needed where the row is not itself a valid input. */
-  toInput?: (row: Row) => object;
-}
-
-// Media is absent because the upload queue sends files.
-const RECOVERY_ROUTES: { [Table in TableName]?: RecoveryRoutes<RowByTable[Table]> } = {
-  profiles: { create: profileRoutes.save, update: profileRoutes.save },
-  disciplines: {
-    ...disciplineRoutes,
-    toInput: (row) => ({
-      ...row,
-      currentBelt: row.baselineBelt,
-      currentDegree: row.baselineDegree,
-    }),
-  },
-  gradings: { ...gradingRoutes, toInput: (row) => ({ ...row, academyId: null }) },
-  techniques: techniqueRoutes,
-  notes: noteRoutes,
-  checkins: { ...checkInRoutes, toInput: (row) => ({ ...row, recordedAt: row.occurredAt }) },
-};
-
-function listLostRows<Table extends TableName>(
-  table: Table,
-  device: Replica['tables'][Table],
-  server: Replica,
-): RecoveryWrite[] {
-  const routes = RECOVERY_ROUTES[table];
-  if (!routes) return [];
-  return [...device.values()].flatMap((row) => {
-    const serverRow = server.tables[table].get(row.id);
-    const isLost = serverRow ? serverRow.updatedAt < row.updatedAt : !server.tombstones.has(row.id);
-    const route = serverRow ? routes.update : routes.create;
-    return isLost ? [{ route, input: routes.toInput?.(row) ?? row }] : [];
-  });
-}
-
-/** The creates, edits and deletions that `device` has seen and a restored `server` has lost. */
+/**
+ * The deletions, edits and rows that `device` has seen and a restored `server` has lost. They are
+ * in that order so that the first ones make room, under the daily limit, for the last.
+ */
 export function listRecoveryWrites(device: Replica, server: Replica): RecoveryWrite[] {
-  const deletions = [...device.tombstones.values()].flatMap(({ id, table }): RecoveryWrite[] => {
-    const media = table === 'media' && server.tables.media.get(id);
-    if (media)
-      return [{ route: mediaRoutes.remove, input: { id, techniqueId: media.techniqueId } }];
-    const route = RECOVERY_ROUTES[table]?.remove;
-    return route && server.tables[table].has(id) ? [{ route, input: { id } }] : [];
+  // A tombstone is sent even when the server lacks its row, which a stale device may still hold.
+  const deletions = [...device.tombstones.values()]
+    .filter(({ id }) => !server.tombstones.has(id))
+    .map((input) => ({ route: recoveryRoutes.tombstones, input }));
+
+  const edits: RecoveryWrite[] = [];
+  const creates: RecoveryWrite[] = [];
+  for (const table of RECOVERABLE_TABLE_NAMES) {
+    for (const row of device.tables[table].values()) {
+      const write = { route: recoveryRoutes[table], input: row };
+      const serverRow = server.tables[table].get(row.id);
+      if (serverRow && pickNewerFields<DiaryRow>(serverRow, row)) edits.push(write);
+      if (!serverRow && !server.tombstones.has(row.id)) creates.push(write);
+    }
+  }
+  return [...deletions, ...edits, ...creates];
+}
+
+/** Makes pending again the applied academy writes whose key a restored server does not list. */
+export function requeueLostWrites(
+  queue: readonly QueuedWrite[],
+  appliedKeys: ReadonlySet<string>,
+  device: Replica,
+): QueuedWrite[] {
+  return queue.map((write) => {
+    // The user's own gradings are recovered as rows, which keeps later edits from other devices.
+    const id = getTargetId(write) ?? '';
+    const isOwnGrading = device.tables.gradings.has(id) || device.tombstones.has(id);
+    const isLost = write.appliedAt && !appliedKeys.has(write.key) && !isOwnGrading;
+    return isLost ? { ...write, appliedAt: undefined } : write;
   });
-  return [
-    ...deletions,
-    ...TABLE_NAMES.flatMap((table) => listLostRows(table, device.tables[table], server)),
-  ];
 }

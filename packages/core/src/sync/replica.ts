@@ -18,6 +18,11 @@ export function createEmptyReplica(): Replica {
   return { cursor: null, tables: createEmptyTables(), tombstones: new Map() };
 }
 
+export function hasMediaFile({ tables }: Replica, mediaId: string): boolean {
+  const media = tables.media.get(mediaId);
+  return media !== undefined && !media.isFileMissing;
+}
+
 /** `pages` is one complete pull. Only its first page may be a reset. */
 export function applyPullPages(replica: Replica, pages: readonly PullPage[]): Replica {
   const base = pages[0]?.reset ? createEmptyReplica() : replica;

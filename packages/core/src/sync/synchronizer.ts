@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import type { DataClient } from '../api/data-client';
 import { ApiError, hasStatus, OfflineError } from '../api/errors';
 import { parseRouteId } from '../api/route';
-import { syncRoutes, type PullPage } from '../api/sync';
+import { CANCELLED_KEY_CODE, syncRoutes, type PullPage } from '../api/sync';
 import type { Clock } from '../rules/clock';
 import type { TabCoordinator } from './device-store';
 import type { Diary } from './diary';
@@ -54,6 +54,8 @@ export class Synchronizer {
   }
 
   private async runCycle(): Promise<void> {
+    // A later write must not overtake one that an earlier cycle left unconfirmed.
+    if (this.acknowledgedKeys.size > 0) await this.pullChanges();
     try {
       await this.sendQueue();
     } catch (error) {
@@ -81,20 +83,32 @@ export class Synchronizer {
     }
   }
 
-  private async sendWrite({ key, routeId, input }: QueuedWrite): Promise<boolean> {
+  private async sendWrite(write: QueuedWrite): Promise<boolean> {
     const { client, diary } = this.options;
+    const { key, routeId, input } = write;
     try {
       await client.call({ id: routeId }, input, { idempotencyKey: key });
       this.acknowledgedKeys.add(key);
       return true;
     } catch (error) {
       if (!(error instanceof ApiError) || this.shouldRetry(key, error)) throw error;
-      this.serverErrorCounts.delete(key);
-      const isAlreadyDeleted =
-        parseRouteId(routeId).method === 'DELETE' && hasStatus(error, 404, 410);
-      await (isAlreadyDeleted ? diary.removeWrite(key) : diary.markRefused(key, error.toBody()));
+      if (error.code === CANCELLED_KEY_CODE) await diary.replaceKey(key);
+      else await this.handleRefusal(write, error);
       return false;
     }
+  }
+
+  private async handleRefusal({ key, routeId }: QueuedWrite, error: ApiError): Promise<void> {
+    const { client, diary } = this.options;
+    // An earlier attempt may still be in transit, and must not apply once the user sees a refusal.
+    await client.call(syncRoutes.cancelWrite, { key });
+    const { isReset } = await this.pullChanges();
+    // A restored server may accept the write once it has the rows that it lost.
+    if (isReset) return;
+    this.serverErrorCounts.delete(key);
+    const isAlreadyDeleted =
+      parseRouteId(routeId).method === 'DELETE' && hasStatus(error, 404, 410);
+    await (isAlreadyDeleted ? diary.removeWrite(key) : diary.markRefused(key, error.toBody()));
   }
 
   private shouldRetry(key: string, { status }: ApiError): boolean {
@@ -104,7 +118,7 @@ export class Synchronizer {
     return errorCount < MAX_SERVER_ERROR_COUNT;
   }
 
-  private async pullChanges(): Promise<void> {
+  private async pullChanges(): Promise<{ isReset: boolean }> {
     const { client, diary } = this.options;
     let { cursor } = diary.view.getValue().replica;
     let pages: PullPage[] = [];
@@ -126,5 +140,6 @@ export class Synchronizer {
     }
     // An acknowledged write that the pull did not list is still queued, and is sent again.
     this.acknowledgedKeys.clear();
+    return { isReset: pages.some((page) => page.reset) };
   }
 }

@@ -10,6 +10,7 @@ create table diary_writes (
   version integer not null,
   stamp text not null,
   "idempotencyKey" uuid,
+  "isCancelled" boolean not null default false,
   primary key ("userId", version),
   unique ("userId", "idempotencyKey")
 );
@@ -33,6 +34,7 @@ create table profiles (
   "reminderTime" text,
   "createdAt" timestamptz not null,
   "updatedAt" timestamptz not null,
+  "editTimes" jsonb,
   version integer not null
 );
 
@@ -47,6 +49,7 @@ create table disciplines (
   "baselineDate" date not null,
   "createdAt" timestamptz not null,
   "updatedAt" timestamptz not null,
+  "editTimes" jsonb,
   version integer not null,
   unique ("userId", discipline)
 );
@@ -64,6 +67,7 @@ create table gradings (
   "academyId" uuid,
   "createdAt" timestamptz not null,
   "updatedAt" timestamptz not null,
+  "editTimes" jsonb,
   version integer not null
 );
 create index on gradings ("userId", version);
@@ -83,6 +87,7 @@ create table checkins (
   "techniqueIds" uuid[] not null,
   attire text,
   "updatedAt" timestamptz not null,
+  "editTimes" jsonb,
   version integer not null
 );
 create index on checkins ("userId", version);

@@ -18,6 +18,7 @@ create table techniques (
   "isUnread" boolean not null,
   "createdAt" timestamptz not null,
   "updatedAt" timestamptz not null,
+  "editTimes" jsonb,
   version integer not null
 );
 create index on techniques ("ownerId", version);
@@ -31,6 +32,7 @@ create table notes (
   url text,
   "createdAt" timestamptz not null,
   "updatedAt" timestamptz not null,
+  "editTimes" jsonb,
   version integer not null
 );
 create index on notes ("userId", version);

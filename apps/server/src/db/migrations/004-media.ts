@@ -8,8 +8,10 @@ create table media (
   "thumbnailPath" text unique,
   "durationSec" integer,
   "sizeBytes" integer not null,
+  "isFileMissing" boolean,
   "createdAt" timestamptz not null,
   "updatedAt" timestamptz not null,
+  "editTimes" jsonb,
   version integer not null
 );
 create index on media ("userId", version);

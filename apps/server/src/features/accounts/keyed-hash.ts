@@ -4,7 +4,7 @@ import type { Services } from '../../services';
 /** Codes and addresses are few enough to enumerate, so a hash without a key would not hide them. */
 export function computeKeyedHash(
   { settings }: Services,
-  purpose: 'code' | 'email' | 'ip',
+  purpose: 'code' | 'email' | 'ip' | 'grading',
   value: string,
 ): string {
   return createHmac('sha256', settings.JWT_SECRET)

@@ -17,7 +17,7 @@ import { findOrCreateDiscipline, insertConfirmedGrading } from './confirmed-grad
 import { findGrading, listConfirmedGradings, omitVersion } from './queries';
 
 /** The zone of an unconfirmed grading is unknown, so its limit is the latest date on Earth. */
-async function validateGradingDate(
+export async function validateGradingDate(
   context: CallerContext,
   date: LocalDate,
   confirmingAcademyId?: string | null,

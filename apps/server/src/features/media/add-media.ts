@@ -64,12 +64,17 @@ async function validateCapacity(services: Services, key: MediaKey, sizeBytes: nu
   await validateQuota(services, key.userId, sizeBytes);
 }
 
+async function saveFiles({ mediaStore }: Services, media: Media, file: NormalizedFile) {
+  await mediaStore.saveFile(media.storagePath, file.outputFile);
+  if (file.thumbnailFile) await mediaStore.saveFile(buildThumbnailPath(media), file.thumbnailFile);
+}
+
 async function insertMedia(
   context: Services & DiaryTransaction,
   upload: MediaUpload,
   file: NormalizedFile,
 ): Promise<Media> {
-  const { diary, mediaStore } = context;
+  const { diary } = context;
   await diary.getRow('techniques', upload.techniqueId);
   await validateCapacity(context, upload, file.sizeBytes);
   const thumbnailPath = buildThumbnailPath(upload);
@@ -86,28 +91,47 @@ async function insertMedia(
     updatedAt: diary.savedAt,
   });
   // Files are stored after every rule and before the commit, so no row ever lacks its file.
-  await mediaStore.saveFile(media.storagePath, file.outputFile);
-  if (file.thumbnailFile) await mediaStore.saveFile(thumbnailPath, file.thumbnailFile);
+  await saveFiles(context, media, file);
   return media;
 }
 
+async function replaceMissingFile(
+  context: Services & DiaryTransaction,
+  media: Media,
+  file: NormalizedFile,
+): Promise<Media> {
+  const { diary, mediaStore } = context;
+  const isSameType =
+    file.kind === media.kind && buildStoragePath(media, file.extension) === media.storagePath;
+  if (!isSameType) throw createConflictError();
+  await validateQuota(context, media.userId, file.sizeBytes - media.sizeBytes);
+  await saveFiles(context, media, file);
+  const thumbnailPath = buildThumbnailPath(media);
+  return diary.updateRow('media', media.id, {
+    isFileMissing: false,
+    sizeBytes: file.sizeBytes,
+    // A null path makes the device send a video's poster again.
+    thumbnailPath: (await mediaStore.findFile(thumbnailPath)) ? thumbnailPath : null,
+  });
+}
+
 /**
- * Checks a file and adds it to a technique. A repeated `upload.id` returns the stored row.
+ * Checks a file and adds it to a technique. A repeated `upload.id` returns the stored row, and
+ * changes it only when its file is missing.
  * It opens its own transaction, so `services.db` must be the pool.
  */
 export async function addMedia(services: Services, upload: MediaUpload): Promise<Media> {
   const storedMedia = await findStoredMedia(services.db, upload);
-  if (storedMedia) return storedMedia;
+  if (storedMedia && !storedMedia.isFileMissing) return storedMedia;
   // These checks spare the transfer of a file that would be refused. They run again under the lock.
   if (upload.sizeBytes !== undefined) validateMediaSize(upload.sizeBytes);
-  await validateCapacity(services, upload, 0);
+  if (!storedMedia) await validateCapacity(services, upload, 0);
 
-  return processUpload(
-    services,
-    upload,
-    async (context, file) =>
-      (await findStoredMedia(context.db, upload)) ?? insertMedia(context, upload, file),
-  );
+  return processUpload(services, upload, async (context, file) => {
+    const media = await findStoredMedia(context.db, upload);
+    if (!media) return insertMedia(context, upload, file);
+    return media.isFileMissing ? replaceMissingFile(context, media, file) : media;
+  });
 }
 
 /** Stores a frame that the device took from a video, since the server cannot decode video. */

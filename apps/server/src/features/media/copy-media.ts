@@ -22,6 +22,7 @@ export async function copyTechniqueMedia(
     .selectFrom('media')
     .selectAll()
     .where('techniqueId', '=', sourceTechniqueId)
+    .where('isFileMissing', 'is not', true)
     .forKeyShare()
     .execute();
   if (sources.length === 0) return;

@@ -1,3 +1,4 @@
+import type { EditTimes } from '@diario/core/api/diary-row';
 import type { TableName } from '@diario/core/api/sync';
 import type { Kysely } from 'kysely';
 import type { Database } from '../../db/schema';
@@ -8,6 +9,7 @@ interface SyncedColumns {
   ownerId: string;
   version: number;
   updatedAt: string;
+  editTimes: EditTimes | null;
 }
 
 /** Kysely cannot type a query on a generic table, so generic queries see only shared columns. */

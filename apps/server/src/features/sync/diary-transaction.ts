@@ -1,4 +1,10 @@
-import { createNotFoundError, createUnauthorizedError } from '@diario/core/api/errors';
+import {
+  createConflictError,
+  createNotFoundError,
+  createUnauthorizedError,
+  hasStatus,
+} from '@diario/core/api/errors';
+import { CANCELLED_KEY_CODE } from '@diario/core/api/sync';
 import { sql } from 'kysely';
 import type { Database } from '../../db/schema';
 import { LockedDiary } from './locked-diary';
@@ -21,6 +27,17 @@ export interface DiaryTransactionOptions {
 
 /** The idempotency key is already recorded. The transaction rolls back, and the reply is 200. */
 export class ReplayedWriteError extends Error {}
+
+async function createRecordedKeyError(db: Database, userId: string, idempotencyKey: string | null) {
+  const write = await db
+    .selectFrom('diary_writes')
+    .select('isCancelled')
+    .where((where) => where.and({ userId, idempotencyKey }))
+    .executeTakeFirstOrThrow();
+  return write.isCancelled
+    ? createConflictError(CANCELLED_KEY_CODE, 'Esse envio foi cancelado. Envie de novo.')
+    : new ReplayedWriteError();
+}
 
 /** Locks each counter row, takes its next version, and records the write under that version. */
 async function lockDiaries(
@@ -50,7 +67,9 @@ async function lockDiaries(
       returning "userId"
     )
     select "userId", version, "userId" in (table recorded) as "isRecorded" from locked`.execute(db);
-  if (rows.some((row) => !row.isRecorded)) throw new ReplayedWriteError();
+  if (rows.some((row) => !row.isRecorded)) {
+    throw await createRecordedKeyError(db, userId, idempotencyKey);
+  }
 
   return new Map(
     rows.map((row) => [
@@ -81,4 +100,23 @@ export function runDiaryTransaction<Result>(
     for (const lockedDiary of diaries.values()) await lockedDiary.storeCounter();
     return result;
   });
+}
+
+/** Records `idempotencyKey` as cancelled. Does nothing when it is already applied or cancelled. */
+export async function cancelWrite(
+  pool: Database,
+  options: DiaryTransactionOptions & { idempotencyKey: string },
+): Promise<void> {
+  const { userId, idempotencyKey } = options;
+  try {
+    await runDiaryTransaction(pool, options, ({ db }) =>
+      db
+        .updateTable('diary_writes')
+        .set({ isCancelled: true })
+        .where((where) => where.and({ userId, idempotencyKey }))
+        .execute(),
+    );
+  } catch (error) {
+    if (!(error instanceof ReplayedWriteError || hasStatus(error, 409))) throw error;
+  }
 }

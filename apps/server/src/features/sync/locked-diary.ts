@@ -1,4 +1,4 @@
-import type { RowContext } from '@diario/core/api/diary-row';
+import type { EditTimes, RowContext } from '@diario/core/api/diary-row';
 import {
   createConflictError,
   createDeletedError,
@@ -85,7 +85,7 @@ export class LockedDiary implements RowContext {
   ): Promise<RowByTable[Table]> {
     const row: object | undefined = await this.genericDb
       .updateTable<TableName>(table)
-      .set({ ...changes, version: this.takeVersions(1), updatedAt: this.savedAt })
+      .set({ ...this.buildAssignments(changes), version: this.takeVersions(1) })
       .where('id', '=', id)
       .where(getOwnerColumn(table), '=', this.userId)
       .returningAll()
@@ -103,7 +103,7 @@ export class LockedDiary implements RowContext {
     const version = sql<number>`${this.takeVersions(ids.length)} + targets.ordinal - 1`;
     await this.genericDb
       .updateTable<TableName>(table)
-      .set({ ...changes, version, updatedAt: this.savedAt })
+      .set({ ...this.buildAssignments(changes), version })
       .where('id', '=', sql<string>`targets."rowId"`)
       .where(getOwnerColumn(table), '=', this.userId)
       .from(sql`unnest(${ids}::uuid[]) with ordinality`.as(sql`targets("rowId", ordinal)`))
@@ -155,6 +155,17 @@ export class LockedDiary implements RowContext {
     return this.nextVersion - count;
   }
 
+  /** Times each field of `changes`, unless they bring their own `editTimes`. */
+  private buildAssignments(changes: object) {
+    // A field's time always advances, even when the servers' clocks disagree.
+    const editTimes = sql<EditTimes>`coalesce("editTimes", '{}') || (
+      select coalesce(jsonb_object_agg(
+        field, greatest(${Date.parse(this.savedAt)}, ("editTimes" ->> field)::bigint + 1)
+      ), '{}')
+      from unnest(${Object.keys(changes)}::text[]) as field)`;
+    return { editTimes, ...changes, updatedAt: this.savedAt };
+  }
+
   private selectOwnRows(table: TableName) {
     return this.genericDb
       .selectFrom(table)
@@ -167,7 +178,7 @@ export class LockedDiary implements RowContext {
       where t."userId" = ${this.userId} and t.id = ${id} and t."table" = ${table})`;
   }
 
-  private async hasTombstone(table: TableName, id: string): Promise<boolean> {
+  async hasTombstone(table: TableName, id: string): Promise<boolean> {
     const query = this.db.selectNoFrom(this.buildTombstoneCheck(table, id).as('isDeleted'));
     return (await query.executeTakeFirstOrThrow()).isDeleted;
   }

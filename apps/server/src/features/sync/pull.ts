@@ -68,6 +68,7 @@ async function readChanges(
     .selectFrom('diary_writes')
     .select('idempotencyKey')
     .where('userId', '=', userId)
+    .where('isCancelled', '=', false)
     .where(isInPage)
     .execute();
   page.applied = writes.flatMap((write) => write.idempotencyKey ?? []);

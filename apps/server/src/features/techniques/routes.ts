@@ -19,8 +19,10 @@ export function registerTechniqueRoutes(router: Router): void {
   router.addWriteRoute(techniqueRoutes.update, allowTechniqueWrite, async (input, context) => {
     const { id, ...changes } = input;
     const stored = await context.diary.getRow('techniques', id);
-    const academyId = resolveWallAcademyId({ ...stored, ...changes });
-    const technique = await context.diary.updateRow('techniques', id, { ...changes, academyId });
+    if ('visibility' in changes || 'academyId' in changes) {
+      changes.academyId = resolveWallAcademyId({ ...stored, ...changes });
+    }
+    const technique = await context.diary.updateRow('techniques', id, changes);
     await updateSourcePost(context, 'technique', stored, technique);
     return technique;
   });

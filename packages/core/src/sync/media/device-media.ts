@@ -3,6 +3,7 @@ import { techniqueRoutes } from '../../api/techniques';
 import { validateMediaCount, validateMediaSize } from '../../rules/media-limits';
 import type { DiaryView } from '../diary-view';
 import { isWriteTo } from '../queued-write';
+import { hasMediaFile } from '../replica';
 import type { PreparedMedia } from './file-store';
 import { getFileName, getThumbnailName, type LocalMedia } from './local-media';
 import type { DeviceMediaOptions } from './media-context';
@@ -100,7 +101,7 @@ export class DeviceMedia {
   }
 
   isOnServer = ({ id }: Pick<LocalMedia, 'id'>): boolean =>
-    this.getView().replica.tables.media.has(id);
+    hasMediaFile(this.getView().replica, id);
 
   /** Deletes the files that the server has, as a fresh pull confirms. Thumbnails stay. */
   async freeUploadedFiles(): Promise<void> {

@@ -1,4 +1,5 @@
 import { Observable } from '../observable';
+import { hasMediaFile } from '../replica';
 import type { LocalMedia } from './local-media';
 import type { MediaContext } from './media-context';
 import { sendMedia } from './send-media';
@@ -50,7 +51,7 @@ export class UploadQueue {
 
   getState(entry: LocalMedia): UploadState {
     const { replica, tables } = this.context.diary.view.getValue();
-    if (replica.tables.media.has(entry.id)) return 'uploaded';
+    if (hasMediaFile(replica, entry.id)) return 'uploaded';
     if (!tables.techniques.has(entry.techniqueId)) return 'draft';
     if (this.progress.getValue().has(entry.id)) return 'uploading';
     if (getRetryDelayMs(entry, this.context.clock.now()) === Infinity) return 'failed';

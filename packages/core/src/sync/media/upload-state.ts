@@ -52,6 +52,6 @@ export function getSendablePart(
   if (isOffline || !hasTechnique || replica.tombstones.has(entry.id)) return undefined;
 
   const row = replica.tables.media.get(entry.id);
-  if (!row) return isAwaitingWifi(context, entry) ? undefined : 'file';
+  if (!row || row.isFileMissing) return isAwaitingWifi(context, entry) ? undefined : 'file';
   return row.kind === 'video' && !row.thumbnailPath && entry.hasThumbnail ? 'poster' : undefined;
 }
