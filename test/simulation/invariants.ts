@@ -1,0 +1,136 @@
+import assert from 'node:assert/strict';
+import { mapTables } from '@diario/core/api/sync';
+import { formatTables } from './model';
+
+function describeWrite({ device, routeId, input }) {
+  return `${device?.name ?? ''} ${routeId} ${JSON.stringify(input)}`;
+}
+
+function assertDevicesEqualServer({ devices }, serverState) {
+  // The signature of a confirmed grading is computed at each pull, and is not a column.
+  const indexRows = (tables) =>
+    mapTables(
+      (table) => new Map([...tables[table].values()].map(({ signature, ...row }) => [row.id, row])),
+    );
+  for (const { name, user, instances } of devices) {
+    for (const { diary } of instances) {
+      const { replica, pendingWrites } = diary.view.getValue();
+      assert.equal(pendingWrites.length, 0, `Queue not empty: ${name}`);
+      const expected = indexRows(serverState.tablesByUserId[user.id]);
+      assert.deepEqual(indexRows(replica.tables), expected, `Device differs from server: ${name}`);
+    }
+  }
+}
+
+function assertServerEqualsModel({ ledger: { model }, student }, serverState) {
+  const actual = formatTables(serverState.tablesByUserId[student.id]);
+  assert.equal(actual, model.states.at(-1), 'Server differs from model: diary');
+  assert.deepEqual(serverState.markedDates, model.markedDates, 'Server differs from model: marks');
+}
+
+function assertReplicasWereConsistent({ ledger }) {
+  for (const tables of ledger.replicas) {
+    const state = formatTables(tables);
+    assert.ok(ledger.model.states.includes(state), `Replica was never a server state:\n${state}`);
+  }
+}
+
+function assertAppliedAtMostOnce({ ledger }) {
+  for (const { device, commits } of ledger.listWrites()) {
+    assert.ok(commits.length <= 1, `Applied twice: ${describeWrite({ device, ...commits[0] })}`);
+  }
+}
+
+function assertAppliedInOrder({ ledger, devices }) {
+  for (const device of devices) {
+    const indexes = ledger.saves
+      .filter((save) => save.device === device && save.write && !save.write.wasSetAside)
+      .flatMap((save) => save.write.commits.map(({ index }) => index));
+    const expected = indexes.toSorted((first, second) => first - second);
+    assert.deepEqual(indexes, expected, `Applied out of order: ${device.name}`);
+  }
+}
+
+function assertRefusalsAreValid({ ledger }) {
+  const createdIds = ledger
+    .listWrites()
+    .filter(({ routeId, commits }) => routeId.startsWith('POST') && commits.length > 0)
+    .map(({ rowId }) => rowId);
+  for (const [key, write] of ledger.refusedWritesByKey) {
+    const { code } = write.refusal;
+    // A stale tab can edit a row whose refused create another tab has discarded.
+    const isExpected =
+      ['daily_limit', 'deleted'].includes(code) ||
+      (code === 'not_found' && !createdIds.includes(write.input.id));
+    assert.ok(isExpected, `Refused without cause: ${code} ${describeWrite(write)}`);
+    assert.ok(!ledger.committedKeys.has(key), `Refused but applied: ${describeWrite(write)}`);
+  }
+}
+
+function isDeletion({ routeId, input }) {
+  return routeId.startsWith('DELETE') && input.id !== undefined;
+}
+
+function assertDeletionsHold({ ledger }) {
+  for (const save of ledger.saves.filter((save) => save.isConfirmed && isDeletion(save))) {
+    if (save.isUndone) {
+      assert.equal(save.write.commits.length, 0, `Undone but applied: ${describeWrite(save)}`);
+    } else if (!save.write.mayBeWithdrawn) {
+      assert.ok(!ledger.model.rows.has(save.input.id), `Deleted but back: ${describeWrite(save)}`);
+    }
+  }
+}
+
+function assertNoSaveIsLost({ ledger, devices }) {
+  const refusedInputs = new Map(
+    devices
+      .flatMap(({ instances }) => instances[0].diary.view.getValue().refusedWrites)
+      .flatMap(({ write, dependents }) => [write, ...dependents])
+      .map(({ key, input }) => [ledger.getWrite(key), input]),
+  );
+  const getFinalInput = (write) => write?.commits[0]?.input ?? refusedInputs.get(write);
+
+  for (const [index, save] of ledger.saves.entries()) {
+    if (!save.isConfirmed || isDeletion(save)) continue;
+    const isSameRow = (other) => other.device === save.device && other.input.id === save.input.id;
+    // The edits of a row whose create was refused are merged into it, and are withdrawn with it.
+    const refusedCreate = ledger
+      .listWrites()
+      .filter(({ device, rowId }) => device === save.device && rowId === save.input.id)
+      .find(({ routeId, wasSetAside }) => routeId.startsWith('POST') && wasSetAside);
+    const finalInput = getFinalInput(save.write) ?? getFinalInput(refusedCreate);
+
+    if (!finalInput) {
+      const isAbandoned =
+        refusedCreate &&
+        ledger.saves.some((other) => isSameRow(other) && isDeletion(other) && !other.isUndone);
+      const isWithdrawn = save.write?.mayBeWithdrawn || refusedCreate?.mayBeWithdrawn;
+      assert.ok(isWithdrawn || isAbandoned, `Save lost: ${describeWrite(save)}`);
+      continue;
+    }
+    const candidates = ledger.saves.slice(index).filter(isSameRow);
+    for (const field of Object.keys(save.input)) {
+      const isCurrent = candidates.some(({ input }) => input[field] === finalInput[field]);
+      assert.ok(isCurrent, `Field lost: ${field} of ${describeWrite(save)}`);
+    }
+  }
+}
+
+function assertNoCheckInIsInFuture({ student }, serverState) {
+  for (const { id, occurredAt, updatedAt } of serverState.tablesByUserId[student.id].checkins) {
+    assert.ok(occurredAt <= updatedAt, `Check-in in the future: ${id}`);
+  }
+}
+
+/** Each takes the world and the server's final state. */
+export const INVARIANTS = [
+  assertAppliedAtMostOnce,
+  assertAppliedInOrder,
+  assertRefusalsAreValid,
+  assertNoSaveIsLost,
+  assertDeletionsHold,
+  assertServerEqualsModel,
+  assertDevicesEqualServer,
+  assertReplicasWereConsistent,
+  assertNoCheckInIsInFuture,
+];

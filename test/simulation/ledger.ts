@@ -1,0 +1,50 @@
+/** What the users did and saw, and what the server committed. The invariants read it at the end. */
+export class Ledger {
+  /** In order. A save has no `write` if the app was killed first or merged it into a create. */
+  saves = [];
+  replicas = new Set();
+  committedKeys = new Set();
+  refusedWritesByKey = new Map();
+  private readonly writesByKey = new Map();
+  private readonly writesByIdentity = new Map();
+
+  constructor(readonly model) {}
+
+  getWrite(key) {
+    return this.writesByKey.get(key);
+  }
+
+  listWrites() {
+    return [...this.writesByIdentity.values()];
+  }
+
+  /** `storeWrite` resolves with the key once the app tells the user that `input` is saved. */
+  async recordSave(device, routeId, input, storeWrite) {
+    const save = { device, routeId, input, isConfirmed: false };
+    this.saves.push(save);
+    const key = await storeWrite();
+    return Object.assign(save, { key, write: this.getWrite(key), isConfirmed: true });
+  }
+
+  recordCommit(commit) {
+    this.committedKeys.add(commit.key);
+    this.getWrite(commit.key).commits.push({ ...commit, index: this.model.states.length });
+    this.model.applyWrite(commit);
+  }
+
+  observeView(device, { replica, queue, refusedWrites }) {
+    if (replica.cursor && device.user.id === this.model.userId) this.replicas.add(replica.tables);
+    for (const { key, routeId, input, savedAt, sequence } of queue) {
+      // A write keeps its identity when its key is replaced.
+      const identity = [device.name, routeId, input.id, savedAt, sequence].join();
+      if (!this.writesByIdentity.has(identity)) {
+        this.writesByIdentity.set(identity, { device, routeId, rowId: input.id, commits: [] });
+      }
+      this.writesByKey.set(key, this.writesByIdentity.get(identity));
+    }
+    for (const { write, dependents } of refusedWrites) {
+      this.refusedWritesByKey.set(write.key, write);
+      for (const { key } of [write, ...dependents]) this.getWrite(key).wasSetAside = true;
+    }
+  }
+}

@@ -1,0 +1,66 @@
+import { createHttpClient } from '@diario/core/api/http-client';
+
+const FAULTS = [
+  'lostRequest',
+  'lostReply',
+  'lateRequest',
+  'lateReply',
+  'repeatedRequest',
+  'unavailable',
+  'captivePortal',
+];
+const MAX_DELAY_STEPS = 400;
+
+function buildResponse(status, body) {
+  return { status, headers: new Map(), text: async () => body };
+}
+
+/** The real HTTP client, over a network that fails `world.faultPercent` of its requests. */
+export function createFaultyClient(world, device) {
+  const { scheduler, random, server, ledger } = world;
+  const pickDelay = () => random.nextInteger(1, MAX_DELAY_STEPS);
+  let isBehindPortal = false;
+
+  async function deliverRequest(request, write, delaySteps = 0) {
+    const onCommit = () => write.key && ledger.recordCommit(write);
+    const response = await server.handleRequest(request, { scheduler, delaySteps, onCommit });
+    scheduler.logEvent(`${device.name} ${write.routeId} -> ${response.statusCode}`);
+    world.countEvent('requests');
+    if (response.statusCode >= 500)
+      scheduler.errors.push(new Error(`Server error: ${write.routeId}`));
+    return buildResponse(response.statusCode, response.body);
+  }
+
+  async function sendRequest(request, write) {
+    const fault = random.nextInteger(1, 100) <= world.faultPercent && random.pickItem(FAULTS);
+    if (fault) {
+      scheduler.logEvent(`${device.name} ${write.routeId} ${fault}`);
+      world.countEvent('networkFaults');
+    }
+    if (fault === 'captivePortal' || isBehindPortal) {
+      // The portal answers until the end of the cycle, which is its pull.
+      isBehindPortal = request.method !== 'GET';
+      return buildResponse(200, '{}');
+    }
+    if (fault === 'unavailable') return buildResponse(503, '{"code":"busy","message":"Ocupado."}');
+    if (fault === 'lateRequest' || fault === 'repeatedRequest') {
+      scheduler.startTask(() => deliverRequest(request, write, pickDelay()));
+    }
+    if (fault === 'lateRequest' || fault === 'lostRequest') throw new Error('Request timed out');
+
+    const response = await deliverRequest(request, write);
+    await scheduler.waitForTurn({ delaySteps: fault === 'lateReply' ? pickDelay() : 0 });
+    if (fault === 'lostReply') throw new Error('Request timed out');
+    return response;
+  }
+
+  return {
+    call(route, input, options) {
+      const write = { key: options?.idempotencyKey, routeId: route.id, input };
+      const fetch = (url, { method, headers, body }) =>
+        sendRequest({ url, method, headers, body }, write);
+      const client = createHttpClient({ serverUrl: '', getToken: () => device.token, fetch });
+      return client.call(route, input, options);
+    },
+  };
+}
