@@ -14,7 +14,11 @@ export async function isGradingDeleted(db: Database, id: string): Promise<boolea
 }
 
 /** The diary's counter tells how much its owner writes, so staff don't receive it. */
-export function omitVersion({ version, ...grading }: Grading & { version?: number }): Grading {
+export function omitVersion({
+  version,
+  editTimes,
+  ...grading
+}: Grading & { version?: number }): Grading {
   return grading;
 }
 
