@@ -1,6 +1,6 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import type { Settings } from '../settings';
 
 const PREFLIGHT_MAX_AGE_SEC = 7_200;
@@ -8,7 +8,8 @@ const PREFLIGHT_MAX_AGE_SEC = 7_200;
 export function registerSecurityHeaders(app: FastifyInstance, { PUBLIC_URL }: Settings): void {
   const { origin, protocol } = new URL(PUBLIC_URL);
 
-  void app.register(helmet, {
+  // @fastify/helmet would parse these options again on every request.
+  const setHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -30,6 +31,9 @@ export function registerSecurityHeaders(app: FastifyInstance, { PUBLIC_URL }: Se
     crossOriginResourcePolicy: { policy: 'same-site' },
     strictTransportSecurity: protocol === 'https:' && { includeSubDomains: false },
     xFrameOptions: { action: 'deny' },
+  });
+  app.addHook('onRequest', (request, reply, done) => {
+    setHeaders(request.raw, reply.raw, () => done());
   });
 
   // With no `allowedHeaders`, the headers that `origin` requests are allowed.
