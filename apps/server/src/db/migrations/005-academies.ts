@@ -10,6 +10,7 @@ create table academies (
   "ownerId" uuid references users on delete set null,
   "createdAt" timestamptz not null
 );
+create index on academies ("ownerId");
 
 create table memberships (
   id uuid primary key,

@@ -30,6 +30,7 @@ create table starting_ranks (
   "classCount" smallint not null,
   primary key ("userId", "academyId", discipline)
 );
+create index on starting_ranks ("academyId");
 
 -- Redirects the writes that devices queued for a roster entry before it was merged.
 create table roster_merges (
@@ -38,6 +39,7 @@ create table roster_merges (
   "userId" uuid not null references users on delete cascade
 );
 create index on roster_merges ("userId");
+create index on roster_merges ("academyId");
 
 create table belt_requirements (
   "academyId" uuid not null references academies on delete cascade,
