@@ -11,22 +11,16 @@ export function buildRangeFilter({ from, to }: DateRange) {
 }
 
 /**
- * The definition of an attendance, which every count sums. It yields `count` and `markCount` for
- * each `userId`, `localDate` and `sessionId`, over the marks and check-ins matching `filter`.
- *
- * A mark and one check-in count once together. The mark pairs with a check-in for the same class;
- * failing that, with one on the same date that names no class.
+ * Yields `count`, `markCount` and `checkInCount` for each `userId`, `localDate` and `sessionId`,
+ * over the marks and check-ins matching `filter`. A mark and one check-in count once together.
  */
-export function selectAttendances(filter: RawBuilder<unknown>) {
+export function selectClassAttendances(filter: RawBuilder<unknown>) {
   return sql`
-    select "userId", "localDate", "sessionId", "markCount",
-      case when "sessionId" is not null then greatest("markCount", "checkInCount")
-        else greatest(0, "checkInCount" - count(*) filter (where "checkInCount" = 0) over same_date)
-      end::int as count
+    select *, greatest("markCount", "checkInCount") as count
     from (
       select "userId", "localDate", "sessionId",
         count(*) filter (where "isMark")::int as "markCount",
-        count(*) filter (where not "isMark") as "checkInCount"
+        count(*) filter (where not "isMark")::int as "checkInCount"
       from (
         select "userId", "localDate", "sessionId", true as "isMark"
         from marks where ${filter}
@@ -35,8 +29,23 @@ export function selectAttendances(filter: RawBuilder<unknown>) {
         from checkins where ${filter}
       ) records
       group by "localDate", "userId", "sessionId"
-    ) classes
-    window same_date as (partition by "localDate", "userId")`;
+    ) counts`;
+}
+
+/**
+ * The definition of an attendance, which every total sums. It yields `count` and `markCount` for
+ * each `userId` and `localDate`. A mark with no check-in for its class pairs with one on the same
+ * date that names no class.
+ */
+export function selectAttendances(filter: RawBuilder<unknown>) {
+  return sql`
+    select "userId", "localDate", sum("markCount")::int as "markCount",
+      (sum(count) - least(
+        count(*) filter (where "checkInCount" = 0),
+        coalesce(sum(count) filter (where "sessionId" is null), 0)
+      ))::int as count
+    from (${selectClassAttendances(filter)}) classes
+    group by "localDate", "userId"`;
 }
 
 export function buildApprovalDate({ utcOffset }: AcademyCalendar) {

@@ -14,10 +14,11 @@ import {
   buildRangeFilter,
   selectAbsence,
   selectAttendances,
+  selectClassAttendances,
 } from './attendance-sql';
 
-function selectAcademyAttendances(query: AttendanceQuery) {
-  return selectAttendances(sql`"academyId" = ${query.academyId} and ${buildRangeFilter(query)}`);
+function buildAcademyFilter(query: AttendanceQuery) {
+  return sql`"academyId" = ${query.academyId} and ${buildRangeFilter(query)}`;
 }
 
 /** Every active student, and the staff who attended in the range. */
@@ -33,7 +34,7 @@ export function selectAttendanceRows(calendar: AcademyCalendar, query: Attendanc
     left join profiles profile on profile.id = member."userId"
     left join (
       select "userId", sum(count) as count, max("localDate") as "lastDate"
-      from (${selectAcademyAttendances(query)}) attendance group by "userId"
+      from (${selectAttendances(buildAcademyFilter(query))}) attendance group by "userId"
     ) total on total."userId" = member."userId"
     left join lateral (
       select * from (${selectAbsence(calendar)}) absence where (${isRecent}) is not true offset 0
@@ -49,13 +50,18 @@ export async function getAttendanceSummary(
 ): Promise<AttendanceSummary> {
   const { rows } = await sql<AttendanceSummary>`
     with totals as (
-      select "localDate", "sessionId", sum(count) as count
-      from (${selectAcademyAttendances(query)}) attendance
-      group by "localDate", "sessionId"
+      select "localDate", sum(count) as count
+      from (${selectAttendances(buildAcademyFilter(query))}) attendance
+      group by "localDate"
     ), classes as (
       select s.id as "sessionId", s.weekday, s.date, s."startTime", s.discipline, s.level,
         sum(count) as count, count(*) as "dateCount"
-      from totals join sessions s on s.id = totals."sessionId"
+      from (
+        select "sessionId", sum(count) as count
+        from (${selectClassAttendances(buildAcademyFilter(query))}) attendance
+        group by "localDate", "sessionId"
+      ) held
+      join sessions s on s.id = held."sessionId"
       group by s.id
     )
     select

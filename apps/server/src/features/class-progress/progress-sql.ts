@@ -9,6 +9,7 @@ import {
   buildRangeFilter,
   selectAbsence,
   selectAttendances,
+  selectClassAttendances,
 } from '../attendance/attendance-sql';
 
 const REGULAR_WINDOW_DAYS = 42;
@@ -64,7 +65,7 @@ function selectRegularSessionIds({ today }: AcademyCalendar) {
   const isRecent = buildRangeFilter(getRecentRange(today, REGULAR_WINDOW_DAYS));
   return sql`
     select "sessionId"
-    from (${selectAttendances(sql`${BELONGS_TO_MEMBER} and ${isRecent}`)}) attendance
+    from (${selectClassAttendances(sql`${BELONGS_TO_MEMBER} and ${isRecent}`)}) attendance
     where "sessionId" is not null
     group by "sessionId" having sum("markCount") > 0 or count(*) > 1`;
 }
