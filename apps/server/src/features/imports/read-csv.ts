@@ -23,11 +23,17 @@ const CHUNK_LENGTH = 64 * 1024;
 /** Papa parses an unfinished row again with each chunk, so its length needs a limit. */
 const MAX_ROW_LENGTH = 16 * CHUNK_LENGTH;
 
+/** The chunk at `offset` with LF line endings. A CRLF across two chunks belongs to the first. */
+function readChunk(text: string, offset: number): string {
+  const start = text[offset - 1] === '\r' && text[offset] === '\n' ? offset + 1 : offset;
+  return text.slice(start, offset + CHUNK_LENGTH).replace(/\r\n?/g, '\n');
+}
+
 /** Papa's own guess compares row widths, which title rows and commas in notes mislead. */
 function detectDelimiter(text: string): string | undefined {
   const scores = DELIMITERS.map((delimiter) => {
     const options = { delimiter, preview: HEADER_SEARCH_ROW_COUNT };
-    const { data } = Papa.parse<string[]>(text.slice(0, CHUNK_LENGTH), options);
+    const { data } = Papa.parse<string[]>(readChunk(text, 0), options);
     const rows = data.map((cells) => cells.slice(0, MAX_COLUMN_COUNT).map((cell) => cell.trim()));
     const titleCount = Math.max(0, ...rows.map((cells) => countKnownTitles(cells)));
     return titleCount + rows.filter(hasDateCell).length;
@@ -49,9 +55,12 @@ function parseRows(text: string, delimiter: string | undefined): Promise<SheetRo
   let parsedLength = 0;
 
   async function* generateChunks() {
+    let yieldedLength = 0;
     for (let offset = 0; offset < text.length; offset += CHUNK_LENGTH) {
-      if (offset - parsedLength > MAX_ROW_LENGTH) throw createMalformedRowError(line);
-      yield text.slice(offset, offset + CHUNK_LENGTH);
+      if (yieldedLength - parsedLength > MAX_ROW_LENGTH) throw createMalformedRowError(line);
+      const chunk = readChunk(text, offset);
+      yieldedLength += chunk.length;
+      yield chunk;
       await setImmediate();
     }
   }
@@ -75,7 +84,7 @@ function parseRows(text: string, delimiter: string | undefined): Promise<SheetRo
 export async function readCsv(bytes: Buffer): Promise<Sheet[]> {
   const { encoding } = jschardet.detect(bytes, { detectEncodings });
   if (!encoding) throw createUnsupportedFileError();
-  const text = iconv.decode(bytes, encoding).replace(/\r\n?/g, '\n');
+  const text = iconv.decode(bytes, encoding);
   const delimiter = DELIMITER_DECLARATION.exec(text)?.[1] ?? detectDelimiter(text);
   return [{ name: '', isCsv: true, rows: await parseRows(text, delimiter) }];
 }
