@@ -54,6 +54,16 @@ export default defineConfig(
     plugins: { 'react-hooks': reactHooks },
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
   },
+  {
+    files: ['apps/server/src/**'],
+    ignores: ['apps/server/src/access/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { property: 'roles', message: 'Only access/ reads the roles of a caller.' },
+      ],
+    },
+  },
   { files: ['**/*.cjs'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   restrictImports(['packages/core/**'], [SERVER, MOBILE, RUNTIMES]),
   restrictImports(['apps/server/**'], [MOBILE, POLICY_FACTORY]),

@@ -54,3 +54,10 @@ test('one error names every bad setting', () => {
     expect(parse).toThrow(name);
   }
 });
+
+test("an instant before 1914 is read back from a database in São Paulo's time zone", async () => {
+  const [, { rows }] = await server.services.pool.query(
+    `set local time zone 'America/Sao_Paulo'; select timestamptz '1900-01-01Z' as instant`,
+  );
+  expect(rows).toEqual([{ instant: '1900-01-01T00:00:00.000Z' }]);
+});

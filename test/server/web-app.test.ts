@@ -79,6 +79,20 @@ test("the content security policy allows only this origin's scripts", async () =
   expect(headers['content-security-policy']).not.toContain('script-src');
 });
 
+test.each(['/', '/health', '/sync', '/missing'])('%s carries the security headers', async (url) => {
+  const { headers } = await app.inject({ url });
+
+  expect(headers).toMatchObject({
+    'content-security-policy': expect.stringMatching(
+      /object-src 'none'.*base-uri 'none'.*frame-ancestors 'none'/,
+    ),
+    'content-type': expect.stringMatching(/; charset=utf-8$/),
+    'referrer-policy': 'no-referrer',
+    'strict-transport-security': 'max-age=31536000',
+    'x-content-type-options': 'nosniff',
+  });
+});
+
 test("CORS allows PUBLIC_URL's origin with the app's methods and headers", async () => {
   const { headers } = await sendPreflight(APP_ORIGIN);
 

@@ -82,6 +82,8 @@ test('parallel first sign-ins make one account', async () => {
 
 const AUTHORITY_CASES = [
   { domain: 'gmail.com', claims: {}, isJoined: true },
+  { domain: 'gmail.com', claims: { email_verified: undefined }, isJoined: true },
+  { domain: 'gmail.com', claims: { email_verified: false }, isJoined: false },
   { domain: 'example.com', claims: { hd: 'example.com' }, isJoined: true },
   { domain: 'example.com', claims: { hd: undefined }, isJoined: false },
   { domain: 'example.com', claims: { email_verified: false }, isJoined: false },

@@ -1,60 +1,61 @@
 import { createForbiddenError, createNotFoundError } from '@diario/core/api/errors';
-import type { membershipRoutes } from '@diario/core/api/memberships';
+import { isStaffRole, type membershipRoutes } from '@diario/core/api/memberships';
 import type { InputOf } from '@diario/core/api/route';
 import { sql } from 'kysely';
 import { lockAcademies } from '../features/academies/ownership';
+import type { Caller } from '../features/accounts/sign-ins';
 import { findMembership } from '../features/memberships/queries';
-import { definePolicy, type PolicyContext } from './define-policy';
+import { definePolicy } from './define-policy';
 import { requireMember, requireOwner, requireStaff } from './roles';
 
-/**
- * Locks the academy and reads the caller's role again, since `caller.roles` predates any role
- * change that committed while this transaction waited for its locks.
- */
-async function lockCallerRole({ db, caller }: PolicyContext, academyId: string) {
-  const lockedIds = await lockAcademies(db, [academyId]);
-  const own = await findMembership(db, { academyId, userId: caller.userId, status: 'active' });
-  return { academyExists: lockedIds.length > 0, roles: own ? { [academyId]: own.role } : {} };
-}
-
-export const allowAcademyChange = definePolicy(async ({ id }: { id: string }, context) => {
-  requireOwner(await lockCallerRole(context, id), id);
+export const allowAcademyChange = definePolicy(async ({ id }: { id: string }, { db, caller }) => {
+  requireOwner(caller, id);
+  await lockAcademies(db, [id]);
 });
 
+export function canCloseAcademy(caller: Caller, academyId: string): boolean {
+  return caller.roles[academyId] === 'owner';
+}
+
 /** Passes for an academy that no longer exists, so that closing twice succeeds. */
-export const allowAcademyClosure = definePolicy(async ({ id }: { id: string }, context) => {
-  const current = await lockCallerRole(context, id);
-  if (current.academyExists) requireOwner(current, id);
-  return { academyExists: current.academyExists };
+export const allowAcademyClosure = definePolicy(async ({ id }: { id: string }, { db, caller }) => {
+  const academyExists = (await lockAcademies(db, [id])).length > 0;
+  if (academyExists) requireOwner(caller, id);
+  return { academyExists };
 });
 
 export const allowApprovals = definePolicy(
-  async ({ academyId }: { academyId: string }, context) => {
-    requireStaff(await lockCallerRole(context, academyId), academyId);
+  async ({ academyId }: { academyId: string }, { db, caller }) => {
+    requireStaff(caller, academyId);
+    await lockAcademies(db, [academyId]);
   },
 );
 
-/** For lists that cover the caller's own academies when `academyId` is absent. */
-export const allowOwnOrMembers = definePolicy(
-  ({ academyId }: { academyId?: string }, { caller }) =>
-    academyId ? requireMember(caller, academyId) : undefined,
+/**
+ * Grants the ids of the academies where the caller is staff, and so also sees the invite code, the
+ * join requests and the roster. Without `academyId`, the list is of the caller's own memberships.
+ */
+export const allowMembershipList = definePolicy(
+  ({ academyId }: { academyId?: string }, { caller }) => {
+    if (academyId) requireMember(caller, academyId);
+    return Object.keys(caller.roles).filter((id) => isStaffRole(caller.roles[id]));
+  },
 );
 
 /** Anyone may leave; staff approve and remove students; only owners set roles or remove staff. */
 export const allowMembershipChange = definePolicy(
-  async ({ id, status, role }: InputOf<typeof membershipRoutes.update>, context) => {
-    const { db, caller } = context;
+  async ({ id, status, role }: InputOf<typeof membershipRoutes.update>, { db, caller }) => {
     const academyId = (await findMembership(db, { id }))?.academyId;
     if (!academyId) throw createNotFoundError();
-    const current = await lockCallerRole(context, academyId);
+    await lockAcademies(db, [academyId]);
     const membership = await findMembership(db, { id });
     if (!membership) throw createNotFoundError();
 
     const isLeaving = membership.userId === caller.userId && status === 'removed' && !role;
     if (isLeaving) return membership;
     const needsOwner = membership.role !== 'student' || (role ?? 'student') !== 'student';
-    if (needsOwner) requireOwner(current, academyId);
-    else requireStaff(current, academyId);
+    if (needsOwner) requireOwner(caller, academyId);
+    else requireStaff(caller, academyId);
     return membership;
   },
 );

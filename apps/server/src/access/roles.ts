@@ -4,22 +4,20 @@ import type { Database } from '../db/schema';
 import type { Caller } from '../features/accounts/sign-ins';
 import { definePolicy } from './define-policy';
 
-type RoleHolder = Pick<Caller, 'roles'>;
-
-export function requireMember(caller: RoleHolder, academyId: string): Role {
+export function requireMember(caller: Caller, academyId: string): Role {
   const role = caller.roles[academyId];
   if (!role) throw createForbiddenError('Você não faz parte desta academia.');
   return role;
 }
 
-export function requireStaff(caller: RoleHolder, academyId: string): Role {
+export function requireStaff(caller: Caller, academyId: string): Role {
   const role = requireMember(caller, academyId);
   if (!isStaffRole(role))
     throw createForbiddenError('Só os professores da academia podem fazer isso.');
   return role;
 }
 
-export function requireOwner(caller: RoleHolder, academyId: string): Role {
+export function requireOwner(caller: Caller, academyId: string): Role {
   const role = requireMember(caller, academyId);
   if (role !== 'owner')
     throw createForbiddenError('Só quem é responsável pela academia pode fazer isso.');
@@ -34,6 +32,11 @@ function defineRolePolicy(requireRole: typeof requireMember) {
 
 /** For what every account may read, such as an academy's name and city. */
 export const allowSignedIn = definePolicy<object, undefined>(() => undefined);
+/** Grants the ids of the caller's academies, to which the handler must restrict its query. */
+export const allowOwnAcademies = definePolicy((_input: object, { caller }) =>
+  Object.keys(caller.roles),
+);
+
 export const allowMembers = defineRolePolicy(requireMember);
 export const allowStaff = defineRolePolicy(requireStaff);
 

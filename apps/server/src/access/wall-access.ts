@@ -27,11 +27,6 @@ async function listMentionedUserIds(db: Database, post: PostRow): Promise<string
   return gradings.map((grading) => grading.userId);
 }
 
-/** Grants the ids of the caller's academies, to which the handler must restrict its query. */
-export const allowOwnAcademies = definePolicy((_input: object, { caller }) =>
-  Object.keys(caller.roles),
-);
-
 export const allowPostReaders = definePolicy(({ id }: { id: string }, context) =>
   getReadablePost(id, context),
 );

@@ -21,7 +21,9 @@ function createTypeParsers() {
   const parsers = new pg.TypeOverrides();
   // pg would turn a date into a Date in the server's time zone.
   parsers.setTypeParser(DATE, String);
-  parsers.setTypeParser(TIMESTAMPTZ, (text) => new Date(text).toISOString());
+  // `new Date` cannot read an offset with seconds, which São Paulo's zone has before 1914.
+  const parseTimestamp = pg.types.getTypeParser(TIMESTAMPTZ) as (text: string) => Date;
+  parsers.setTypeParser(TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
   parsers.setTypeParser(INT8, Number);
   return parsers;
 }

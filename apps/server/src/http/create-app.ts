@@ -1,13 +1,16 @@
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import type { Services } from '../services';
+import { handleClientError, registerBodyTimeout } from './connection-limits';
 import { sendError } from './errors';
 
 const MAX_JSON_BODY_BYTES = 1024 * 1024;
 
 /** `TRUST_PROXY` is "true", "false", or the proxies' addresses separated by commas. */
-function parseTrustProxy(value = 'false'): boolean | string {
+function parseTrustProxy(value = 'false') {
   if (['false', '0'].includes(value)) return false;
-  return ['true', '1'].includes(value) || value;
+  // Fastify's `true` would also trust the part of X-Forwarded-For that the client wrote.
+  if (['true', '1'].includes(value)) return (_address: string, hop: number) => hop === 0;
+  return value;
 }
 
 // Many clients send `Content-Type: application/json` on requests that have no body.
@@ -33,9 +36,11 @@ export function createApp({ settings, logStream }: Services): FastifyInstance {
     trustProxy: parseTrustProxy(settings.TRUST_PROXY),
     return503OnClosing: false,
     frameworkErrors: sendError,
+    clientErrorHandler: handleClientError,
   });
   app.setErrorHandler(sendError);
   acceptEmptyJsonBody(app);
+  registerBodyTimeout(app);
   app.addHook('onResponse', (request, reply, done) => {
     const { method, routeOptions } = request;
     const durationMs = Math.round(reply.elapsedTime);

@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { parseRouteId, type Route, type RouteId } from '@diario/core/api/route';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Policy } from '../access/policy';
@@ -8,6 +9,7 @@ import {
   type DiaryTransaction,
 } from '../features/sync/diary-transaction';
 import type { Services } from '../services';
+import { DOWNLOAD_STALL_TIMEOUT_MS, UploadLimiter } from './connection-limits';
 import { JsonText } from './json-text';
 import { readBearerToken, readIdempotencyKey, readInput } from './request-input';
 
@@ -36,6 +38,13 @@ interface WriteOptions<Input> {
   ) => string[] | Promise<string[]>;
 }
 
+/** A membership changes under its member's diary lock, so the roles hold while the version does. */
+async function refreshCaller(context: WriteContext): Promise<WriteContext> {
+  const { caller, diary, request } = context;
+  if (diary.firstVersion === caller.diaryVersion + 1) return context;
+  return { ...context, caller: await authenticateToken(context, readBearerToken(request)) };
+}
+
 /** For handlers that have slow work to do, such as receiving a file, before they take the lock. */
 export function runWrite<Result>(
   context: CallerContext,
@@ -49,12 +58,15 @@ export function runWrite<Result>(
     otherUserIds,
     idempotencyKey: readIdempotencyKey(request),
   };
-  return runDiaryTransaction(db, options, (transaction) => write({ ...context, ...transaction }));
+  return runDiaryTransaction(db, options, async (transaction) =>
+    write(await refreshCaller({ ...context, ...transaction })),
+  );
 }
 
 /** Binds route declarations to handlers, in this order: token, schema, idempotency key, policy. */
 export class Router {
   readonly routes = new Map<RouteId, Route>();
+  private readonly uploadLimiter = new UploadLimiter();
 
   constructor(
     readonly app: FastifyInstance,
@@ -102,8 +114,10 @@ export class Router {
     this.register(route, async (context) => {
       const caller = await authenticateToken(context, readBearerToken(context.request));
       const input = readInput(route, context.request);
+      const runHandler = () => handle(input, { ...context, caller });
       try {
-        return await handle(input, { ...context, caller });
+        if (!route.hasFileBody) return await runHandler();
+        return await this.uploadLimiter.runUpload(caller.userId, runHandler);
       } catch (error) {
         if (!(error instanceof ReplayedWriteError)) throw error;
         context.reply.code(200);
@@ -124,6 +138,7 @@ export class Router {
         request,
         reply,
       });
+      if (result instanceof Readable) reply.raw.setTimeout(DOWNLOAD_STALL_TIMEOUT_MS);
       if (!(result instanceof JsonText)) return result;
       reply.type('application/json; charset=utf-8');
       return result.text;
@@ -135,7 +150,7 @@ export class Router {
         scope.removeAllContentTypeParsers();
         scope.addContentTypeParser('*', (_request, _payload, next) => next(null));
       }
-      scope.route({ method, url: path, handler });
+      scope.route({ method, url: path, handler, config: { hasFileBody: route.hasFileBody } });
       done();
     });
   }

@@ -3,9 +3,6 @@ import { defineEnum, emptySchema, idField, idSchema } from './fields';
 import type { Person } from './profile';
 import { defineQueuedRoute, defineReply, defineRoute, type Page } from './route';
 
-/** Connections plus requests sent, per account. */
-export const MAX_BUDDIES = 500;
-
 export type BuddyStatus = 'pending' | 'accepted' | 'declined';
 
 export interface Buddy {

@@ -34,15 +34,17 @@ export function toLocalDate(instant: Date): LocalDate {
 const dateFormatsByZone = new Map<string, Intl.DateTimeFormat>();
 
 export function toLocalDateInZone(instant: Date, timeZone: string): LocalDate {
+  // Zone names ignore case, so their spellings would otherwise grow the cache without bound.
+  const cacheKey = timeZone.toLowerCase();
   const dateFormat =
-    dateFormatsByZone.get(timeZone) ??
+    dateFormatsByZone.get(cacheKey) ??
     new Intl.DateTimeFormat('pt-BR', {
       timeZone,
       day: '2-digit',
       month: '2-digit',
       year: 'numeric',
     });
-  dateFormatsByZone.set(timeZone, dateFormat);
+  dateFormatsByZone.set(cacheKey, dateFormat);
   return dateFormat.format(instant).split('/').reverse().join('-');
 }
 

@@ -9,6 +9,14 @@ export function normalizeInviteCode(text: string): string {
   return normalizeForSearch(text).toUpperCase();
 }
 
+export function hasInviteCodeFormat(text: string): boolean {
+  const characters = [...normalizeInviteCode(text)];
+  return (
+    characters.length === INVITE_CODE_LENGTH &&
+    characters.every((character) => INVITE_CODE_ALPHABET.includes(character))
+  );
+}
+
 /** "ACDE-FGHJ" */
 export function formatInviteCode(inviteCode: string): string {
   const middle = INVITE_CODE_LENGTH / 2;

@@ -10,6 +10,7 @@ import {
 import { normalizeForSearch, parseSearchTerms } from '@diario/core/rules/search';
 import { sql } from 'kysely';
 import type { Database } from '../../db/schema';
+import { enforceAcademyLimit } from '../memberships/limits';
 import type { DiaryTransaction } from '../sync/diary-transaction';
 
 const MAX_SEARCH_RESULTS = 50;
@@ -59,6 +60,7 @@ export async function createAcademy(
       joinedAt: savedAt,
     })
     .execute();
+  await enforceAcademyLimit(db, userId);
   return academy;
 }
 

@@ -1,8 +1,14 @@
 import { academyRoutes } from '@diario/core/api/academies';
-import { allowAcademyChange, allowAcademyClosure } from '../../access/academy-access';
+import { hasInviteCodeFormat } from '@diario/core/rules/invite-codes';
+import {
+  allowAcademyChange,
+  allowAcademyClosure,
+  canCloseAcademy,
+} from '../../access/academy-access';
 import { allowOwnData } from '../../access/diary-access';
 import { allowSignedIn } from '../../access/roles';
 import type { Router } from '../../http/router';
+import { consumeAccountLimit } from '../accounts/limits';
 import { transferOwnership } from '../memberships/changes';
 import { listMemberUserIds } from '../memberships/queries';
 import { closeAcademy } from './closure';
@@ -19,14 +25,16 @@ export function registerAcademyRoutes(router: Router): void {
     createAcademy(context, input),
   );
 
-  router.addRoute(academyRoutes.search, allowSignedIn, async ({ q = '' }, { db }) => ({
-    items: await searchAcademies(db, q),
-    next: null,
-  }));
+  router.addRoute(academyRoutes.search, allowSignedIn, async ({ q = '' }, context) => {
+    const { db, caller } = context;
+    if (hasInviteCodeFormat(q)) await consumeAccountLimit(context, 'inviteLookup', caller.userId);
+    return { items: await searchAcademies(db, q), next: null };
+  });
 
-  router.addRoute(academyRoutes.getByInviteCode, allowSignedIn, ({ inviteCode }, { db }) =>
-    getAcademySummary(db, { inviteCode }),
-  );
+  router.addRoute(academyRoutes.getByInviteCode, allowSignedIn, async ({ inviteCode }, context) => {
+    await consumeAccountLimit(context, 'inviteLookup', context.caller.userId);
+    return getAcademySummary(context.db, { inviteCode });
+  });
 
   router.addWriteRoute(academyRoutes.update, allowAcademyChange, ({ id, ...changes }, { db }) =>
     updateAcademy(db, id, changes),
@@ -56,7 +64,7 @@ export function registerAcademyRoutes(router: Router): void {
     {
       // A request that the policy will refuse must not lock every member's diary first.
       listOtherUserIds: ({ id }, { db, caller }) =>
-        caller.roles[id] === 'owner' ? listMemberUserIds(db, id) : [],
+        canCloseAcademy(caller, id) ? listMemberUserIds(db, id) : [],
     },
   );
 }

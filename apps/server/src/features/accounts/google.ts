@@ -61,8 +61,9 @@ export function createIdTokenVerifier({ openIdProvider, settings }: Services) {
 /** Google verifies a third party's address only once, and it may have changed hands since. */
 function getAuthoritativeEmail(claims: GoogleClaims): string | undefined {
   const email = claims.email?.toLowerCase();
-  const isHostedByGoogle = email?.endsWith('@gmail.com') || !!claims.hd;
-  return claims.email_verified === true && isHostedByGoogle ? email : undefined;
+  const isGmail = email?.endsWith('@gmail.com') && claims.email_verified !== false;
+  const isWorkspace = !!claims.hd && claims.email_verified === true;
+  return isGmail || isWorkspace ? email : undefined;
 }
 
 /** Joins the account that has the same address, unless it belongs to another Google account. */

@@ -1,5 +1,6 @@
+import { createHash } from 'node:crypto';
 import { CODE_INTERVAL_SEC } from '@diario/core/api/accounts';
-import type { RateLimit } from '../../http/rate-limits';
+import { consumeRateLimits, type RateLimit } from '../../http/rate-limits';
 import type { PublicContext } from '../../http/router';
 import type { Services } from '../../services';
 import { computeKeyedHash } from './keyed-hash';
@@ -14,6 +15,10 @@ const LIMITS_PER_EMAIL = {
 
 /** High, because a whole academy or a carrier's NAT shares one IP address. */
 const LIMIT_PER_IP = { maxCount: 2_000, windowSec: HOUR_SEC };
+
+export const LIMITS_PER_ACCOUNT = {
+  inviteLookup: { maxCount: 300, windowSec: HOUR_SEC },
+};
 
 type LimitedAction = keyof typeof LIMITS_PER_EMAIL;
 
@@ -32,4 +37,15 @@ export function listLimits(
 ): RateLimit[] {
   const key = `${action}:ip:${computeKeyedHash(context, 'ip', context.request.ip)}`;
   return [getEmailLimit(context, action, email), { key, ...LIMIT_PER_IP }];
+}
+
+/** Counts one use of `action`, or throws a 429. It must not be called inside a transaction. */
+export function consumeAccountLimit(
+  services: Services,
+  action: keyof typeof LIMITS_PER_ACCOUNT,
+  userId: string,
+): Promise<void> {
+  // The counter can outlive the account, so it does not hold the id.
+  const key = `${action}:account:${createHash('sha256').update(userId).digest('base64url')}`;
+  return consumeRateLimits(services, [{ key, ...LIMITS_PER_ACCOUNT[action] }]);
 }

@@ -1,6 +1,7 @@
-import { MAX_BUDDIES, type Buddy, type buddyRoutes } from '@diario/core/api/buddies';
+import type { Buddy, buddyRoutes } from '@diario/core/api/buddies';
 import { createConflictError, createRuleError } from '@diario/core/api/errors';
 import type { InputOf } from '@diario/core/api/route';
+import { validateRowCount } from '../../db/row-limits';
 import type { WriteContext } from '../../http/router';
 import { hasBlocked } from '../moderation/blocks';
 import { isPair } from './pairs';
@@ -21,10 +22,7 @@ async function validateNewBuddy({ db, caller }: WriteContext, otherUserId: strin
       where('requesterId', '=', userId).or(where.and({ addresseeId: userId, status: 'accepted' })),
     )
     .executeTakeFirstOrThrow();
-  if (buddyCount >= MAX_BUDDIES) {
-    const message = `Você chegou ao limite de ${MAX_BUDDIES} parceiros e pedidos. Remova algum antes.`;
-    throw createRuleError('buddy_limit', message);
-  }
+  validateRowCount('buddy_limit', buddyCount + 1);
 }
 
 export async function answerRequest(

@@ -1,9 +1,9 @@
 import { classProgressRoutes, type OwnProgress } from '@diario/core/api/class-progress';
 import { findRequirement } from '@diario/core/rules/class-progress';
 import { sql } from 'kysely';
-import { allowOwnData } from '../../access/diary-access';
-import { allowStaff } from '../../access/roles';
+import { allowOwnAcademies, allowStaff } from '../../access/roles';
 import { buildJsonArray, queryJson } from '../../db/json-queries';
+import { enforceRowLimit } from '../../db/row-limits';
 import type { Database } from '../../db/schema';
 import type { CallerContext, Router } from '../../http/router';
 import { getAcademyCalendar } from '../attendance/academy-calendar';
@@ -43,9 +43,9 @@ export function registerClassProgressRoutes(router: Router): void {
     );
   });
 
-  router.addRoute(classProgressRoutes.listOwn, allowOwnData, async (_input, context) => {
+  router.addRoute(classProgressRoutes.listOwn, allowOwnAcademies, async (_input, context) => {
     const items: OwnProgress[] = [];
-    for (const academyId of Object.keys(context.caller.roles)) {
+    for (const academyId of context.grant) {
       items.push(...(await listOwnProgress(context, academyId)));
     }
     return { items, next: null };
@@ -65,6 +65,11 @@ export function registerClassProgressRoutes(router: Router): void {
           conflict.columns(['academyId', 'discipline', 'belt']).doUpdateSet(counts),
         )
         .execute();
+      await enforceRowLimit(
+        db,
+        'requirement_limit',
+        sql`select from belt_requirements where "academyId" = ${input.academyId}`,
+      );
     } else {
       await db
         .deleteFrom('belt_requirements')

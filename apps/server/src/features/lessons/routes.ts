@@ -1,8 +1,9 @@
 import { lessonRoutes } from '@diario/core/api/lessons';
 import { sql } from 'kysely';
 import { allowLessonCreation, allowLessonDeletion } from '../../access/lesson-access';
-import { allowOwnAcademies } from '../../access/wall-access';
+import { allowOwnAcademies } from '../../access/roles';
 import { queryJsonList } from '../../db/json-queries';
+import { enforceRowLimit } from '../../db/row-limits';
 import type { Router } from '../../http/router';
 import type { DiaryTransaction } from '../sync/diary-transaction';
 import { buildPostJson, isPostVisible } from '../wall/post-sql';
@@ -51,7 +52,7 @@ export function registerLessonRoutes(router: Router): void {
     const { db, grant: academyId } = context;
     const { techniqueId, ...lesson } = input;
     const postId = await postTechnique(context, techniqueId, academyId);
-    return db
+    const stored = await db
       .insertInto('lessons')
       .values({ ...lesson, academyId, postId })
       .onConflict((conflict) =>
@@ -60,6 +61,12 @@ export function registerLessonRoutes(router: Router): void {
       )
       .returningAll()
       .executeTakeFirstOrThrow();
+    await enforceRowLimit(
+      db,
+      'lesson_limit',
+      sql`select from lessons where "academyId" = ${academyId} and "localDate" = ${input.localDate}`,
+    );
+    return stored;
   });
 
   router.addWriteRoute(lessonRoutes.remove, allowLessonDeletion, async (_input, context) => {

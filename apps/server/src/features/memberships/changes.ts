@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 import { releaseOwnership } from '../academies/ownership';
 import { getAcademySummary } from '../academies/queries';
 import type { DiaryTransaction } from '../sync/diary-transaction';
+import { enforceAcademyLimit, enforceMemberLimit } from './limits';
 import { findMembership } from './queries';
 import { withdrawWallSources } from './wall-sources';
 
@@ -24,12 +25,20 @@ export async function requestMembership(
   if (existing && existing.status !== 'removed') return existing;
 
   const request = { role: 'student', status: 'pending', joinedAt: savedAt } as const;
+  const membership = {
+    id: existing?.id ?? id,
+    academyId: academy.id,
+    userId,
+    isRoster: false,
+    ...request,
+  };
   if (existing) {
     await db.updateTable('memberships').set(request).where('id', '=', existing.id).execute();
-    return { ...existing, ...request };
+  } else {
+    await db.insertInto('memberships').values(membership).execute();
   }
-  const membership = { id, academyId: academy.id, userId, isRoster: false, ...request };
-  await db.insertInto('memberships').values(membership).execute();
+  await enforceAcademyLimit(db, userId);
+  await enforceMemberLimit(db, academy.id);
   return membership;
 }
 

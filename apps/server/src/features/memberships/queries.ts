@@ -36,8 +36,12 @@ export async function listUserIds(db: Database, membershipIds: string[]): Promis
   return rows.map((row) => row.userId);
 }
 
-export async function listOwnMemberships(db: Database, userId: string): Promise<OwnMembership[]> {
-  const isStaff = sql`m.status = 'active' and m.role <> 'student'`;
+export async function listOwnMemberships(
+  db: Database,
+  userId: string,
+  staffAcademyIds: string[],
+): Promise<OwnMembership[]> {
+  const isStaff = sql`a.id = any(${staffAcademyIds})`;
   const { rows } = await sql<OwnMembership>`
     select m.id, m."academyId", m."userId", m.role, m.status, m."joinedAt", m."isRoster",
       json_strip_nulls(json_build_object(

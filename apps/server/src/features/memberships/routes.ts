@@ -1,27 +1,29 @@
-import { isStaffRole, membershipRoutes } from '@diario/core/api/memberships';
+import { membershipRoutes } from '@diario/core/api/memberships';
 import {
   allowApprovals,
   allowAvatarViewers,
   allowMembershipChange,
-  allowOwnOrMembers,
+  allowMembershipList,
 } from '../../access/academy-access';
 import { allowOwnData } from '../../access/diary-access';
-import type { Router } from '../../http/router';
+import { runWrite, type Router } from '../../http/router';
+import { consumeAccountLimit } from '../accounts/limits';
 import { approveMemberships, changeMembership, requestMembership } from './changes';
 import { listMembers, listOwnMemberships, listUserIds } from './queries';
 
 export function registerMembershipRoutes(router: Router): void {
-  router.addWriteRoute(membershipRoutes.request, allowOwnData, (input, context) =>
-    requestMembership(context, input),
-  );
+  router.addRoute(membershipRoutes.request, allowOwnData, async (input, context) => {
+    if (input.inviteCode) await consumeAccountLimit(context, 'inviteLookup', context.caller.userId);
+    return runWrite(context, (transaction) => requestMembership(transaction, input));
+  });
 
   router.addRoute(
     membershipRoutes.list,
-    allowOwnOrMembers,
-    async ({ academyId }, { db, caller, grant: role }) =>
+    allowMembershipList,
+    async ({ academyId }, { db, caller, grant: staffAcademyIds }) =>
       academyId
-        ? listMembers(db, academyId, isStaffRole(role))
-        : { items: await listOwnMemberships(db, caller.userId), next: null },
+        ? listMembers(db, academyId, staffAcademyIds.includes(academyId))
+        : { items: await listOwnMemberships(db, caller.userId, staffAcademyIds), next: null },
   );
 
   // Locking a member's diary also advances its cursor, so their devices refetch at the next pull.

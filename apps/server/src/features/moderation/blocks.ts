@@ -1,4 +1,6 @@
 import { createRuleError } from '@diario/core/api/errors';
+import { sql } from 'kysely';
+import { enforceRowLimit } from '../../db/row-limits';
 import type { Database } from '../../db/schema';
 import { isPair } from '../buddies/pairs';
 
@@ -25,6 +27,7 @@ export async function blockUser(db: Database, userId: string, blockedUserId: str
     .values({ userId, blockedUserId })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
+  await enforceRowLimit(db, 'block_limit', sql`select from blocks where "userId" = ${userId}`);
   await db
     .deleteFrom('buddies')
     .where(isPair(userId, blockedUserId))

@@ -1,8 +1,7 @@
 import { markRoutes } from '@diario/core/api/marks';
 import { addDays, assertNotInFuture, getWorldDateRange } from '@diario/core/rules/dates';
 import { sql } from 'kysely';
-import { allowOwnData } from '../../access/diary-access';
-import { allowStaff } from '../../access/roles';
+import { allowOwnAcademies, allowStaff } from '../../access/roles';
 import { allowMarkCreate, allowMarkDelete } from '../../access/roll-call-access';
 import type { Router } from '../../http/router';
 import { getAcademyCalendar } from '../attendance/academy-calendar';
@@ -25,13 +24,14 @@ export function registerRollCallRoutes(router: Router): void {
     return { items, next: null };
   });
 
-  router.addRoute(markRoutes.listOwn, allowOwnData, async (_input, { db, caller, now }) => {
+  router.addRoute(markRoutes.listOwn, allowOwnAcademies, async (_input, context) => {
+    const { db, caller, now, grant: academyIds } = context;
     const items = await db
       .selectFrom('marks')
       .innerJoin('sessions', 'sessions.id', 'marks.sessionId')
       .select([...MARK_COLUMNS, 'marks.discipline', 'startTime', 'durationMin', 'level'])
       .where('userId', '=', caller.userId)
-      .where('marks.academyId', '=', sql<string>`any(${Object.keys(caller.roles)})`)
+      .where('marks.academyId', '=', sql<string>`any(${academyIds})`)
       .where('localDate', '>=', addDays(getWorldDateRange(now).from, -OWN_MARK_WINDOW_DAYS))
       .orderBy('localDate', 'desc')
       .orderBy('startTime', 'desc')

@@ -5,6 +5,7 @@ import type { InputOf } from '@diario/core/api/route';
 import { sql } from 'kysely';
 import type { Database } from '../../db/schema';
 import { insertUser } from '../accounts/users';
+import { enforceMemberLimit } from '../memberships/limits';
 import type { DiaryTransaction } from '../sync/diary-transaction';
 import { resolveStudentId } from './merged-ids';
 
@@ -69,4 +70,5 @@ export async function insertRosterEntry(
       isRoster: true,
     })
     .execute();
+  await enforceMemberLimit(db, academyId);
 }

@@ -23,7 +23,7 @@ export class LockedDiary implements RowContext {
     readonly userId: string,
     readonly savedAt: Timestamp,
     /** Already stored in the counter row by the statement that took the lock. */
-    private readonly firstVersion: number,
+    readonly firstVersion: number,
     private nextVersion = firstVersion,
   ) {
     this.genericDb = toGenericDatabase(db);

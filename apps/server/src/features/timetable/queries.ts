@@ -1,11 +1,10 @@
-import { createConflictError, createDeletedError, createRuleError } from '@diario/core/api/errors';
+import { createConflictError, createDeletedError } from '@diario/core/api/errors';
 import type { Session } from '@diario/core/api/timetable';
 import { addDays, getWorldDateRange } from '@diario/core/rules/dates';
-import { formatNumber } from '@diario/core/rules/format';
 import { sql } from 'kysely';
+import { validateRowCount } from '../../db/row-limits';
 import type { Database } from '../../db/schema';
 
-const MAX_SESSIONS_PER_ACADEMY = 1_000;
 const ONE_OFF_LISTING_DAYS = 366;
 
 const COLUMNS = [
@@ -59,10 +58,7 @@ export async function insertSession(
   if (stored.academyId !== academyId) throw createConflictError();
   if (deletedAt) throw createDeletedError();
 
-  if ((await listSessions(context, [academyId])).length > MAX_SESSIONS_PER_ACADEMY) {
-    const maxCount = formatNumber(MAX_SESSIONS_PER_ACADEMY);
-    throw createRuleError('session_limit', `O limite é de ${maxCount} aulas. Exclua alguma antes.`);
-  }
+  validateRowCount('session_limit', (await listSessions(context, [academyId])).length);
   return stored;
 }
 

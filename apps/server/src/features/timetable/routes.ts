@@ -7,9 +7,8 @@ import {
   type LocalDate,
 } from '@diario/core/rules/dates';
 import { isScheduledOn } from '@diario/core/rules/timetable';
-import { allowOwnOrMembers } from '../../access/academy-access';
 import { allowStaff } from '../../access/roles';
-import { allowSessionChange } from '../../access/timetable-access';
+import { allowSessionChange, allowSessionList } from '../../access/timetable-access';
 import type { Router } from '../../http/router';
 import { insertSession, listSessions, updateSession } from './queries';
 
@@ -32,10 +31,10 @@ function validateCancellation(session: Session, date: LocalDate, now: Date): voi
 }
 
 export function registerTimetableRoutes(router: Router): void {
-  router.addRoute(sessionRoutes.list, allowOwnOrMembers, async ({ academyId }, context) => {
-    const academyIds = academyId ? [academyId] : Object.keys(context.caller.roles);
-    return { items: await listSessions(context, academyIds), next: null };
-  });
+  router.addRoute(sessionRoutes.list, allowSessionList, async (_input, context) => ({
+    items: await listSessions(context, context.grant),
+    next: null,
+  }));
 
   router.addWriteRoute(sessionRoutes.create, allowStaff, ({ academyId, ...fields }, context) =>
     insertSession(context, academyId, { ...fields, weekday: resolveWeekday(fields) }),

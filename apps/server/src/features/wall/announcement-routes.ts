@@ -1,7 +1,7 @@
 import { announcementRoutes } from '@diario/core/api/announcements';
 import { addDays, getWorldDateRange } from '@diario/core/rules/dates';
 import { sql } from 'kysely';
-import { allowOwnAcademies } from '../../access/wall-access';
+import { allowOwnAcademies } from '../../access/roles';
 import { queryJsonList } from '../../db/json-queries';
 import type { Router } from '../../http/router';
 import { POST_PAGE_SIZE } from './post-pages';

@@ -43,7 +43,10 @@ export function registerWallRoutes(router: Router): void {
     const pinned = input.kind === 'announcement' && input.pinned;
     await insertPost(context, { ...input, targetUserId, pinned });
     const post = await findPost(db, input.id);
-    if (post?.authorId !== caller.userId) throw createConflictError();
+    // A repeated id returns the stored post, which may be on a wall that its author has left.
+    if (post?.authorId !== caller.userId || post.academyId !== input.academyId) {
+      throw createConflictError();
+    }
     if (post.pinned) await unpinExcessPosts(db, post);
     return queryPost(post, context);
   });

@@ -18,14 +18,12 @@ export const MAX_SOCKETS_PER_ACCOUNT = 20;
 export const AUTHENTICATION_TIMEOUT_MS = 5_000;
 export const HEARTBEAT_INTERVAL_MS = 30_000;
 
-const firstMessageSchema = object({ token: string().default('') })
-  .json()
-  .required();
+const firstMessageSchema = object({ token: string() }).strict().required();
 
 const decodeToken: (token: string) => { sub: string; exp: number } = createDecoder();
 
 function getCloseCode(error: unknown): number {
-  if (ValidationError.isError(error)) return CLOSE_CODES.unreadable;
+  if (error instanceof SyntaxError || ValidationError.isError(error)) return CLOSE_CODES.unreadable;
   if (hasStatus(error, 401)) return CLOSE_CODES.unauthorized;
   return hasStatus(error, 403) ? CLOSE_CODES.forbidden : CLOSE_CODES.reconnect;
 }
@@ -67,7 +65,7 @@ export function registerWallSocket({ app, services }: Router): void {
   async function handleFirstMessage(socket: WebSocket, params: unknown, message: Buffer) {
     try {
       const { id: academyId } = idSchema.validateSync(params);
-      const { token } = firstMessageSchema.validateSync(message.toString());
+      const { token = '' } = firstMessageSchema.validateSync(JSON.parse(message.toString()));
       await subscribeSocket(services, hub, { socket, academyId, token });
     } catch (error) {
       const code = getCloseCode(error);
