@@ -3,10 +3,7 @@ import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { request } from 'node:http';
 import { join } from 'node:path';
 import { MEGABYTE } from '@diario/core/rules/media-text';
-import {
-  createUploadLimiter,
-  MAX_UPLOADS_PER_USER,
-} from '@diario/server/features/media/upload-limiter';
+import { createUploadLimiter, MAX_UPLOADS_PER_USER } from '@diario/server/http/upload-limiter';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { createTechniqueOwner, uploadMedia } from '../support/media-api';
 import {
@@ -164,4 +161,12 @@ describe('storage failures', () => {
     expect((await owner.upload('photo', photo)).status).toBe(503);
     expect(await owner.listMedia()).toEqual([]);
   });
+});
+
+test('an upload repeated with its idempotency key answers 200 after its technique is deleted', async () => {
+  const options = { id: crypto.randomUUID(), headers: { 'idempotency-key': crypto.randomUUID() } };
+  await owner.upload('video', video, options);
+  await owner.delete(`/techniques/${owner.techniqueId}`);
+
+  expect((await owner.upload('video', video, options)).status).toBe(200);
 });

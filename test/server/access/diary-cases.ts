@@ -6,7 +6,7 @@ import {
   buildNoteInput,
   buildTechniqueInput,
 } from '../../support/inputs';
-import { PHOTO } from './support/fixture';
+import { buildCsv, PHOTO } from './support/fixture';
 import {
   ACCOUNTS,
   allowOnly,
@@ -77,5 +77,17 @@ export function listMediaCases({ privateVideo, sharedPhoto }) {
     ['GET /media', wallViewers, { path: sharedPhoto.path }, { signedPath: sharedPhoto.path }],
     ['GET /media/address', AUTHOR_ONLY, { path }],
     ['GET /media/address', wallViewers, { path: sharedPhoto.path }],
+  ];
+}
+
+export function listTransferCases({ pastImport }) {
+  const upload = { file: buildCsv('Rola leve') };
+  return [
+    ['POST /imports', SIGNED_IN, { timeZone: '', discipline: '', dryRun: '' }, upload],
+    ['GET /imports', SIGNED_IN],
+    ['DELETE /imports/:id', AUTHOR_ONLY, { id: pastImport.id }],
+    ['GET /export', SIGNED_IN],
+    ['GET /export', SIGNED_IN, {}, { signedPath: '/export' }],
+    ['GET /export/signature', SIGNED_IN],
   ];
 }

@@ -9,9 +9,10 @@ import {
   type DiaryTransaction,
 } from '../features/sync/diary-transaction';
 import type { Services } from '../services';
-import { DOWNLOAD_STALL_TIMEOUT_MS, UploadLimiter } from './connection-limits';
+import { DOWNLOAD_STALL_TIMEOUT_MS } from './connection-limits';
 import { JsonText } from './json-text';
 import { readBearerToken, readIdempotencyKey, readInput } from './request-input';
+import { createUploadLimiter } from './upload-limiter';
 
 export interface PublicContext extends Services {
   now: Date;
@@ -63,10 +64,22 @@ export function runWrite<Result>(
   );
 }
 
+/** A repeated upload must succeed even where its checks, which precede the lock, would now fail. */
+async function assertNotReplayed({ db, caller, request }: CallerContext): Promise<void> {
+  const idempotencyKey = readIdempotencyKey(request);
+  if (!idempotencyKey) return;
+  const write = await db
+    .selectFrom('diary_writes')
+    .select('version')
+    .where((where) => where.and({ userId: caller.userId, idempotencyKey }))
+    .executeTakeFirst();
+  if (write) throw new ReplayedWriteError();
+}
+
 /** Binds route declarations to handlers, in this order: token, schema, idempotency key, policy. */
 export class Router {
   readonly routes = new Map<RouteId, Route>();
-  private readonly uploadLimiter = new UploadLimiter();
+  private readonly runUpload = createUploadLimiter();
 
   constructor(
     readonly app: FastifyInstance,
@@ -117,7 +130,8 @@ export class Router {
       const runHandler = () => handle(input, { ...context, caller });
       try {
         if (!route.hasFileBody) return await runHandler();
-        return await this.uploadLimiter.runUpload(caller.userId, runHandler);
+        await assertNotReplayed({ ...context, caller });
+        return await this.runUpload(caller.userId, runHandler);
       } catch (error) {
         if (!(error instanceof ReplayedWriteError)) throw error;
         context.reply.code(200);

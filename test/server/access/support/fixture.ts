@@ -31,12 +31,25 @@ export const PRIVATE_TEXT = 'private-marker';
 export const SHARED_TEXT = 'shared-marker';
 export const PHOTO = await createPortraitPhoto();
 
+export function buildCsv(note) {
+  return `Data,Modalidade,Duração,Notas\n05/01/2026,Jiu-Jitsu,90,${note}\n`;
+}
+
 function createRow(user, path, fields) {
   return requireSuccess(user.post(path, { id: crypto.randomUUID(), ...fields }));
 }
 
 function buildTechniqueText(text) {
   return { name: text, position: text, tags: [text], description: text };
+}
+
+async function importCheckIn(server, { token }) {
+  const response = await fetch(`${server.url}/imports`, {
+    method: 'POST',
+    headers: { authorization: `Bearer ${token}` },
+    body: buildCsv(PRIVATE_TEXT),
+  });
+  return requireSuccess({ status: response.status, body: await response.json() });
 }
 
 async function createAuthorDiary(server, academy, author, session) {
@@ -72,6 +85,7 @@ async function createAuthorDiary(server, academy, author, session) {
     note: await createNote(technique.id),
     privateVideo: await addMedia(technique.id, 'video', readFixture('video-30s.mp4')),
     sharedPhoto: await addMedia(techniquePost.refId, 'photo', PHOTO),
+    pastImport: await importCheckIn(server, author),
     ownGrading: await createRow(author, '/gradings', buildGradingInput()),
     checkIn: await addLinkedCheckIn(academy, author, TODAY, { ...classFields, note: PRIVATE_TEXT }),
     checkInPost: await postCheckIn(author, academy, { ...classFields, note: SHARED_TEXT }),

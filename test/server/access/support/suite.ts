@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { request } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 import { buildRequest } from '@diario/core/api/http-client';
-import { createSignedAddress } from '@diario/server/features/media/signed-address';
+import { createSignature } from '@diario/server/features/media/signed-address';
 import { setUpServer } from '../../../support/server-fixture';
 import * as academyCases from '../academy-cases';
 import * as diaryCases from '../diary-cases';
@@ -35,10 +35,7 @@ export async function setUpAccessSuite() {
   function signPath({ token }, path) {
     if (!token) return 'forged';
     const signInId = server.services.tokens.verifyToken(token, server.clock.now());
-    return new URL(
-      createSignedAddress(server.services, signInId, path),
-      server.url,
-    ).searchParams.get('signature');
+    return createSignature(server.services, signInId, path);
   }
 
   function buildCaseRequest({ route, input, file, headers, signedPath }, actorName) {

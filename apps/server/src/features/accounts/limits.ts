@@ -17,6 +17,7 @@ const LIMITS_PER_EMAIL = {
 const LIMIT_PER_IP = { maxCount: 2_000, windowSec: HOUR_SEC };
 
 export const LIMITS_PER_ACCOUNT = {
+  export: { maxCount: 60, windowSec: HOUR_SEC },
   inviteLookup: { maxCount: 300, windowSec: HOUR_SEC },
 };
 

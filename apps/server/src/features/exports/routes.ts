@@ -3,6 +3,7 @@ import { DEFAULT_TIME_ZONE, toLocalDateInZone } from '@diario/core/rules/dates';
 import { allowOwnData } from '../../access/diary-access';
 import { readBearerToken } from '../../http/request-input';
 import type { Router } from '../../http/router';
+import { consumeAccountLimit } from '../accounts/limits';
 import { authenticateToken } from '../accounts/sign-ins';
 import { authenticateSignature, createSignature } from '../media/signed-address';
 import { readSnapshot } from './snapshot';
@@ -21,6 +22,7 @@ export function registerExportRoutes(router: Router): void {
     const { userId } = signature
       ? await authenticateSignature(context, SIGNED_PATH, signature)
       : await authenticateToken(context, readBearerToken(request));
+    await consumeAccountLimit(context, 'export', userId);
     const snapshot = await readSnapshot(db, userId);
     const fileName = buildArchiveFileName(toLocalDateInZone(now, DEFAULT_TIME_ZONE));
     reply

@@ -14,7 +14,6 @@ import { addMedia, addPoster } from './add-media';
 import { deletePendingFiles } from './cleanup';
 import { sendFile } from './send-file';
 import { authenticateSignature, createSignedAddress } from './signed-address';
-import { createUploadLimiter } from './upload-limiter';
 
 /** Any DELETE may remove `media` rows by cascade, so each one clears their files before it replies. */
 function registerFileDeletionHook({ app, services }: Router): void {
@@ -31,26 +30,23 @@ function registerFileDeletionHook({ app, services }: Router): void {
 
 export function registerMediaRoutes(router: Router): void {
   registerFileDeletionHook(router);
-  const runUpload = createUploadLimiter();
 
   router.addRoute(mediaRoutes.upload, allowTechniqueOwner, async (input, context) => {
     const { request, caller } = context;
     const { kind, sizebytes } = request.headers;
-    const upload = {
+    const media = await addMedia(context, {
       ...input,
       ...parseInput(uploadHeadersSchema, { kind, sizeBytes: sizebytes }),
       userId: caller.userId,
       body: request.raw,
       idempotencyKey: readIdempotencyKey(request),
-    };
-    const media = await runUpload(caller.userId, () => addMedia(context, upload));
+    });
     return { path: media.storagePath, sizeBytes: media.sizeBytes };
   });
 
   router.addRoute(mediaRoutes.uploadPoster, allowTechniqueOwner, async (input, context) => {
     const { request, caller } = context;
-    const upload = { ...input, userId: caller.userId, body: request.raw };
-    await runUpload(caller.userId, () => addPoster(context, upload));
+    await addPoster(context, { ...input, userId: caller.userId, body: request.raw });
     return {};
   });
 
