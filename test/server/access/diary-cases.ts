@@ -91,3 +91,26 @@ export function listTransferCases({ pastImport }) {
     ['GET /export/signature', SIGNED_IN],
   ];
 }
+
+export function listRecoveryCases({
+  actors,
+  discipline,
+  ownGrading,
+  confirmedGrading,
+  checkIn,
+  technique,
+  note,
+}) {
+  const editTimes = { displayName: 1, baselineBelt: 1, degree: 1, name: 1, text: 1, localDate: 1 };
+  return [
+    ['POST /sync/cancellations', SIGNED_IN, { key: crypto.randomUUID() }],
+    ['PUT /sync/profiles/:id', SIGNED_IN, { ...PROFILE, id: actors.author.id, editTimes }],
+    ['PUT /sync/disciplines/:id', AUTHOR_ID_ONLY, { ...discipline, editTimes }],
+    ['PUT /sync/gradings/:id', AUTHOR_ID_ONLY, { ...ownGrading, editTimes }],
+    ['PUT /sync/gradings/:id', AUTHOR_ID_ONLY, confirmedGrading],
+    ['PUT /sync/checkins/:id', AUTHOR_ID_ONLY, { ...checkIn, editTimes }],
+    ['PUT /sync/techniques/:id', AUTHOR_ID_ONLY, { ...technique, editTimes }],
+    ['PUT /sync/notes/:id', AUTHOR_ONLY, { ...note, editTimes }],
+    ['DELETE /sync/:table/:id', SIGNED_IN, { table: 'techniques', id: technique.id }],
+  ];
+}

@@ -71,7 +71,7 @@ async function assertNotReplayed({ db, caller, request }: CallerContext): Promis
   const write = await db
     .selectFrom('diary_writes')
     .select('version')
-    .where((where) => where.and({ userId: caller.userId, idempotencyKey }))
+    .where((where) => where.and({ userId: caller.userId, idempotencyKey, isCancelled: false }))
     .executeTakeFirst();
   if (write) throw new ReplayedWriteError();
 }
