@@ -1,7 +1,7 @@
 import { createAcademy } from '../support/academies';
 import { requireSuccess } from '../support/api-client';
+import { clickButton } from '../support/page-controls';
 import { expect, test } from './fixtures';
-import { clickButton } from './page-actions';
 
 test("acceptance check 7: an approved student sees the academy's wall", async ({
   server,

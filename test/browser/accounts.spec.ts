@@ -3,11 +3,8 @@ import { createEmail, PASSWORD, readMailedCode, signUp } from '../support/accoun
 import { requireSuccess } from '../support/api-client';
 import { listTablesContaining } from '../support/database-scan';
 import { buildDisciplineInput } from '../support/inputs';
+import { getButton } from '../support/page-controls';
 import { expect, test } from './fixtures';
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function openGooglePopup(page, buttonName = 'Continuar com o Google') {
   const pendingPopup = page.waitForEvent('popup');

@@ -2,8 +2,9 @@ import { requireSuccess } from '../support/api-client';
 import { buildTechniqueInput } from '../support/inputs';
 import { uploadMedia } from '../support/media-api';
 import { createPortraitPhoto } from '../support/media-files';
+import { clickButtons } from '../support/page-controls';
 import { connectBuddies } from '../support/wall';
-import { clickButtons, expect, test } from './wall-fixtures';
+import { expect, test } from './wall-fixtures';
 
 test('two members become buddies', async ({ openPath, ana, bruno }) => {
   const anaPage = await openPath(ana, '/perfil');

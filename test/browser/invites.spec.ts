@@ -1,7 +1,7 @@
 import { createAcademy } from '../support/academies';
 import { createEmail, PASSWORD, readMailedCode } from '../support/accounts';
+import { clickButton } from '../support/page-controls';
 import { expect, test } from './fixtures';
-import { clickButton } from './page-actions';
 
 test('an invite survives sign-up, a restart and onboarding, and ends in the request', async ({
   server,

@@ -1,8 +1,9 @@
 import { requireSuccess } from '../support/api-client';
 import { addMark } from '../support/attendance';
 import { buildCheckInInput, buildTechniqueInput, TODAY } from '../support/inputs';
+import { clickButtons, getButton } from '../support/page-controls';
 import { listPosts } from '../support/wall';
-import { clickButtons, expect, getButton, test } from './wall-fixtures';
+import { expect, test } from './wall-fixtures';
 
 function buildLessonPath(session) {
   return `/painel/tecnica-da-aula?sessionId=${session.id}&localDate=${TODAY}`;

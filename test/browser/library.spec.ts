@@ -1,10 +1,7 @@
 import { requireSuccess } from '../support/api-client';
 import { buildTechniqueInput } from '../support/inputs';
+import { clickButton } from '../support/page-controls';
 import { expect, test } from './fixtures';
-
-function clickButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 test('a technique and a note written offline reach a second device', async ({
   server,

@@ -1,6 +1,7 @@
 import { findChromium } from '../support/browser';
 import { createTechniqueOwner } from '../support/media-api';
 import { createPortraitPhoto, listFiles, readFixture } from '../support/media-files';
+import { getButton } from '../support/page-controls';
 import { expect, test } from './fixtures';
 
 // Chromium's headless shell supports getUserMedia only with the second flag.
@@ -16,10 +17,6 @@ test.use({
 const EDITOR = { path: '/tecnica/nova' };
 const photo = await createPortraitPhoto({ width: 600, height: 800 });
 const video = readFixture('video-30s.mp4');
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function pickFromGallery(page, bytesByName) {
   const pendingChooser = page.waitForEvent('filechooser');

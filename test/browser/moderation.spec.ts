@@ -1,6 +1,7 @@
 import { UNDO_WINDOW_MS } from '@diario/core/sync/queued-write';
+import { clickButtons } from '../support/page-controls';
 import { postAnnouncement, postComment, postTechnique } from '../support/wall';
-import { clickButtons, expect, test } from './wall-fixtures';
+import { expect, test } from './wall-fixtures';
 
 test('staff delete a reported comment', async ({ openPath, academy, ana, bruno }) => {
   const post = await postAnnouncement(academy);

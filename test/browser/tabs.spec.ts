@@ -1,5 +1,6 @@
 import { requireSuccess } from '../support/api-client';
 import { buildDisciplineInput } from '../support/inputs';
+import { clickButton } from '../support/page-controls';
 import { expect, test } from './fixtures';
 
 async function openTwoTabs(server, openApp) {
@@ -14,8 +15,8 @@ async function openTwoTabs(server, openApp) {
 }
 
 async function saveCheckIn(page) {
-  await page.getByRole('button', { name: 'Check-in', exact: true }).click();
-  await page.getByRole('button', { name: 'Salvar', exact: true }).click();
+  await clickButton(page, 'Check-in');
+  await clickButton(page, 'Salvar');
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 

@@ -1,7 +1,7 @@
 import { createAcademy } from '../support/academies';
 import { NOW } from '../support/inputs';
+import { clickButton } from '../support/page-controls';
 import { expect, test as base } from './fixtures';
-import { clickButton } from './page-actions';
 
 const test = base.extend({
   async academy({ server }, use) {

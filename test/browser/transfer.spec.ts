@@ -5,9 +5,9 @@ import { requireSuccess } from '../support/api-client';
 import { buildCheckInInput, buildNoteInput, buildTechniqueInput, NOW } from '../support/inputs';
 import { createTechniqueOwner } from '../support/media-api';
 import { createPortraitPhoto } from '../support/media-files';
+import { clickButton } from '../support/page-controls';
 import { downloadExport, pullRows, unpackZip } from '../support/transfer';
 import { expect, test } from './fixtures';
-import { clickButton } from './page-actions';
 
 async function chooseFile(page, name, content) {
   const fileChooser = page.waitForEvent('filechooser');

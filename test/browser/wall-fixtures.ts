@@ -14,12 +14,3 @@ export const test = base.extend({
   bruno: async ({ academy }, use) => use(await academy.addMember('Bruno Nunes')),
   openPath: ({ openApp }, use) => use((user, path) => openApp(user, { path, time: NOW })),
 });
-
-export function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-/** Clicks the buttons one after another. */
-export async function clickButtons(page, ...names) {
-  for (const name of names) await getButton(page, name).click();
-}

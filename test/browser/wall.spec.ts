@@ -1,7 +1,8 @@
 import { UNDO_WINDOW_MS } from '@diario/core/sync/queued-write';
 import { buildDisciplineInput } from '../support/inputs';
+import { clickButtons, getButton } from '../support/page-controls';
 import { listPosts, postAnnouncement, postCheckIn, postTechnique } from '../support/wall';
-import { clickButtons, expect, getButton, test } from './wall-fixtures';
+import { expect, test } from './wall-fixtures';
 
 test('acceptance check 8: a private check-in makes no post', async ({
   openPath,

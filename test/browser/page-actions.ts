@@ -1,3 +1,0 @@
-export function clickButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
