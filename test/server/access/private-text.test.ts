@@ -1,9 +1,8 @@
-import { text } from 'node:stream/consumers';
 import { expect, test } from 'vitest';
-import yauzl from 'yauzl';
 import { requireSuccess } from '../../support/api-client';
 import { addLinkedCheckIn } from '../../support/attendance';
 import { buildNoteInput, TODAY } from '../../support/inputs';
+import { unpackZip } from '../../support/transfer';
 import { postAnnouncement, postCheckIn, postComment, postPraise } from '../../support/wall';
 import { subscribeToWall } from '../../support/wall-socket';
 import { PRIVATE_TEXT, SHARED_TEXT } from './support/fixture';
@@ -16,14 +15,9 @@ const { author } = actors;
 
 /** The headers and the body. A ZIP, such as a spreadsheet or an export, is unpacked. */
 async function readReplyText({ headers, body }) {
-  const parts = [JSON.stringify(headers), body.toString()];
-  if (body.toString('latin1', 0, 2) === 'PK') {
-    const archive = await yauzl.fromBufferPromise(body);
-    for await (const entry of archive.eachEntry()) {
-      parts.push(await text(await archive.openReadStreamPromise(entry)));
-    }
-  }
-  return parts.join('\n');
+  const isZip = body.toString('latin1', 0, 2) === 'PK';
+  const files = isZip ? Object.values(await unpackZip(body)) : [];
+  return [JSON.stringify(headers), body, ...files].join('\n');
 }
 
 async function collectReplies() {

@@ -16,6 +16,7 @@ import {
 } from '../../../support/inputs';
 import { uploadMedia } from '../../../support/media-api';
 import { createPortraitPhoto, readFixture } from '../../../support/media-files';
+import { sendImport } from '../../../support/transfer';
 import {
   connectBuddies,
   postAnnouncement,
@@ -41,15 +42,6 @@ function createRow(user, path, fields) {
 
 function buildTechniqueText(text) {
   return { name: text, position: text, tags: [text], description: text };
-}
-
-async function importCheckIn(server, { token }) {
-  const response = await fetch(`${server.url}/imports`, {
-    method: 'POST',
-    headers: { authorization: `Bearer ${token}` },
-    body: buildCsv(PRIVATE_TEXT),
-  });
-  return requireSuccess({ status: response.status, body: await response.json() });
 }
 
 async function createAuthorDiary(server, academy, author, session) {
@@ -85,7 +77,7 @@ async function createAuthorDiary(server, academy, author, session) {
     note: await createNote(technique.id),
     privateVideo: await addMedia(technique.id, 'video', readFixture('video-30s.mp4')),
     sharedPhoto: await addMedia(techniquePost.refId, 'photo', PHOTO),
-    pastImport: await importCheckIn(server, author),
+    pastImport: await requireSuccess(sendImport(server.url, author, buildCsv(PRIVATE_TEXT))),
     ownGrading: await createRow(author, '/gradings', buildGradingInput()),
     checkIn: await addLinkedCheckIn(academy, author, TODAY, { ...classFields, note: PRIVATE_TEXT }),
     checkInPost: await postCheckIn(author, academy, { ...classFields, note: SHARED_TEXT }),
