@@ -10,6 +10,7 @@ const PAPER = '#F6F3EC';
 /** `markScale` is the mark's share of the width. Launchers crop adaptive and maskable icons. */
 const ICONS = [
   { path: 'assets/icon.png', size: 1024, background: INDIGO },
+  { path: 'assets/icon-dark.png', size: 1024, color: LIGHT_INDIGO },
   { path: 'assets/adaptive-icon.png', size: 1024, markScale: 0.52 },
   { path: 'assets/splash-light.png', size: 1024, markScale: 1, color: INDIGO },
   { path: 'assets/splash-dark.png', size: 1024, markScale: 1, color: LIGHT_INDIGO },

@@ -1,6 +1,7 @@
 import { scheduleCleanup } from './cleanup';
 import { registerAccountRoutes } from './features/accounts/routes';
 import { registerAcademyRoutes } from './features/academies/routes';
+import { registerAppLinkRoutes } from './features/app-links/routes';
 import { registerAttendanceRoutes } from './features/attendance/routes';
 import { registerBeltRoutes } from './features/belts/routes';
 import { registerBuddyRoutes } from './features/buddies/routes';
@@ -39,6 +40,7 @@ export function createServer(services: Services, webDirectory?: string) {
   const router = new Router(app, services);
   registerAccountRoutes(router);
   registerAcademyRoutes(router);
+  registerAppLinkRoutes(router);
   registerAttendanceRoutes(router);
   registerBeltRoutes(router);
   registerBuddyRoutes(router);

@@ -23,6 +23,12 @@ function defineIntegerSetting(defaultValue: number, min: number, max: number) {
     .default(defaultValue);
 }
 
+function defineListSetting(itemSchema = string()) {
+  return array(itemSchema.required())
+    .transform((_, text: string) => text.split(/[\s,]+/).filter(Boolean))
+    .default([]);
+}
+
 const settingsSchema = object({
   DATABASE_URL: defineUrlSetting('postgres', 'postgresql'),
   DATABASE_POOL_SIZE: defineIntegerSetting(10, 2, 1_000),
@@ -40,9 +46,20 @@ const settingsSchema = object({
   UPLOAD_STALL_TIMEOUT_SEC: defineIntegerSetting(60, 1, 3_600),
   HOST: string().default('127.0.0.1'),
   PORT: defineIntegerSetting(3000, 0, 65_535),
-  GOOGLE_CLIENT_IDS: array(string().required())
-    .transform((_, text: string) => text.split(/[\s,]+/).filter(Boolean))
-    .default([]),
+  GOOGLE_CLIENT_IDS: defineListSetting(),
+  APPLICATION_ID: string().default('app.diariodetreino'),
+  APPLE_TEAM_ID: string().matches(
+    /^[A-Z\d]{10}$/,
+    '${path} must be 10 uppercase letters or digits',
+  ),
+  ANDROID_CERT_FINGERPRINTS: defineListSetting(
+    string()
+      .uppercase()
+      .matches(
+        /^([A-F\d]{2}:){31}[A-F\d]{2}$/,
+        '${path} must be a SHA-256 fingerprint with colons',
+      ),
+  ),
   TRUST_PROXY: string(),
   LOG_LEVEL: string()
     .oneOf(['debug', 'info', 'warn', 'error', 'silent'], '${path} must be one of ${values}')
