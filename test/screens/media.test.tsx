@@ -69,6 +69,13 @@ describe("the editor, on the phone's adapters", () => {
     },
   );
 
+  test('a double tap opens one picker', async () => {
+    launchImageLibrary.mockClear().mockReturnValueOnce(new Promise(() => undefined));
+    await pressControl('Galeria');
+    await pressControl('Galeria');
+    expect(launchImageLibrary).toHaveBeenCalledTimes(1);
+  });
+
   test('a 300 MB video of 60.4 s is compressed before its size is checked', async () => {
     await pickVideo(60.4);
     expect(await screen.findByText('1:00 · 12 MB')).toBeVisible();
@@ -78,6 +85,20 @@ describe("the editor, on the phone's adapters", () => {
     await pickVideo(60.9);
     expect(await screen.findByText(/dura 1:01, e o limite é de 60 segundos/)).toBeVisible();
   });
+});
+
+test('the editor attaches a capture that was recovered after a restart', async () => {
+  const uri = 'file:///cache/recovered.mp4';
+  sizesByUri.set(uri, 12 * MEGABYTE);
+  const video = { kind: 'video', extension: 'mp4', uri, sizeBytes: 12 * MEGABYTE, durationSec: 30 };
+  const recoverCapture = jest.fn().mockReturnValueOnce({ prepare: async () => video });
+
+  await renderApp({
+    path: '/tecnica/nova',
+    services: { media: { ...mediaServices, recoverCapture } },
+  });
+
+  expect(await screen.findByText('0:30 · 12 MB')).toBeVisible();
 });
 
 test("a stored file still opens after the app's directory moves", async () => {

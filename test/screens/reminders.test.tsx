@@ -157,3 +157,13 @@ test('asking for permission creates a channel only on Android', async () => {
     Platform.OS === 'android' ? 1 : 0,
   );
 });
+
+test.each([
+  ['before the first prompt', { granted: false, canAskAgain: true }, 'undetermined'],
+  ['after the last prompt', { granted: false, canAskAgain: false }, 'denied'],
+  ['with notifications turned off in the settings', { granted: true, canAskAgain: true }, 'denied'],
+])('the status "denied" %s maps %j to %s', async (_situation, flags, expectedPermission) => {
+  Notifications.getPermissionsAsync.mockResolvedValue({ status: 'denied', ...flags });
+
+  expect(await createReminderService().getPermission()).toBe(expectedPermission);
+});

@@ -1,6 +1,8 @@
-// The part of expo-file-system that the media adapters use. A file is only its size.
+// The part of expo-file-system that the media adapters use. A file has no content.
 
 export const sizesByUri = new Map();
+const modifiedTimesByUri = new Map();
+let writeCount = 0;
 
 export const Paths = { document: 'file:///app', cache: 'file:///cache' };
 
@@ -12,6 +14,11 @@ function moveFile(uri, targetUri) {
   const sizeBytes = sizesByUri.get(uri);
   sizesByUri.delete(uri);
   sizesByUri.set(targetUri, sizeBytes);
+}
+
+export function writeFile(uri, sizeBytes) {
+  sizesByUri.set(uri, sizeBytes);
+  modifiedTimesByUri.set(uri, ++writeCount);
 }
 
 /** As iOS does on each update of the app. */
@@ -26,6 +33,12 @@ export class Directory {
   }
 
   create() {}
+
+  list() {
+    return [...sizesByUri.keys()]
+      .filter((uri) => uri.startsWith(this.uri))
+      .map((uri) => new File(uri));
+  }
 }
 
 export class File {
@@ -33,8 +46,16 @@ export class File {
     this.uri = joinUris(parts);
     this.name = this.uri.split('/').at(-1);
     this.extension = `.${this.name.split('.').at(-1)}`;
-    this.exists = sizesByUri.has(this.uri);
+    this.lastModified = modifiedTimesByUri.get(this.uri) ?? null;
     this.size = sizesByUri.get(this.uri) ?? 0;
+  }
+
+  get exists() {
+    return sizesByUri.has(this.uri);
+  }
+
+  create() {
+    writeFile(this.uri, 0);
   }
 
   delete() {

@@ -13,7 +13,7 @@ import { observeNetwork } from './phone/network';
 import { printHtml } from './phone/print';
 import { createReminderService } from './phone/reminders';
 import { shareText } from './phone/share';
-import { createSqliteStore } from './phone/sqlite-store';
+import { createStoreOpener } from './phone/sqlite-store';
 import type { Services } from './services';
 
 export function createServices(serverUrl: string): Services {
@@ -23,7 +23,7 @@ export function createServices(serverUrl: string): Services {
     createId: randomUUID,
     createClient: (getToken) => createHttpClient({ serverUrl, getToken, fetch }),
     createSocket: (url) => new WebSocket(url),
-    openStore: async (userId) => createSqliteStore(await openDatabaseAsync(`diario-${userId}.db`)),
+    openStore: createStoreOpener(openDatabaseAsync),
     credentials: credentialStore,
     google: createGoogleService(process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID),
     reminders: createReminderService(),

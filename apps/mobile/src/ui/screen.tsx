@@ -1,8 +1,9 @@
 import { useIsFocused } from 'expo-router';
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
 import { createContext, use, useState, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FormScrollView } from './form-scroll-view';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
 import { createThemedStyles, sizes, spacing, useIsWide } from './theme';
 import { useDocumentTitle } from './use-document-title';
@@ -58,14 +59,9 @@ export function Screen({
           <ScreenHeader {...header} />
         </View>
         {scroll ? (
-          <ScrollView
-            ref={scrollRef}
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[column, styles.scrollingBody]}
-          >
+          <FormScrollView ref={scrollRef} contentContainerStyle={[column, styles.scrollingBody]}>
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           <View style={[column, styles.fixedBody]}>{children}</View>
         )}

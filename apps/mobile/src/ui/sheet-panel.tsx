@@ -1,7 +1,8 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { Animated, KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { Animated, KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FormScrollView } from './form-scroll-view';
 import { IconButton } from './icon-button';
 import { Row } from './layout';
 import { OverlayOutlet } from './overlay-outlet';
@@ -38,7 +39,13 @@ export function SheetPanel({
   const { offset, dragHandlers } = useSheetMotion(onClose);
 
   return (
-    <View style={styles.fill} accessibilityViewIsModal onAccessibilityEscape={onClose}>
+    <View
+      style={styles.fill}
+      accessibilityViewIsModal
+      onAccessibilityEscape={onClose}
+      // Focus events bubble through a modal, to the `FormScrollView` behind it.
+      onFocus={(event) => event.stopPropagation()}
+    >
       <Scrim onPress={onClose} />
       <KeyboardAvoidingView
         behavior="padding"
@@ -75,13 +82,7 @@ export function SheetPanel({
             )}
           </View>
           {scroll ? (
-            <ScrollView
-              tabIndex={0}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.body}
-            >
-              {children}
-            </ScrollView>
+            <FormScrollView contentContainerStyle={styles.body}>{children}</FormScrollView>
           ) : (
             <View style={[styles.body, styles.fixedBody]}>{children}</View>
           )}

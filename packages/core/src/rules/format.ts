@@ -53,8 +53,11 @@ export function formatDuration(durationMin: number): string {
   return `${formatNumber(hours)}h${minutes === 0 ? '' : String(minutes).padStart(2, '0')}`;
 }
 
+// On Hermes, `toLocaleString` would create a native formatter at every call.
+const numberFormat = new Intl.NumberFormat('pt-BR');
+
 export function formatNumber(value: number): string {
-  return value.toLocaleString('pt-BR');
+  return numberFormat.format(value);
 }
 
 /** "1 treino", "0 treinos", "1.200 treinos" */

@@ -8,6 +8,7 @@ import { useEffect } from 'react';
 import { IconButton } from '../../ui/icon-button';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import { PLAYBACK_MODE } from './audio-modes';
 import { PlaybackError } from './playback-error';
 
 const SKIP_SEC = 10;
@@ -25,7 +26,7 @@ export function AudioPlayer({ uri, durationSec }: AudioPlayerProps) {
   const { playing, currentTime, duration, error } = useAudioPlayerStatus(player);
 
   useEffect(() => {
-    void setAudioModeAsync({ playsInSilentMode: true });
+    void setAudioModeAsync(PLAYBACK_MODE);
     player.play();
   }, [player]);
 

@@ -3,7 +3,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import Mic from 'lucide-react-native/icons/mic';
 import Video from 'lucide-react-native/icons/video';
-import { Suspense, useState } from 'react';
+import { Suspense, useEffect, useEffectEvent, useState } from 'react';
 import { useServices } from '../../data/contexts';
 import type { PickedFile } from '../../platform/media-services';
 import { Field } from '../../ui/field';
@@ -23,13 +23,20 @@ import { useTechniqueMedia } from './use-technique-media';
 /** Attaches and removes a technique's files. Each change is stored at once, apart from the form. */
 export function MediaField({ techniqueId }: { techniqueId: string }) {
   const styles = useStyles();
-  const { captureMedia, pickFromGallery, requestMicrophone } = useServices().media;
+  const { captureMedia, recoverCapture, pickFromGallery, requestMicrophone } = useServices().media;
   const items = useTechniqueMedia(techniqueId);
   const { attachFrom, preparedFraction, errorMessages, permissionRefusal } =
     useAttachMedia(techniqueId);
   const [isRecording, setIsRecording] = useState(false);
   const remainingCount = MAX_MEDIA_PER_TECHNIQUE - items.length;
   const isPreparing = preparedFraction !== undefined;
+  const attachFile = (file: PickedFile) => void attachFrom(() => Promise.resolve([file]));
+
+  const handleRecovery = useEffectEvent(attachFile);
+  useEffect(() => {
+    const file = recoverCapture?.(techniqueId);
+    if (file) handleRecovery(file);
+  }, [recoverCapture, techniqueId]);
 
   async function openRecorder(): Promise<PickedFile[]> {
     await requestMicrophone();
@@ -38,8 +45,8 @@ export function MediaField({ techniqueId }: { techniqueId: string }) {
   }
 
   const sources = [
-    { label: 'Foto', icon: Camera, pickFiles: () => captureMedia('photo') },
-    { label: 'Vídeo', icon: Video, pickFiles: () => captureMedia('video') },
+    { label: 'Foto', icon: Camera, pickFiles: () => captureMedia('photo', techniqueId) },
+    { label: 'Vídeo', icon: Video, pickFiles: () => captureMedia('video', techniqueId) },
     { label: 'Galeria', icon: Images, pickFiles: () => pickFromGallery(remainingCount) },
     { label: 'Áudio', icon: Mic, pickFiles: openRecorder },
   ];
@@ -81,10 +88,7 @@ export function MediaField({ techniqueId }: { techniqueId: string }) {
       {items.length > 0 && <AttachmentList items={items} />}
       {isRecording && (
         <Suspense>
-          <RecorderSheet
-            onRecorded={(file) => void attachFrom(() => Promise.resolve([file]))}
-            onClose={() => setIsRecording(false)}
-          />
+          <RecorderSheet onRecorded={attachFile} onClose={() => setIsRecording(false)} />
         </Suspense>
       )}
     </Column>

@@ -23,7 +23,7 @@ function ImageThumbnail({ item }: { item: MediaItem }) {
   const uri = useThumbnailUri(item);
   return (
     <View aria-hidden style={[styles.tile, styles.imageTile]}>
-      {uri && (
+      {!!uri && (
         <Image
           source={{ uri }}
           accessibilityLabel=""

@@ -6,6 +6,8 @@ import {
   useAudioRecorder,
   useAudioRecorderState,
 } from 'expo-audio';
+import { useKeepAwake } from 'expo-keep-awake';
+import Mic from 'lucide-react-native/icons/mic';
 import Square from 'lucide-react-native/icons/square';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useServices } from '../../data/contexts';
@@ -18,6 +20,7 @@ import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { useGuardedClose } from '../../ui/use-discard-guard';
 import { useGuardedPress } from '../../ui/use-guarded-press';
+import { PLAYBACK_MODE, RECORDING_MODE } from './audio-modes';
 
 const SPEECH_BIT_RATE = 64_000;
 const RECORDING_OPTIONS = {
@@ -39,13 +42,18 @@ interface RecorderSheetProps {
 export function RecorderSheet({ onRecorded, onClose }: RecorderSheetProps) {
   const { prepareRecording } = useServices().media;
   const recorder = useAudioRecorder(RECORDING_OPTIONS);
-  const durationSec = useAudioRecorderState(recorder, POLL_INTERVAL_MS).durationMillis / 1000;
+  const { durationMillis, isRecording } = useAudioRecorderState(recorder, POLL_INTERVAL_MS);
+  const durationSec = durationMillis / 1000;
+  // iOS pauses the recorder for a phone call, and does not always resume it.
+  const isPaused = !isRecording && durationSec > 0;
   const [hasFailed, setHasFailed] = useState(false);
-  const requestClose = useGuardedClose(durationSec >= 1, onClose);
+  const confirmClose = useGuardedClose(durationSec >= 1, onClose);
+  // The screen's automatic lock would pause the recorder.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   useEffect(() => {
     async function startRecording() {
-      await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
+      await setAudioModeAsync(RECORDING_MODE);
       await recorder.prepareToRecordAsync();
       recorder.record();
     }
@@ -54,10 +62,7 @@ export function RecorderSheet({ onRecorded, onClose }: RecorderSheetProps) {
     return () => {
       // Frees the microphone. `stop` rejects when the recorder is already stopped or released.
       const stopped = started.then(() => recorder.stop());
-      void Promise.allSettled([
-        stopped,
-        setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true }),
-      ]);
+      void Promise.allSettled([stopped, setAudioModeAsync(PLAYBACK_MODE)]);
     };
   }, [recorder]);
 
@@ -69,6 +74,16 @@ export function RecorderSheet({ onRecorded, onClose }: RecorderSheetProps) {
     onClose();
   });
 
+  // Reaching the limit under the open dialog would unmount two modals at once, which iOS mishandles.
+  function requestClose() {
+    if (recorder.isRecording) recorder.pause();
+    confirmClose();
+  }
+
+  function resumeRecording() {
+    if (!recorder.isRecording) recorder.record();
+  }
+
   const isAtLimit = durationSec >= AUTO_STOP_SEC;
   const handleLimit = useEffectEvent(finishRecording);
   useEffect(() => {
@@ -77,7 +92,7 @@ export function RecorderSheet({ onRecorded, onClose }: RecorderSheetProps) {
 
   return (
     <Sheet
-      title="Gravando áudio"
+      title={isPaused ? 'Gravação pausada' : 'Gravando áudio'}
       onClose={requestClose}
       footer={
         <Button
@@ -103,6 +118,9 @@ export function RecorderSheet({ onRecorded, onClose }: RecorderSheetProps) {
           A gravação termina sozinha aos 5 minutos.
         </Text>
       </Column>
+      {isPaused && (
+        <Button variant="tinted" label="Continuar gravando" icon={Mic} onPress={resumeRecording} />
+      )}
     </Sheet>
   );
 }

@@ -18,6 +18,7 @@ export function useAttachMedia(techniqueId: string) {
   const [preparedFraction, setPreparedFraction] = useState<number>();
   const [errorMessages, setErrorMessages] = useState<string[]>([]);
   const [permissionRefusal, setPermissionRefusal] = useState<PermissionRefusal>();
+  const isPicking = useRef(false);
   const isMounted = useRef(false);
   useEffect(() => {
     isMounted.current = true;
@@ -46,11 +47,20 @@ export function useAttachMedia(techniqueId: string) {
     setPreparedFraction(undefined);
   }
 
+  function pickFiles(source: FileSource): Promise<PickedFile[]> {
+    isPicking.current = true;
+    return source().finally(() => {
+      isPicking.current = false;
+    });
+  }
+
   async function attachFrom(source: FileSource): Promise<void> {
+    // The picker keeps one native callback, so a double tap must not open a second picker.
+    if (isPicking.current) return;
     setErrorMessages([]);
     setPermissionRefusal(undefined);
     try {
-      await attachFiles(await source());
+      await attachFiles(await pickFiles(source));
     } catch (error) {
       if (!(error instanceof PermissionError)) return reportError(getErrorMessage(error));
       setPermissionRefusal({ error, onRetry: () => attachFrom(source) });

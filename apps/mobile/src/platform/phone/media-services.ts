@@ -11,6 +11,7 @@ import {
 import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
 import { PermissionError, type MediaServices, type PickedFile } from '../media-services';
 import { openFileStore } from './file-store';
+import { takeInterruptedCapture, trackCapture } from './pending-capture';
 import { prepareAvatar, preparePhoto, prepareRecording, prepareVideo } from './prepare-media';
 
 const FAILURE_MESSAGES = {
@@ -47,15 +48,28 @@ async function requestCamera(): Promise<void> {
 
 export const mediaServices: MediaServices = {
   openFileStore,
-  async captureMedia(kind) {
+  async captureMedia(kind, techniqueId) {
     await requestCamera();
-    const response = await launchCamera({
-      mediaType: kind,
-      videoQuality: 'high',
-      // A camera app that stops slightly late must not produce a clip that is then refused.
-      durationLimit: MAX_VIDEO_DURATION_SEC - 1,
-    });
+    const response = await trackCapture(techniqueId, () =>
+      launchCamera({
+        mediaType: kind,
+        videoQuality: 'high',
+        // A camera app that stops slightly late must not produce a clip that is then refused.
+        durationLimit: MAX_VIDEO_DURATION_SEC - 1,
+        // The default on iOS is a sheet, where a swipe would discard the recording.
+        presentationStyle: 'fullScreen',
+      }),
+    );
     return readAssets(response, 'camera').map(toPickedFile);
+  },
+  recoverCapture(techniqueId) {
+    const file = takeInterruptedCapture(techniqueId);
+    if (!file) return undefined;
+    const isVideo = file.extension === '.mp4';
+    return {
+      prepare: (onProgress) =>
+        isVideo ? prepareVideo(file.uri, onProgress) : preparePhoto(file.uri),
+    };
   },
   async pickFromGallery(maxCount) {
     const response = await launchImageLibrary({ mediaType: 'mixed', selectionLimit: maxCount });

@@ -8,7 +8,12 @@ import {
 } from '@diario/core/rules/media-limits';
 import type { PreparedMedia } from '@diario/core/sync/media/file-store';
 import { File } from 'expo-file-system';
-import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
+import {
+  ImageManipulator,
+  SaveFormat,
+  type ImageManipulatorContext,
+  type ImageRef,
+} from 'expo-image-manipulator';
 import { createVideoThumbnail, getVideoMetaData, Video } from 'react-native-compressor';
 import { AVATAR_SIDE_PX, JPEG_QUALITY } from '../media-services';
 import { deleteIfPresent } from './file-store';
@@ -20,6 +25,8 @@ const VIDEO_COMPRESSION = {
   compressionMethod: 'manual',
   maxSize: 1280,
   bitrate: 2_500_000,
+  // In percent. The default reports progress, and so causes a render, for every frame.
+  progressDivider: 2,
 } as const;
 
 function throwIncompleteFileError(): never {
@@ -31,22 +38,28 @@ function toFileUri(path: string): string {
   return path.startsWith('/') ? `file://${path}` : path;
 }
 
+/** A 48-megapixel bitmap takes about 200 MB, so bitmaps are not left to the garbage collector. */
+function renderImage(context: ImageManipulatorContext): Promise<ImageRef> {
+  return context.renderAsync().finally(() => context.release());
+}
+
 /** The system's decoder reads HEIC and applies the EXIF orientation. Saving writes no metadata. */
 function decodeImage(uri: string): Promise<ImageRef> {
   validateNotEmpty(new File(uri).size);
-  return ImageManipulator.manipulate(uri).renderAsync().catch(throwIncompleteFileError);
+  return renderImage(ImageManipulator.manipulate(uri)).catch(throwIncompleteFileError);
 }
 
-async function saveJpeg(image: ImageRef, maxSidePx: number): Promise<string> {
-  const size = fitImageSize(image, maxSidePx);
-  const resized = await ImageManipulator.manipulate(image).resize(size).renderAsync();
-  return (await resized.saveAsync(JPEG_OPTIONS)).uri;
+async function saveJpeg(sourceUri: string, maxSidePx: number): Promise<string> {
+  const image = await decodeImage(sourceUri);
+  const context = ImageManipulator.manipulate(image).resize(fitImageSize(image, maxSidePx));
+  const resized = await renderImage(context).finally(() => image.release());
+  const { uri } = await resized.saveAsync(JPEG_OPTIONS).finally(() => resized.release());
+  return uri;
 }
 
 export async function preparePhoto(pickedUri: string): Promise<PreparedMedia> {
-  const image = await decodeImage(pickedUri);
-  const uri = await saveJpeg(image, MAX_PHOTO_SIDE_PX);
-  const thumbnailUri = await saveJpeg(image, THUMBNAIL_SIDE_PX);
+  const uri = await saveJpeg(pickedUri, MAX_PHOTO_SIDE_PX);
+  const thumbnailUri = await saveJpeg(uri, THUMBNAIL_SIDE_PX);
   deleteIfPresent(new File(pickedUri));
   const sizeBytes = new File(uri).size;
   return { kind: 'photo', extension: 'jpg', uri, thumbnailUri, sizeBytes, durationSec: null };
@@ -66,7 +79,7 @@ export async function prepareAvatar(pickedUri: string): Promise<string> {
 
 async function createPoster(videoUri: string): Promise<string> {
   const { path } = await createVideoThumbnail(videoUri);
-  return saveJpeg(await decodeImage(toFileUri(path)), THUMBNAIL_SIDE_PX);
+  return saveJpeg(toFileUri(path), THUMBNAIL_SIDE_PX);
 }
 
 export async function prepareVideo(

@@ -7,9 +7,10 @@ import {
   SchedulableTriggerInputTypes,
   scheduleNotificationAsync,
   setNotificationChannelAsync,
+  type NotificationPermissionsStatus,
 } from 'expo-notifications';
 import { Platform } from 'react-native';
-import type { ReminderService } from '../reminders';
+import type { NotificationPermission, ReminderService } from '../reminders';
 
 const CHANNEL_ID = 'reminders';
 const CONTENT = {
@@ -37,15 +38,21 @@ async function replaceNotifications(instants: readonly Date[]): Promise<void> {
   }
 }
 
+/** Android 13 reports "denied" even before its first prompt, when it can still ask. */
+function toPermission(response: NotificationPermissionsStatus): NotificationPermission {
+  const status: NotificationPermission = response.status;
+  return status === 'denied' && response.canAskAgain && !response.granted ? 'undetermined' : status;
+}
+
 export function createReminderService(): ReminderService {
   // Two interleaved replacements would leave reminders from both.
   const mutex = new Mutex();
   return {
-    getPermission: async () => (await getPermissionsAsync()).status,
+    getPermission: async () => toPermission(await getPermissionsAsync()),
     async requestPermission() {
       // Android 13 shows its prompt only once the app has a channel.
       await createAndroidChannel();
-      return (await requestPermissionsAsync()).status;
+      return toPermission(await requestPermissionsAsync());
     },
     replaceReminders: (instants) => mutex.runExclusive(() => replaceNotifications(instants)),
   };

@@ -46,3 +46,20 @@ export async function createSqliteStore(database: SQLiteDatabase): Promise<Devic
     clear: (prefix) => mutex.runExclusive(() => deleteEntries(prefix)),
   };
 }
+
+/**
+ * Opens each database once. On Android, handles to one file share a native connection, which is
+ * closed as soon as any of them is garbage-collected.
+ */
+export function createStoreOpener(openDatabase: (fileName: string) => Promise<SQLiteDatabase>) {
+  const storesByName = new Map<string, DeviceStore>();
+  const mutex = new Mutex();
+  return (name: string) =>
+    mutex.runExclusive(async () => {
+      const store =
+        storesByName.get(name) ??
+        (await createSqliteStore(await openDatabase(`diario-${name}.db`)));
+      storesByName.set(name, store);
+      return store;
+    });
+}

@@ -1,0 +1,139 @@
+import { readFileSync } from 'node:fs';
+import { ImageManipulator } from 'expo-image-manipulator';
+import { launchCamera } from 'react-native-image-picker';
+import { mediaServices } from '../../apps/mobile/src/platform/phone/media-services';
+import { PICKER_FILE_PREFIX } from '../../apps/mobile/src/platform/phone/pending-capture';
+import { createStoreOpener } from '../../apps/mobile/src/platform/phone/sqlite-store';
+import { sizesByUri, writeFile } from './support/file-system';
+
+jest.mock('expo-audio', () => ({}));
+jest.mock('expo-file-system', () => jest.requireActual('./support/file-system'));
+jest.mock('expo-image-manipulator', () => ({
+  SaveFormat: { JPEG: 'jpeg' },
+  ImageManipulator: { manipulate: jest.fn() },
+}));
+jest.mock('react-native-permissions', () => jest.requireActual('react-native-permissions/mock'));
+jest.mock('react-native-image-picker', () => ({ launchCamera: jest.fn() }));
+jest.mock('react-native-compressor', () => ({
+  getVideoMetaData: async () => ({ duration: 30 }),
+  createVideoThumbnail: () => Promise.reject(new Error('No decoder')),
+  Video: { compress: async (uri) => uri },
+}));
+
+const TECHNIQUE_ID = 'technique-id';
+
+function writePickerFile(name, sizeBytes = 1000) {
+  const uri = `file:///cache/${PICKER_FILE_PREFIX}${name}`;
+  writeFile(uri, sizeBytes);
+  return uri;
+}
+
+beforeEach(() => sizesByUri.clear());
+
+describe('the camera', () => {
+  test('opens in full screen', async () => {
+    launchCamera.mockResolvedValueOnce({ didCancel: true });
+    await mediaServices.captureMedia('video', TECHNIQUE_ID);
+    expect(launchCamera.mock.lastCall[0].presentationStyle).toBe('fullScreen');
+  });
+
+  test('yields no file when cancelled', async () => {
+    launchCamera.mockResolvedValueOnce({ didCancel: true });
+    expect(await mediaServices.captureMedia('photo', TECHNIQUE_ID)).toEqual([]);
+  });
+
+  test.each(['camera_unavailable', 'others'])('explains the error code %s', async (errorCode) => {
+    launchCamera.mockResolvedValueOnce({ errorCode });
+    await expect(mediaServices.captureMedia('photo', TECHNIQUE_ID)).rejects.toThrow(
+      'Não foi possível usar a câmera',
+    );
+  });
+
+  test('leaves nothing to recover once it has returned', async () => {
+    launchCamera.mockImplementationOnce(async () => ({
+      assets: [{ uri: writePickerFile('a.mp4') }],
+    }));
+    await mediaServices.captureMedia('video', TECHNIQUE_ID);
+    expect(mediaServices.recoverCapture(TECHNIQUE_ID)).toBeUndefined();
+  });
+
+  test('releases every bitmap of a prepared photo', async () => {
+    const liveObjects = new Set();
+    function createSharedObject(members) {
+      const sharedObject = { ...members, release: () => liveObjects.delete(sharedObject) };
+      liveObjects.add(sharedObject);
+      return sharedObject;
+    }
+    const saveAsync = async () => ({ uri: writePickerFile('resized.jpg') });
+    ImageManipulator.manipulate.mockImplementation(() =>
+      createSharedObject({
+        resize: jest.fn().mockReturnThis(),
+        renderAsync: async () => createSharedObject({ width: 8064, height: 6048, saveAsync }),
+      }),
+    );
+    launchCamera.mockResolvedValueOnce({ assets: [{ uri: writePickerFile('photo.jpg') }] });
+
+    const [photo] = await mediaServices.captureMedia('photo', TECHNIQUE_ID);
+
+    expect(await photo.prepare()).toMatchObject({ kind: 'photo' });
+    expect(liveObjects.size).toBe(0);
+  });
+});
+
+describe('after the process is killed with the camera open', () => {
+  beforeEach(async () => {
+    writePickerFile('earlier.mp4');
+    await new Promise((onLaunch) => {
+      launchCamera.mockImplementationOnce(() => new Promise(() => onLaunch()));
+      mediaServices.captureMedia('video', TECHNIQUE_ID);
+    });
+  });
+
+  test('the first file written since the launch is recovered', async () => {
+    const uri = writePickerFile('capture.mp4');
+    writePickerFile('later.jpg');
+    const video = await mediaServices.recoverCapture(TECHNIQUE_ID).prepare();
+    expect(video).toMatchObject({ kind: 'video', uri });
+  });
+
+  test('a capture is recovered once', () => {
+    writePickerFile('capture.mp4');
+    mediaServices.recoverCapture(TECHNIQUE_ID);
+    expect(mediaServices.recoverCapture(TECHNIQUE_ID)).toBeUndefined();
+  });
+
+  test('another technique recovers nothing', () => {
+    writePickerFile('capture.mp4');
+    expect(mediaServices.recoverCapture('other-id')).toBeUndefined();
+  });
+
+  test('a cancelled capture recovers nothing', () => {
+    writePickerFile('capture.mp4', 0);
+    writePickerFile('later.jpg');
+    expect(mediaServices.recoverCapture(TECHNIQUE_ID)).toBeUndefined();
+  });
+});
+
+test("PICKER_FILE_PREFIX matches the installed picker's Android source", () => {
+  const path =
+    'node_modules/react-native-image-picker/android/src/main/java/com/imagepicker/Utils.java';
+  expect(readFileSync(path, 'utf8')).toContain(`fileNamePrefix = "${PICKER_FILE_PREFIX}"`);
+});
+
+describe('the store opener', () => {
+  const database = { execAsync: jest.fn() };
+
+  test('opens each database file once', async () => {
+    const openDatabase = jest.fn().mockResolvedValue(database);
+    const openStore = createStoreOpener(openDatabase);
+    await Promise.all([openStore('invites'), openStore('invites'), openStore('user')]);
+    expect(openDatabase.mock.calls).toEqual([['diario-invites.db'], ['diario-user.db']]);
+  });
+
+  test('retries after a failure', async () => {
+    const openDatabase = jest.fn().mockResolvedValue(database);
+    const openStore = createStoreOpener(openDatabase.mockRejectedValueOnce(new Error('Disk full')));
+    await expect(openStore('user')).rejects.toThrow('Disk full');
+    await expect(openStore('user')).resolves.toHaveProperty('commit');
+  });
+});
