@@ -1,6 +1,9 @@
 import { readFileSync } from 'node:fs';
+import { File } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { launchCamera } from 'react-native-image-picker';
+import { saveDownload } from '../../apps/mobile/src/platform/phone/download';
 import { mediaServices } from '../../apps/mobile/src/platform/phone/media-services';
 import { PICKER_FILE_PREFIX } from '../../apps/mobile/src/platform/phone/pending-capture';
 import { createStoreOpener } from '../../apps/mobile/src/platform/phone/sqlite-store';
@@ -12,6 +15,11 @@ jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
   ImageManipulator: { manipulate: jest.fn() },
 }));
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(),
+  deactivateKeepAwake: jest.fn(),
+}));
+jest.mock('react-native-share', () => ({}));
 jest.mock('react-native-permissions', () => jest.requireActual('react-native-permissions/mock'));
 jest.mock('react-native-image-picker', () => ({ launchCamera: jest.fn() }));
 jest.mock('react-native-compressor', () => ({
@@ -118,6 +126,20 @@ test("PICKER_FILE_PREFIX matches the installed picker's Android source", () => {
   const path =
     'node_modules/react-native-image-picker/android/src/main/java/com/imagepicker/Utils.java';
   expect(readFileSync(path, 'utf8')).toContain(`fileNamePrefix = "${PICKER_FILE_PREFIX}"`);
+});
+
+test('the screen stays awake until a download ends, even in failure', async () => {
+  const events = [];
+  activateKeepAwakeAsync.mockImplementation(() => events.push('activate'));
+  deactivateKeepAwake.mockImplementation(() => events.push('deactivate'));
+  File.downloadFileAsync = async () => {
+    events.push('download');
+    throw new Error('Timeout');
+  };
+
+  await expect(saveDownload({ fileName: 'diario.zip' })).rejects.toThrow('Não foi possível baixar');
+
+  expect(events).toEqual(['activate', 'download', 'deactivate']);
 });
 
 describe('the store opener', () => {

@@ -1,5 +1,6 @@
 import { UserFacingError } from '@diario/core/api/errors';
 import { Directory, File, Paths } from 'expo-file-system';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import Share from 'react-native-share';
 import type { Download } from '../services';
 
@@ -14,12 +15,18 @@ function resetDownloadDirectory(): Directory {
 export async function saveDownload(download: Download): Promise<void> {
   const { url, headers, fileName, mimeType, signal, onProgress } = download;
   const file = new File(resetDownloadDirectory(), fileName);
-  await File.downloadFileAsync(url, file, {
-    headers,
-    signal,
-    onProgress: ({ bytesWritten }) => onProgress?.(bytesWritten),
-  }).catch((cause: unknown) => {
+  try {
+    // The screen's automatic lock would suspend the app, and a long download with it.
+    await activateKeepAwakeAsync(file.uri);
+    await File.downloadFileAsync(url, file, {
+      headers,
+      signal,
+      onProgress: ({ bytesWritten }) => onProgress?.(bytesWritten),
+    });
+  } catch (cause) {
     throw new UserFacingError('Não foi possível baixar o arquivo. Confira a conexão.', { cause });
-  });
+  } finally {
+    await deactivateKeepAwake(file.uri);
+  }
   await Share.open({ url: file.uri, type: mimeType, title: 'Compartilhar', failOnCancel: false });
 }
