@@ -23,6 +23,8 @@ export function listAccountCases({ mailedCode, passwordAccount, idToken }) {
   const nonOwners = ACCOUNTS.filter((name) => !['owner', 'otherOwner'].includes(name));
   return [
     ['GET /health', PUBLIC],
+    ['GET /.well-known/apple-app-site-association', PUBLIC],
+    ['GET /.well-known/assetlinks.json', PUBLIC],
     ['GET /auth/config', PUBLIC],
     ['POST /auth/code', PUBLIC, { email: createEmail() }],
     ['POST /auth/password', PUBLIC, { ...mailedCode, password: PASSWORD }],
