@@ -1,11 +1,14 @@
 import { rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
+import { copyRoutes } from '@diario/core/api/buddies';
 import { markMissingFiles } from '@diario/server/features/media/missing-files';
 import { beforeEach, expect, test } from 'vitest';
+import { createAcademy } from '../support/academies';
 import { requireSuccess } from '../support/api-client';
 import { buildTechniqueInput } from '../support/inputs';
 import { createTechniqueOwner } from '../support/media-api';
 import { openMediaDevice } from '../support/media-device';
+import { connectBuddies } from '../support/wall';
 import { recoverDevice, setUpRestorableServer } from './restorable-server';
 
 const server = await setUpRestorableServer();
@@ -82,6 +85,21 @@ test('a video that was deleted after the backup is deleted again', async () => {
   await server.restoreBackup(backup);
   await recoverDevice(device);
   expect(await server.services.mediaStore.findFile(media.storagePath)).toBeUndefined();
+});
+
+test("a lost copy returns from the sender's device with the same media id", async () => {
+  const buddy = await (await createAcademy(server, { owner })).addMember();
+  await connectBuddies(owner, buddy);
+  await uploadVideo();
+  const backup = await server.createBackup();
+  const input = { id: crypto.randomUUID(), techniqueId: owner.techniqueId, toUserId: buddy.id };
+  await device.diary.saveWrite(copyRoutes.create, input);
+  await device.synchronize();
+  const [{ id }] = (await buddy.get('/sync')).body.rows.media;
+
+  await server.restoreBackup(backup);
+  await recoverDevice(device);
+  expect((await buddy.get('/sync')).body.rows.media).toMatchObject([{ id }]);
 });
 
 test('a second check clears the flag of a file that was put back', async () => {

@@ -1,4 +1,4 @@
-import { defineConfig } from 'vitest.config.ts';
+import { defineConfig } from 'vitest/config';
 import baseConfig from '../../vitest.config.ts';
 
 // Apart from `npm test`, because these tests need pg_dump and pg_restore.

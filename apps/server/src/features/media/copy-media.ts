@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Services } from '../../services';
 import type { LockedDiary } from '../sync/locked-diary';
 import { validateQuota } from './quota';
@@ -21,6 +22,8 @@ export async function copyTechniqueMedia(
   const sources = await db
     .selectFrom('media')
     .selectAll()
+    // A copy that is made again after a restore gets the ids that the recipient's devices hold.
+    .select(sql<string>`md5(id::text || ${techniqueId})::uuid`.as('copyId'))
     .where('techniqueId', '=', sourceTechniqueId)
     .where('isFileMissing', 'is not', true)
     .forKeyShare()
@@ -37,8 +40,8 @@ export async function copyTechniqueMedia(
   }
 
   try {
-    for (const { storagePath, thumbnailPath, ...source } of sources) {
-      const key = { id: crypto.randomUUID(), userId: diary.userId, techniqueId };
+    for (const { copyId, storagePath, thumbnailPath, ...source } of sources) {
+      const key = { id: copyId, userId: diary.userId, techniqueId };
       await diary.insertRow('media', {
         ...source,
         ...key,
