@@ -92,6 +92,7 @@ function assertNoSaveIsLost({ ledger, devices }) {
 
   for (const [index, save] of ledger.saves.entries()) {
     if (!save.isConfirmed || isDeletion(save)) continue;
+    if (save.write?.mayBeWithdrawn && !getFinalInput(save.write)) continue;
     const isSameRow = (other) => other.device === save.device && other.input.id === save.input.id;
     // The edits of a row whose create was refused are merged into it, and are withdrawn with it.
     const refusedCreate = ledger
@@ -104,8 +105,7 @@ function assertNoSaveIsLost({ ledger, devices }) {
       const isAbandoned =
         refusedCreate &&
         ledger.saves.some((other) => isSameRow(other) && isDeletion(other) && !other.isUndone);
-      const isWithdrawn = save.write?.mayBeWithdrawn || refusedCreate?.mayBeWithdrawn;
-      assert.ok(isWithdrawn || isAbandoned, `Save lost: ${describeWrite(save)}`);
+      assert.ok(refusedCreate?.mayBeWithdrawn || isAbandoned, `Save lost: ${describeWrite(save)}`);
       continue;
     }
     const candidates = ledger.saves.slice(index).filter(isSameRow);

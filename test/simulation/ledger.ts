@@ -3,6 +3,7 @@ export class Ledger {
   /** In order. A save has no `write` if the app was killed first or merged it into a create. */
   saves = [];
   replicas = new Set();
+  /** Leaves out the requests that the user had sent again after a refusal. */
   committedKeys = new Set();
   refusedWritesByKey = new Map();
   private readonly writesByKey = new Map();
@@ -27,7 +28,7 @@ export class Ledger {
   }
 
   recordCommit(commit) {
-    this.committedKeys.add(commit.key);
+    if (!commit.isRetry) this.committedKeys.add(commit.key);
     this.getWrite(commit.key).commits.push({ ...commit, index: this.model.states.length });
     this.model.applyWrite(commit);
   }

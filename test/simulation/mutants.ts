@@ -67,9 +67,9 @@ export const MUTANTS = [
     replacements: { 'await client.call(syncRoutes.cancelWrite, { key });': '' },
   },
   {
-    name: 'keep-queue-on-401',
-    path: SYNCHRONIZER,
-    replacements: { '[401, 408, 429]': '[408, 429]' },
+    name: 'keep-queue-at-sign-out',
+    path: DIARY,
+    replacements: { 'queue.filter((write) => !write.appliedAt)': '[]' },
   },
   {
     name: 'undo-window',

@@ -56,7 +56,8 @@ export function createFaultyClient(world, device) {
 
   return {
     call(route, input, options) {
-      const write = { key: options?.idempotencyKey, routeId: route.id, input };
+      const key = options?.idempotencyKey;
+      const write = { key, routeId: route.id, input, isRetry: ledger.refusedWritesByKey.has(key) };
       const fetch = (url, { method, headers, body }) =>
         sendRequest({ url, method, headers, body }, write);
       const client = createHttpClient({ serverUrl: '', getToken: () => device.token, fetch });
