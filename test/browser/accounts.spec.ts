@@ -156,6 +156,24 @@ test("another account on the device neither sees nor sends the first one's write
   await expect.poll(() => listCheckInOwners(server)).toEqual([firstUser.id]);
 });
 
+test('signing out offline revokes the token when the app next opens online', async ({
+  server,
+  openApp,
+}) => {
+  const user = await server.createUser();
+  const page = await openApp(user);
+  await getButton(page, 'Check-in').waitFor();
+  await page.context().setOffline(true);
+  await signOut(page);
+  await getButton(page, 'Entrar').waitFor();
+  await page.close();
+
+  await page.context().setOffline(false);
+  await (await page.context().newPage()).goto('/');
+
+  await expect.poll(async () => (await user.get('/account')).status).toBe(401);
+});
+
 test('settings in a browser say that reminders need the phone app', async ({ server, openApp }) => {
   const page = await openApp(await server.createUser(), { path: '/ajustes' });
 

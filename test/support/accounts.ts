@@ -18,10 +18,11 @@ export async function requestCode(server, email) {
 /** Creates the account, or replaces its password, through the public routes. */
 export async function signUp(server, { email = createEmail(), password = PASSWORD } = {}) {
   const code = await requestCode(server, email);
-  const { token, userId } = await requireSuccess(
+  const { token, revocationToken, userId } = await requireSuccess(
     server.visitor.post('/auth/password', { email, code, password }),
   );
-  return { id: userId, email, password, code, token, ...createApiClient(server.url, token) };
+  const client = createApiClient(server.url, token);
+  return { id: userId, email, password, code, token, revocationToken, ...client };
 }
 
 /** Rate limits follow the system clock, so a test ages their rows instead. */

@@ -24,8 +24,8 @@ export function findChromium() {
   return executablePath;
 }
 
-function buildStorageState(origin, user) {
-  const credentials = { userId: user.id, token: user.token, issuedAt: new Date().toISOString() };
+function buildStorageState(origin, { id: userId, token, revocationToken }) {
+  const credentials = { userId, token, revocationToken, issuedAt: new Date().toISOString() };
   const localStorage = [{ name: CREDENTIALS_KEY, value: JSON.stringify(credentials) }];
   return { cookies: [], origins: [{ origin, localStorage }] };
 }

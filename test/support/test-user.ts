@@ -7,8 +7,8 @@ export async function createTestUser(services, url, displayName = 'Ana Costa') {
   const id = crypto.randomUUID();
   const email = `${crypto.randomUUID()}@example.com`;
   await insertUser(services.db, { id, email, createdAt: services.clock.now().toISOString() });
-  const { token } = await createSignIn(services, id);
-  const user = { id, email, displayName, token, ...createApiClient(url, token) };
+  const { token, revocationToken } = await createSignIn(services, id);
+  const user = { id, email, displayName, token, revocationToken, ...createApiClient(url, token) };
   if (displayName) await requireSuccess(user.put('/profile', { displayName, weeklyGoal: 3 }));
   return user;
 }

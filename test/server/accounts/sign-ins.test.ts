@@ -52,3 +52,23 @@ test('signing out leaves other devices signed in', async () => {
   await requireSuccess(phone.post('/auth/logout'));
   expect(await getAccountStatus(laptop)).toBe(200);
 });
+
+test('a revocation token revokes its sign-in, with no other credential', async () => {
+  const { revocationToken, ...user } = await server.createUser();
+  await requireSuccess(server.visitor.post('/auth/revoke', { revocationToken }));
+  expect(await getAccountStatus(user)).toBe(401);
+});
+
+test('a revocation token grants no access', async () => {
+  const { revocationToken } = await server.createUser();
+  expect(await getAccountStatus(createApiClient(server.url, revocationToken))).toBe(401);
+});
+
+test("a revocation token with another token's signature revokes nothing", async () => {
+  const user = await server.createUser();
+  const [header, payload] = user.revocationToken.split('.');
+  const signature = (await server.createUser()).revocationToken.split('.').at(-1);
+  const revocationToken = [header, payload, signature].join('.');
+  const { status } = await server.visitor.post('/auth/revoke', { revocationToken });
+  expect([status, await getAccountStatus(user)]).toEqual([401, 200]);
+});

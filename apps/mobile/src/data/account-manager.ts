@@ -3,6 +3,7 @@ import { DAY_MS } from '@diario/core/rules/clock';
 import { Observable } from '@diario/core/sync/observable';
 import type { Services } from '../platform/services';
 import { clearAccountData, eraseAccountData, openAccount, type Account } from './account';
+import { SignInRevoker } from './sign-in-revoker';
 
 type SignOutReason = 'tokenRefused' | 'accountDeleted';
 
@@ -15,10 +16,12 @@ export type AuthState =
 /** Opens and closes the account that the stored credentials name. */
 export class AccountManager {
   readonly state = new Observable<AuthState>({ status: 'loading' });
+  private readonly revoker: SignInRevoker;
   private unsubscribeFromToken?: () => void;
 
   constructor(private readonly services: Services) {
     services.credentials.subscribe?.(() => void this.loadAccount());
+    this.revoker = new SignInRevoker(services);
   }
 
   async loadAccount(): Promise<void> {
@@ -47,12 +50,8 @@ export class AccountManager {
   async signOut(): Promise<void> {
     const account = this.getAccount();
     if (!account) return;
-    const token = account.token.getValue();
-    // Signing out works offline too: the token then expires unused.
-    this.services
-      .createClient(() => token)
-      .call(accountRoutes.signOut, {})
-      .catch(() => undefined);
+    const credentials = await this.services.credentials.load();
+    if (credentials) await this.revoker.revokeSignIn(credentials.revocationToken);
     await this.leaveAccount(() => clearAccountData(account));
   }
 

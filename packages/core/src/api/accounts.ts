@@ -8,10 +8,12 @@ export const CODE_INTERVAL_SEC = 60;
 export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
 const MAX_EMAIL_LENGTH = 254;
-const MAX_ID_TOKEN_LENGTH = 8_192;
+const MAX_TOKEN_LENGTH = 8_192;
 
 export interface Credentials {
   token: string;
+  /** Can only revoke `token`, so a device may keep it after signing out. */
+  revocationToken: string;
   userId: string;
 }
 
@@ -53,11 +55,13 @@ const passwordField = string()
     isWithinLength(text, MAX_PASSWORD_LENGTH),
   );
 
-const newPasswordField = passwordField.test(
-  'min',
-  `Use pelo menos ${MIN_PASSWORD_LENGTH} caracteres.`,
-  (text = '') => !isWithinLength(text, MIN_PASSWORD_LENGTH - 1),
-);
+const newPasswordField = passwordField
+  .required('Escolha uma senha.')
+  .test(
+    'min',
+    `Use pelo menos ${MIN_PASSWORD_LENGTH} caracteres.`,
+    (text = '') => text === '' || !isWithinLength(text, MIN_PASSWORD_LENGTH - 1),
+  );
 
 export const codeRequestSchema = object({ email: emailField });
 
@@ -92,7 +96,7 @@ export const accountRoutes = {
   }),
   signInWithGoogle: defineRoute({
     id: 'POST /auth/google',
-    schema: object({ idToken: string().required().max(MAX_ID_TOKEN_LENGTH) }),
+    schema: object({ idToken: string().required().max(MAX_TOKEN_LENGTH) }),
     reply: defineReply<Credentials>(),
   }),
   refreshToken: defineRoute({
@@ -101,6 +105,11 @@ export const accountRoutes = {
     reply: defineReply<Credentials>(),
   }),
   signOut: defineRoute({ id: 'POST /auth/logout', schema: emptySchema, reply: defineReply() }),
+  revokeSignIn: defineRoute({
+    id: 'POST /auth/revoke',
+    schema: object({ revocationToken: string().required().max(MAX_TOKEN_LENGTH) }),
+    reply: defineReply(),
+  }),
   get: defineRoute({
     id: 'GET /account',
     schema: emptySchema,

@@ -13,6 +13,7 @@ function getKeyRange(prefix: string): IDBKeyRange {
 
 export async function openIndexedDbStore(databaseName: string): Promise<DeviceStore> {
   let connection: IDBPDatabase<StoreSchema> | undefined;
+  let persistenceRequest: Promise<boolean> | undefined;
 
   async function getConnection() {
     connection ??= await openDB<StoreSchema>(databaseName, 1, {
@@ -24,12 +25,12 @@ export async function openIndexedDbStore(databaseName: string): Promise<DeviceSt
   }
 
   async function beginWrite() {
+    // Protects unsent writes from eviction. Firefox prompts for it, so it waits for the first write.
+    persistenceRequest ??= navigator.storage.persist();
     return (await getConnection()).transaction('entries', 'readwrite', { durability: 'strict' });
   }
 
   await getConnection();
-  // Asks the browser not to evict the store, which holds unsent writes.
-  void navigator.storage.persist();
 
   return {
     async load(prefix) {

@@ -47,6 +47,11 @@ export function registerAccountRoutes(router: Router): void {
     return {};
   });
 
+  router.addPublicRoute(accountRoutes.revokeSignIn, async ({ revocationToken }, context) => {
+    await deleteSignIn(context, context.tokens.verifyRevocationToken(revocationToken));
+    return {};
+  });
+
   router.addRoute(accountRoutes.get, allowOwnData, async (_input, { db, caller }) => {
     const user = await findUser(db, { id: caller.userId });
     return { email: user?.email ?? null };

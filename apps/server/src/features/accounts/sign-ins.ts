@@ -4,6 +4,7 @@ import type { Role } from '@diario/core/api/memberships';
 import { DAY_MS } from '@diario/core/rules/clock';
 import { sql } from 'kysely';
 import type { Services } from '../../services';
+import type { SignIn, TokenCodec } from './tokens';
 
 const SIGN_IN_LIFETIME_MS = 90 * DAY_MS;
 
@@ -21,13 +22,21 @@ function getExpiry(now: Date): string {
   return new Date(now.getTime() + SIGN_IN_LIFETIME_MS).toISOString();
 }
 
+function issueCredentials(tokens: TokenCodec, signIn: SignIn): Credentials {
+  return {
+    token: tokens.signToken(signIn),
+    revocationToken: tokens.signRevocationToken(signIn.id),
+    userId: signIn.userId,
+  };
+}
+
 export async function createSignIn(
   { db, clock, tokens }: Services,
   userId: string,
 ): Promise<Credentials> {
   const signIn = { id: crypto.randomUUID(), userId, expiresAt: getExpiry(clock.now()) };
   await db.insertInto('sign_ins').values(signIn).execute();
-  return { token: tokens.signToken(signIn), userId };
+  return issueCredentials(tokens, signIn);
 }
 
 /** The new token names the same sign-in, so earlier ones stay valid until their own expiry. */
@@ -41,7 +50,7 @@ export async function renewSignIn(
     .where('id', '=', signInId)
     .returningAll()
     .executeTakeFirstOrThrow(() => createUnauthorizedError());
-  return { token: tokens.signToken(signIn), userId: signIn.userId };
+  return issueCredentials(tokens, signIn);
 }
 
 export async function deleteSignIn({ db }: Services, signInId: string): Promise<void> {

@@ -9,10 +9,33 @@ interface TokenClaims {
   exp: number;
 }
 
+/** Has no `sid`, so it never passes for `TokenClaims`. */
+interface RevocationClaims {
+  /** The id of the sign-in. */
+  revokes: string;
+}
+
+export interface SignIn {
+  id: string;
+  userId: string;
+  expiresAt: string;
+}
+
 export interface TokenCodec {
-  signToken(signIn: { id: string; userId: string; expiresAt: string }): string;
+  signToken(signIn: SignIn): string;
   /** Returns the id of the token's sign-in, or throws a 401. */
   verifyToken(token: string, now: Date): string;
+  signRevocationToken(signInId: string): string;
+  /** Returns the id of the sign-in to revoke, or throws a 401. */
+  verifyRevocationToken(revocationToken: string): string;
+}
+
+function readClaims(verify: (token: string) => unknown, token: string): unknown {
+  try {
+    return verify(token);
+  } catch {
+    throw createUnauthorizedError();
+  }
 }
 
 export function createTokenCodec(secret: string): TokenCodec {
@@ -24,14 +47,11 @@ export function createTokenCodec(secret: string): TokenCodec {
     requiredClaims: ['sid', 'exp'],
     ignoreExpiration: true,
   });
-
-  function readClaims(token: string): TokenClaims {
-    try {
-      return verify(token) as TokenClaims;
-    } catch {
-      throw createUnauthorizedError();
-    }
-  }
+  const verifyRevocation = createVerifier({
+    key: secret,
+    algorithms: ['HS256'],
+    requiredClaims: ['revokes'],
+  });
 
   return {
     signToken: ({ id, userId, expiresAt }) =>
@@ -42,9 +62,12 @@ export function createTokenCodec(secret: string): TokenCodec {
         exp: Math.floor(Date.parse(expiresAt) / 1000),
       }),
     verifyToken(token, now) {
-      const { sid, exp } = readClaims(token);
+      const { sid, exp } = readClaims(verify, token) as TokenClaims;
       if (exp * 1000 <= now.getTime()) throw createUnauthorizedError();
       return sid;
     },
+    signRevocationToken: (signInId) => sign({ revokes: signInId }),
+    verifyRevocationToken: (revocationToken) =>
+      (readClaims(verifyRevocation, revocationToken) as RevocationClaims).revokes,
   };
 }
