@@ -1,3 +1,4 @@
+import { requireSuccess } from '../support/api-client';
 import { addMark, addRosterEntry, getAttendanceRow, listAttendance } from '../support/attendance';
 import { clickButton } from '../support/page-controls';
 import { expect, test } from './panel-fixtures';
@@ -70,4 +71,16 @@ test('a marked student logs the class in one tap, and it counts once', async ({
     .poll(async () => (await student.get('/sync')).body.rows.checkins)
     .toMatchObject([{ sessionId: session.id, durationMin: 90, visibility: 'private' }]);
   expect(await getAttendanceRow(academy, student)).toMatchObject({ count: 1 });
+});
+
+test('a refused mark names its student', async ({ academy, openPath }) => {
+  const page = await openPath('/painel/chamada');
+  const checkbox = page.getByRole('checkbox', { name: 'Ana Costa' });
+  await checkbox.waitFor();
+  await requireSuccess(academy.student.delete('/account'));
+
+  await checkbox.click();
+  await clickButton(page, /Revisar/);
+
+  await expect(page.getByText('Ana Costa 12/03/2026')).toBeVisible();
 });

@@ -1,7 +1,9 @@
 import { checkInRoutes } from '@diario/core/api/check-ins';
 import { OfflineError } from '@diario/core/api/errors';
+import { profileRoutes } from '@diario/core/api/profile';
 import { addDays } from '@diario/core/rules/dates';
 import { StorageError } from '@diario/core/sync/device-store';
+import { prepareWrite } from '@diario/core/sync/prepared-write';
 import { UNDO_WINDOW_MS } from '@diario/core/sync/queued-write';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { buildCheckInInput, buildPastCheckInInput, TODAY } from '../support/inputs';
@@ -93,6 +95,16 @@ test('a save that the store rejects fails and shows no row', async () => {
   vi.spyOn(device.store, 'commit').mockRejectedValueOnce(new Error('QuotaExceededError'));
   await expect(saveCheckIn()).rejects.toThrow(StorageError);
   expect(device.listRows('checkins')).toEqual([]);
+});
+
+test('a batch of writes to different routes is stored in one commit', async () => {
+  const commit = vi.spyOn(device.store, 'commit');
+  await device.diary.saveWrites([
+    prepareWrite(checkInRoutes.create, buildCheckInInput()),
+    prepareWrite(profileRoutes.update, { weeklyGoal: 5 }),
+  ]);
+  expect(commit).toHaveBeenCalledOnce();
+  expect(device.getView().pendingWrites).toHaveLength(2);
 });
 
 describe('a refused write', () => {

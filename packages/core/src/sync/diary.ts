@@ -13,6 +13,7 @@ import {
 } from './diary-storage';
 import { buildDiaryView, type DiaryView } from './diary-view';
 import { Observable } from './observable';
+import type { PreparedWrite } from './prepared-write';
 import {
   appendWrite,
   removeAbandonedWrites,
@@ -64,21 +65,16 @@ export class Diary {
   async saveWrite<Input extends object>(
     route: QueuedRoute<Input>,
     values: NoInfer<Input>,
-    { isUndoable }: { isUndoable?: boolean } = {},
+    options: Pick<QueuedWrite, 'isUndoable' | 'subject'> = {},
   ): Promise<string> {
-    const write = { ...this.buildWrite(route, parseInput(route.schema, values)), isUndoable };
+    const write = { ...this.buildWrite(route, parseInput(route.schema, values)), ...options };
     await this.enqueueWrites([write]);
     return write.key;
   }
 
-  /** Queues one write for each of `inputs`: all of them, or none. */
-  async saveWrites<Input extends object>(
-    route: QueuedRoute<Input>,
-    inputs: readonly NoInfer<Input>[],
-  ): Promise<void> {
-    await this.enqueueWrites(
-      inputs.map((values) => this.buildWrite(route, parseInput(route.schema, values))),
-    );
+  /** Queues all of `writes`, or none. */
+  saveWrites(writes: readonly PreparedWrite[]): Promise<void> {
+    return this.enqueueWrites(writes.map(({ route, input }) => this.buildWrite(route, input)));
   }
 
   /** Resolves with false when the undo window has ended, since the write may have been sent. */

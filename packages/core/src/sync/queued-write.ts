@@ -11,6 +11,8 @@ export interface QueuedWrite<Input extends object = object> {
   sequence: number;
   routeId: RouteId;
   label: string;
+  /** Names the people whom `input` holds only by id, for the list of refused writes. */
+  subject?: string;
   input: Input;
   savedAt: Timestamp;
   isUndoable?: boolean;

@@ -1,12 +1,9 @@
 import { disciplineRoutes, type UserDiscipline } from '@diario/core/api/disciplines';
 import { gradingSchema } from '@diario/core/api/gradings';
 import type { Rank } from '@diario/core/rules/belts';
-import { FormProvider } from 'react-hook-form';
 import { useAccount } from '../../data/contexts';
 import { useSchemaForm } from '../../data/use-schema-form';
-import { Sheet } from '../../ui/sheet';
-import { SubmitButton } from '../../ui/submit-button';
-import { useGuardedClose } from '../../ui/use-discard-guard';
+import { FormSheet } from '../../ui/form-sheet';
 import { FormRankPicker } from './form-rank-picker';
 
 const rankSchema = gradingSchema.pick(['belt', 'degree']);
@@ -21,8 +18,7 @@ export function BaselineSheet({ userDiscipline, onClose }: BaselineSheetProps) {
   const { id, discipline, baselineBelt, baselineDegree, baselineDate } = userDiscipline;
   const { diary } = useAccount();
   const defaultRank = { belt: baselineBelt, degree: baselineDegree };
-  const { form, submit, errorMessage } = useSchemaForm(rankSchema, defaultRank, saveBaseline);
-  const closeSheet = useGuardedClose(form.formState.isDirty, onClose);
+  const schemaForm = useSchemaForm(rankSchema, defaultRank, saveBaseline);
 
   async function saveBaseline({ belt: currentBelt, degree: currentDegree }: Rank) {
     await diary.saveWrite(disciplineRoutes.update, {
@@ -35,15 +31,13 @@ export function BaselineSheet({ userDiscipline, onClose }: BaselineSheetProps) {
   }
 
   return (
-    <Sheet
+    <FormSheet
+      {...schemaForm}
       title={discipline}
       subtitle="A graduação que você tinha ao começar o diário."
-      onClose={closeSheet}
-      footer={<SubmitButton label="Salvar" errorMessage={errorMessage} onPress={submit} />}
+      onClose={onClose}
     >
-      <FormProvider {...form}>
-        <FormRankPicker discipline={discipline} />
-      </FormProvider>
-    </Sheet>
+      <FormRankPicker discipline={discipline} />
+    </FormSheet>
   );
 }

@@ -43,7 +43,9 @@ function RecipientRow({ person, techniqueId, openedAt, disabled, ...position }: 
 
   function sendTechnique() {
     const input = { id: createId(), techniqueId, toUserId: person.userId };
-    return reportOutcome(diary.saveWrite(copyRoutes.create, input));
+    return reportOutcome(
+      diary.saveWrite(copyRoutes.create, input, { subject: person.displayName }),
+    );
   }
 
   return (

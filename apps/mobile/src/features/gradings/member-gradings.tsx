@@ -48,7 +48,8 @@ export function MemberGradings({ academy, member }: { academy: MyAcademy; member
 
   async function undoGrading({ id }: Grading) {
     if (!(await confirm(UNDO_PROMPT))) return;
-    await reportOutcome(diary.saveWrite(gradingRoutes.remove, { id }), 'Graduação desfeita.');
+    const write = diary.saveWrite(gradingRoutes.remove, { id }, { subject: member.displayName });
+    await reportOutcome(write, 'Graduação desfeita.');
   }
 
   return (

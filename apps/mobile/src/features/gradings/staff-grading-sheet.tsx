@@ -55,20 +55,20 @@ export function StaffGradingSheet({ academy, member, original, onClose }: StaffG
 
   async function saveGrading({ postToWall, ...values }: InferType<typeof formSchema>) {
     assertNotInFuture(values.date, today, 'date');
+    const subject = member.displayName;
     if (original) {
-      await diary.saveWrite(gradingRoutes.update, {
-        ...pickChangedFields(original, values),
-        id: original.id,
-      });
+      const changes = pickChangedFields(original, values);
+      await diary.saveWrite(gradingRoutes.update, { ...changes, id: original.id }, { subject });
     } else {
-      await diary.saveWrite(gradingRoutes.create, {
+      const input = {
         ...values,
         postToWall,
         id: createId(),
         createdAt: clock.now().toISOString(),
         academyId: academy.id,
         userId: member.userId,
-      });
+      };
+      await diary.saveWrite(gradingRoutes.create, input, { subject });
     }
     onClose();
   }

@@ -55,12 +55,9 @@ export function useGradingDay(academy: MyAcademy) {
       userId,
       id: createId(),
     }));
-    await diary.saveWrite(gradingRoutes.createBatch, {
-      ...options,
-      academyId: academy.id,
-      discipline,
-      items,
-    });
+    const input = { ...options, academyId: academy.id, discipline, items };
+    const subject = promotions.map(({ standing }) => standing.displayName).join(', ');
+    await diary.saveWrite(gradingRoutes.createBatch, input, { subject });
     if (refusedBatch?.input.discipline === discipline) await diary.discardWrite(refusedBatch.key);
   }
 

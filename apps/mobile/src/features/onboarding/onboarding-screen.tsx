@@ -1,5 +1,6 @@
 import { profileRoutes } from '@diario/core/api/profile';
 import { getBeltLadder } from '@diario/core/rules/belt-ladders';
+import { prepareWrite } from '@diario/core/sync/prepared-write';
 import { useState, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useAccount, useAccountManager } from '../../data/contexts';
@@ -12,7 +13,11 @@ import { Text } from '../../ui/text';
 import { useAndroidBack } from '../../ui/use-android-back';
 import { BaselineFields } from '../belts/baseline-fields';
 import { ProfileFields } from '../profile/profile-fields';
-import { profileFormSchema, useSaveDisciplines, type ProfileValues } from '../profile/profile-form';
+import {
+  profileFormSchema,
+  usePrepareDisciplineWrites,
+  type ProfileValues,
+} from '../profile/profile-form';
 
 const DEFAULT_VALUES = { displayName: '', weeklyGoal: 3, disciplines: [], baselines: [] };
 
@@ -20,8 +25,8 @@ const DEFAULT_VALUES = { displayName: '', weeklyGoal: 3, disciplines: [], baseli
 export function OnboardingScreen() {
   const { diary } = useAccount();
   const accountManager = useAccountManager();
-  const saveDisciplines = useSaveDisciplines();
-  // Rows left by an interrupted attempt, which would override the new answers.
+  const prepareDisciplineWrites = usePrepareDisciplineWrites();
+  // Rows from another device's partly synced attempt, which would override the new answers.
   const staleDisciplines = useRows('disciplines');
   const [step, setStep] = useState<'profile' | 'ranks'>('profile');
   const { form, submit, errorMessage } = useSchemaForm(
@@ -32,9 +37,11 @@ export function OnboardingScreen() {
 
   async function completeStep({ displayName, weeklyGoal, ...values }: ProfileValues) {
     if (step === 'profile' && values.disciplines.some(getBeltLadder)) return setStep('ranks');
-    await saveDisciplines(values.baselines, staleDisciplines);
-    // Last, because the profile's existence ends onboarding.
-    await diary.saveWrite(profileRoutes.save, { displayName, weeklyGoal });
+    await diary.saveWrites([
+      ...prepareDisciplineWrites(values.baselines, staleDisciplines),
+      // Last, because the profile's existence ends onboarding on other devices too.
+      prepareWrite(profileRoutes.save, { displayName, weeklyGoal }),
+    ]);
   }
 
   async function submitProfileStep() {

@@ -1,5 +1,6 @@
 import { profileRoutes } from '@diario/core/api/profile';
 import { includesName } from '@diario/core/rules/search';
+import { prepareWrite } from '@diario/core/sync/prepared-write';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { pickChangedFields } from '../../data/changed-fields';
@@ -15,11 +16,11 @@ import { BaselineFields } from '../belts/baseline-fields';
 import { useMyDisciplines } from '../belts/use-my-disciplines';
 import { PhotoField } from './photo-field';
 import { ProfileFields } from './profile-fields';
-import { profileFormSchema, useSaveDisciplines, type ProfileValues } from './profile-form';
+import { profileFormSchema, usePrepareDisciplineWrites, type ProfileValues } from './profile-form';
 
 export function EditProfileScreen() {
   const { diary } = useAccount();
-  const saveDisciplines = useSaveDisciplines();
+  const prepareDisciplineWrites = usePrepareDisciplineWrites();
   // Edits are compared with the values on opening, so that another device's changes survive.
   const [profile] = useState(useProfile());
   const [savedDisciplines] = useState(useMyDisciplines());
@@ -36,9 +37,10 @@ export function EditProfileScreen() {
   const removed = savedDisciplines.filter((row) => !includesName(selectedNames, row.discipline));
 
   async function saveProfile({ disciplines, baselines, ...fields }: ProfileValues) {
-    await saveDisciplines(baselines, removed);
+    const writes = prepareDisciplineWrites(baselines, removed);
     const changes = pickChangedFields(profile ?? {}, fields);
-    if (Object.keys(changes).length > 0) await diary.saveWrite(profileRoutes.update, changes);
+    if (Object.keys(changes).length > 0) writes.push(prepareWrite(profileRoutes.update, changes));
+    await diary.saveWrites(writes);
     allowLeave();
     goBack();
   }

@@ -6,8 +6,9 @@ import {
 import { defineNameList, disciplineField } from '@diario/core/api/fields';
 import { profileSchema } from '@diario/core/api/profile';
 import { toLocalDate } from '@diario/core/rules/dates';
+import { prepareWrite, type PreparedWrite } from '@diario/core/sync/prepared-write';
 import { array, type InferType } from 'yup';
-import { useAccount, useServices } from '../../data/contexts';
+import { useServices } from '../../data/contexts';
 import type { Baseline } from '../belts/baseline-fields';
 
 const MAX_DISCIPLINE_COUNT = 30;
@@ -24,17 +25,18 @@ export const profileFormSchema = profileSchema
 
 export type ProfileValues = InferType<typeof profileFormSchema>;
 
-export function useSaveDisciplines() {
-  const { diary } = useAccount();
+export function usePrepareDisciplineWrites() {
   const { clock, createId } = useServices();
-  return async function saveDisciplines(
+  return function prepareDisciplineWrites(
     added: readonly Baseline[],
     removed: readonly UserDiscipline[],
-  ) {
-    for (const { id } of removed) await diary.saveWrite(disciplineRoutes.remove, { id });
+  ): PreparedWrite[] {
     const baselineDate = toLocalDate(clock.now());
-    for (const baseline of added) {
-      await diary.saveWrite(disciplineRoutes.create, { ...baseline, id: createId(), baselineDate });
-    }
+    return [
+      ...removed.map(({ id }) => prepareWrite(disciplineRoutes.remove, { id })),
+      ...added.map((baseline) =>
+        prepareWrite(disciplineRoutes.create, { ...baseline, id: createId(), baselineDate }),
+      ),
+    ];
   };
 }

@@ -10,8 +10,9 @@ import { RankCaption } from '../class-progress/rank-caption';
 import { useStandings } from '../class-progress/use-students';
 import { PersonAvatar } from '../memberships/person-avatar';
 import { useNameSearch } from '../memberships/use-members';
+import type { NamedStudent } from './use-marks';
 
-type PresenceHandler = (userId: string, isPresent: boolean) => void;
+type PresenceHandler = (student: NamedStudent, isPresent: boolean) => void;
 
 function formatRemark(standing: Standing): string | undefined {
   if (standing.absent) return formatAbsence(standing);
@@ -31,7 +32,7 @@ const StudentRow = memo(function StudentRow({
   onChange,
   ...position
 }: StudentRowProps) {
-  const { userId, displayName, discipline, rank } = standing;
+  const { displayName, discipline, rank } = standing;
   return (
     <CheckboxRow
       {...position}
@@ -39,7 +40,7 @@ const StudentRow = memo(function StudentRow({
       leading={<PersonAvatar person={standing} />}
       subtitle={<RankCaption discipline={discipline} rank={rank} text={formatRemark(standing)} />}
       checked={isPresent}
-      onChange={(isChecked) => onChange(userId, isChecked)}
+      onChange={(isChecked) => onChange(standing, isChecked)}
     />
   );
 });

@@ -22,7 +22,7 @@ import type { AcademyClass } from '../timetable/use-classes';
 import { ClassChooser } from './class-chooser';
 import { toClassParams } from './navigation';
 import { RollCallList } from './roll-call-list';
-import { useMarks } from './use-marks';
+import { useMarks, type NamedStudent } from './use-marks';
 
 interface RollCallProps {
   academyClass: AcademyClass;
@@ -43,9 +43,9 @@ export function RollCall({ academyClass, onSelectClass }: RollCallProps) {
   const { presentUserIds, savePresence } = useMarks(academyClass);
 
   const changePresence = useCallback(
-    (userId: string, isPresent: boolean) => {
+    (student: NamedStudent, isPresent: boolean) => {
       setHasStarted(true);
-      savePresence(userId, isPresent).catch((error: unknown) => showToast(getErrorMessage(error)));
+      savePresence(student, isPresent).catch((error: unknown) => showToast(getErrorMessage(error)));
     },
     [savePresence, showToast],
   );
@@ -54,7 +54,7 @@ export function RollCall({ academyClass, onSelectClass }: RollCallProps) {
     const entry = { id: createId(), academyId: academy.id, displayName: searchText };
     try {
       await diary.saveWrite(rosterRoutes.create, entry);
-      changePresence(entry.id, true);
+      changePresence({ userId: entry.id, displayName: entry.displayName }, true);
     } catch (error) {
       showToast(getErrorMessage(error));
     }

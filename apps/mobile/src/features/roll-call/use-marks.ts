@@ -1,4 +1,5 @@
 import { markRoutes, type Mark } from '@diario/core/api/marks';
+import type { Person } from '@diario/core/api/profile';
 import type { Page } from '@diario/core/api/route';
 import type { ScheduledClass } from '@diario/core/rules/timetable';
 import { applyMarkWrite } from '@diario/core/sync/overlays/marks';
@@ -12,6 +13,8 @@ import { useQuery } from '../../data/use-query';
 const POLL_INTERVAL_MS = 4_000;
 
 const NO_MARKS: Page<Mark> = { items: [], next: null };
+
+export type NamedStudent = Pick<Person, 'userId' | 'displayName'>;
 
 /** Who is present in a class. Marks can be queued even when none were ever fetched. */
 export function useMarks({ id: sessionId, academyId, localDate }: ScheduledClass) {
@@ -34,11 +37,11 @@ export function useMarks({ id: sessionId, academyId, localDate }: ScheduledClass
   }, [data, sessionId]);
 
   const savePresence = useCallback(
-    (userId: string, isPresent: boolean) => {
+    ({ userId, displayName: subject }: NamedStudent, isPresent: boolean) => {
       const key = { sessionId, localDate, userId };
       return isPresent
-        ? diary.saveWrite(markRoutes.create, { ...key, academyId, id: createId() })
-        : diary.saveWrite(markRoutes.remove, key);
+        ? diary.saveWrite(markRoutes.create, { ...key, academyId, id: createId() }, { subject })
+        : diary.saveWrite(markRoutes.remove, key, { subject });
     },
     [diary, createId, academyId, sessionId, localDate],
   );

@@ -2,6 +2,7 @@ import { rosterRoutes } from '@diario/core/api/roster';
 import { formatCount } from '@diario/core/rules/format';
 import { assertValidNameList, parseNameList } from '@diario/core/rules/name-list';
 import { normalizeForSearch } from '@diario/core/rules/search';
+import { prepareWrite } from '@diario/core/sync/prepared-write';
 import { useMemo, useState } from 'react';
 import { useAccount, useServices } from '../../data/contexts';
 import { getErrorMessage } from '../../data/error-message';
@@ -56,7 +57,7 @@ function AddStudents({ academyId }: { academyId: string }) {
     try {
       assertValidNameList(names);
       const entries = names.map((displayName) => ({ id: createId(), academyId, displayName }));
-      await diary.saveWrites(rosterRoutes.create, entries);
+      await diary.saveWrites(entries.map((entry) => prepareWrite(rosterRoutes.create, entry)));
     } catch (error) {
       setErrorMessage(getErrorMessage(error));
       return;

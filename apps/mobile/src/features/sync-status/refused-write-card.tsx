@@ -2,24 +2,22 @@ import { formatCount } from '@diario/core/rules/format';
 import type { QueuedWrite, RefusedWrite } from '@diario/core/sync/queued-write';
 import { useState } from 'react';
 import { useAccount } from '../../data/contexts';
-import { getErrorMessage } from '../../data/error-message';
+import { useOutcomeToast } from '../../data/use-outcome-toast';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Row } from '../../ui/layout';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { useConfirm } from '../../ui/use-confirm';
-import { useToast } from '../../ui/use-toast';
 import { RefusedWriteSheet } from './refused-write-sheet';
 import { formatWriteContent, listWriteFields } from './write-fields';
 
 export function RefusedWriteCard({ write, refusal, dependents }: RefusedWrite) {
   const { diary } = useAccount();
   const confirm = useConfirm();
-  const showToast = useToast();
+  const reportOutcome = useOutcomeToast();
   const [isEditing, setIsEditing] = useState(false);
   const canRetry = refusal.code !== 'deleted';
-  const showError = (error: unknown) => showToast(getErrorMessage(error));
 
   async function discardWrite() {
     const dependentsText = formatCount(dependents.length, 'registro ligado', 'registros ligados');
@@ -29,7 +27,7 @@ export function RefusedWriteCard({ write, refusal, dependents }: RefusedWrite) {
       confirmLabel: 'Descartar',
       destructive: true,
     });
-    if (isConfirmed) await diary.discardWrite(write.key).catch(showError);
+    if (isConfirmed) await reportOutcome(diary.discardWrite(write.key));
   }
 
   return (
@@ -49,7 +47,7 @@ export function RefusedWriteCard({ write, refusal, dependents }: RefusedWrite) {
             compact
             fill
             label="Reenviar"
-            onPress={() => diary.retryWrite(write.key).catch(showError)}
+            onPress={() => reportOutcome(diary.retryWrite(write.key))}
           />
         )}
         <Button

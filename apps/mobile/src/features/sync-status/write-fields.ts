@@ -39,12 +39,13 @@ function formatFieldValue({ kind, value }: WriteField): string {
   return kind === 'duration' && Number(value) > 0 ? formatDuration(Number(value)) : value;
 }
 
-/** What the user entered: the short fields and tags on one line, then each long text. */
+/** A line for the subject, one for the short fields and tags, then each long text. */
 export function formatWriteContent(write: QueuedWrite): string {
   const fields = listWriteFields(write);
   const tags =
     'tags' in write.input && Array.isArray(write.input.tags) ? write.input.tags.map(String) : [];
   const shortValues = fields.filter(({ kind }) => kind !== 'paragraph').map(formatFieldValue);
   const paragraphs = fields.filter(({ kind }) => kind === 'paragraph').map(formatFieldValue);
-  return [[...shortValues, ...tags].join(' · '), ...paragraphs].filter(Boolean).join('\n');
+  const lines = [write.subject, [...shortValues, ...tags].join(' · '), ...paragraphs];
+  return lines.filter(Boolean).join('\n');
 }

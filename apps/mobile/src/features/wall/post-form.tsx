@@ -14,6 +14,7 @@ import { SwitchRow } from '../../ui/switch-row';
 import { useDiscardGuard } from '../../ui/use-discard-guard';
 import { useToast } from '../../ui/use-toast';
 import type { MyAcademy } from '../academies/use-my-academies';
+import { useMembers } from '../memberships/use-members';
 import { StaffGuard } from '../panel/staff-guard';
 import { StudentField } from './student-field';
 
@@ -37,12 +38,14 @@ function PostForm({ academy, kind }: { academy: MyAcademy; kind: WrittenPostKind
   const isOffline = useIsOffline();
   const showToast = useToast();
   const shareText = useShareText();
+  const { members } = useMembers(academy.id);
 
   const { form, submit, errorMessage } = useSchemaForm(
     postSchema,
     { academyId: academy.id, kind, text: '', targetUserId: null, pinned: false },
     async (values) => {
-      await diary.saveWrite(postRoutes.create, { ...values, id: createId() });
+      const subject = members.find(({ userId }) => userId === values.targetUserId)?.displayName;
+      await diary.saveWrite(postRoutes.create, { ...values, id: createId() }, { subject });
       allowLeave();
       goBack();
       const share = () => shareText(formatAnnouncement(academy.name, values.text));
