@@ -1,6 +1,6 @@
 import { useFocusEffect, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useCallback, useRef } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
 import { Platform } from 'react-native';
 import { goBack } from './go-back';
 import type { ConfirmOptions } from './overlay-context';
@@ -18,13 +18,15 @@ const DISCARD_PROMPT: ConfirmOptions = {
  * Closing the tab and the browser's back button both bypass `usePreventRemove`. Returns the
  * function that removes the listeners.
  */
-function guardBrowserNavigation(): () => void {
+function guardBrowserNavigation(onBack: () => void): () => void {
   const controller = new AbortController();
   const { signal } = controller;
   function redirectTraversal(event: NavigateEvent) {
     if (event.navigationType !== 'traverse' || !event.userInitiated || !event.cancelable) return;
+    // Another guard has already asked.
+    if (event.defaultPrevented) return;
     event.preventDefault();
-    goBack();
+    onBack();
   }
   window.addEventListener('beforeunload', (event) => event.preventDefault(), { signal });
   // Older browsers lack the Navigation API.
@@ -54,7 +56,7 @@ export function useDiscardGuard(isDirty: boolean, onDiscard?: () => unknown) {
 
   useFocusEffect(
     useCallback(
-      () => (Platform.OS === 'web' && isDirty ? guardBrowserNavigation() : undefined),
+      () => (Platform.OS === 'web' && isDirty ? guardBrowserNavigation(goBack) : undefined),
       [isDirty],
     ),
   );
@@ -69,8 +71,14 @@ export function useDiscardGuard(isDirty: boolean, onDiscard?: () => unknown) {
 /** Returns an `onClose` for a state-driven `Sheet` that asks first while `isDirty`. */
 export function useGuardedClose(isDirty: boolean, onClose: () => void): () => void {
   const confirm = useConfirm();
-  return () => {
+  function requestClose() {
     if (isDirty) void confirm(DISCARD_PROMPT).then((isConfirmed) => isConfirmed && onClose());
     else onClose();
-  };
+  }
+
+  const handleBrowserBack = useEffectEvent(requestClose);
+  useEffect(() => {
+    if (Platform.OS === 'web' && isDirty) return guardBrowserNavigation(() => handleBrowserBack());
+  }, [isDirty]);
+  return requestClose;
 }
