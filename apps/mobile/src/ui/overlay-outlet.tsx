@@ -1,4 +1,5 @@
 import { use, useEffect, useId } from 'react';
+import { View } from 'react-native';
 import { ConfirmDialog } from './confirm-dialog';
 import { OverlayStateContext, useOverlayCommands } from './overlay-context';
 import { Toast, type ToastPlacement } from './toast';
@@ -13,16 +14,28 @@ export function OverlayOutlet({ id }: { id?: string }) {
   const { registerOutlet } = useOverlayCommands();
   const { outletIds } = use(OverlayStateContext);
   useEffect(() => registerOutlet(outletId), [registerOutlet, outletId]);
-  return outletIds.at(-1) === outletId && <Overlays toastPlacement="top" />;
-}
-
-export function Overlays({ toastPlacement }: { toastPlacement: ToastPlacement }) {
-  const { hideToast } = useOverlayCommands();
-  const { confirmRequest, toast } = use(OverlayStateContext);
+  if (outletIds.at(-1) !== outletId) return null;
   return (
     <>
-      {toast && <Toast {...toast} placement={toastPlacement} onHide={hideToast} />}
-      {confirmRequest && <ConfirmDialog {...confirmRequest} />}
+      <CurrentToast placement="top" />
+      <CurrentDialog />
     </>
   );
+}
+
+/** Takes no space, and shows the toast just above itself while no modal is open. */
+export function ToastAnchor() {
+  const { outletIds } = use(OverlayStateContext);
+  return <View>{outletIds.length === 0 && <CurrentToast placement="bottom" />}</View>;
+}
+
+function CurrentToast({ placement }: { placement: ToastPlacement }) {
+  const { hideToast } = useOverlayCommands();
+  const { toast } = use(OverlayStateContext);
+  return toast && <Toast {...toast} placement={placement} onHide={hideToast} />;
+}
+
+export function CurrentDialog() {
+  const { confirmRequest } = use(OverlayStateContext);
+  return confirmRequest && <ConfirmDialog {...confirmRequest} />;
 }

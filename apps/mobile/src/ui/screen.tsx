@@ -5,6 +5,7 @@ import { KeyboardAvoidingView, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FormScrollView } from './form-scroll-view';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
+import { ToastAnchor } from './overlay-outlet';
 import { createThemedStyles, sizes, spacing, useIsWide } from './theme';
 import { useDocumentTitle } from './use-document-title';
 
@@ -65,6 +66,7 @@ export function Screen({
         ) : (
           <View style={[column, styles.fixedBody]}>{children}</View>
         )}
+        {isFocused && <ToastAnchor />}
         {!!footer && <View style={[column, styles.footer]}>{footer}</View>}
       </KeyboardAvoidingView>
     </View>

@@ -1,15 +1,11 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ToastRequest } from './overlay-context';
 import { Text } from './text';
 import { createThemedStyles, radii, sizes, spacing } from './theme';
 import { Touchable } from './touchable';
 
-/** The height of the tab bar plus a screen's footer button, at the default text size. */
-const BOTTOM_CLEARANCE = 148;
-/** The part of `BOTTOM_CLEARANCE` that is text, and so grows with the font scale. */
-const CLEARANCE_TEXT_HEIGHT = 40;
-
+/** The edge of the parent view that the toast sits on. */
 export type ToastPlacement = 'top' | 'bottom';
 
 interface ToastProps extends ToastRequest {
@@ -20,11 +16,7 @@ interface ToastProps extends ToastRequest {
 export function Toast({ message, action, placement, onHide }: ToastProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { fontScale } = useWindowDimensions();
-  const position =
-    placement === 'top'
-      ? { top: insets.top + spacing.sm }
-      : { bottom: insets.bottom + BOTTOM_CLEARANCE + CLEARANCE_TEXT_HEIGHT * (fontScale - 1) };
+  const position = placement === 'top' ? { top: insets.top + spacing.sm } : { bottom: spacing.sm };
 
   function runAction() {
     onHide();

@@ -6,7 +6,7 @@ import {
   type OverlayCommands,
   type ToastRequest,
 } from './overlay-context';
-import { Overlays } from './overlay-outlet';
+import { CurrentDialog } from './overlay-outlet';
 import { useAnnouncement } from './use-announcement';
 
 const TOAST_DURATION_MS = 4000;
@@ -59,7 +59,7 @@ export function UiProvider({ children }: { children: ReactNode }) {
     <OverlayCommandsContext value={commands}>
       <OverlayStateContext value={state}>
         {children}
-        {outletIds.length === 0 && <Overlays toastPlacement="bottom" />}
+        {outletIds.length === 0 && <CurrentDialog />}
       </OverlayStateContext>
     </OverlayCommandsContext>
   );
