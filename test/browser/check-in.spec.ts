@@ -94,6 +94,16 @@ test('an offline check-in survives closing the tab and reaches a second browser 
   await expect(getRows(await openApp(user, { path: '/perfil' }))).toHaveCount(1);
 });
 
+test("Home's first steps drop the one that a new user has done", async ({ user, openApp }) => {
+  const page = await openApp(user);
+
+  await clickButton(page, /Registre um treino/);
+  await clickButton(page, 'Salvar');
+
+  await expect(page.getByText('Registre um treino')).toBeHidden();
+  await expect(page.getByText('Encontre sua academia')).toBeVisible();
+});
+
 test('a double click on "Salvar" saves one check-in', async ({ user, openApp }) => {
   const page = await openApp(user);
   await clickButton(page, 'Check-in');

@@ -1,3 +1,5 @@
+import { requireSuccess } from '../support/api-client';
+import { buildDisciplineInput } from '../support/inputs';
 import { createPortraitPhoto } from '../support/media-files';
 import { expect, test } from './fixtures';
 
@@ -6,6 +8,7 @@ test('a camera-sized photo is shrunk on the device and saved to the profile', as
   openApp,
 }) => {
   const user = await server.createUser();
+  await requireSuccess(user.post('/disciplines', buildDisciplineInput()));
   const buffer = await createPortraitPhoto({ width: 2000, height: 3000 });
   const page = await openApp(user, { path: '/editar-perfil' });
   const fileChooser = page.waitForEvent('filechooser');
@@ -19,4 +22,14 @@ test('a camera-sized photo is shrunk on the device and saved to the profile', as
   const response = await pendingResponse;
   expect(response.request().postDataJSON().avatarUrl.length).toBeLessThan(buffer.length / 4);
   expect((await response.json()).avatarUrl).toMatch(/^data:image\/jpeg/);
+});
+
+test('the weekly goal stays on one line at 320 points wide', async ({ server, openApp }) => {
+  const viewport = { width: 320, height: 568 };
+  const page = await openApp(await server.createUser(), { path: '/editar-perfil', viewport });
+
+  const firstBox = await page.getByRole('radio', { name: '1' }).boundingBox();
+  const lastBox = await page.getByRole('radio', { name: '7' }).boundingBox();
+
+  expect(lastBox.y).toBe(firstBox.y);
 });

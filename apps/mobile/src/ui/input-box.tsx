@@ -28,6 +28,7 @@ export function InputBox({
     <View
       style={[
         styles.box,
+        inputProps.readOnly && styles.readOnly,
         (isFocused || invalid) && { borderColor: activeColor },
         isFocused && { boxShadow: `0 0 0 1px ${activeColor}` },
       ]}
@@ -64,6 +65,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.outline,
     backgroundColor: colors.card,
   },
+  readOnly: { borderColor: colors.line, backgroundColor: colors.background },
   leading: { marginLeft: spacing.md, marginRight: -spacing.xs },
   input: {
     flex: 1,

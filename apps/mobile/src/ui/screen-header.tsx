@@ -11,6 +11,8 @@ export interface ScreenHeaderProps {
   title: string;
   /** For a screen that draws its own level 1 heading. */
   hideTitle?: boolean;
+  /** For a title that the user typed, which could otherwise fill a small screen. */
+  maxTitleLines?: number;
   overline?: string;
   subtitle?: string;
   /** Shows the back button. A function replaces the default navigation. */
@@ -23,6 +25,7 @@ export interface ScreenHeaderProps {
 export function ScreenHeader({
   title,
   hideTitle,
+  maxTitleLines,
   overline,
   subtitle,
   back,
@@ -47,6 +50,7 @@ export function ScreenHeader({
           <Text
             variant={back || leading ? 'title' : 'largeTitle'}
             headingLevel={1}
+            numberOfLines={maxTitleLines}
             maxFontSizeMultiplier={1.5}
           >
             {title}

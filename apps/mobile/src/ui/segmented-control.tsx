@@ -8,12 +8,19 @@ import { Touchable } from './touchable';
 
 const TRACK_PADDING = 2;
 
+interface SegmentedControlProps<Value extends OptionValue>
+  extends FieldProps, SingleChoiceProps<Value> {
+  /** For a scale of digits: the segments share one line equally, however narrow it is. */
+  singleLine?: boolean;
+}
+
 export function SegmentedControl<Value extends OptionValue>({
   options,
   value,
   onChange,
+  singleLine,
   ...field
-}: FieldProps & SingleChoiceProps<Value>) {
+}: SegmentedControlProps<Value>) {
   const styles = useStyles();
   return (
     <Field {...field}>
@@ -28,7 +35,11 @@ export function SegmentedControl<Value extends OptionValue>({
               aria-checked={isSelected}
               disabled={option.disabled}
               onPress={() => onChange(option.value)}
-              style={[styles.segment, isSelected && styles.selected]}
+              style={[
+                styles.segment,
+                singleLine && styles.equalSegment,
+                isSelected && styles.selected,
+              ]}
             >
               {option.icon && <Icon icon={option.icon} size={16} />}
               <Text variant="control" align="center" style={!isSelected && styles.unselectedLabel}>
@@ -61,6 +72,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderWidth: 1,
     borderColor: colors.line,
   },
+  equalSegment: { flexBasis: 0, minWidth: 0, paddingHorizontal: 0 },
   selected: { borderColor: colors.outline, backgroundColor: colors.card },
   unselectedLabel: { fontWeight: '400' },
 }));

@@ -9,6 +9,7 @@ import { RollCallShortcuts } from '../roll-call/roll-call-shortcuts';
 import { ReviewSection } from '../techniques/review-section';
 import { TodaysClasses } from '../timetable/todays-classes';
 import { UnreadAnnouncement } from '../wall/unread-announcement';
+import { FirstSteps } from './first-steps';
 import { TodaysCheckIns } from './todays-check-ins';
 import { WeekCard } from './week-card';
 
@@ -27,6 +28,7 @@ export function HomeScreen() {
       <TodaysClasses />
       <TodaysCheckIns />
       <ReviewSection />
+      <FirstSteps />
     </Screen>
   );
 }

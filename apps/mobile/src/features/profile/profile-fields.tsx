@@ -50,6 +50,7 @@ export function ProfileFields({ form, savedNames = [] }: ProfileFieldsProps) {
       <SegmentedControl
         label="Meta semanal"
         hint={`${formatCount(weeklyGoal.value, 'dia')} de treino por semana.`}
+        singleLine
         options={GOAL_OPTIONS}
         value={weeklyGoal.value}
         onChange={weeklyGoal.onChange}

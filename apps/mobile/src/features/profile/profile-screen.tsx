@@ -18,11 +18,13 @@ export function ProfileScreen() {
   const profile = useProfile();
   const checkIns = useCheckInsWhileFocused();
   if (!profile) return null;
+  const hasTrained = checkIns.length > 0;
 
   return (
     <Screen
       title={profile.displayName}
-      subtitle={`${formatTotals(sumCheckIns(checkIns))} no tatame`}
+      maxTitleLines={2}
+      subtitle={hasTrained ? `${formatTotals(sumCheckIns(checkIns))} no tatame` : undefined}
       leading={<EditProfileButton profile={profile} />}
       actions={
         <>
@@ -41,7 +43,7 @@ export function ProfileScreen() {
         header={
           <>
             <BeltsCard checkIns={checkIns} />
-            <WeeklyChart checkIns={checkIns} weeklyGoal={profile.weeklyGoal} />
+            {hasTrained && <WeeklyChart checkIns={checkIns} weeklyGoal={profile.weeklyGoal} />}
             <ProfileLinks />
           </>
         }
