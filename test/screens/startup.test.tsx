@@ -36,12 +36,10 @@ test('the first sync can be left by signing out', async () => {
 });
 
 test('a store that fails to open can be retried', async () => {
-  const openStore = jest
-    .fn()
-    .mockRejectedValueOnce(new Error('disk full'))
-    .mockResolvedValue(createMemoryStore());
+  const openStore = jest.fn().mockRejectedValue(new Error('disk full'));
   await renderApp({ services: { openStore } });
 
+  openStore.mockResolvedValue(createMemoryStore());
   await userEvent.press(await findRetryButton());
 
   expect(await findHomeTab()).toBeVisible();
