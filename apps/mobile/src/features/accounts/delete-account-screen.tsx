@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useAccount, useAccountManager, useServices } from '../../data/contexts';
 import { getErrorMessage } from '../../data/error-message';
 import { Card } from '../../ui/card';
+import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { SubmitButton } from '../../ui/submit-button';
@@ -50,10 +51,10 @@ export function DeleteAccountScreen() {
         />
       }
     >
-      <Text tone="muted">
-        A exclusão é imediata e definitiva. Para guardar uma cópia do diário, exporte-o antes, em
-        Ajustes.
-      </Text>
+      <Notice
+        message="A exclusão é imediata e definitiva. Se quiser, guarde antes uma cópia do seu diário."
+        action={{ label: 'Exportar meu diário', onPress: () => router.navigate('/exportar') }}
+      />
       <Card>
         <Section title="O que é apagado">
           <Text>
