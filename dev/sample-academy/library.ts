@@ -7,7 +7,7 @@ import {
 import type { SampleContext } from './context';
 import { drawPicture, type PoseName } from './pictures';
 import type { SampleUser } from './sample-server';
-import techniquesJson from './techniques.json';
+import techniquesJson from './techniques.json' with { type: 'json' };
 
 export interface SampleTechnique extends TechniqueContent {
   isFavorite?: boolean;
