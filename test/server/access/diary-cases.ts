@@ -32,6 +32,7 @@ export function listAccountCases({ mailedCode, passwordAccount, idToken }) {
     ['POST /auth/google', PUBLIC, { idToken }],
     ['POST /auth/refresh', SIGNED_IN],
     ['POST /auth/logout', SIGNED_IN],
+    ['POST /auth/revoke', PUBLIC, { revocationToken: passwordAccount.revocationToken }],
     ['GET /account', SIGNED_IN],
     ['DELETE /account', allowOnly(nonOwners, 409)],
     ['PUT /profile', SIGNED_IN, PROFILE],
