@@ -55,13 +55,11 @@ const passwordField = string()
     isWithinLength(text, MAX_PASSWORD_LENGTH),
   );
 
-const newPasswordField = passwordField
-  .required('Escolha uma senha.')
-  .test(
-    'min',
-    `Use pelo menos ${MIN_PASSWORD_LENGTH} caracteres.`,
-    (text = '') => text === '' || !isWithinLength(text, MIN_PASSWORD_LENGTH - 1),
-  );
+const newPasswordField = passwordField.test(
+  'min',
+  `Use pelo menos ${MIN_PASSWORD_LENGTH} caracteres.`,
+  (text = '') => !isWithinLength(text, MIN_PASSWORD_LENGTH - 1),
+);
 
 export const codeRequestSchema = object({ email: emailField });
 

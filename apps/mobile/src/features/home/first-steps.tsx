@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
-import Check from 'lucide-react-native/icons/check';
+import Flame from 'lucide-react-native/icons/flame';
 import School from 'lucide-react-native/icons/school';
 import { useDiary } from '../../data/use-diary';
 import { ListRow } from '../../ui/list-row';
@@ -27,7 +27,7 @@ export function FirstSteps() {
           <ListRow
             title="Registre um treino"
             subtitle="São dois toques, mesmo sem sinal."
-            icon={Check}
+            icon={Flame}
             chevron
             onPress={() => router.navigate('/check-in')}
           />
