@@ -26,7 +26,7 @@ export async function startDevelopmentServer(appUrl: string) {
     GOOGLE_CLIENT_IDS: issuer.clientId,
   });
   const services = { ...createServices(settings), openIdProvider: issuer.provider };
-  await migrateDatabase(services.db);
+  await migrateDatabase(settings.DATABASE_URL);
 
   const { app } = createServer(services);
   await app.listen({ host: settings.HOST, port: settings.PORT });

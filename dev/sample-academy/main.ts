@@ -11,7 +11,7 @@ async function runSampleCommand(email: string | undefined): Promise<void> {
   const services = createServices(
     await loadDevelopmentSettings({ PUBLIC_URL: 'http://localhost', SMTP_URL: 'smtp://localhost' }),
   );
-  await migrateDatabase(services.db);
+  await migrateDatabase(services.settings.DATABASE_URL);
   const user = await findUser(services.db, { email: email.toLowerCase() });
   if (!user)
     throw new Error(`No account has the address ${email}. Sign up in \`npm run dev\` first.`);

@@ -61,3 +61,10 @@ test("an instant before 1914 is read back from a database in São Paulo's time z
   );
   expect(rows).toEqual([{ instant: '1900-01-01T00:00:00.000Z' }]);
 });
+
+test.each(['S3_ENDPOINT', 'S3_REGION', 'S3_BUCKET', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'])(
+  'the S3 store requires %s',
+  (name) => {
+    expect(() => parseSettings({ MEDIA_STORE: 's3' })).toThrow(`${name} is not set`);
+  },
+);

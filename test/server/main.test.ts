@@ -7,9 +7,6 @@ import { SERVER_BUNDLE_PATH } from '../../scripts/paths';
 import { createApiClient } from '../support/api-client';
 import { startServerProcess } from '../support/server-process';
 
-// Importing the script builds the bundle that these tests run.
-await import('../../scripts/build-server');
-
 test('names every missing or invalid setting and exits', () => {
   const { status, stderr } = spawnSync(process.execPath, [SERVER_BUNDLE_PATH], {
     cwd: import.meta.dirname,

@@ -35,6 +35,12 @@ describe('deleting', () => {
     expect(listFiles(MEDIA_DIR)).toEqual([]);
   });
 
+  test('an account also deletes a file that no row refers to', async () => {
+    await writeFile(join(MEDIA_DIR, `media/${owner.id}/orphan.staged`), 'stray');
+    await owner.delete('/account');
+    expect(listFiles(MEDIA_DIR)).toEqual([]);
+  });
+
   test('media twice succeeds', async () => {
     await owner.delete(mediaUrl);
     expect((await owner.delete(mediaUrl)).status).toBe(200);
@@ -77,6 +83,30 @@ describe('the periodic cleanup', () => {
     const referencedFiles = listFiles(MEDIA_DIR).sort();
     await writeStrayFile(`media/${owner.id}/${owner.techniqueId}/orphan.mp4`, 2 * DAY_MS);
     await cleanUpMedia(server.services);
+    expect(listFiles(MEDIA_DIR).sort()).toEqual(referencedFiles);
+  });
+
+  test('keeps an old file whose upload is retried during the scan', async () => {
+    const { mediaStore } = server.services;
+    const id = crypto.randomUUID();
+    const path = `media/${owner.id}/${owner.techniqueId}/${id}.jpg`;
+    await writeStrayFile(path, 2 * DAY_MS);
+    vi.spyOn(mediaStore, 'findFile').mockImplementationOnce(async () => {
+      server.clock.setTime(NOW);
+      await owner.upload('photo', photo, { id });
+      return { sizeBytes: 5, modifiedAt: new Date(0) };
+    });
+
+    await cleanUpMedia(server.services);
+
+    expect((await owner.download(path)).status).toBe(200);
+  });
+
+  test('gives the same result when several servers run it at once', async () => {
+    const referencedFiles = listFiles(MEDIA_DIR).sort();
+    await writeStrayFile(`media/${owner.id}/orphan.staged`, 2 * DAY_MS);
+    await writeStrayFile('tmp/upload-abc/received', 2 * DAY_MS);
+    await Promise.all([1, 2, 3].map(() => cleanUpMedia(server.services)));
     expect(listFiles(MEDIA_DIR).sort()).toEqual(referencedFiles);
   });
 

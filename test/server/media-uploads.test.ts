@@ -156,7 +156,7 @@ describe('storage failures', () => {
 
   test('a full disk at the last step is a 503 that leaves no row', async () => {
     const error = Object.assign(new Error('No space left'), { code: 'ENOSPC', syscall: 'fsync' });
-    vi.spyOn(server.services.mediaStore, 'saveFile').mockRejectedValueOnce(error);
+    vi.spyOn(server.services.mediaStore, 'commitFile').mockRejectedValueOnce(error);
 
     expect((await owner.upload('photo', photo)).status).toBe(503);
     expect(await owner.listMedia()).toEqual([]);

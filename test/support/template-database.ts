@@ -1,4 +1,3 @@
-import { connectDatabase } from '@diario/server/db/connect';
 import { migrateDatabase } from '@diario/server/db/migrate';
 import { createDatabase, dropDatabase, getDatabaseUrl, runAdminQuery } from '../../dev/database';
 
@@ -10,8 +9,7 @@ function createNameSuffix() {
 export default async function createTemplateDatabase() {
   const templateName = `diario_test_${createNameSuffix()}`;
   await createDatabase(templateName);
-  const { db, pool } = connectDatabase(getDatabaseUrl(templateName), 2);
-  await migrateDatabase(db).finally(() => pool.end());
+  await migrateDatabase(getDatabaseUrl(templateName));
   process.env.TEST_TEMPLATE_DATABASE = templateName;
 
   return async () => {

@@ -8,7 +8,7 @@ import { exitWithError } from './startup-error';
 async function checkMedia(): Promise<void> {
   loadEnvironmentFile();
   const services = createServices(parseSettings(process.env));
-  await migrateDatabase(services.db);
+  await migrateDatabase(services.settings.DATABASE_URL);
   const missingCount = await markMissingFiles(services);
   await services.pool.end();
   process.stdout.write(`Media files missing: ${missingCount}\n`);

@@ -24,7 +24,7 @@ async function runServer(): Promise<void> {
   loadEnvironmentFile();
   const settings = parseSettings(process.env);
   const services = createServices(settings);
-  await migrateDatabase(services.db);
+  await migrateDatabase(settings.DATABASE_URL);
 
   const { app } = createServer(services, WEB_DIRECTORY);
   // The listeners stay: under npm, Ctrl-C delivers the signal twice.

@@ -5,6 +5,7 @@ import { GOOGLE_PROVIDER, type OpenIdProvider } from './features/accounts/openid
 import { createTokenCodec, type TokenCodec } from './features/accounts/tokens';
 import { createDiskStore } from './features/media/disk-store';
 import type { MediaStore } from './features/media/media-store';
+import { createS3Store } from './features/media/s3-store';
 import type { Settings } from './settings';
 
 /** Everything outside the process that the server depends on. */
@@ -21,12 +22,17 @@ export interface Services extends DatabaseConnection {
 
 export function createServices(settings: Settings): Services {
   return {
-    ...connectDatabase(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE),
+    ...connectDatabase(
+      settings.DATABASE_URL,
+      settings.DATABASE_POOL_SIZE,
+      settings.DATABASE_TIMEOUT_SEC,
+    ),
     settings,
     clock: systemClock,
     tokens: createTokenCodec(settings.JWT_SECRET),
     mailer: createSmtpMailer(settings),
-    mediaStore: createDiskStore(settings.MEDIA_DIR),
+    mediaStore:
+      settings.MEDIA_STORE === 's3' ? createS3Store(settings) : createDiskStore(settings.MEDIA_DIR),
     openIdProvider: GOOGLE_PROVIDER,
   };
 }

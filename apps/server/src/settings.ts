@@ -1,4 +1,13 @@
-import { array, number, object, string, ValidationError, type InferType } from 'yup';
+import {
+  array,
+  boolean,
+  number,
+  object,
+  string,
+  ValidationError,
+  type InferType,
+  type StringSchema,
+} from 'yup';
 
 function defineRequiredSetting() {
   return string().required('${path} is not set');
@@ -29,9 +38,15 @@ function defineListSetting(itemSchema = string()) {
     .default([]);
 }
 
+/** Applies `schema` only when `MEDIA_STORE` is "s3". */
+function defineS3Setting(schema: StringSchema<string>) {
+  return schema.when('MEDIA_STORE', { is: 's3', otherwise: () => string().default('') });
+}
+
 const settingsSchema = object({
   DATABASE_URL: defineUrlSetting('postgres', 'postgresql'),
   DATABASE_POOL_SIZE: defineIntegerSetting(10, 2, 1_000),
+  DATABASE_TIMEOUT_SEC: defineIntegerSetting(60, 1, 3_600),
   JWT_SECRET: defineRequiredSetting().min(32, '${path} must have 32 characters or more'),
   SMTP_URL: defineUrlSetting('smtp', 'smtps'),
   MAIL_FROM: defineRequiredSetting().matches(/@/, '${path} must contain an e-mail address'),
@@ -42,6 +57,14 @@ const settingsSchema = object({
     (url) => !url || URL.canParse(url),
   ),
   MEDIA_DIR: defineRequiredSetting(),
+  MEDIA_STORE: string().oneOf(['disk', 's3'], '${path} must be one of ${values}').default('disk'),
+  S3_ENDPOINT: defineS3Setting(defineUrlSetting('http', 'https')),
+  S3_REGION: defineS3Setting(defineRequiredSetting()),
+  S3_BUCKET: defineS3Setting(defineRequiredSetting()),
+  S3_ACCESS_KEY_ID: defineS3Setting(defineRequiredSetting()),
+  S3_SECRET_ACCESS_KEY: defineS3Setting(defineRequiredSetting()),
+  S3_FORCE_PATH_STYLE: boolean().typeError('${path} must be true or false').default(true),
+  S3_TIMEOUT_SEC: defineIntegerSetting(60, 1, 3_600),
   MEDIA_QUOTA_MB: defineIntegerSetting(20_480, 1, 100_000_000),
   UPLOAD_STALL_TIMEOUT_SEC: defineIntegerSetting(60, 1, 3_600),
   HOST: string().default('127.0.0.1'),

@@ -47,9 +47,14 @@ async function acquireClient(pool: pg.Pool): Promise<PostgresPoolClient> {
     try {
       return await client.query({ text, values, name: getStatementName(text, values.length) });
     } catch (error) {
-      const isPermanent =
-        error instanceof pg.DatabaseError && !TRANSIENT_ERROR_CODE.test(error.code ?? '');
-      throw isPermanent ? error : new DatabaseUnavailableError(error);
+      if (error instanceof pg.DatabaseError) {
+        throw TRANSIENT_ERROR_CODE.test(error.code ?? '')
+          ? new DatabaseUnavailableError(error)
+          : error;
+      }
+      // PostgreSQL did not answer. The pool would reuse the connection unless it is closed.
+      void client.end();
+      throw new DatabaseUnavailableError(error);
     }
   }
   // The cast drops Kysely's cursor overload of `query`, which nothing here uses.
@@ -65,11 +70,22 @@ export interface DatabaseConnection {
   pool: pg.Pool;
 }
 
-export function connectDatabase(databaseUrl: string, poolSize: number): DatabaseConnection {
+/** `timeoutSec` limits each query and each pause within a transaction. Zero means no limit. */
+export function connectDatabase(
+  databaseUrl: string,
+  poolSize: number,
+  timeoutSec = 0,
+): DatabaseConnection {
+  const timeoutMs = timeoutSec * 1000;
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: poolSize,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    // The driver enforces this one, for a database that stops answering.
+    query_timeout: timeoutMs,
+    // PostgreSQL enforces these two, which release the locks of a server that stops answering.
+    statement_timeout: timeoutMs,
+    idle_in_transaction_session_timeout: timeoutMs,
     types: createTypeParsers(),
   });
   // An unhandled 'error' event would end the process. The affected query rejects by itself.

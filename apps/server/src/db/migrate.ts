@@ -1,4 +1,5 @@
 import { Migrator, sql, type Migration } from 'kysely';
+import { connectDatabase } from './connect';
 import accounts from './migrations/001-accounts';
 import diary from './migrations/002-diary';
 import techniques from './migrations/003-techniques';
@@ -9,7 +10,6 @@ import wall from './migrations/007-wall';
 import wallTriggers from './migrations/007-wall-triggers';
 import attendance from './migrations/008-attendance';
 import imports from './migrations/009-imports';
-import type { Database } from './schema';
 
 function defineMigration(statements: string): Migration {
   return { up: async (db) => void (await sql.raw(statements).execute(db)) };
@@ -29,8 +29,11 @@ const MIGRATIONS = {
 };
 
 /** Kysely holds an advisory lock meanwhile, so servers that start together migrate once. */
-export async function migrateDatabase(db: Database): Promise<void> {
+export async function migrateDatabase(databaseUrl: string): Promise<void> {
+  // A connection with no timeout: a migration, or the wait for another server's, can be long.
+  const { db, pool } = connectDatabase(databaseUrl, 1);
   const provider = { getMigrations: () => Promise.resolve(MIGRATIONS) };
   const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  await pool.end();
   if (error) throw new Error('Database migration failed', { cause: error });
 }

@@ -3,6 +3,7 @@ import { resetRateLimits } from '../../http/rate-limits';
 import type { CallerContext, WriteContext } from '../../http/router';
 import { releaseAllOwnerships } from '../academies/ownership';
 import { deleteUploads } from '../imports/uploads';
+import { queueUserDirectoryDeletion } from '../media/cleanup';
 import { deleteCode } from './codes';
 import { getEmailLimit, LIMITED_ACTIONS } from './limits';
 
@@ -29,6 +30,7 @@ export async function deleteAccount(context: WriteContext): Promise<void> {
     await getDiary(userId).updateRows('gradings', gradingIds, { recordedBy: null });
   }
 
+  await queueUserDirectoryDeletion(db, caller.userId);
   const { email } = await db
     .deleteFrom('users')
     .where('id', '=', caller.userId)

@@ -10,9 +10,10 @@ import { MEDIA_KIND_LABELS } from '@diario/core/rules/media-text';
 import type { Database } from '../../db/schema';
 import type { Services } from '../../services';
 import { runDiaryTransaction, type DiaryTransaction } from '../sync/diary-transaction';
-import { normalizeFile, type NormalizedFile } from './normalize-file';
+import { normalizeFile } from './normalize-file';
 import { validateQuota } from './quota';
 import { receiveFile, type IncomingFile } from './receive-file';
+import { stageFile, type StagedFile } from './stage-file';
 import { buildStoragePath, buildThumbnailPath, type MediaKey } from './storage-paths';
 
 export interface MediaUpload extends MediaKey, IncomingFile {
@@ -22,11 +23,11 @@ export interface MediaUpload extends MediaKey, IncomingFile {
   idempotencyKey?: string;
 }
 
-/** Receives and checks the file, and only then takes the diary's lock to run `storeFile`. */
+/** Receives, checks and stages the file, and only then locks the diary to run `storeFile`. */
 function processUpload<Result>(
   services: Services,
   upload: MediaUpload,
-  storeFile: (context: Services & DiaryTransaction, file: NormalizedFile) => Promise<Result>,
+  storeFile: (context: Services & DiaryTransaction, file: StagedFile) => Promise<Result>,
 ): Promise<Result> {
   return receiveFile(services.settings, upload, async (receivedFile) => {
     const { userId, idempotencyKey, kind } = upload;
@@ -36,10 +37,12 @@ function processUpload<Result>(
         `O arquivo é do tipo ${MEDIA_KIND_LABELS[file.kind]}, mas foi enviado como ${MEDIA_KIND_LABELS[kind]}.`,
       );
     }
-    const options = { userId, idempotencyKey, now: services.clock.now() };
-    return runDiaryTransaction(services.db, options, (transaction) =>
-      storeFile({ ...services, ...transaction }, file),
-    );
+    return stageFile(services.mediaStore, userId, file, (stagedFile) => {
+      const options = { userId, idempotencyKey, now: services.clock.now() };
+      return runDiaryTransaction(services.db, options, (transaction) =>
+        storeFile({ ...services, ...transaction }, stagedFile),
+      );
+    });
   });
 }
 
@@ -64,15 +67,16 @@ async function validateCapacity(services: Services, key: MediaKey, sizeBytes: nu
   await validateQuota(services, key.userId, sizeBytes);
 }
 
-async function saveFiles({ mediaStore }: Services, media: Media, file: NormalizedFile) {
-  await mediaStore.saveFile(media.storagePath, file.outputFile);
-  if (file.thumbnailFile) await mediaStore.saveFile(buildThumbnailPath(media), file.thumbnailFile);
+async function commitFiles({ mediaStore }: Services, media: Media, file: StagedFile) {
+  await mediaStore.commitFile(media.storagePath, file.stagedPath);
+  if (file.stagedThumbnailPath)
+    await mediaStore.commitFile(buildThumbnailPath(media), file.stagedThumbnailPath);
 }
 
 async function insertMedia(
   context: Services & DiaryTransaction,
   upload: MediaUpload,
-  file: NormalizedFile,
+  file: StagedFile,
 ): Promise<Media> {
   const { diary } = context;
   await diary.getRow('techniques', upload.techniqueId);
@@ -84,28 +88,28 @@ async function insertMedia(
     techniqueId: upload.techniqueId,
     kind: file.kind,
     storagePath: buildStoragePath(upload, file.extension),
-    thumbnailPath: file.thumbnailFile ? thumbnailPath : null,
+    thumbnailPath: file.stagedThumbnailPath ? thumbnailPath : null,
     durationSec: file.durationSec,
     sizeBytes: file.sizeBytes,
     createdAt: clampToNow(upload.createdAt, diary.savedAt),
     updatedAt: diary.savedAt,
   });
   // Files are stored after every rule and before the commit, so no row ever lacks its file.
-  await saveFiles(context, media, file);
+  await commitFiles(context, media, file);
   return media;
 }
 
 async function replaceMissingFile(
   context: Services & DiaryTransaction,
   media: Media,
-  file: NormalizedFile,
+  file: StagedFile,
 ): Promise<Media> {
   const { diary, mediaStore } = context;
   const isSameType =
     file.kind === media.kind && buildStoragePath(media, file.extension) === media.storagePath;
   if (!isSameType) throw createConflictError();
   await validateQuota(context, media.userId, file.sizeBytes - media.sizeBytes);
-  await saveFiles(context, media, file);
+  await commitFiles(context, media, file);
   const thumbnailPath = buildThumbnailPath(media);
   return diary.updateRow('media', media.id, {
     isFileMissing: false,
@@ -138,9 +142,9 @@ export async function addMedia(services: Services, upload: MediaUpload): Promise
 export function addPoster(services: Services, upload: MediaUpload): Promise<void> {
   return processUpload(services, { ...upload, kind: 'photo' }, async (context, file) => {
     const media = await context.diary.getRow('media', upload.id);
-    if (media.kind !== 'video' || media.thumbnailPath || !file.thumbnailFile) return;
+    if (media.kind !== 'video' || media.thumbnailPath || !file.stagedThumbnailPath) return;
     const thumbnailPath = buildThumbnailPath(media);
     await context.diary.updateRow('media', media.id, { thumbnailPath });
-    await context.mediaStore.saveFile(thumbnailPath, file.thumbnailFile);
+    await context.mediaStore.commitFile(thumbnailPath, file.stagedThumbnailPath);
   });
 }

@@ -2,7 +2,9 @@ import { mkdir, readdir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { DAY_MS, MINUTE_MS } from '@diario/core/rules/clock';
 import { sql } from 'kysely';
+import type { Database } from '../../db/schema';
 import type { Services } from '../../services';
+import type { MediaStore } from './media-store';
 import { getTemporaryDirectory } from './receive-file';
 import { listUserDirectories } from './storage-paths';
 
@@ -10,13 +12,28 @@ import { listUserDirectories } from './storage-paths';
 const MIN_ORPHAN_AGE_MS = DAY_MS;
 export const SCAN_TURN_MS = 10 * MINUTE_MS;
 
+/** Covers the files that no row refers to, since a deleted user is never scanned for orphans. */
+export async function queueUserDirectoryDeletion(db: Database, userId: string): Promise<void> {
+  await db
+    .insertInto('pending_file_deletions')
+    .values(listUserDirectories(userId).map((directory) => ({ path: `${directory}/` })))
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+/** A `path` that ends with a slash names a directory. */
+async function deletePath(mediaStore: MediaStore, path: string): Promise<void> {
+  const filePaths = path.endsWith('/') ? mediaStore.listPaths(path.slice(0, -1)) : [path];
+  for await (const filePath of filePaths) await mediaStore.deleteFile(filePath);
+}
+
 /** Deletes the files whose `media` rows are gone. A file that fails stays pending. */
 export async function deletePendingFiles({ db, mediaStore }: Services): Promise<void> {
   const rows = await db.selectFrom('pending_file_deletions').select('path').execute();
   const errors: unknown[] = [];
   for (const { path } of rows) {
     try {
-      await mediaStore.deleteFile(path);
+      await deletePath(mediaStore, path);
       await db.deleteFrom('pending_file_deletions').where('path', '=', path).execute();
     } catch (error) {
       errors.push(error);
@@ -29,6 +46,16 @@ export async function deletePendingFiles({ db, mediaStore }: Services): Promise<
 
 function isOldEnough({ clock }: Services, modifiedAt: Date): boolean {
   return clock.now().getTime() - modifiedAt.getTime() > MIN_ORPHAN_AGE_MS;
+}
+
+/** A retried upload reuses its path, and commits its file and its row under the diary's lock. */
+function deleteUnreferencedFile({ db, mediaStore }: Services, userId: string, path: string) {
+  return db.transaction().execute(async (transaction) => {
+    await sql`select from diaries where "userId" = ${userId} for update`.execute(transaction);
+    const { rows } = await sql`
+      select from media where ${path} in ("storagePath", "thumbnailPath")`.execute(transaction);
+    if (rows.length === 0) await mediaStore.deleteFile(path);
+  });
 }
 
 /** Deletes the user's files that were stored by a transaction that never committed. */
@@ -44,7 +71,9 @@ async function deleteOrphanFiles(services: Services, userId: string): Promise<vo
   for (const directory of listUserDirectories(userId)) {
     for await (const path of mediaStore.listPaths(directory)) {
       const file = !referencedPaths.has(path) && (await mediaStore.findFile(path));
-      if (file && isOldEnough(services, file.modifiedAt)) await mediaStore.deleteFile(path);
+      if (file && isOldEnough(services, file.modifiedAt)) {
+        await deleteUnreferencedFile(services, userId, path);
+      }
     }
   }
 }
@@ -72,7 +101,8 @@ async function deleteAbandonedUploads(services: Services): Promise<void> {
 
 /** Removes what a crash or a storage failure left behind. */
 export async function cleanUpMedia(services: Services): Promise<void> {
-  await deletePendingFiles(services);
   await deleteAbandonedUploads(services);
   for (const userId of await listUserIdsToScan(services)) await deleteOrphanFiles(services, userId);
+  // Last, because it throws for as long as one file cannot be deleted.
+  await deletePendingFiles(services);
 }

@@ -6,8 +6,8 @@ function ignoreMissingFile(error: NodeJS.ErrnoException): undefined {
   if (error.code !== 'ENOENT') throw error;
 }
 
-async function flushFile(file: string): Promise<void> {
-  const handle = await open(file, 'r+');
+async function flushToDisk(fileOrDirectory: string): Promise<void> {
+  const handle = await open(fileOrDirectory);
   await handle.sync().finally(() => handle.close());
 }
 
@@ -17,6 +17,19 @@ export function createDiskStore(rootDirectory: string): MediaStore {
   async function prepareTarget(path: string): Promise<string> {
     await mkdir(dirname(resolvePath(path)), { recursive: true });
     return resolvePath(path);
+  }
+
+  /** A new name survives a power failure only once the directory that holds it is flushed. */
+  async function flushParentDirectories(path: string): Promise<void> {
+    const directory = posix.dirname(path);
+    await flushToDisk(resolvePath(directory));
+    if (directory !== '.') await flushParentDirectories(directory);
+  }
+
+  async function moveFile(path: string, sourceFile: string): Promise<void> {
+    await flushToDisk(sourceFile);
+    await rename(sourceFile, await prepareTarget(path));
+    await flushParentDirectories(path);
   }
 
   async function* listPaths(directory: string): AsyncIterable<string> {
@@ -31,14 +44,13 @@ export function createDiskStore(rootDirectory: string): MediaStore {
   }
 
   return {
-    async saveFile(path, sourceFile) {
-      await flushFile(sourceFile);
-      await rename(sourceFile, await prepareTarget(path));
-    },
+    saveFile: moveFile,
+    commitFile: (path, stagedPath) => moveFile(path, resolvePath(stagedPath)),
     async copyFile(path, sourcePath) {
       const target = await prepareTarget(path);
       await copyFile(resolvePath(sourcePath), target, constants.COPYFILE_FICLONE);
-      await flushFile(target);
+      await flushToDisk(target);
+      await flushParentDirectories(path);
     },
     async findFile(path) {
       const stats = await stat(resolvePath(path)).catch(ignoreMissingFile);

@@ -16,6 +16,8 @@ export interface MediaStore {
   /** Durably stores the local file `sourceFile`, whole or not at all. It may move the file. */
   saveFile(path: string, sourceFile: string): Promise<void>;
   copyFile(path: string, sourcePath: string): Promise<void>;
+  /** Durably puts the stored file `stagedPath` at `path`, whole or not at all. It may move it. */
+  commitFile(path: string, stagedPath: string): Promise<void>;
   /** Resolves with undefined when there is no such file. */
   findFile(path: string): Promise<StoredFileInfo | undefined>;
   openFile(path: string, range?: ByteRange): Promise<Readable>;

@@ -1,3 +1,6 @@
+import { createWriteStream } from 'node:fs';
+import { writeFile } from 'node:fs/promises';
+import { pipeline } from 'node:stream/promises';
 import {
   CLIP_FORMATS,
   inspectClip,
@@ -11,7 +14,6 @@ import {
 import {
   Conversion,
   FilePathSource,
-  FilePathTarget,
   Input,
   MkvOutputFormat,
   MovOutputFormat,
@@ -19,8 +21,10 @@ import {
   Mp4OutputFormat,
   OggOutputFormat,
   Output,
+  StreamTarget,
   WebMOutputFormat,
   type OutputFormat,
+  type StreamTargetChunk,
 } from 'mediabunny';
 import { isSystemError } from './storage-error';
 
@@ -35,6 +39,16 @@ async function createOutputFormat(input: Input, extension: ClipExtension): Promi
   return (await videoTrack?.getCodec()) === 'avc' ? new MkvOutputFormat() : new WebMOutputFormat();
 }
 
+/** mediabunny's `FilePathTarget` ignores a short write, so a full disk would truncate the file. */
+function createFileTarget(outputFile: string): StreamTarget {
+  const writable = new WritableStream<StreamTargetChunk>({
+    start: () => writeFile(outputFile, ''),
+    write: ({ data, position }) =>
+      pipeline([data], createWriteStream(outputFile, { flags: 'r+', start: position })),
+  });
+  return new StreamTarget(writable, { chunked: true });
+}
+
 function rethrowRemuxError(error: unknown): never {
   throw isSystemError(error) ? error : createIncompleteFileError();
 }
@@ -45,7 +59,7 @@ export async function normalizeClip(inputFile: string, outputFile: string): Prom
   try {
     const clip = await inspectClip(input);
     const format = await createOutputFormat(input, clip.extension);
-    await remuxClip(input, new Output({ format, target: new FilePathTarget(outputFile) }));
+    await remuxClip(input, new Output({ format, target: createFileTarget(outputFile) }));
     return clip;
   } finally {
     input.dispose();

@@ -6,27 +6,13 @@ import {
   allowTechniqueOwner,
   requireMediaViewer,
 } from '../../access/media-access';
-import { describeError } from '../../http/errors';
 import { readBearerToken, readIdempotencyKey } from '../../http/request-input';
 import type { Router } from '../../http/router';
 import { authenticateToken } from '../accounts/sign-ins';
 import { addMedia, addPoster } from './add-media';
-import { deletePendingFiles } from './cleanup';
+import { registerFileDeletionHook } from './deletion-hook';
 import { sendFile } from './send-file';
 import { authenticateSignature, createSignedAddress } from './signed-address';
-
-/** Any DELETE may remove `media` rows by cascade, so each one clears their files before it replies. */
-function registerFileDeletionHook({ app, services }: Router): void {
-  app.addHook('onSend', (request, reply, _payload, done) => {
-    if (request.method !== 'DELETE' || reply.statusCode >= 300) return done();
-    void deletePendingFiles(services)
-      // The rows are already gone, and the periodic cleanup retries their files.
-      .catch((error: unknown) => {
-        request.log.error({ error: describeError(error) }, 'file deletion failed');
-      })
-      .then(() => done());
-  });
-}
 
 export function registerMediaRoutes(router: Router): void {
   registerFileDeletionHook(router);

@@ -23,6 +23,10 @@ export function buildThumbnailPath({ userId, techniqueId, id }: MediaKey): strin
   return `thumbnails/${userId}/${techniqueId}/${id}.jpg`;
 }
 
+export function buildStagingPath(userId: string): string {
+  return `media/${userId}/${crypto.randomUUID()}.staged`;
+}
+
 export function listUserDirectories(userId: string): string[] {
   return [`media/${userId}`, `thumbnails/${userId}`];
 }
