@@ -1,5 +1,4 @@
 import { membershipRoutes } from '@diario/core/api/memberships';
-import { QueryFallback } from '../../data/query-fallback';
 import { useOnlineAction } from '../../data/use-online-action';
 import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
@@ -54,7 +53,7 @@ export function MyAcademiesScreen() {
   if (academies.length === 0) {
     return (
       <Screen title={TITLE} back>
-        {query.data ? <NoAcademyState /> : <QueryFallback query={query} />}
+        <NoAcademyState query={query} />
       </Screen>
     );
   }

@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
 import School from 'lucide-react-native/icons/school';
+import { QueryFallback } from '../../data/query-fallback';
+import type { Query } from '../../data/use-query';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { PendingAcademies } from './pending-academies';
@@ -17,8 +19,9 @@ export function CreateAcademyButton() {
 }
 
 /** For a user with no active membership: their pending requests, or an invitation to join. */
-export function NoAcademyState() {
+export function NoAcademyState({ query }: { query: Query<unknown> }) {
   const isPending = useMyAcademies().pendingAcademies.length > 0;
+  if (!query.data) return <QueryFallback query={query} />;
   return (
     <>
       <PendingAcademies />

@@ -1,10 +1,9 @@
 import { attendanceRoutes, type ClassAttendance } from '@diario/core/api/attendance';
 import { formatAttendanceCount, formatClassDay } from '@diario/core/rules/attendance';
 import { formatCount, formatNumber } from '@diario/core/rules/format';
-import { QueryFallback } from '../../data/query-fallback';
+import { QueryEmptyState } from '../../data/query-empty-state';
 import { useQuery } from '../../data/use-query';
 import { Badge } from '../../ui/badge';
-import { EmptyState } from '../../ui/empty-state';
 import { List } from '../../ui/list';
 import { ListRow } from '../../ui/list-row';
 import { getRowPosition } from '../../ui/row-frame';
@@ -45,13 +44,12 @@ export function ClassAttendanceList({ academy }: { academy: MyAcademy }) {
   const listProps = {
     data: classes,
     keyExtractor: (row: ClassAttendance) => row.sessionId,
-    empty: query.data ? (
-      <EmptyState
+    empty: (
+      <QueryEmptyState
+        query={query}
         title="Nenhuma presença em aula"
         message="Faça a chamada ou escolha outro período."
       />
-    ) : (
-      <QueryFallback query={query} />
     ),
   };
 

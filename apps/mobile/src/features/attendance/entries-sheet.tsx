@@ -5,10 +5,9 @@ import {
 } from '@diario/core/api/attendance';
 import { formatAttendanceCount, formatRange } from '@diario/core/rules/attendance';
 import { formatLongDate } from '@diario/core/rules/format';
-import { QueryFallback } from '../../data/query-fallback';
+import { QueryEmptyState } from '../../data/query-empty-state';
 import { useQuery } from '../../data/use-query';
 import { Badge } from '../../ui/badge';
-import { EmptyState } from '../../ui/empty-state';
 import { List } from '../../ui/list';
 import { ListRow } from '../../ui/list-row';
 import { getRowPosition } from '../../ui/row-frame';
@@ -50,14 +49,11 @@ export function EntriesSheet({ student, input, onClose }: EntriesSheetProps) {
           />
         )}
         empty={
-          query.data ? (
-            <EmptyState
-              title="Nada para mostrar"
-              message="Não há chamada nem check-in no mural nesse período."
-            />
-          ) : (
-            <QueryFallback query={query} />
-          )
+          <QueryEmptyState
+            query={query}
+            title="Nada para mostrar"
+            message="Não há chamada nem check-in no mural nesse período."
+          />
         }
       />
     </Sheet>

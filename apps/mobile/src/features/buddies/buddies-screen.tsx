@@ -1,6 +1,5 @@
 import Users from 'lucide-react-native/icons/users';
-import { QueryFallback } from '../../data/query-fallback';
-import { EmptyState } from '../../ui/empty-state';
+import { QueryEmptyState } from '../../data/query-empty-state';
 import { Screen } from '../../ui/screen';
 import { SectionList } from '../../ui/section-list';
 import { AddBuddyButton } from './add-buddy-button';
@@ -10,7 +9,8 @@ import { useBuddies } from './use-buddies';
 export function BuddiesScreen() {
   const { buddies, receivedRequests, sentRequests, query } = useBuddies();
   const emptyState = (
-    <EmptyState
+    <QueryEmptyState
+      query={query}
       icon={Users}
       title="Com quem você treina?"
       message="Adicione colegas da academia para trocar técnicas e acompanhar os treinos no mural."
@@ -26,7 +26,7 @@ export function BuddiesScreen() {
         ]}
         renderRow={(buddy, position) => <BuddyRow {...position} buddy={buddy} />}
         onRefresh={query.refresh}
-        empty={query.data ? emptyState : <QueryFallback query={query} />}
+        empty={emptyState}
       />
     </Screen>
   );

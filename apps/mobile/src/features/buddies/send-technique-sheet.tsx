@@ -6,12 +6,11 @@ import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { useAccount, useServices } from '../../data/contexts';
-import { QueryFallback } from '../../data/query-fallback';
+import { QueryEmptyState } from '../../data/query-empty-state';
 import { useDiary } from '../../data/use-diary';
 import { useOutcomeToast } from '../../data/use-outcome-toast';
 import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
-import { EmptyState } from '../../ui/empty-state';
 import { List } from '../../ui/list';
 import { ListRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
@@ -89,7 +88,8 @@ export function SendTechniqueSheet({ technique, onClose }: SendTechniqueSheetPro
   }
 
   const emptyState = (
-    <EmptyState
+    <QueryEmptyState
+      query={query}
       title="Você ainda não tem parceiros"
       message="Adicione um colega da academia. Quando ele aceitar, vocês podem trocar técnicas."
       action={{ label: 'Ver parceiros', variant: 'tinted', onPress: openBuddies }}
@@ -117,7 +117,7 @@ export function SendTechniqueSheet({ technique, onClose }: SendTechniqueSheetPro
             disabled={hasUnsentMedia}
           />
         )}
-        empty={query.data ? emptyState : <QueryFallback query={query} />}
+        empty={emptyState}
       />
     </Sheet>
   );

@@ -6,7 +6,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import Video from 'lucide-react-native/icons/video';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { QueryFallback } from '../../data/query-fallback';
+import { QueryEmptyState } from '../../data/query-empty-state';
 import { useTable } from '../../data/use-diary';
 import { useToday } from '../../data/use-today';
 import { Button } from '../../ui/button';
@@ -126,14 +126,11 @@ export function LessonScreen() {
     <StaffGuard title={TITLE}>
       {() => (
         <Screen title={TITLE} back>
-          {query.data ? (
-            <EmptyState
-              title="Não encontramos essa aula"
-              message="Volte e abra a chamada da aula."
-            />
-          ) : (
-            <QueryFallback query={query} />
-          )}
+          <QueryEmptyState
+            query={query}
+            title="Não encontramos essa aula"
+            message="Volte e abra a chamada da aula."
+          />
         </Screen>
       )}
     </StaffGuard>

@@ -1,7 +1,6 @@
 import type { Member } from '@diario/core/api/memberships';
 import { useState } from 'react';
-import { QueryFallback } from '../../data/query-fallback';
-import { EmptyState } from '../../ui/empty-state';
+import { QueryEmptyState } from '../../data/query-empty-state';
 import { List } from '../../ui/list';
 import { getRowPosition } from '../../ui/row-frame';
 import { SearchField } from '../../ui/search-field';
@@ -59,14 +58,11 @@ export function MemberPicker({
           />
         )}
         empty={
-          query.data ? (
-            <EmptyState
-              title="Ninguém encontrado"
-              message="Só aparece aqui quem já faz parte da academia."
-            />
-          ) : (
-            <QueryFallback query={query} />
-          )
+          <QueryEmptyState
+            query={query}
+            title="Ninguém encontrado"
+            message="Só aparece aqui quem já faz parte da academia."
+          />
         }
       />
     </Sheet>

@@ -4,10 +4,9 @@ import { toLocalDate } from '@diario/core/rules/dates';
 import { formatDate } from '@diario/core/rules/format';
 import { useLocalSearchParams } from 'expo-router';
 import UserMinus from 'lucide-react-native/icons/user-minus';
-import { QueryFallback } from '../../data/query-fallback';
+import { QueryEmptyState } from '../../data/query-empty-state';
 import { useOnlineAction } from '../../data/use-online-action';
 import { Card } from '../../ui/card';
-import { EmptyState } from '../../ui/empty-state';
 import { goBack } from '../../ui/go-back';
 import { Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
@@ -67,14 +66,11 @@ function MemberPage({ academy, membershipId }: { academy: MyAcademy; membershipI
   if (!member) {
     return (
       <Screen title={FALLBACK_TITLE} back>
-        {query.data ? (
-          <EmptyState
-            title="Essa pessoa não está na academia"
-            message="Volte à lista de membros."
-          />
-        ) : (
-          <QueryFallback query={query} />
-        )}
+        <QueryEmptyState
+          query={query}
+          title="Essa pessoa não está na academia"
+          message="Volte à lista de membros."
+        />
       </Screen>
     );
   }

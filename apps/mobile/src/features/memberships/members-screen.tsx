@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
-import { QueryFallback } from '../../data/query-fallback';
+import { QueryEmptyState } from '../../data/query-empty-state';
 import { useFocusedInterval } from '../../data/use-focused-interval';
-import { EmptyState } from '../../ui/empty-state';
 import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
 import { SearchField } from '../../ui/search-field';
@@ -22,10 +21,12 @@ function Members({ academy }: { academy: MyAcademy }) {
   const { query, ...lists } = useMembers(academy.id, useFocusedInterval(REQUEST_POLL_INTERVAL_MS));
   const requests = useNameSearch(lists.requests, searchText);
   const members = useNameSearch(lists.members, searchText);
-  const empty = query.data ? (
-    <EmptyState title="Ninguém com esse nome" message="Confira a grafia ou convide a pessoa." />
-  ) : (
-    <QueryFallback query={query} />
+  const empty = (
+    <QueryEmptyState
+      query={query}
+      title="Ninguém com esse nome"
+      message="Confira a grafia ou convide a pessoa."
+    />
   );
 
   return (

@@ -1,10 +1,9 @@
 import { blockRoutes } from '@diario/core/api/moderation';
 import type { Person } from '@diario/core/api/profile';
-import { QueryFallback } from '../../data/query-fallback';
+import { QueryEmptyState } from '../../data/query-empty-state';
 import { useOnlineAction } from '../../data/use-online-action';
 import { useQuery } from '../../data/use-query';
 import { Button } from '../../ui/button';
-import { EmptyState } from '../../ui/empty-state';
 import { List } from '../../ui/list';
 import { ListRow } from '../../ui/list-row';
 import { getRowPosition } from '../../ui/row-frame';
@@ -28,7 +27,8 @@ export function BlockedScreen() {
   const query = useQuery(blockRoutes.list, {});
   const people = query.data?.items ?? [];
   const emptyState = (
-    <EmptyState
+    <QueryEmptyState
+      query={query}
       title="Você não bloqueou ninguém"
       message="Para bloquear alguém, abra as opções de uma publicação ou de um comentário."
     />
@@ -46,7 +46,7 @@ export function BlockedScreen() {
             actions={<UnblockButton person={item} />}
           />
         )}
-        empty={query.data ? emptyState : <QueryFallback query={query} />}
+        empty={emptyState}
       />
     </Screen>
   );

@@ -4,9 +4,8 @@ import { postRoutes } from '@diario/core/api/posts';
 import type { Page } from '@diario/core/api/route';
 import { getTargetId, type QueuedWrite } from '@diario/core/sync/queued-write';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { QueryFallback } from '../../data/query-fallback';
+import { QueryEmptyState } from '../../data/query-empty-state';
 import { useQuery } from '../../data/use-query';
-import { EmptyState } from '../../ui/empty-state';
 import { List } from '../../ui/list';
 import { Screen } from '../../ui/screen';
 import { StaffGuard } from '../panel/staff-guard';
@@ -26,7 +25,8 @@ function applyWrite(page: Page<ReportedContent>, write: QueuedWrite): Page<Repor
 function ReportList({ academyId }: { academyId: string }) {
   const query = useQuery(reportRoutes.list, { academyId }, { applyWrite });
   const emptyState = (
-    <EmptyState
+    <QueryEmptyState
+      query={query}
       icon={ShieldCheck}
       title="Nenhuma denúncia aberta"
       message="Quando alguém denunciar uma publicação ou um comentário, você decide aqui."
@@ -40,7 +40,7 @@ function ReportList({ academyId }: { academyId: string }) {
         keyExtractor={(report) => report.id}
         renderItem={({ item }) => <ReportCard report={item} />}
         onRefresh={query.refresh}
-        empty={query.data ? emptyState : <QueryFallback query={query} />}
+        empty={emptyState}
       />
     </Screen>
   );

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { Fragment, type ReactNode } from 'react';
-import { QueryFallback } from '../../data/query-fallback';
+import { QueryEmptyState } from '../../data/query-empty-state';
 import { EmptyState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
 import type { MyAcademy } from '../academies/use-my-academies';
@@ -20,16 +20,13 @@ export function StaffGuard({ title, back = true, children }: StaffGuardProps) {
   if (academy) return <Fragment key={academy.id}>{children(academy)}</Fragment>;
   return (
     <Screen title={title} back={back}>
-      {query.data ? (
-        <EmptyState
-          icon={ClipboardList}
-          title="O painel é dos professores"
-          message="Cadastre sua academia ou peça a quem é responsável por ela para mudar seu papel."
-          action={{ label: 'Minhas academias', onPress: () => router.push('/academias') }}
-        />
-      ) : (
-        <QueryFallback query={query} />
-      )}
+      <QueryEmptyState
+        query={query}
+        icon={ClipboardList}
+        title="O painel é dos professores"
+        message="Cadastre sua academia ou peça a quem é responsável por ela para mudar seu papel."
+        action={{ label: 'Minhas academias', onPress: () => router.push('/academias') }}
+      />
     </Screen>
   );
 }

@@ -8,10 +8,9 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { QueryFallback } from '../../data/query-fallback';
+import { QueryEmptyState } from '../../data/query-empty-state';
 import { useTodayInZone } from '../../data/use-today';
 import { Button } from '../../ui/button';
-import { EmptyState } from '../../ui/empty-state';
 import { IconButton } from '../../ui/icon-button';
 import { Row } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
@@ -81,10 +80,13 @@ function Timetable({ academy }: { academy: MyAcademy }) {
     sessions: sessions.filter((session) => session.academyId === academy.id),
     weekStart,
     onSelect: isStaff ? setMenuClass : undefined,
-    empty: query.data ? (
-      <EmptyState icon={CalendarDays} title="Nenhuma aula nesta semana" message={emptyMessage} />
-    ) : (
-      <QueryFallback query={query} />
+    empty: (
+      <QueryEmptyState
+        query={query}
+        icon={CalendarDays}
+        title="Nenhuma aula nesta semana"
+        message={emptyMessage}
+      />
     ),
   };
 
@@ -132,7 +134,7 @@ export function TimetableScreen() {
   if (academy) return <Timetable academy={academy} />;
   return (
     <Screen title={TITLE} back>
-      {query.data ? <NoAcademyState /> : <QueryFallback query={query} />}
+      <NoAcademyState query={query} />
     </Screen>
   );
 }

@@ -7,7 +7,6 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import { useState, type ComponentProps } from 'react';
 import { StyleSheet } from 'react-native';
-import { QueryFallback } from '../../data/query-fallback';
 import { MenuButton } from '../../ui/action-sheet';
 import { ChipGroup } from '../../ui/chip-group';
 import { EmptyState } from '../../ui/empty-state';
@@ -78,7 +77,7 @@ export function WallScreen() {
   if (!academy) {
     return (
       <Screen title="Mural">
-        {query.data ? <NoAcademyState /> : <QueryFallback query={query} />}
+        <NoAcademyState query={query} />
       </Screen>
     );
   }
