@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useState, type ReactNode, type Ref } from 'react';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { RefreshControl } from './refresh-control';
 import { spacing, useTheme, type Spacing } from './theme';
 
 export interface ListProps<Item> extends Omit<
