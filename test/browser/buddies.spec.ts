@@ -1,10 +1,15 @@
+import { MINUTE_MS } from '@diario/core/rules/clock';
 import { requireSuccess } from '../support/api-client';
 import { buildTechniqueInput } from '../support/inputs';
 import { uploadMedia } from '../support/media-api';
-import { createPortraitPhoto } from '../support/media-files';
-import { clickButtons } from '../support/page-controls';
-import { connectBuddies } from '../support/wall';
+import { createPortraitPhoto, readFixture } from '../support/media-files';
+import { clickButtons, getButton } from '../support/page-controls';
+import { connectBuddies, postTechnique } from '../support/wall';
 import { expect, test } from './wall-fixtures';
+
+async function listMedia(user) {
+  return (await requireSuccess(user.get('/sync'))).rows.media;
+}
 
 test('two members become buddies', async ({ openPath, ana, bruno }) => {
   const anaPage = await openPath(ana, '/perfil');
@@ -51,4 +56,45 @@ test('a shared technique opens with its photo and is saved', async ({
   await expect(page.locator('img:visible').last()).toHaveJSProperty('naturalWidth', 90);
   await clickButtons(page, 'Salvar na minha biblioteca', 'Na sua biblioteca');
   await expect(page.getByText('Recebida de Ana Costa')).toBeVisible();
+});
+
+test('a technique can be sent only once its media has uploaded', async ({
+  openPath,
+  ana,
+  bruno,
+}) => {
+  await connectBuddies(ana, bruno);
+  const page = await openPath(ana, '/tecnica/nova');
+  const heldUpload = new Promise((resolve) => void page.route('/media/**', resolve, { times: 1 }));
+  const pendingChooser = page.waitForEvent('filechooser');
+  await clickButtons(page, 'Galeria');
+  const photo = { name: 'foto.jpg', mimeType: 'image/jpeg', buffer: await createPortraitPhoto() };
+  await (await pendingChooser).setFiles(photo);
+  await expect(getButton(page, 'Remover Foto 1')).toBeVisible();
+  await page.getByRole('textbox', { name: 'Nome' }).fill('Kimura');
+  await clickButtons(page, 'Salvar', 'Enviar a parceiro');
+  await expect(getButton(page, 'Enviar para Bruno Nunes')).toBeDisabled();
+
+  await (await heldUpload).continue();
+  await clickButtons(page, 'Enviar para Bruno Nunes');
+  await expect.poll(() => listMedia(bruno)).toMatchObject([{ kind: 'photo' }]);
+});
+
+test('a technique saved before its video arrives can be saved with it', async ({
+  openPath,
+  server,
+  academy,
+  ana,
+  bruno,
+}) => {
+  const { refId } = await postTechnique(ana, academy);
+  const page = await openPath(bruno, '/mural');
+  await clickButtons(page, 'Salvar na minha biblioteca');
+  await expect(getButton(page, 'Na sua biblioteca')).toBeVisible();
+
+  server.clock.advanceTime(MINUTE_MS);
+  await uploadMedia(server.url, ana, refId, 'video', readFixture('video-30s.mp4'));
+  await clickButtons(page, 'Salvar com as mídias novas');
+  await expect.poll(() => listMedia(bruno)).toMatchObject([{ kind: 'video' }]);
+  await expect(getButton(page, 'Na sua biblioteca')).toBeVisible();
 });
