@@ -1,6 +1,6 @@
 import { UNDO_WINDOW_MS } from '@diario/core/sync/queued-write';
-import { buildDisciplineInput } from '../support/inputs';
-import { clickButtons, getButton } from '../support/page-controls';
+import { buildDisciplineInput, NOW } from '../support/inputs';
+import { clickButtons, getButton, selectOption } from '../support/page-controls';
 import { listPosts, postAnnouncement, postCheckIn, postTechnique } from '../support/wall';
 import { expect, test } from './wall-fixtures';
 
@@ -77,6 +77,40 @@ test('a comment written offline is pending, then reaches another member', async 
   await anaPage.context().setOffline(false);
   await expect(brunoPage.getByText('E no domingo?')).toBeVisible();
   await expect(pendingBadge).toBeHidden();
+});
+
+test('a check-in shared offline is pending on the wall until it is sent', async ({
+  openPath,
+  ana,
+}) => {
+  await ana.post('/disciplines', buildDisciplineInput());
+  const page = await openPath(ana, '/mural');
+  await expect(page.getByText('O mural ainda está vazio')).toBeVisible();
+  await page.getByRole('tab', { name: 'Treino' }).click();
+  await clickButtons(page, 'Check-in');
+  await selectOption(page, 'Mural da academia');
+  await page.context().setOffline(true);
+  await clickButtons(page, 'Salvar');
+  await page.getByRole('tab', { name: 'Mural' }).click();
+  await expect(page.getByRole('article')).toHaveText(/Check-in · Jiu-Jitsu.*Aguardando envio/);
+
+  await page.context().setOffline(false);
+  await expect(getButton(page, 'Ana Costa treinou hoje')).toBeVisible();
+  await expect(page.getByRole('article')).toHaveCount(0);
+});
+
+test('pulling the wall down refreshes it', async ({ openApp, academy, ana }) => {
+  const page = await openApp(ana, { time: NOW, hasTouch: true });
+  // A socket that never connects leaves the pull as the only source of the post.
+  await page.routeWebSocket(/\/ws\//, () => undefined);
+  await page.goto('/mural', { waitUntil: 'networkidle' });
+  await expect(page.getByText('O mural ainda está vazio')).toBeVisible();
+  await postAnnouncement(academy);
+
+  const session = await page.context().newCDPSession(page);
+  const dragDown = { x: 195, y: 300, yDistance: 200, gestureSourceType: 'touch' };
+  await session.send('Input.synthesizeScrollGesture', dragDown);
+  await expect(page.getByRole('article')).toHaveText(/Sábado/);
 });
 
 test('the wall catches up after a dropped socket', async ({ openPath, server, academy, ana }) => {

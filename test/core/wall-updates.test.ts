@@ -1,9 +1,16 @@
 import { commentRoutes } from '@diario/core/api/comments';
 import { postRoutes } from '@diario/core/api/posts';
+import { techniqueRoutes } from '@diario/core/api/techniques';
 import { updateComments, updateEntries, updatePost } from '@diario/core/rules/wall-updates';
 import { describe, expect, it } from 'vitest';
 import { NOW, TODAY } from '../support/inputs';
-import { buildPage, buildPerson, buildPost, buildPostChange } from '../support/wall-replies';
+import {
+  buildPage,
+  buildPerson,
+  buildPost,
+  buildPostChange,
+  buildTechniquePost,
+} from '../support/wall-replies';
 
 const viewer = buildPerson('Ana Costa');
 
@@ -48,6 +55,21 @@ describe('updatePost', () => {
     const otherGrading = { person: buildPerson('Bruno Nunes') };
     const post = buildPost({ gradings: [{ person: viewer }, otherGrading] });
     expect(removeMention(post).gradings).toEqual([otherGrading]);
+  });
+
+  it.each([
+    ['deleted', techniqueRoutes.remove, {}],
+    ['made private', techniqueRoutes.update, { visibility: 'private' }],
+  ])('drops a post whose technique was %s offline', (_name, route, changes) => {
+    const post = buildTechniquePost();
+    const writes = [[route, { ...changes, id: post.refId }]];
+    expect(updatePost(post, buildUpdates({ writes }))).toBeUndefined();
+  });
+
+  it('keeps a post whose technique was renamed offline', () => {
+    const post = buildTechniquePost();
+    const writes = [[techniqueRoutes.update, { id: post.refId, name: 'Kimura' }]];
+    expect(updatePost(post, buildUpdates({ writes }))).toEqual(post);
   });
 
   it('drops praise that the viewer took off the wall', () => {

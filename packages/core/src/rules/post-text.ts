@@ -27,6 +27,11 @@ export function formatCheckInDay(day: CheckInDay, today: LocalDate): string {
   return `${subject} ${formatWallDate(day.localDate, today)}`;
 }
 
+/** "Jiu-Jitsu · 1h30" */
+export function formatPostCheckIn({ discipline, durationMin }: NonNullable<Post['checkIn']>) {
+  return `${discipline} · ${formatDuration(durationMin)}`;
+}
+
 /** "Jiu-Jitsu · Azul · 2 graus" */
 export function formatPostGrading(grading: PostGrading): string {
   return `${grading.discipline} · ${formatRank(grading.discipline, grading)}`;
@@ -40,7 +45,7 @@ export function getPostSubject(post: Post): Person {
 
 function formatPostKind(post: Post): string {
   const { kind, author, checkIn, lesson } = post;
-  if (checkIn) return `${checkIn.discipline} · ${formatDuration(checkIn.durationMin)}`;
+  if (checkIn) return formatPostCheckIn(checkIn);
   if (lesson) return `Técnica da aula · ${lesson.startTime}`;
   if (kind === 'technique') return 'Técnica';
   if (kind === 'praise') return `Elogio de ${author.displayName}`;

@@ -1,15 +1,25 @@
+import { checkInRoutes } from '../api/check-ins';
 import { commentRoutes, type Comment } from '../api/comments';
 import { postRoutes, type Post, type WallEntry } from '../api/posts';
 import type { Person } from '../api/profile';
 import type { Page } from '../api/route';
+import { techniqueRoutes } from '../api/techniques';
 import type { WallChange } from '../api/wall-socket';
-import { isWriteTo, type QueuedWrite } from '../sync/queued-write';
+import { getTargetId, isWriteTo, type QueuedWrite } from '../sync/queued-write';
 
 /** What a cached reply may lack. Applying an update that the reply already has changes nothing. */
 export interface WallUpdates {
   viewer: Person;
   changes: readonly WallChange[];
   writes: readonly QueuedWrite[];
+}
+
+/** Whether `write` deletes the post's check-in or technique, or makes it private. */
+function removesSource(write: QueuedWrite, { refId }: Post): boolean {
+  const { routeId, input } = write;
+  if (!refId || getTargetId(write) !== refId) return false;
+  if (routeId === checkInRoutes.remove.id || routeId === techniqueRoutes.remove.id) return true;
+  return 'visibility' in input && input.visibility === 'private';
 }
 
 /** Undefined once the post is deleted. */
@@ -24,6 +34,7 @@ export function updatePost(stored: Post, { viewer, changes, writes }: WallUpdate
     }
   }
   for (const write of writes) {
+    if (removesSource(write, post)) return undefined;
     if (isWriteTo(postRoutes.remove, write) && write.input.id === post.id) return undefined;
     if (isWriteTo(postRoutes.update, write) && write.input.id === post.id) {
       post = { ...post, pinned: write.input.pinned };

@@ -1,9 +1,10 @@
 import { postRoutes, type Post, type WallEntry, type WallFilter } from '@diario/core/api/posts';
 import type { WallChange } from '@diario/core/api/wall-socket';
+import { listPendingPosts, type PendingPost } from '@diario/core/rules/pending-posts';
 import { listMentionedPeople } from '@diario/core/rules/post-text';
 import { updateEntries } from '@diario/core/rules/wall-updates';
-import { isWriteTo } from '@diario/core/sync/queued-write';
 import { useEffect, useMemo } from 'react';
+import { useDiary } from '../../data/use-diary';
 import { usePagedQuery } from '../../data/use-paged-query';
 import { useBuddies } from '../buddies/use-buddies';
 import { useWallUpdates } from './use-wall-updates';
@@ -12,6 +13,10 @@ const RECOUNT_DELAY_MS = 1_000;
 
 function isPinned(entry: WallEntry): boolean {
   return entry.kind !== 'day' && entry.pinned;
+}
+
+function isEntryOf(entry: WallEntry, { id }: PendingPost): boolean {
+  return entry.kind !== 'day' && (entry.id === id || entry.refId === id);
 }
 
 /** A day's count depends on the viewer's blocks and buddies, so only the server can redo it. */
@@ -26,11 +31,12 @@ function useDayRecount(changes: readonly WallChange[], refresh: () => Promise<un
   }, [latestChange, refresh]);
 }
 
-/** `entries` start with the pinned posts. `pendingPosts` are inputs that the wall still lacks. */
+/** `entries` start with the pinned posts. `pendingPosts` are those that the wall still lacks. */
 export function useWall(academyId: string, filter: WallFilter) {
   const query = usePagedQuery(postRoutes.listWall, { academyId, filter });
   const updates = useWallUpdates(academyId, query);
   const { buddies } = useBuddies();
+  const tables = useDiary((view) => view.tables);
   useDayRecount(updates.changes, query.refresh);
 
   const entries = useMemo(() => {
@@ -44,9 +50,8 @@ export function useWall(academyId: string, filter: WallFilter) {
     return [...sorted.filter(isPinned), ...sorted.filter((entry) => !isPinned(entry))];
   }, [query.data, updates, filter, buddies]);
 
-  const pendingPosts = updates.writes
-    .flatMap((write) => (isWriteTo(postRoutes.create, write) ? write.input : []))
-    .filter((post) => filter === 'all' && post.academyId === academyId)
-    .filter((post) => !entries.some((entry) => entry.id === post.id));
+  const pendingPosts = listPendingPosts(academyId, updates.writes, tables)
+    .filter(({ kind }) => filter === 'all' || (filter === 'techniques' && kind === 'technique'))
+    .filter((post) => !entries.some((entry) => isEntryOf(entry, post)));
   return { query, entries, pendingPosts };
 }

@@ -55,7 +55,7 @@ const STAFF_ACTIONS = [
 
 function WallFeed({ academyId, filter }: { academyId: string; filter: WallFilter }) {
   const { query, entries, pendingPosts } = useWall(academyId, filter);
-  const pendingCards = pendingPosts.map((post) => <PendingPostCard key={post.id} input={post} />);
+  const pendingCards = pendingPosts.map((post) => <PendingPostCard key={post.id} post={post} />);
   return (
     <EntryList
       academyId={academyId}
