@@ -1,6 +1,6 @@
 import { createAcademy } from '../support/academies';
 import { requireSuccess } from '../support/api-client';
-import { clickButton } from '../support/page-controls';
+import { clickButton, clickButtons } from '../support/page-controls';
 import { expect, test } from './fixtures';
 
 test("acceptance check 7: an approved student sees the academy's wall", async ({
@@ -38,6 +38,19 @@ test('creating an academy opens its panel', async ({ server, openApp }) => {
 
   await expect(page.getByRole('tab', { name: 'Painel', selected: true })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Academia: Dojô Norte' })).toBeVisible();
+});
+
+test("a new academy's panel leads to the timetable, then to the invite", async ({
+  server,
+  openApp,
+}) => {
+  const academy = await createAcademy(server);
+  const page = await openApp(academy.owner, { path: '/painel' });
+  await clickButtons(page, 'Cadastrar aulas', 'Adicionar aula');
+  await page.getByRole('checkbox').first().click();
+  await clickButtons(page, 'Salvar', 'Voltar', 'Ver convite');
+
+  await expect(page.getByRole('img', { name: 'QR code do convite' })).toBeVisible();
 });
 
 test('staff decline one request and approve the rest at once, on a laptop', async ({

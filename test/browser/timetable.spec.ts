@@ -97,3 +97,12 @@ test("today's class takes a check-in with the server out of reach", async ({
 
   await expect(page.getByRole('img', { name: 'Check-in feito' })).toBeVisible();
 });
+
+test('Home leads to the week on a day without classes', async ({ academy, openStudentHome }) => {
+  await academy.addSession({ weekday: 1 });
+  const page = await openStudentHome();
+
+  await clickButton(page, /Ver semana/);
+
+  await expect(page.getByRole('heading', { name: /Segunda/ })).toBeVisible();
+});

@@ -25,6 +25,7 @@ import { REQUEST_POLL_INTERVAL_MS } from '../memberships/use-members';
 import { ReportCountBadge } from '../moderation/report-count-badge';
 import { ROLL_CALL_PATH } from '../roll-call/navigation';
 import { buildTimetablePath } from '../timetable/navigation';
+import { SetupNotice } from './setup-notice';
 import { StaffGuard } from './staff-guard';
 
 function PanelLink({ href, ...rowProps }: ListRowProps & { href: string }) {
@@ -43,6 +44,7 @@ export function PanelScreen() {
           }
         >
           <AcademySelector selection={selection} />
+          <SetupNotice academyId={id} />
           <Section title="Turma">
             <RowGroup>
               <PanelLink

@@ -11,6 +11,7 @@ import { Badge } from '../../ui/badge';
 import { Icon } from '../../ui/icon';
 import { RowGroup } from '../../ui/row-frame';
 import { Section } from '../../ui/section';
+import { Text } from '../../ui/text';
 import { useMyAcademies } from '../academies/use-my-academies';
 import { ClassRow } from './class-row';
 import { openTimetable } from './navigation';
@@ -64,17 +65,21 @@ export function TodaysClasses() {
 
   return (
     <>
-      {classes.length > 0 && (
+      {sessions.length > 0 && (
         <Section title="Aulas de hoje" action={{ label: 'Ver semana', onPress: openWeek }}>
-          <RowGroup>
-            {classes.map((academyClass) => (
-              <TodaysClassRow
-                key={academyClass.id}
-                academyClass={academyClass}
-                showsAcademy={!soleAcademy}
-              />
-            ))}
-          </RowGroup>
+          {classes.length === 0 ? (
+            <Text tone="muted">Hoje não há aula.</Text>
+          ) : (
+            <RowGroup>
+              {classes.map((academyClass) => (
+                <TodaysClassRow
+                  key={academyClass.id}
+                  academyClass={academyClass}
+                  showsAcademy={!soleAcademy}
+                />
+              ))}
+            </RowGroup>
+          )}
         </Section>
       )}
       {cancellations.length > 0 && (
