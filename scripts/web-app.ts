@@ -1,19 +1,20 @@
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+import { promisify } from 'node:util';
+import { brotliCompress, gzip } from 'node:zlib';
 import { exportApp } from './export-app';
 import { generateServiceWorker } from './service-worker';
 
-const BROTLI_OPTIONS = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
+async function compressFile(filePath: string): Promise<void> {
+  const content = await readFile(filePath);
+  await writeFile(`${filePath}.br`, await promisify(brotliCompress)(content));
+  await writeFile(`${filePath}.gz`, await promisify(gzip)(content));
+}
 
 async function compressTextFiles(directory: string): Promise<void> {
   const fileNames = await readdir(directory, { recursive: true });
-  for (const fileName of fileNames.filter((name) => /\.(js|css|html|json)$/.test(name))) {
-    const filePath = join(directory, fileName);
-    const content = await readFile(filePath);
-    await writeFile(`${filePath}.br`, brotliCompressSync(content, BROTLI_OPTIONS));
-    await writeFile(`${filePath}.gz`, gzipSync(content));
-  }
+  const textFileNames = fileNames.filter((name) => /\.(js|css|html|json)$/.test(name));
+  await Promise.all(textFileNames.map((name) => compressFile(join(directory, name))));
 }
 
 export async function buildWebApp(appDirectory: string, outputDirectory: string): Promise<void> {

@@ -5,7 +5,11 @@ const publicVariables = Object.entries(process.env).filter(([name]) =>
   name.startsWith('EXPO_PUBLIC_'),
 );
 
-module.exports = {
-  ...getDefaultConfig(__dirname),
-  cacheVersion: JSON.stringify(publicVariables.sort()),
-};
+const config = getDefaultConfig(__dirname);
+config.cacheVersion = JSON.stringify(publicVariables.sort());
+// With inline requires a module is evaluated on its first use, not at startup.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
+module.exports = config;

@@ -1,1 +1,3 @@
-export { BlockedScreen as default } from '../features/moderation/blocked-screen';
+import { createLazyScreen } from '../features/navigation/lazy-screen';
+
+export default createLazyScreen('BlockedScreen');

@@ -1,1 +1,3 @@
-export { EditProfileScreen as default } from '../features/profile/edit-profile-screen';
+import { createLazyScreen } from '../features/navigation/lazy-screen';
+
+export default createLazyScreen('EditProfileScreen');

@@ -1,1 +1,3 @@
-export { ProgressScreen as default } from '../features/progress/progress-screen';
+import { createLazyScreen } from '../features/navigation/lazy-screen';
+
+export default createLazyScreen('ProgressScreen');

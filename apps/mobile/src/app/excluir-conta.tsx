@@ -1,1 +1,3 @@
-export { DeleteAccountScreen as default } from '../features/accounts/delete-account-screen';
+import { createLazyScreen } from '../features/navigation/lazy-screen';
+
+export default createLazyScreen('DeleteAccountScreen');

@@ -1,1 +1,3 @@
-export { ExportScreen as default } from '../features/exports/export-screen';
+import { createLazyScreen } from '../features/navigation/lazy-screen';
+
+export default createLazyScreen('ExportScreen');

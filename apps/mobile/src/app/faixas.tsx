@@ -1,1 +1,3 @@
-export { BeltsScreen as default } from '../features/belts/belts-screen';
+import { createLazyScreen } from '../features/navigation/lazy-screen';
+
+export default createLazyScreen('BeltsScreen');

@@ -1,1 +1,3 @@
-export { GradingSheet as default } from '../features/belts/grading-sheet';
+import { createLazyScreen } from '../features/navigation/lazy-screen';
+
+export default createLazyScreen('GradingSheet');

@@ -1,1 +1,3 @@
-export { HistorySearchScreen as default } from '../features/check-ins/history-search-screen';
+import { createLazyScreen } from '../features/navigation/lazy-screen';
+
+export default createLazyScreen('HistorySearchScreen');

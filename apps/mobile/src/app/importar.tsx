@@ -1,1 +1,3 @@
-export { ImportScreen as default } from '../features/imports/import-screen';
+import { createLazyScreen } from '../features/navigation/lazy-screen';
+
+export default createLazyScreen('ImportScreen');

@@ -1,1 +1,3 @@
-export { RefusedWritesScreen as default } from '../features/sync-status/refused-writes-screen';
+import { createLazyScreen } from '../features/navigation/lazy-screen';
+
+export default createLazyScreen('RefusedWritesScreen');

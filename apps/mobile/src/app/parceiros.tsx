@@ -1,1 +1,3 @@
-export { BuddiesScreen as default } from '../features/buddies/buddies-screen';
+import { createLazyScreen } from '../features/navigation/lazy-screen';
+
+export default createLazyScreen('BuddiesScreen');

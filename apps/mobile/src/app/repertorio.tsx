@@ -1,1 +1,3 @@
-export { RepertoireScreen as default } from '../features/repertoire/repertoire-screen';
+import { createLazyScreen } from '../features/navigation/lazy-screen';
+
+export default createLazyScreen('RepertoireScreen');

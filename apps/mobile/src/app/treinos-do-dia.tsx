@@ -1,1 +1,3 @@
-export { CheckInDayScreen as default } from '../features/wall/check-in-day-screen';
+import { createLazyScreen } from '../features/navigation/lazy-screen';
+
+export default createLazyScreen('CheckInDayScreen');

@@ -1,1 +1,3 @@
-export { LibraryScreen as default } from '../../features/techniques/library-screen';
+import { createLazyScreen } from '../../features/navigation/lazy-screen';
+
+export default createLazyScreen('LibraryScreen');

@@ -1,1 +1,3 @@
-export { WallScreen as default } from '../../features/wall/wall-screen';
+import { createLazyScreen } from '../../features/navigation/lazy-screen';
+
+export default createLazyScreen('WallScreen');

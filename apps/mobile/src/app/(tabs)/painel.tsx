@@ -1,1 +1,3 @@
-export { PanelScreen as default } from '../../features/panel/panel-screen';
+import { createLazyScreen } from '../../features/navigation/lazy-screen';
+
+export default createLazyScreen('PanelScreen');

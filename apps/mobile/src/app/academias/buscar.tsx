@@ -1,1 +1,3 @@
-export { AcademySearchScreen as default } from '../../features/academies/academy-search-screen';
+import { createLazyScreen } from '../../features/navigation/lazy-screen';
+
+export default createLazyScreen('AcademySearchScreen');

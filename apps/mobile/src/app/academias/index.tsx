@@ -1,1 +1,3 @@
-export { MyAcademiesScreen as default } from '../../features/academies/my-academies-screen';
+import { createLazyScreen } from '../../features/navigation/lazy-screen';
+
+export default createLazyScreen('MyAcademiesScreen');

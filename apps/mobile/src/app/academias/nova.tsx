@@ -1,1 +1,3 @@
-export { NewAcademyScreen as default } from '../../features/academies/new-academy-screen';
+import { createLazyScreen } from '../../features/navigation/lazy-screen';
+
+export default createLazyScreen('NewAcademyScreen');

@@ -1,1 +1,3 @@
-export { InviteScreen as default } from '../../features/academies/invite-screen';
+import { createLazyScreen } from '../../features/navigation/lazy-screen';
+
+export default createLazyScreen('InviteScreen');

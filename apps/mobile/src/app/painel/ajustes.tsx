@@ -1,1 +1,3 @@
-export { AcademySettingsScreen as default } from '../../features/academies/academy-settings-screen';
+import { createLazyScreen } from '../../features/navigation/lazy-screen';
+
+export default createLazyScreen('AcademySettingsScreen');

@@ -1,1 +1,3 @@
-export { RollCallScreen as default } from '../../features/roll-call/roll-call-screen';
+import { createLazyScreen } from '../../features/navigation/lazy-screen';
+
+export default createLazyScreen('RollCallScreen');

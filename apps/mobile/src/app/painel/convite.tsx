@@ -1,1 +1,3 @@
-export { ShareInviteScreen as default } from '../../features/academies/share-invite-screen';
+import { createLazyScreen } from '../../features/navigation/lazy-screen';
+
+export default createLazyScreen('ShareInviteScreen');

@@ -1,1 +1,3 @@
-export { EditAcademyScreen as default } from '../../features/academies/edit-academy-screen';
+import { createLazyScreen } from '../../features/navigation/lazy-screen';
+
+export default createLazyScreen('EditAcademyScreen');

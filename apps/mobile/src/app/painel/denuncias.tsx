@@ -1,1 +1,3 @@
-export { ReportsScreen as default } from '../../features/moderation/reports-screen';
+import { createLazyScreen } from '../../features/navigation/lazy-screen';
+
+export default createLazyScreen('ReportsScreen');

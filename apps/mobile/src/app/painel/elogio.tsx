@@ -1,1 +1,3 @@
-export { PraiseScreen as default } from '../../features/wall/post-form';
+import { createLazyScreen } from '../../features/navigation/lazy-screen';
+
+export default createLazyScreen('PraiseScreen');

@@ -1,1 +1,3 @@
-export { RequirementsScreen as default } from '../../features/class-progress/requirements-screen';
+import { createLazyScreen } from '../../features/navigation/lazy-screen';
+
+export default createLazyScreen('RequirementsScreen');

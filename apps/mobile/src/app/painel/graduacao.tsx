@@ -1,1 +1,3 @@
-export { GradingDayScreen as default } from '../../features/gradings/grading-day-screen';
+import { createLazyScreen } from '../../features/navigation/lazy-screen';
+
+export default createLazyScreen('GradingDayScreen');

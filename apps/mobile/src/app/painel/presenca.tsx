@@ -1,1 +1,3 @@
-export { AttendanceScreen as default } from '../../features/attendance/attendance-screen';
+import { createLazyScreen } from '../../features/navigation/lazy-screen';
+
+export default createLazyScreen('AttendanceScreen');

@@ -1,1 +1,3 @@
-export { ClassProgressScreen as default } from '../../features/class-progress/class-progress-screen';
+import { createLazyScreen } from '../../features/navigation/lazy-screen';
+
+export default createLazyScreen('ClassProgressScreen');

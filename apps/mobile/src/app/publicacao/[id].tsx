@@ -1,1 +1,3 @@
-export { PostScreen as default } from '../../features/wall/post-screen';
+import { createLazyScreen } from '../../features/navigation/lazy-screen';
+
+export default createLazyScreen('PostScreen');

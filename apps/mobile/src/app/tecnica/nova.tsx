@@ -1,1 +1,3 @@
-export { NewTechniqueScreen as default } from '../../features/techniques/new-technique-screen';
+import { createLazyScreen } from '../../features/navigation/lazy-screen';
+
+export default createLazyScreen('NewTechniqueScreen');

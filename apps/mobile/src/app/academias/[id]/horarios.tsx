@@ -1,1 +1,3 @@
-export { TimetableScreen as default } from '../../../features/timetable/timetable-screen';
+import { createLazyScreen } from '../../../features/navigation/lazy-screen';
+
+export default createLazyScreen('TimetableScreen');

@@ -1,1 +1,3 @@
-export { MemberScreen as default } from '../../../features/memberships/member-screen';
+import { createLazyScreen } from '../../../features/navigation/lazy-screen';
+
+export default createLazyScreen('MemberScreen');

@@ -1,1 +1,3 @@
-export { MembersScreen as default } from '../../../features/memberships/members-screen';
+import { createLazyScreen } from '../../../features/navigation/lazy-screen';
+
+export default createLazyScreen('MembersScreen');

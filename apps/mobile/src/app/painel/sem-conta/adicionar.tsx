@@ -1,1 +1,3 @@
-export { AddStudentsScreen as default } from '../../../features/roster/add-students-screen';
+import { createLazyScreen } from '../../../features/navigation/lazy-screen';
+
+export default createLazyScreen('AddStudentsScreen');

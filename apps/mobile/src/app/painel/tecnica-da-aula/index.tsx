@@ -1,1 +1,3 @@
-export { LessonScreen as default } from '../../../features/lessons/lesson-screen';
+import { createLazyScreen } from '../../../features/navigation/lazy-screen';
+
+export default createLazyScreen('LessonScreen');

@@ -1,1 +1,3 @@
-export { NewLessonScreen as default } from '../../../features/lessons/new-lesson-screen';
+import { createLazyScreen } from '../../../features/navigation/lazy-screen';
+
+export default createLazyScreen('NewLessonScreen');

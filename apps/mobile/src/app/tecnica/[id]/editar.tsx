@@ -1,1 +1,3 @@
-export { EditTechniqueScreen as default } from '../../../features/techniques/edit-technique-screen';
+import { createLazyScreen } from '../../../features/navigation/lazy-screen';
+
+export default createLazyScreen('EditTechniqueScreen');

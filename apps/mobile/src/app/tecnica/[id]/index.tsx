@@ -1,1 +1,3 @@
-export { TechniqueScreen as default } from '../../../features/techniques/technique-screen';
+import { createLazyScreen } from '../../../features/navigation/lazy-screen';
+
+export default createLazyScreen('TechniqueScreen');
