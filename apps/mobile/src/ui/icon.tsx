@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useTheme, type ColorName } from './theme';
 
@@ -13,7 +14,14 @@ interface IconProps {
   label?: string;
 }
 
-export function Icon({ icon: Glyph, size = 20, tone = 'text', filled, label }: IconProps) {
+/** Memoized, since a recycled list row would otherwise render each of its SVG shapes again. */
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  size = 20,
+  tone = 'text',
+  filled,
+  label,
+}: IconProps) {
   const color = useTheme().colors[tone];
   return (
     <View
@@ -24,4 +32,4 @@ export function Icon({ icon: Glyph, size = 20, tone = 'text', filled, label }: I
       <Glyph size={size} color={color} fill={filled ? color : 'none'} />
     </View>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, useState, type ReactNode, type Ref } from 'react';
+import { useCallback, useDeferredValue, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RefreshControl } from './refresh-control';
 import { spacing, useTheme, type Spacing } from './theme';
@@ -19,8 +19,14 @@ export interface ListProps<Item> extends Omit<
   onRefresh?: () => unknown;
 }
 
+/** Several screens of rows, so that the first frame never reaches the list's end. */
+const FIRST_FRAME_ITEM_COUNT = 100;
+/** FlashList's default on phones. Its default in a browser is twice as many points. */
+const DRAW_DISTANCE = 250;
+
 /** A virtualized list that fills a `Screen` or a `Sheet` whose `scroll` is false. */
 export function List<Item>({
+  data,
   header,
   footer,
   empty,
@@ -31,6 +37,8 @@ export function List<Item>({
   const { colors } = useTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);
   const Separator = useCallback(() => <View style={{ height: spacing[gap] }} />, [gap]);
+  // FlashList lays out every item on mount, so a long list gets the rest after its first frame.
+  const hasAllItems = useDeferredValue(true, (data?.length ?? 0) <= FIRST_FRAME_ITEM_COUNT);
 
   async function refreshItems() {
     setIsRefreshing(true);
@@ -44,6 +52,8 @@ export function List<Item>({
   return (
     <View style={styles.container}>
       <FlashList
+        data={hasAllItems ? data : data?.slice(0, FIRST_FRAME_ITEM_COUNT)}
+        drawDistance={DRAW_DISTANCE}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         onEndReachedThreshold={0.5}

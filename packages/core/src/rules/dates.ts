@@ -58,8 +58,13 @@ export function addDays(date: LocalDate, dayCount: number): LocalDate {
   return toUtcDate(Date.parse(date) + dayCount * DAY_MS);
 }
 
+/** Days since 1970. In a loop over many dates it is far cheaper than `addDays`. */
+export function toEpochDay(date: LocalDate): number {
+  return Date.parse(date) / DAY_MS;
+}
+
 export function countDaysBetween(from: LocalDate, to: LocalDate): number {
-  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
+  return toEpochDay(to) - toEpochDay(from);
 }
 
 /** 1 is Monday and 7 is Sunday. */

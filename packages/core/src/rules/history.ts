@@ -45,6 +45,11 @@ function readCheckInText({ discipline, attire, note }: CheckIn): string {
   return `${discipline}\0${attire ? ATTIRE_LABELS[attire] : ''}\0${note ?? ''}`;
 }
 
+/** Call it ahead of a search to take the cost of normalization off the first keystroke. */
+export function getCheckInSearchText(checkIn: CheckIn): string {
+  return getSearchText(checkIn, readCheckInText);
+}
+
 /** Searches the discipline, the attire, the note and the names of the techniques trained. */
 export function searchCheckIns(
   checkIns: readonly CheckIn[],
@@ -54,7 +59,7 @@ export function searchCheckIns(
   const terms = parseSearchTerms(query);
   if (terms.length === 0) return checkIns;
   return checkIns.filter((checkIn) => {
-    let text = getSearchText(checkIn, readCheckInText);
+    let text = getCheckInSearchText(checkIn);
     for (const id of checkIn.techniqueIds) {
       const technique = techniques.get(id);
       if (technique) text += `\0${getSearchText(technique, ({ name }) => name)}`;

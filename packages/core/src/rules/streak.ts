@@ -1,4 +1,4 @@
-import { addDays, countDaysBetween, getWeekStart, listWeekDates, type LocalDate } from './dates';
+import { addDays, getWeekStart, listWeekDates, toEpochDay, type LocalDate } from './dates';
 
 export function collectTrainedDates(checkIns: Iterable<{ localDate: LocalDate }>): Set<LocalDate> {
   return new Set(Array.from(checkIns, (checkIn) => checkIn.localDate));
@@ -6,9 +6,10 @@ export function collectTrainedDates(checkIns: Iterable<{ localDate: LocalDate }>
 
 /** Consecutive trained dates that end today, or yesterday while today has no check-in. */
 export function countStreakDays(trainedDates: ReadonlySet<LocalDate>, today: LocalDate): number {
-  const lastDate = trainedDates.has(today) ? today : addDays(today, -1);
+  const trainedDays = new Set([...trainedDates].map(toEpochDay));
+  const lastDay = toEpochDay(today) - (trainedDates.has(today) ? 0 : 1);
   let dayCount = 0;
-  while (trainedDates.has(addDays(lastDate, -dayCount))) dayCount += 1;
+  while (trainedDays.has(lastDay - dayCount)) dayCount += 1;
   return dayCount;
 }
 
@@ -24,11 +25,11 @@ export function countTrainedDaysInWeek(
 export function countBestStreakDays(trainedDates: ReadonlySet<LocalDate>): number {
   let bestDayCount = 0;
   let dayCount = 0;
-  let previousDate: LocalDate | undefined;
-  for (const date of [...trainedDates].sort()) {
-    dayCount = previousDate && countDaysBetween(previousDate, date) === 1 ? dayCount + 1 : 1;
+  let previousDay = -Infinity;
+  for (const day of [...trainedDates].sort().map(toEpochDay)) {
+    dayCount = day === previousDay + 1 ? dayCount + 1 : 1;
     bestDayCount = Math.max(bestDayCount, dayCount);
-    previousDate = date;
+    previousDay = day;
   }
   return bestDayCount;
 }
@@ -39,10 +40,10 @@ export function countWeeksAtGoal(
   weeklyGoal: number,
   today: LocalDate,
 ): number {
-  const sunday = addDays(getWeekStart(today), 6);
+  const sunday = toEpochDay(getWeekStart(today)) + 6;
   const dayCountsByWeeksAgo = new Map<number, number>();
   for (const date of trainedDates) {
-    const weeksAgo = Math.floor(countDaysBetween(date, sunday) / 7);
+    const weeksAgo = Math.floor((sunday - toEpochDay(date)) / 7);
     dayCountsByWeeksAgo.set(weeksAgo, (dayCountsByWeeksAgo.get(weeksAgo) ?? 0) + 1);
   }
   const isAtGoal = (weeksAgo: number) => (dayCountsByWeeksAgo.get(weeksAgo) ?? 0) >= weeklyGoal;

@@ -1,8 +1,14 @@
 import { formatCount } from '@diario/core/rules/format';
-import { compareCheckIns, searchCheckIns, type HistoryItem } from '@diario/core/rules/history';
+import {
+  compareCheckIns,
+  getCheckInSearchText,
+  searchCheckIns,
+  type HistoryItem,
+} from '@diario/core/rules/history';
 import type { FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useRef, useState } from 'react';
+import { useBatchedPreparation } from '../../data/use-batched-preparation';
 import { useTable } from '../../data/use-diary';
 import { EmptyState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
@@ -10,11 +16,15 @@ import { SearchField } from '../../ui/search-field';
 import { HistoryList } from './history-list';
 import { useCheckInsWhileFocused } from './use-check-ins-while-focused';
 
+/** Small enough to be normalized within one frame. */
+const BATCH_SIZE = 1000;
+
 export function HistorySearchScreen() {
   const [query, setQuery] = useState('');
   const listRef = useRef<FlashListRef<HistoryItem>>(null);
   const checkIns = useCheckInsWhileFocused();
   const techniques = useTable('techniques');
+  useBatchedPreparation(checkIns, getCheckInSearchText, BATCH_SIZE);
   // Sorted once here, the list's own sort takes linear time on each keystroke.
   const sorted = useMemo(() => [...checkIns].sort(compareCheckIns), [checkIns]);
   const matches = useMemo(

@@ -20,7 +20,7 @@ import { useTechniqueSearch } from './use-technique-search';
 export function LibraryList({ techniques }: { techniques: readonly Technique[] }) {
   const [query, setQuery] = useState('');
   const [filters, setFilters] = useState<TechniqueFilters>({});
-  const { results, prepareSearch } = useTechniqueSearch(query, filters);
+  const results = useTechniqueSearch(query, filters);
   const hasFavorites = techniques.some((technique) => technique.isFavorite);
 
   const listRef = useRef<FlashListRef<Technique>>(null);
@@ -35,12 +35,7 @@ export function LibraryList({ techniques }: { techniques: readonly Technique[] }
 
   return (
     <Column fill gap="sm">
-      <SearchField
-        label="Buscar técnicas e anotações"
-        value={query}
-        onChangeText={setQuery}
-        onFocus={prepareSearch}
-      />
+      <SearchField label="Buscar técnicas e anotações" value={query} onChangeText={setQuery} />
       <List
         ref={listRef}
         data={results}

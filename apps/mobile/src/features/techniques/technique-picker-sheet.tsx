@@ -41,7 +41,7 @@ export function TechniquePickerSheet({
   const reportOutcome = useOutcomeToast();
   const defaultDiscipline = useDefaultDiscipline();
   const [query, setQuery] = useState('');
-  const { results: matches, prepareSearch } = useTechniqueSearch(query);
+  const matches = useTechniqueSearch(query);
   const results = matches.filter(({ id }) => !excludedIds.includes(id));
   const name = query.trim();
   // Search ranks an exact name first.
@@ -88,7 +88,6 @@ export function TechniquePickerSheet({
         autoCapitalize="sentences"
         value={query}
         onChangeText={setQuery}
-        onFocus={prepareSearch}
       />
       {isNewName && (
         <Button
