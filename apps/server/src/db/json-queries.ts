@@ -14,7 +14,7 @@ export async function queryJson<Reply>(
 
 /** The rows of `query` as a JSON array, with the columns as fields. */
 export function buildJsonArray<Row>(query: RawBuilder<Row>) {
-  return sql<Row[]>`(select coalesce(json_agg(item), '[]') from (${query}) item)`;
+  return sql<Row[]>`to_json(array(select item from (${query}) item))`;
 }
 
 /** A list that has one page, whose items are the rows of `query`. */

@@ -1,3 +1,4 @@
+import { tzOffset } from '@date-fns/tz';
 import { createNotFoundError } from '@diario/core/api/errors';
 import { toLocalDateInZone, type LocalDate } from '@diario/core/rules/dates';
 import type { Database } from '../../db/schema';
@@ -6,13 +7,8 @@ export interface AcademyCalendar {
   academyId: string;
   disciplines: string[];
   today: LocalDate;
-  /** Such as "-03:00". SQL gets this, since PostgreSQL lacks some zone names that devices report. */
+  /** Such as "-180 min". SQL gets this, since PostgreSQL lacks some zone names that devices report. */
   utcOffset: string;
-}
-
-function getUtcOffset(instant: Date, timeZone: string): string {
-  const text = instant.toLocaleDateString('en', { timeZone, timeZoneName: 'longOffset' });
-  return text.split('GMT')[1] || '+00:00';
 }
 
 export async function getAcademyCalendar(
@@ -25,5 +21,5 @@ export async function getAcademyCalendar(
     .where('id', '=', academyId)
     .executeTakeFirstOrThrow(() => createNotFoundError());
   const today = toLocalDateInZone(now, timeZone);
-  return { academyId, disciplines, today, utcOffset: getUtcOffset(now, timeZone) };
+  return { academyId, disciplines, today, utcOffset: `${tzOffset(timeZone, now)} min` };
 }

@@ -19,13 +19,12 @@ export function selectClassAttendances(filter: RawBuilder<unknown>) {
     select *, greatest("markCount", "checkInCount") as count
     from (
       select "userId", "localDate", "sessionId",
-        count(*) filter (where "isMark")::int as "markCount",
-        count(*) filter (where not "isMark")::int as "checkInCount"
+        sum("markCount")::int as "markCount", sum("checkInCount")::int as "checkInCount"
       from (
-        select "userId", "localDate", "sessionId", true as "isMark"
+        select "userId", "localDate", "sessionId", 1 as "markCount", 0 as "checkInCount"
         from marks where ${filter}
         union all
-        select "userId", "localDate", "sessionId", false
+        select "userId", "localDate", "sessionId", 0, 1
         from checkins where ${filter}
       ) records
       group by "localDate", "userId", "sessionId"
