@@ -86,6 +86,13 @@ describe('messages', () => {
     expect(await readMessage()).toMatchObject({ id, commentCount: 1 });
   });
 
+  it('sends nothing for the posts of a closed academy', async () => {
+    await postCheckIn(student, academy);
+    await connection.readMessage();
+    await requireSuccess(academy.owner.delete(`/academies/${academy.id}`));
+    expect(await connection.readMessage()).toBeUndefined();
+  });
+
   it('reads the database once for all listeners', async () => {
     const listeners = await Promise.all(
       Array.from({ length: 10 }, () => subscribeToWall(socketServer, student, academy)),

@@ -7,11 +7,12 @@ import type { DiaryTransaction } from '../sync/diary-transaction';
 export async function closeAcademy(transaction: DiaryTransaction, academyId: string) {
   const { db } = transaction;
   const userIds = await listMemberUserIds(db, academyId);
-  await withdrawWallSources(transaction, academyId, userIds);
   await sql`
     delete from users where id in (
       select "userId" from memberships where "academyId" = ${academyId} and "isRoster")`.execute(
     db,
   );
   await db.deleteFrom('academies').where('id', '=', academyId).execute();
+  // Last, because a post deleted before its academy sends a notification to every server.
+  await withdrawWallSources(transaction, academyId, userIds);
 }
