@@ -4,6 +4,10 @@ import type { Database } from '../db/schema';
 import type { Caller } from '../features/accounts/sign-ins';
 import { definePolicy } from './define-policy';
 
+export function isMember(caller: Caller, academyId: string): boolean {
+  return academyId in caller.roles;
+}
+
 export function requireMember(caller: Caller, academyId: string): Role {
   const role = caller.roles[academyId];
   if (!role) throw createForbiddenError('Você não faz parte desta academia.');

@@ -1,22 +1,20 @@
 import type { CheckIn } from '@diario/core/api/check-ins';
-import { isActiveMember } from '../../access/roles';
-import type { Database } from '../../db/schema';
+import { isMember } from '../../access/roles';
+import type { Caller } from '../accounts/sign-ins';
+import type { RelatedData } from './related-data';
 
 type AcademyLink = Pick<CheckIn, 'academyId' | 'sessionId' | 'visibility'>;
 
 /** A queued check-in can outlive its class or the membership, so a stale link is dropped. */
-export async function resolveAcademyLink(db: Database, checkIn: CheckIn): Promise<AcademyLink> {
-  const session = checkIn.sessionId
-    ? await db
-        .selectFrom('sessions')
-        .select(['id', 'academyId'])
-        .where('id', '=', checkIn.sessionId)
-        .executeTakeFirst()
-    : undefined;
-  const academyId = checkIn.academyId ?? session?.academyId;
-  if (!academyId || !(await isActiveMember(db, checkIn.userId, academyId))) {
+export function resolveAcademyLink(
+  checkIn: CheckIn,
+  { sessionAcademyId }: RelatedData,
+  caller: Caller,
+): AcademyLink {
+  const academyId = checkIn.academyId ?? sessionAcademyId;
+  if (!academyId || !isMember(caller, academyId)) {
     return { academyId: null, sessionId: null, visibility: 'private' };
   }
-  const sessionId = session?.academyId === academyId ? session.id : null;
+  const sessionId = sessionAcademyId === academyId ? checkIn.sessionId : null;
   return { academyId, sessionId, visibility: checkIn.visibility };
 }

@@ -7,23 +7,16 @@ import {
   type LocalDate,
   type Timestamp,
 } from '@diario/core/rules/dates';
-import type { WriteContext } from '../../http/router';
+import type { RelatedData } from './related-data';
 
 /** Checks the date window and the daily limit, and returns the `occurredAt` to store. */
-export async function validateCheckInDate(
-  { db, now }: WriteContext,
-  checkIn: CheckIn,
-  recordedAt?: Timestamp,
-): Promise<Timestamp> {
-  const occurredAt = resolveOccurredAt({ ...checkIn, recordedAt }, now);
-  const { otherCount } = await db
-    .selectFrom('checkins')
-    .select(({ fn }) => fn.countAll<number>().as('otherCount'))
-    .where('userId', '=', checkIn.userId)
-    .where('localDate', '=', checkIn.localDate)
-    .where('id', '<>', checkIn.id)
-    .executeTakeFirstOrThrow();
-  assertBelowDailyLimit(otherCount);
+export function validateCheckInDate(
+  checkIn: CheckIn & { recordedAt?: Timestamp },
+  { sameDateCount }: RelatedData,
+  now: Date,
+): Timestamp {
+  const occurredAt = resolveOccurredAt(checkIn, now);
+  assertBelowDailyLimit(sameDateCount);
   return occurredAt;
 }
 

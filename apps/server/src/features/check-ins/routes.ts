@@ -4,35 +4,40 @@ import type { Router } from '../../http/router';
 import { createSourcePost, deleteSourcePost, updateSourcePost } from '../wall/source-posts';
 import { resolveAcademyLink } from './academy-link';
 import { shiftOccurredAt, validateCheckInDate } from './date-rules';
+import { readRelatedData } from './related-data';
 
 const DATE_FIELDS = ['localDate', 'occurredAt'] as const;
 const LINK_FIELDS = ['academyId', 'sessionId', 'visibility'] as const;
 
 export function registerCheckInRoutes(router: Router): void {
   router.addWriteRoute(checkInRoutes.create, allowOwnData, async (input, context) => {
-    const { db, diary } = context;
+    const { db, diary, caller, now } = context;
+    const { recordedAt } = input;
     const requested = buildCheckIn(input, diary);
-    const occurredAt = await validateCheckInDate(context, requested, input.recordedAt);
-    const link = await resolveAcademyLink(db, requested);
+    const relatedData = await readRelatedData(db, requested);
+    const occurredAt = validateCheckInDate({ ...requested, recordedAt }, relatedData, now);
+    const link = resolveAcademyLink(requested, relatedData, caller);
     const checkIn = await diary.insertRow('checkins', { ...requested, ...link, occurredAt });
     await createSourcePost(context, 'checkin', checkIn);
     return checkIn;
   });
 
   router.addWriteRoute(checkInRoutes.update, allowOwnData, async (input, context) => {
-    const { db, diary } = context;
+    const { db, diary, caller, now } = context;
+    const { recordedAt } = input;
     const stored = await diary.getRow('checkins', input.id);
     const changes = buildCheckInChanges(input);
     const requested = { ...stored, ...changes };
+    const relatedData = await readRelatedData(db, requested);
 
     if (DATE_FIELDS.some((field) => requested[field] !== stored[field])) {
       requested.occurredAt =
         input.occurredAt ??
-        shiftOccurredAt(stored, requested.localDate, input.recordedAt ?? diary.savedAt);
-      changes.occurredAt = await validateCheckInDate(context, requested, input.recordedAt);
+        shiftOccurredAt(stored, requested.localDate, recordedAt ?? diary.savedAt);
+      changes.occurredAt = validateCheckInDate({ ...requested, recordedAt }, relatedData, now);
     }
     if (LINK_FIELDS.some((field) => requested[field] !== stored[field])) {
-      Object.assign(changes, await resolveAcademyLink(db, requested));
+      Object.assign(changes, resolveAcademyLink(requested, relatedData, caller));
     }
 
     const checkIn = await diary.updateRow('checkins', input.id, changes);

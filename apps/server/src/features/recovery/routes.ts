@@ -13,6 +13,7 @@ import type { Router, WriteContext } from '../../http/router';
 import { findDisciplineByName, recomputeCurrentBelts } from '../belts/current-belts';
 import { resolveAcademyLink } from '../check-ins/academy-link';
 import { validateCheckInDate } from '../check-ins/date-rules';
+import { readRelatedData } from '../check-ins/related-data';
 import { validateGradingDate } from '../gradings/routes';
 import { normalizeAvatarField } from '../profile/avatar';
 import { deleteTechnique } from '../techniques/delete-technique';
@@ -88,12 +89,15 @@ export function registerRecoveryRoutes(router: Router): void {
   });
 
   addRecoveryRoute(recoveryRoutes.checkins, async (input, context) => {
-    const { db, diary } = context;
-    const change = await mergeRow(diary, 'checkins', buildCheckIn(input, diary), async (row) => ({
-      ...(await resolveAcademyLink(db, row)),
-      // Measured from the check-in itself, the date window accepts any age.
-      occurredAt: await validateCheckInDate(context, row, row.occurredAt),
-    }));
+    const { db, diary, caller, now } = context;
+    const change = await mergeRow(diary, 'checkins', buildCheckIn(input, diary), async (row) => {
+      const relatedData = await readRelatedData(db, row);
+      return {
+        ...resolveAcademyLink(row, relatedData, caller),
+        // Measured from the check-in itself, the date window accepts any age.
+        occurredAt: validateCheckInDate({ ...row, recordedAt: row.occurredAt }, relatedData, now),
+      };
+    });
     await recoverSourcePost(context, 'checkin', change);
   });
 

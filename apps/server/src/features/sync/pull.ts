@@ -1,6 +1,7 @@
 import { createUnauthorizedError } from '@diario/core/api/errors';
-import { mapTables, TABLE_NAMES, type PullPage } from '@diario/core/api/sync';
+import { mapTables, TABLE_NAMES, type PullPage, type TableName } from '@diario/core/api/sync';
 import { sql } from 'kysely';
+import { buildJsonArray } from '../../db/json-queries';
 import type { Database } from '../../db/schema';
 import type { Caller } from '../accounts/sign-ins';
 import { getOwnerColumn, toGenericDatabase } from './diary-tables';
@@ -10,6 +11,13 @@ const VERSIONS_PER_PAGE = 1_000;
 
 function formatCursor(version: number, stamp: string): string {
   return `${version}.${stamp}`;
+}
+
+const FIRST_CURSOR = formatCursor(0, '');
+
+/** Reads at most nine digits, which fit an SQL integer. Zero when `cursor` starts with none. */
+function parseCursorVersion(cursor: string): number {
+  return Number(/^\d{1,9}/.exec(cursor)?.[0] ?? 0);
 }
 
 function createEmptyPage(cursor: string): PullPage {
@@ -23,80 +31,90 @@ function createEmptyPage(cursor: string): PullPage {
   };
 }
 
-/** The stamp is random, so a restored database never gives the same cursor for a reused version. */
-async function readCursorAt(db: Database, userId: string, version: number): Promise<string> {
-  const write = await db
-    .selectFrom('diary_writes')
-    .select('stamp')
-    .where('userId', '=', userId)
-    .where('version', '<=', version)
-    .orderBy('version', 'desc')
-    .limit(1)
-    .executeTakeFirst();
-  return formatCursor(version, write?.stamp ?? '');
+/** Everything about a page except its rows. */
+interface PageSummary {
+  headVersion: number;
+  fromStamp: string;
+  toStamp: string;
+  changedTables: TableName[];
+  tombstones: { id: string; table: TableName }[];
+  applied: string[];
 }
 
-/** The changes with a version above `fromVersion`, up to and including `toVersion`. */
-async function readChanges(
-  db: Database,
-  userId: string,
-  fromVersion: number,
-  toVersion: number,
-): Promise<PullPage> {
-  const page = createEmptyPage(await readCursorAt(db, userId, toVersion));
-  const isInPage = sql<boolean>`version > ${fromVersion} and version <= ${toVersion}`;
+/** Here and below, `page` is the row of `userId`, `fromVersion` and `toVersion` in the outer query. */
+const IS_IN_PAGE = sql`version > page."fromVersion" and version <= page."toVersion"`;
 
-  for (const table of TABLE_NAMES) {
+const CHANGED_TABLES = sql.join(
+  TABLE_NAMES.map(
+    (table) => sql`(
+      select ${sql.lit(table)} from ${sql.table(table)}
+      where ${sql.ref(getOwnerColumn(table))} = page."userId" and ${IS_IN_PAGE}
+      order by version limit 1)`,
+  ),
+  sql` union all `,
+);
+
+const TOMBSTONES = buildJsonArray(
+  sql`select id, "table" from tombstones where "userId" = page."userId" and ${IS_IN_PAGE}`,
+);
+
+const APPLIED_KEYS = sql`
+  select "idempotencyKey" from diary_writes
+  where "userId" = page."userId" and ${IS_IN_PAGE}
+    and "idempotencyKey" is not null and not "isCancelled"`;
+
+/** The stamp is random, so a restored database never gives the same cursor for a reused version. */
+function selectStamp(versionColumn: string) {
+  return sql`coalesce((
+    select stamp from diary_writes
+    where "userId" = page."userId" and version <= ${sql.ref(versionColumn)}
+    order by version desc limit 1), '')`;
+}
+
+async function readPageSummary(db: Database, userId: string, fromVersion: number) {
+  const { rows } = await sql<PageSummary>`
+    select page."headVersion",
+      ${selectStamp('page.fromVersion')} as "fromStamp",
+      ${selectStamp('page.toVersion')} as "toStamp",
+      array(${CHANGED_TABLES}) as "changedTables",
+      ${TOMBSTONES} as tombstones,
+      array(${APPLIED_KEYS}) as applied
+    from (
+      select "userId", version as "headVersion", ${fromVersion}::int as "fromVersion",
+        ${fromVersion + VERSIONS_PER_PAGE}::int as "toVersion"
+      from diaries where "userId" = ${userId}
+    ) page`.execute(db);
+  if (!rows[0]) throw createUnauthorizedError();
+  return rows[0];
+}
+
+async function readPage(db: Database, userId: string, cursor: string): Promise<PullPage> {
+  const fromVersion = parseCursorVersion(cursor);
+  const summary = await readPageSummary(db, userId, fromVersion);
+  const isKnownCursor =
+    fromVersion <= summary.headVersion && cursor === formatCursor(fromVersion, summary.fromStamp);
+  if (!isKnownCursor) return { ...(await readPage(db, userId, FIRST_CURSOR)), reset: true };
+
+  const toVersion = Math.min(summary.headVersion, fromVersion + VERSIONS_PER_PAGE);
+  const page = createEmptyPage(formatCursor(toVersion, summary.toStamp));
+  for (const table of summary.changedTables) {
     const rows = await toGenericDatabase(db)
       .selectFrom(table)
       .selectAll()
       .where(getOwnerColumn(table), '=', userId)
-      .where(isInPage)
+      .where('version', '>', fromVersion)
+      .where('version', '<=', toVersion)
       .execute();
     Object.assign(page.rows, { [table]: rows });
   }
-
-  const tombstones = await db
-    .selectFrom('tombstones')
-    .select(['id', 'table'])
-    .where('userId', '=', userId)
-    .where(isInPage)
-    .execute();
-  for (const { id, table } of tombstones) page.deleted[table].push(id);
-
-  const writes = await db
-    .selectFrom('diary_writes')
-    .select('idempotencyKey')
-    .where('userId', '=', userId)
-    .where('isCancelled', '=', false)
-    .where(isInPage)
-    .execute();
-  page.applied = writes.flatMap((write) => write.idempotencyKey ?? []);
-  return page;
-}
-
-async function readPage(db: Database, userId: string, cursor: string): Promise<PullPage> {
-  const head = await db
-    .selectFrom('diaries')
-    .select('version')
-    .where('userId', '=', userId)
-    .executeTakeFirstOrThrow(() => createUnauthorizedError());
-  const cursorVersion = Number.parseInt(cursor, 10);
-  const isKnownCursor =
-    cursorVersion >= 0 &&
-    cursorVersion <= head.version &&
-    cursor === (await readCursorAt(db, userId, cursorVersion));
-
-  const fromVersion = isKnownCursor ? cursorVersion : 0;
-  const toVersion = Math.min(head.version, fromVersion + VERSIONS_PER_PAGE);
-  const page = await readChanges(db, userId, fromVersion, toVersion);
-  return { ...page, more: toVersion < head.version, reset: !isKnownCursor };
+  for (const { id, table } of summary.tombstones) page.deleted[table].push(id);
+  return { ...page, applied: summary.applied, more: toVersion < summary.headVersion };
 }
 
 export async function pullChanges(
   db: Database,
   caller: Caller,
-  cursor = formatCursor(0, ''),
+  cursor = FIRST_CURSOR,
 ): Promise<PullPage> {
   if (cursor === formatCursor(caller.diaryVersion, caller.diaryStamp))
     return createEmptyPage(cursor);
