@@ -1,78 +1,21 @@
-import { once } from 'node:events';
-import { request } from 'node:http';
-import { buffer } from 'node:stream/consumers';
-import { buildRequest } from '@diario/core/api/http-client';
-import { createSignature } from '@diario/server/features/media/signed-address';
 import { setUpServer } from '../../../support/server-fixture';
-import * as academyCases from '../academy-cases';
-import * as diaryCases from '../diary-cases';
-import * as wallCases from '../wall-cases';
+import { createCaseClient } from './case-client';
 import { createFixture } from './fixture';
 import { createSnapshot } from './snapshot';
 
-const REPLY_TIMEOUT_MS = 10_000;
-const CASE_LISTS = Object.values({ ...diaryCases, ...academyCases, ...wallCases });
-
-/**
- * A server with the fixture, and the table of cases. A row of the table is `[route id, outcome by
- * actor, valid input, { file, headers, signedPath }]`.
- */
+/** A server with the fixture and its cases. `sendRequest` undoes whatever the request changed. */
 export async function setUpAccessSuite() {
   const server = await setUpServer();
   const fixture = await createFixture(server);
   const restoreSnapshot = await createSnapshot(server);
-  const cases = CASE_LISTS.flatMap((listCases) => listCases(fixture)).map(
-    ([routeId, outcomes, input = {}, options]) => ({
-      routeId,
-      route: server.routes.get(routeId),
-      outcomes,
-      input,
-      ...options,
-    }),
-  );
+  const client = createCaseClient(server, fixture);
 
-  /** Signs without asking the server, as if `actor` had been given the address earlier. */
-  function signPath({ token }, path) {
-    if (!token) return 'forged';
-    const signInId = server.services.tokens.verifyToken(token, server.clock.now());
-    return createSignature(server.services, signInId, path);
-  }
-
-  function buildCaseRequest({ route, input, file, headers, signedPath }, actorName) {
-    const actor = fixture.actors[actorName];
-    const signature = signedPath && signPath(actor, signedPath);
-    const { method, path, body } = buildRequest(route, { ...input, signature });
-    return {
-      method,
-      path,
-      body: file ?? body,
-      headers: {
-        ...(actor.token && !signature && { authorization: `Bearer ${actor.token}` }),
-        ...(body && { 'content-type': 'application/json' }),
-        ...headers,
-      },
-    };
-  }
-
-  /** Unlike `fetch`, it sends `path` as it is. It then undoes whatever the request changed. */
-  async function sendRequest({ body = '', headers, ...target }) {
-    const outgoing = request(server.url, {
-      ...target,
-      headers: { ...headers, 'content-length': Buffer.byteLength(body) },
-      timeout: REPLY_TIMEOUT_MS,
-    });
-    outgoing.on('timeout', () => outgoing.destroy(new Error(`No reply in ${REPLY_TIMEOUT_MS} ms`)));
-    const [response] = await once(outgoing.end(body), 'response');
-    const reply = {
-      status: response.statusCode,
-      headers: response.headers,
-      body: await buffer(response),
-    };
-
-    const hasWritten = target.method !== 'GET' && reply.status < 300;
+  async function sendRequest(request) {
+    const reply = await client.sendRequest(request);
+    const hasWritten = request.method !== 'GET' && reply.status < 300;
     if (hasWritten || reply.status === 429) await restoreSnapshot();
     return reply;
   }
 
-  return { server, fixture, cases, buildCaseRequest, sendRequest };
+  return { ...client, server, fixture, sendRequest };
 }
