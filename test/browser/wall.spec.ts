@@ -1,6 +1,6 @@
 import { UNDO_WINDOW_MS } from '@diario/core/sync/queued-write';
 import { buildDisciplineInput, NOW } from '../support/inputs';
-import { clickButtons, getButton, selectOption } from '../support/page-controls';
+import { clickButtons, getButton, pullDown, selectOption } from '../support/page-controls';
 import { listPosts, postAnnouncement, postCheckIn, postTechnique } from '../support/wall';
 import { expect, test } from './wall-fixtures';
 
@@ -107,9 +107,7 @@ test('pulling the wall down refreshes it', async ({ openApp, academy, ana }) => 
   await expect(page.getByText('O mural ainda está vazio')).toBeVisible();
   await postAnnouncement(academy);
 
-  const session = await page.context().newCDPSession(page);
-  const dragDown = { x: 195, y: 300, yDistance: 200, gestureSourceType: 'touch' };
-  await session.send('Input.synthesizeScrollGesture', dragDown);
+  await pullDown(page);
   await expect(page.getByRole('article')).toHaveText(/Sábado/);
 });
 
@@ -152,6 +150,14 @@ test('a praised student takes the praise off the wall', async ({ openPath, acade
   await expect(page.getByText('O mural ainda está vazio')).toBeVisible();
   await page.clock.fastForward(UNDO_WINDOW_MS);
   await expect.poll(() => listPosts(academy.owner, academy)).toEqual([]);
+});
+
+test("praise from a member's page names that member", async ({ openPath, academy, ana }) => {
+  const page = await openPath(academy.owner, `/painel/membros/${ana.membershipId}`);
+  await clickButtons(page, 'Elogiar no mural');
+  await page.getByLabel('Mensagem').fill('Que evolução!');
+  await clickButtons(page, 'Publicar');
+  await expect.poll(() => listPosts(ana, academy)).toMatchObject([{ target: { userId: ana.id } }]);
 });
 
 test('an announcement stays on Home until it is read', async ({ openPath, academy, ana }) => {

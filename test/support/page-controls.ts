@@ -14,3 +14,13 @@ export async function clickButtons(page, ...names) {
 export function selectOption(page, name) {
   return page.getByRole('radio', { name, exact: true }).click();
 }
+
+/** Drags a finger down a phone's screen. Playwright's own touchscreen can only tap. */
+export async function pullDown(page) {
+  const session = await page.context().newCDPSession(page);
+  const dispatchTouch = (type, ...touchPoints) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  await dispatchTouch('touchStart', { x: 195, y: 300 });
+  for (const y of [350, 400, 450, 500]) await dispatchTouch('touchMove', { x: 195, y });
+  await dispatchTouch('touchEnd');
+}

@@ -2,7 +2,8 @@ import { membershipRoutes, type Member, type MemberBelt } from '@diario/core/api
 import { formatRank } from '@diario/core/rules/belts';
 import { toLocalDate } from '@diario/core/rules/dates';
 import { formatDate } from '@diario/core/rules/format';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { QueryEmptyState } from '../../data/query-empty-state';
 import { useOnlineAction } from '../../data/use-online-action';
@@ -76,7 +77,8 @@ function MemberPage({ academy, membershipId }: { academy: MyAcademy; membershipI
   }
 
   const isOwner = academy.role === 'owner';
-  const canRemove = member.id !== academy.membershipId && (isOwner || member.role === 'student');
+  const isOtherUser = !member.isRoster && member.id !== academy.membershipId;
+  const canRemove = isOtherUser && (isOwner || member.role === 'student');
   const joinDate = formatDate(toLocalDate(new Date(member.joinedAt)));
   return (
     <Screen
@@ -89,9 +91,17 @@ function MemberPage({ academy, membershipId }: { academy: MyAcademy; membershipI
         <MemberBeltCard key={belt.discipline} member={member} belt={belt} />
       ))}
       <MemberGradings academy={academy} member={member} />
+      {isOtherUser && (
+        <ListRow
+          title="Elogiar no mural"
+          icon={Sparkles}
+          chevron
+          onPress={() => router.push(`/painel/elogio?targetUserId=${member.userId}`)}
+        />
+      )}
       <MemberRosterActions academy={academy} member={member} />
       {isOwner && !member.isRoster && <RoleField member={member} />}
-      {canRemove && !member.isRoster && <RemoveMemberRow member={member} />}
+      {canRemove && <RemoveMemberRow member={member} />}
     </Screen>
   );
 }

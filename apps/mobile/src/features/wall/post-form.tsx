@@ -1,6 +1,7 @@
 import { postRoutes, postSchema, type WrittenPostKind } from '@diario/core/api/posts';
 import { MAX_LENGTH } from '@diario/core/rules/limits';
 import { formatAnnouncement } from '@diario/core/rules/post-text';
+import { useLocalSearchParams } from 'expo-router';
 import { Controller } from 'react-hook-form';
 import { useAccount, useServices } from '../../data/contexts';
 import { useIsOffline } from '../../data/use-is-offline';
@@ -33,6 +34,7 @@ const TEXTS = {
 
 function PostForm({ academy, kind }: { academy: MyAcademy; kind: WrittenPostKind }) {
   const { title, ...fieldTexts } = TEXTS[kind];
+  const { targetUserId = null } = useLocalSearchParams<{ targetUserId?: string }>();
   const { diary } = useAccount();
   const { createId } = useServices();
   const isOffline = useIsOffline();
@@ -42,7 +44,7 @@ function PostForm({ academy, kind }: { academy: MyAcademy; kind: WrittenPostKind
 
   const { form, submit, errorMessage } = useSchemaForm(
     postSchema,
-    { academyId: academy.id, kind, text: '', targetUserId: null, pinned: false },
+    { academyId: academy.id, kind, text: '', targetUserId, pinned: false },
     async (values) => {
       const subject = members.find(({ userId }) => userId === values.targetUserId)?.displayName;
       await diary.saveWrite(postRoutes.create, { ...values, id: createId() }, { subject });
