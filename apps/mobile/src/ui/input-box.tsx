@@ -6,6 +6,8 @@ export interface InputBoxProps extends Omit<TextInputProps, 'style'> {
   label: string;
   ref?: Ref<TextInput>;
   invalid?: boolean;
+  /** Starts a `multiline` input at the height of its text, for a field pinned over the keyboard. */
+  compact?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
 }
@@ -14,6 +16,7 @@ export interface InputBoxProps extends Omit<TextInputProps, 'style'> {
 export function InputBox({
   label,
   invalid,
+  compact,
   leading,
   trailing,
   onFocus,
@@ -49,7 +52,7 @@ export function InputBox({
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, inputProps.multiline && styles.multiline]}
+        style={[styles.input, inputProps.multiline && styles.multiline, compact && styles.compact]}
       />
       {trailing}
     </View>
@@ -79,4 +82,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     outlineWidth: 0,
   },
   multiline: { minHeight: 84, maxHeight: 200, textAlignVertical: 'top' },
+  compact: { minHeight: 46, maxHeight: 120 },
 }));

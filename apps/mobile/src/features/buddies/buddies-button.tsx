@@ -1,4 +1,4 @@
-import { formatCount } from '@diario/core/rules/format';
+import { formatCount, formatNumber } from '@diario/core/rules/format';
 import { router } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
 import { Badge } from '../../ui/badge';
@@ -16,9 +16,9 @@ export function BuddiesButton() {
       label={requestCount > 0 ? `Meus parceiros, ${countText}` : 'Meus parceiros'}
       onPress={() => router.navigate('/parceiros')}
     >
-      <Row justify="center">
-        {requestCount > 0 && <Badge label={countText} />}
+      <Row gap="xs" justify="center">
         <Icon icon={Users} size={22} />
+        {requestCount > 0 && <Badge label={formatNumber(requestCount)} />}
       </Row>
     </Touchable>
   );

@@ -1,10 +1,11 @@
 import { buddyRoutes, type BuddyItem } from '@diario/core/api/buddies';
+import Check from 'lucide-react-native/icons/check';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import X from 'lucide-react-native/icons/x';
 import { useAccount } from '../../data/contexts';
 import { useOnlineAction } from '../../data/use-online-action';
 import { MenuButton } from '../../ui/action-sheet';
-import { Button } from '../../ui/button';
+import { IconButton } from '../../ui/icon-button';
 import { Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import type { RowPosition } from '../../ui/row-frame';
@@ -51,26 +52,22 @@ export function BuddyRow({ buddy, ...position }: { buddy: BuddyItem } & RowPosit
       {...position}
       title={person.displayName}
       leading={<PersonAvatar person={person} />}
-      subtitle={
-        isReceivedRequest && (
-          <Row>
-            <Button
-              label="Aceitar"
-              accessibilityLabel={`Aceitar ${person.displayName}`}
+      actions={
+        <Row key={id} gap="none">
+          {isReceivedRequest && (
+            <IconButton
+              label={`Aceitar ${person.displayName}`}
+              icon={Check}
               variant="tinted"
-              compact
               onPress={acceptRequest}
             />
-          </Row>
-        )
-      }
-      actions={
-        <MenuButton
-          key={id}
-          label={`Opções de ${person.displayName}`}
-          title={person.displayName}
-          actions={menuActions}
-        />
+          )}
+          <MenuButton
+            label={`Opções de ${person.displayName}`}
+            title={person.displayName}
+            actions={menuActions}
+          />
+        </Row>
       }
     />
   );

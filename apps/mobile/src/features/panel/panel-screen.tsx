@@ -12,13 +12,16 @@ import Contact from 'lucide-react-native/icons/contact';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import Users from 'lucide-react-native/icons/users';
+import { Children, type ReactNode } from 'react';
 import { useFocusedInterval } from '../../data/use-focused-interval';
 import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
+import { Column, Row } from '../../ui/layout';
 import { ListRow, type ListRowProps } from '../../ui/list-row';
 import { RowGroup } from '../../ui/row-frame';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
+import { useIsWide } from '../../ui/theme';
 import { AcademySelector } from '../academies/academy-selector';
 import { useStaffAcademy } from '../academies/use-selected-academy';
 import { REQUEST_POLL_INTERVAL_MS } from '../memberships/use-members';
@@ -28,8 +31,24 @@ import { buildTimetablePath } from '../timetable/navigation';
 import { SetupNotice } from './setup-notice';
 import { StaffGuard } from './staff-guard';
 
+const MIN_SECTION_WIDTH = 300;
+
 function PanelLink({ href, ...rowProps }: ListRowProps & { href: string }) {
   return <ListRow {...rowProps} chevron onPress={() => router.push(href)} />;
+}
+
+/** Stacks its children on a phone, and puts them side by side on a wide screen. */
+function SectionColumns({ children }: { children: ReactNode }) {
+  if (!useIsWide()) return children;
+  return (
+    <Row wrap gap="lg" align="flex-start">
+      {Children.map(children, (section) => (
+        <Column fill style={{ minWidth: MIN_SECTION_WIDTH }}>
+          {section}
+        </Column>
+      ))}
+    </Row>
+  );
 }
 
 export function PanelScreen() {
@@ -39,47 +58,52 @@ export function PanelScreen() {
       {({ id, role, pendingCount = 0 }) => (
         <Screen
           title="Painel"
+          wide
           footer={
             <Button label="Chamada" icon={ListChecks} onPress={() => router.push(ROLL_CALL_PATH)} />
           }
         >
           <AcademySelector selection={selection} />
           <SetupNotice academyId={id} />
-          <Section title="Turma">
-            <RowGroup>
-              <PanelLink
-                title="Membros"
-                icon={Users}
-                href="/painel/membros"
-                trailing={pendingCount > 0 && <Badge label={formatCount(pendingCount, 'pedido')} />}
-              />
-              <PanelLink title="Alunos sem conta" icon={Contact} href="/painel/sem-conta" />
-              <PanelLink title="Presença" icon={ChartColumn} href="/painel/presenca" />
-              <PanelLink title="Progresso da turma" icon={TrendingUp} href="/painel/progresso" />
-              <PanelLink title="Dia de graduação" icon={Award} href="/painel/graduacao" />
-            </RowGroup>
-          </Section>
-          <Section title="Mural">
-            <RowGroup>
-              <PanelLink title="Publicar aviso" icon={Megaphone} href="/painel/aviso" />
-              <PanelLink title="Elogiar aluno" icon={Sparkles} href="/painel/elogio" />
-              <PanelLink
-                title="Denúncias"
-                icon={Flag}
-                href="/painel/denuncias"
-                trailing={<ReportCountBadge academyId={id} />}
-              />
-            </RowGroup>
-          </Section>
-          <Section title="Academia">
-            <RowGroup>
-              <PanelLink title="Horários" icon={CalendarDays} href={buildTimetablePath(id)} />
-              <PanelLink title="Convidar alunos" icon={QrCode} href="/painel/convite" />
-              {role === 'owner' && (
-                <PanelLink title="Ajustes da academia" icon={Settings} href="/painel/ajustes" />
-              )}
-            </RowGroup>
-          </Section>
+          <SectionColumns>
+            <Section title="Turma">
+              <RowGroup>
+                <PanelLink
+                  title="Membros"
+                  icon={Users}
+                  href="/painel/membros"
+                  trailing={
+                    pendingCount > 0 && <Badge label={formatCount(pendingCount, 'pedido')} />
+                  }
+                />
+                <PanelLink title="Alunos sem conta" icon={Contact} href="/painel/sem-conta" />
+                <PanelLink title="Presença" icon={ChartColumn} href="/painel/presenca" />
+                <PanelLink title="Progresso da turma" icon={TrendingUp} href="/painel/progresso" />
+                <PanelLink title="Dia de graduação" icon={Award} href="/painel/graduacao" />
+              </RowGroup>
+            </Section>
+            <Section title="Mural">
+              <RowGroup>
+                <PanelLink title="Publicar aviso" icon={Megaphone} href="/painel/aviso" />
+                <PanelLink title="Elogiar aluno" icon={Sparkles} href="/painel/elogio" />
+                <PanelLink
+                  title="Denúncias"
+                  icon={Flag}
+                  href="/painel/denuncias"
+                  trailing={<ReportCountBadge academyId={id} />}
+                />
+              </RowGroup>
+            </Section>
+            <Section title="Academia">
+              <RowGroup>
+                <PanelLink title="Horários" icon={CalendarDays} href={buildTimetablePath(id)} />
+                <PanelLink title="Convidar alunos" icon={QrCode} href="/painel/convite" />
+                {role === 'owner' && (
+                  <PanelLink title="Ajustes da academia" icon={Settings} href="/painel/ajustes" />
+                )}
+              </RowGroup>
+            </Section>
+          </SectionColumns>
         </Screen>
       )}
     </StaffGuard>

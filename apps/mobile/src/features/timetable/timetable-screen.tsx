@@ -79,6 +79,7 @@ function Timetable({ academy }: { academy: MyAcademy }) {
   const viewProps = {
     sessions: sessions.filter((session) => session.academyId === academy.id),
     weekStart,
+    today,
     onSelect: isStaff ? setMenuClass : undefined,
     empty: (
       <QueryEmptyState
@@ -105,7 +106,7 @@ function Timetable({ academy }: { academy: MyAcademy }) {
       {isWide ? (
         <WeekTable {...viewProps} />
       ) : (
-        <WeekList {...viewProps} today={today} onRefresh={query.refresh} />
+        <WeekList {...viewProps} onRefresh={query.refresh} />
       )}
       {menuClass && (
         <ClassMenu

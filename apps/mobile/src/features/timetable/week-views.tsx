@@ -2,22 +2,24 @@ import { getWeekday, listWeekDates, type LocalDate } from '@diario/core/rules/da
 import { formatDate, formatDuration, formatWeekday } from '@diario/core/rules/format';
 import { listClassesOn } from '@diario/core/rules/timetable';
 import type { ReactNode } from 'react';
+import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
 import { SectionList } from '../../ui/section-list';
 import { Table, type TableColumn } from '../../ui/table';
+import { Text } from '../../ui/text';
 import { ClassRow, ClassStatusBadge, ShareCancellationButton } from './class-row';
 import type { AcademyClass, AcademySession } from './use-classes';
 
 interface WeekViewProps {
   sessions: AcademySession[];
   weekStart: LocalDate;
+  today: LocalDate;
   empty: ReactNode;
   /** Absent for students, who only read. */
   onSelect?: (academyClass: AcademyClass) => void;
 }
 
 interface WeekListProps extends WeekViewProps {
-  today: LocalDate;
   onRefresh: () => unknown;
 }
 
@@ -48,7 +50,6 @@ function formatDay({ weekday, localDate }: AcademyClass): string {
 }
 
 const COLUMNS: TableColumn<AcademyClass>[] = [
-  { title: 'Dia', flex: 1.3, renderCell: formatDay },
   { title: 'Início', flex: 0.7, renderCell: ({ startTime }) => startTime },
   { title: 'Duração', flex: 0.7, renderCell: ({ durationMin }) => formatDuration(durationMin) },
   { title: 'Modalidade', renderCell: ({ discipline }) => discipline },
@@ -56,7 +57,17 @@ const COLUMNS: TableColumn<AcademyClass>[] = [
   { title: 'Situação', renderCell: (item) => <ClassStatusBadge academyClass={item} /> },
 ];
 
-export function WeekTable({ sessions, weekStart, empty, onSelect }: WeekViewProps) {
+export function WeekTable({ sessions, weekStart, today, empty, onSelect }: WeekViewProps) {
+  const dayColumn: TableColumn<AcademyClass> = {
+    title: 'Dia',
+    flex: 1.7,
+    renderCell: (item) => (
+      <>
+        <Text>{formatDay(item)}</Text>
+        {item.localDate === today && <Badge label="Hoje" />}
+      </>
+    ),
+  };
   const actionColumn: TableColumn<AcademyClass> = {
     title: 'Ações',
     align: 'right',
@@ -75,7 +86,7 @@ export function WeekTable({ sessions, weekStart, empty, onSelect }: WeekViewProp
   return (
     <Table
       label="Aulas da semana"
-      columns={onSelect ? [...COLUMNS, actionColumn] : COLUMNS}
+      columns={[dayColumn, ...COLUMNS, ...(onSelect ? [actionColumn] : [])]}
       data={listWeekDates(weekStart).flatMap((date) => listClassesOn(sessions, date))}
       keyExtractor={({ id }) => id}
       empty={empty}

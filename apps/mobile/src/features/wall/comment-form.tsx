@@ -36,6 +36,7 @@ export function CommentForm({ postId, onQueued }: { postId: string; onQueued: ()
         hideLabel
         placeholder="Escreva um comentário"
         multiline
+        compact
         maxLength={MAX_LENGTH.comment}
         trailing={
           <IconButton

@@ -12,6 +12,8 @@ import { TechniqueThumbnail } from '../media/technique-thumbnail';
 
 const PREVIEW_LINE_COUNT = 6;
 const PREVIEW_GRADING_COUNT = 4;
+/** Leaves room for the technique's name on a laptop's screen. */
+const MAX_MEDIA_WIDTH = 440;
 
 export function TechniquePreview({ technique }: { technique: SharedTechnique }) {
   return (
@@ -31,7 +33,9 @@ function TechniqueDetails({ technique }: { technique: SharedTechnique }) {
   const { id, media, name, description, tags } = technique;
   return (
     <Column gap="sm">
-      <MediaCarousel techniqueId={id} media={media} />
+      <Column style={{ maxWidth: MAX_MEDIA_WIDTH }}>
+        <MediaCarousel techniqueId={id} media={media} />
+      </Column>
       <Column>
         <Text variant="title" headingLevel={2}>
           {name}
