@@ -86,6 +86,8 @@ export function connectDatabase(
     // PostgreSQL enforces these two, which release the locks of a server that stops answering.
     statement_timeout: timeoutMs,
     idle_in_transaction_session_timeout: timeoutMs,
+    // The class-progress statement is costly enough to be JIT-compiled, on every execution.
+    options: '-c jit=off',
     types: createTypeParsers(),
   });
   // An unhandled 'error' event would end the process. The affected query rejects by itself.

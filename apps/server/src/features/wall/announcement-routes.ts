@@ -14,11 +14,13 @@ export function registerAnnouncementRoutes(router: Router): void {
   router.addRoute(announcementRoutes.listUnread, allowOwnAcademies, (_input, context) => {
     const { db, caller, now, grant: academyIds } = context;
     const oldestDate = addDays(getWorldDateRange(now).from, -MAX_UNREAD_AGE_DAYS);
+    // The subqueries hide the values from the planner, which would otherwise plan every execution.
     return queryJsonList(
       db,
       sql`select ${buildPostJson(caller.userId)} from posts p
-        where p."academyId" = any(${academyIds}) and p.kind = 'announcement'
-          and p."localDate" >= ${oldestDate} and p."authorId" <> ${caller.userId}
+        where p."academyId" = any(array(select unnest(${academyIds}::uuid[])))
+          and p."localDate" >= (select ${oldestDate}::date)
+          and p.kind = 'announcement' and p."authorId" <> ${caller.userId}
           and not exists (
             select from announcement_reads where "postId" = p.id and "userId" = ${caller.userId})
         order by p."localDate" desc, p.sequence desc limit ${sql.lit(POST_PAGE_SIZE)}`,
