@@ -166,7 +166,7 @@ describe('the wall', () => {
     expect(await listPosts()).toEqual([]);
   });
 
-  test('a batch makes one post, which leaves out roster entries', async () => {
+  test('the single post of a batch lists only students with an account', async () => {
     const classmate = await academy.addMember('Bruno Nunes');
     await postBatch([student, classmate, await addRosterEntry(academy)], { postToWall: true });
     const posts = await listPosts();

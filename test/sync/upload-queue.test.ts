@@ -45,7 +45,7 @@ test('a file waits until the server has its technique', async () => {
   await device.waitForState(id, 'uploaded');
 });
 
-test('when the first of three uploads is refused, the other two arrive', async () => {
+test('a refused upload does not block the uploads queued after it', async () => {
   const refusedId = await device.attachFile('video', { bytes: readFixture('video-90s.mp4') });
   await device.attachFile('photo');
   await device.attachFile('photo');
