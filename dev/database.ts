@@ -7,7 +7,7 @@ const DEVELOPMENT_DATABASE_NAME = 'diario_dev';
 const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/tmp'];
 
 /** `DATABASE_URL`, or the local server as `psql` reaches it. */
-export function getPostgresUrl(): string {
+function getPostgresUrl(): string {
   loadEnvironmentFile();
   const { DATABASE_URL, PGHOST, PGPORT = '5432', PGUSER = userInfo().username } = process.env;
   if (DATABASE_URL) return DATABASE_URL;

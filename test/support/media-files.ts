@@ -2,7 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join, relative } from 'node:path';
 import sharp from 'sharp';
 
-export function getFixturePath(name) {
+function getFixturePath(name) {
   return join(import.meta.dirname, '../fixtures/media', name);
 }
 

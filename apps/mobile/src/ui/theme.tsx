@@ -75,7 +75,7 @@ export interface Theme {
   colors: Record<ColorName, string>;
 }
 
-export const themes: Record<Theme['scheme'], Theme> = {
+const themes: Record<Theme['scheme'], Theme> = {
   light: { scheme: 'light', colors: lightColors },
   dark: { scheme: 'dark', colors: darkColors },
 };

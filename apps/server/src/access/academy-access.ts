@@ -4,6 +4,7 @@ import type { InputOf } from '@diario/core/api/route';
 import { sql } from 'kysely';
 import { lockAcademies } from '../features/academies/ownership';
 import type { Caller } from '../features/accounts/sign-ins';
+import { isPair } from '../features/buddies/pairs';
 import { findMembership } from '../features/memberships/queries';
 import { definePolicy } from './define-policy';
 import { requireMember, requireOwner, requireStaff } from './roles';
@@ -71,8 +72,7 @@ export const allowAvatarViewers = definePolicy(
         and (viewer.role <> 'student' or (subject.status = 'active' and not subject."isRoster"))
       union all
       select from buddies
-      where status = 'accepted' and ("requesterId", "addresseeId")
-        in ((${caller.userId}, ${userId}), (${userId}, ${caller.userId}))
+      where status = 'accepted' and ${isPair(caller.userId, userId)}
       limit 1`.execute(db);
     if (rows.length === 0) throw createForbiddenError();
   },

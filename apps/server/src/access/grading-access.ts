@@ -7,7 +7,7 @@ import { definePolicy, type PolicyContext } from './define-policy';
 import { isActiveMember, requireStaff } from './roles';
 
 /** Grants the student and academy of a confirmed grading, or null for the caller's own grading. */
-export const allowGradingCreate = definePolicy(
+export const allowGradingCreation = definePolicy(
   async ({ userId, academyId }: InputOf<typeof gradingRoutes.create>, { db, caller }) => {
     const studentId = userId && (await resolveStudentId(db, userId));
     if (!studentId || studentId === caller.userId) return null;
@@ -53,10 +53,10 @@ async function findChangeableGrading(
 }
 
 /** Allows the student, and staff of the academy that confirmed the grading. */
-export const allowGradingDelete = definePolicy(findChangeableGrading);
+export const allowGradingDeletion = definePolicy(findChangeableGrading);
 
-/** Like `allowGradingDelete`, except that nobody edits their own confirmed grading. */
-export const allowGradingUpdate = definePolicy(async (input: { id: string }, context) => {
+/** Like `allowGradingDeletion`, except that nobody edits their own confirmed grading. */
+export const allowGradingChange = definePolicy(async (input: { id: string }, context) => {
   const grading = await findChangeableGrading(input, context);
   if (grading?.confirmed && grading.userId === context.caller.userId) {
     throw createForbiddenError('Peça a um professor para corrigir uma graduação confirmada.');

@@ -1,15 +1,11 @@
-import { createNotFoundError } from '@diario/core/api/errors';
 import { definePolicy } from './define-policy';
 import { requireStaff } from './roles';
+import { getSession } from './timetable-access';
 
 /** Grants the id of the class's academy. */
 export const allowLessonCreation = definePolicy(
   async ({ sessionId }: { sessionId: string }, { db, caller }) => {
-    const session = await db
-      .selectFrom('sessions')
-      .select('academyId')
-      .where('id', '=', sessionId)
-      .executeTakeFirstOrThrow(() => createNotFoundError('Não encontramos essa aula.'));
+    const session = await getSession(db, { id: sessionId });
     requireStaff(caller, session.academyId);
     return session.academyId;
   },

@@ -1,1 +1,1 @@
-export type { Policy, PolicyContext } from './define-policy';
+export type { Policy } from './define-policy';

@@ -1,26 +1,17 @@
-import { createForbiddenError, createNotFoundError } from '@diario/core/api/errors';
-import type { Database } from '../db/schema';
+import { createForbiddenError } from '@diario/core/api/errors';
 import { findMembership } from '../features/memberships/queries';
 import { resolveStudentId } from '../features/roster/merged-ids';
 import { definePolicy } from './define-policy';
 import { requireStaff } from './roles';
+import { getSession } from './timetable-access';
 
 interface MarkRequest {
   sessionId: string;
   userId: string;
 }
 
-/** Also finds a class that was deleted from the timetable, since a queued mark can outlive it. */
-function getSession(db: Database, filter: { id: string; academyId?: string }) {
-  return db
-    .selectFrom('sessions')
-    .select(['academyId', 'discipline'])
-    .where((where) => where.and(filter))
-    .executeTakeFirstOrThrow(() => createNotFoundError('Não encontramos essa aula.'));
-}
-
 /** Grants the class's discipline and the student, who is the member after a roster merge. */
-export const allowMarkCreate = definePolicy(
+export const allowMarkCreation = definePolicy(
   async ({ academyId, sessionId, userId }: MarkRequest & { academyId: string }, { db, caller }) => {
     requireStaff(caller, academyId);
     const { discipline } = await getSession(db, { id: sessionId, academyId });
@@ -34,7 +25,7 @@ export const allowMarkCreate = definePolicy(
   },
 );
 
-export const allowMarkDelete = definePolicy(
+export const allowMarkDeletion = definePolicy(
   async ({ sessionId, userId }: MarkRequest, { db, caller }) => {
     const { academyId } = await getSession(db, { id: sessionId });
     requireStaff(caller, academyId);

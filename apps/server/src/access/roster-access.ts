@@ -17,7 +17,7 @@ async function requireRosterEntry({ id, academyId }: EntryRequest, { db, caller 
 }
 
 /** Staff write to the diary of their own roster entries, never to an account holder's. */
-export const allowRosterEdit = definePolicy(requireRosterEntry);
+export const allowRosterChange = definePolicy(requireRosterEntry);
 
 /** Grants the target's membership, or null when this merge has already been done. */
 export const allowRosterMerge = definePolicy(

@@ -1,6 +1,18 @@
 import { createNotFoundError } from '@diario/core/api/errors';
+import type { Database } from '../db/schema';
 import { definePolicy } from './define-policy';
 import { requireMember, requireStaff } from './roles';
+
+const SESSION_NOT_FOUND = 'Não encontramos essa aula.';
+
+/** Also finds a class that was deleted from the timetable, since a queued mark can outlive it. */
+export function getSession(db: Database, filter: { id: string; academyId?: string }) {
+  return db
+    .selectFrom('sessions')
+    .select(['academyId', 'discipline'])
+    .where((where) => where.and(filter))
+    .executeTakeFirstOrThrow(() => createNotFoundError(SESSION_NOT_FOUND));
+}
 
 /** Grants the ids of the academies to list: `academyId`, or all of the caller's without it. */
 export const allowSessionList = definePolicy(
@@ -19,7 +31,7 @@ export const allowSessionChange = definePolicy(async ({ id }: { id: string }, { 
     .where('id', '=', id)
     .forNoKeyUpdate()
     .executeTakeFirst();
-  if (!session) throw createNotFoundError('Não encontramos essa aula.');
+  if (!session) throw createNotFoundError(SESSION_NOT_FOUND);
   requireStaff(caller, session.academyId);
   return session;
 });

@@ -32,3 +32,8 @@ export function queryJsonList<Item>(db: Database, itemQuery: Expression<unknown>
     sql`json_build_object('items', array(${itemQuery}), 'next', null)`,
   );
 }
+
+/** Formats a `timestamptz` column as a `Timestamp`. */
+export function formatTimestamp(column: string) {
+  return sql`to_char(${sql.ref(column)} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}

@@ -12,7 +12,11 @@ import attendance from './migrations/008-attendance';
 import imports from './migrations/009-imports';
 
 function defineMigration(statements: string): Migration {
-  return { up: async (db) => void (await sql.raw(statements).execute(db)) };
+  return {
+    async up(db) {
+      await sql.raw(statements).execute(db);
+    },
+  };
 }
 
 const MIGRATIONS = {

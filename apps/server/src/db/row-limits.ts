@@ -18,7 +18,7 @@ export const ROW_LIMITS = {
 
 type LimitCode = keyof typeof ROW_LIMITS;
 
-export function validateRowCount(code: LimitCode, rowCount: number): void {
+export function validateRowLimit(code: LimitCode, rowCount: number): void {
   const { maxCount, unit } = ROW_LIMITS[code];
   if (rowCount > maxCount) {
     throw createRuleError(code, `O limite é de ${formatNumber(maxCount)} ${unit}.`);
@@ -34,5 +34,5 @@ export async function enforceRowLimit(
   const { rowCount } = await db
     .selectNoFrom(sql<number>`(select count(*) from (${rowQuery}) limited)`.as('rowCount'))
     .executeTakeFirstOrThrow();
-  validateRowCount(code, rowCount);
+  validateRowLimit(code, rowCount);
 }

@@ -1,4 +1,9 @@
-import { ApiError, createConflictError } from '@diario/core/api/errors';
+import {
+  ApiError,
+  createConflictError,
+  createTooLargeError,
+  createUnsupportedTypeError,
+} from '@diario/core/api/errors';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import pg from 'pg';
 import { DatabaseUnavailableError } from '../db/connect';
@@ -29,13 +34,8 @@ function toApiError(error: unknown): ApiError {
   }
 
   const { statusCode = 500 } = error as FastifyError;
-  if (statusCode === 413)
-    return new ApiError(413, {
-      code: 'too_large',
-      message: 'Os dados enviados são grandes demais.',
-    });
-  if (statusCode === 415)
-    return new ApiError(415, { code: 'unsupported_type', message: 'Envie os dados em JSON.' });
+  if (statusCode === 413) return createTooLargeError('Os dados enviados são grandes demais.');
+  if (statusCode === 415) return createUnsupportedTypeError('Envie os dados em JSON.');
   if (statusCode < 500) return createUnreadableError();
   return new ApiError(500, {
     code: 'internal',

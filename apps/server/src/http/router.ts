@@ -90,7 +90,7 @@ export class Router {
     route: Route<Input, Reply>,
     handle: Handler<Input, Reply, PublicContext>,
   ): void {
-    this.register(route, (context) => handle(readInput(route, context.request), context));
+    this.registerHandler(route, (context) => handle(readInput(route, context.request), context));
   }
 
   addRoute<Input extends object, Reply, Grant>(
@@ -124,7 +124,7 @@ export class Router {
     route: Route<Input>,
     handle: (input: Input, context: CallerContext) => Promise<unknown>,
   ): void {
-    this.register(route, async (context) => {
+    this.registerHandler(route, async (context) => {
       const caller = await authenticateToken(context, readBearerToken(context.request));
       const input = readInput(route, context.request);
       const runHandler = () => handle(input, { ...context, caller });
@@ -140,7 +140,10 @@ export class Router {
     });
   }
 
-  private register(route: Route, handle: (context: PublicContext) => Promise<unknown>): void {
+  private registerHandler(
+    route: Route,
+    handle: (context: PublicContext) => Promise<unknown>,
+  ): void {
     this.routes.set(route.id, route);
     const { method, path } = parseRouteId(route.id);
 

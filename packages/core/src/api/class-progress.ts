@@ -1,7 +1,14 @@
 import { object } from 'yup';
 import type { Rank } from '../rules/belts';
 import type { Absence } from './attendance';
-import { defineInteger, disciplineField, emptySchema, idField, nameField } from './fields';
+import {
+  academyIdSchema,
+  defineInteger,
+  disciplineField,
+  emptySchema,
+  idField,
+  nameField,
+} from './fields';
 import type { Person } from './profile';
 import { defineReply, defineRoute, type Page } from './route';
 
@@ -63,7 +70,7 @@ export const classProgressRoutes = {
   /** Every active member. Roll call and grading day read the same list. */
   list: defineRoute({
     id: 'GET /class-progress',
-    schema: object({ academyId: idField.required() }),
+    schema: academyIdSchema,
     reply: defineReply<ClassProgress>(),
   }),
   listOwn: defineRoute({

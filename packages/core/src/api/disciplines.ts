@@ -1,7 +1,7 @@
 import { object } from 'yup';
 import { getWorldDateRange, type LocalDate, type Timestamp } from '../rules/dates';
 import type { DiaryRow, RowContext } from './diary-row';
-import { degreeField, disciplineField, idSchema, localDateField, nameField } from './fields';
+import { beltField, degreeField, disciplineField, idSchema, localDateField } from './fields';
 import { defineQueuedRoute, defineReply, type InputOf } from './route';
 
 export interface UserDiscipline extends DiaryRow {
@@ -18,7 +18,7 @@ export interface UserDiscipline extends DiaryRow {
 
 export const disciplineSchema = object({
   discipline: disciplineField.required('Digite o nome da modalidade.'),
-  currentBelt: nameField.required('Informe a graduação.'),
+  currentBelt: beltField,
   currentDegree: degreeField.required(),
   baselineDate: localDateField,
 });

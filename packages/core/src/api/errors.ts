@@ -67,6 +67,14 @@ export function createDeletedError(): ApiError {
   return new ApiError(410, { code: 'deleted', message: 'Esse item já foi excluído.' });
 }
 
+export function createTooLargeError(message: string): ApiError {
+  return new ApiError(413, { code: 'too_large', message });
+}
+
+export function createUnsupportedTypeError(message: string): ApiError {
+  return new ApiError(415, { code: 'unsupported_type', message });
+}
+
 export function hasStatus(error: unknown, ...statuses: number[]): boolean {
   return error instanceof ApiError && statuses.includes(error.status);
 }

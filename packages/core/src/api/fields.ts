@@ -114,6 +114,8 @@ export const disciplineField = nameField.transform(
   transformString((name) => findPresetDiscipline(name) ?? name),
 );
 
+export const beltField = nameField.required('Informe a graduação.');
+
 export const degreeField = defineInteger(0, MAX_DEGREE);
 
 export const durationField = defineInteger(MIN_DURATION_MIN, MAX_DURATION_MIN);
@@ -153,3 +155,5 @@ export const visibilityField = defineEnum<Visibility>(['private', 'academy']);
 export const emptySchema = object({});
 
 export const idSchema = object({ id: idField.required() });
+
+export const academyIdSchema = object({ academyId: idField.required() });

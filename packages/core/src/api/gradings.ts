@@ -2,13 +2,13 @@ import { array, object } from 'yup';
 import { clampToNow, type LocalDate, type Timestamp } from '../rules/dates';
 import type { DiaryRow, RowContext } from './diary-row';
 import {
+  beltField,
   booleanField,
   degreeField,
   disciplineField,
   idField,
   idSchema,
   localDateField,
-  nameField,
   timestampField,
 } from './fields';
 import { defineQueuedRoute, defineReply, defineRoute, type InputOf, type Page } from './route';
@@ -31,7 +31,7 @@ export interface Grading extends DiaryRow {
 
 export const gradingSchema = object({
   discipline: disciplineField.required('Escolha a modalidade.'),
-  belt: nameField.required('Informe a graduação.'),
+  belt: beltField,
   degree: degreeField.required(),
   date: localDateField.required('Escolha a data.'),
 });

@@ -4,7 +4,7 @@ import type { DiaryRow } from './diary-row';
 import { defineEnum, defineInteger, defineText, idField, timestampField } from './fields';
 import { defineQueuedRoute, defineReply, defineRoute } from './route';
 
-export const MEDIA_KINDS = ['photo', 'video', 'audio'] as const;
+const MEDIA_KINDS = ['photo', 'video', 'audio'] as const;
 
 export type MediaKind = (typeof MEDIA_KINDS)[number];
 

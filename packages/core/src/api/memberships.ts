@@ -2,7 +2,7 @@ import { array, object } from 'yup';
 import type { Rank } from '../rules/belts';
 import type { Timestamp } from '../rules/dates';
 import { inviteCodeField, type AcademySummary } from './academies';
-import { defineEnum, emptySchema, idField, idSchema } from './fields';
+import { academyIdSchema, defineEnum, emptySchema, idField, idSchema } from './fields';
 import type { Person } from './profile';
 import { defineReply, defineRoute, type Page } from './route';
 
@@ -69,7 +69,7 @@ export const membershipRoutes = {
   /** Staff also get join requests and roster entries, archived ones included. */
   listMembers: defineRoute({
     id: 'GET /memberships',
-    schema: object({ academyId: idField.required() }),
+    schema: academyIdSchema,
     reply: defineReply<Page<Member>>(),
   }),
   update: defineRoute({

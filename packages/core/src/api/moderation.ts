@@ -1,7 +1,7 @@
 import { object } from 'yup';
 import type { Timestamp } from '../rules/dates';
 import type { Comment } from './comments';
-import { defineEnum, emptySchema, idField, idSchema } from './fields';
+import { academyIdSchema, defineEnum, emptySchema, idField, idSchema } from './fields';
 import type { Person } from './profile';
 import type { Post } from './posts';
 import { defineQueuedRoute, defineReply, defineRoute, type Page } from './route';
@@ -32,7 +32,7 @@ export const reportRoutes = {
   /** The oldest 100. Resolving them brings the next. */
   list: defineRoute({
     id: 'GET /reports',
-    schema: object({ academyId: idField.required() }),
+    schema: academyIdSchema,
     reply: defineReply<Page<ReportedContent>>(),
   }),
   create: defineQueuedRoute({

@@ -1,9 +1,17 @@
-import { object, string } from 'yup';
+import { string } from 'yup';
 import type { Rank } from '../rules/belts';
 import { isLocalDate, type LocalDate, type Timestamp } from '../rules/dates';
 import { MAX_LENGTH } from '../rules/limits';
 import type { CheckIn } from './check-ins';
-import { booleanField, defineEnum, defineText, idField, idSchema, localDateField } from './fields';
+import {
+  academyIdSchema,
+  booleanField,
+  defineEnum,
+  defineText,
+  idField,
+  idSchema,
+  localDateField,
+} from './fields';
 import type { Grading } from './gradings';
 import type { Media } from './media';
 import type { Person } from './profile';
@@ -85,11 +93,9 @@ const wallCursorField = string().test(
   (text) => text === undefined || (/^.{10}_\d{1,15}$/.test(text) && isLocalDate(text.slice(0, 10))),
 );
 
-const academySchema = object({ academyId: idField.required() });
-
 const filterField = defineEnum<WallFilter>(['all', 'techniques', 'buddies']);
 
-export const postSchema = academySchema.shape({
+export const postSchema = academyIdSchema.shape({
   kind: defineEnum<WrittenPostKind>(['praise', 'announcement']).required(),
   text: defineText(MAX_LENGTH.post).required('Escreva a mensagem.'),
   targetUserId: idField
@@ -101,17 +107,17 @@ export const postSchema = academySchema.shape({
 export const postRoutes = {
   list: defineRoute({
     id: 'GET /posts',
-    schema: academySchema.shape({ after: sequenceCursorField }),
+    schema: academyIdSchema.shape({ after: sequenceCursorField }),
     reply: defineReply<Page<Post>>(),
   }),
   listWall: defineRoute({
     id: 'GET /wall',
-    schema: academySchema.shape({ filter: filterField, after: wallCursorField }),
+    schema: academyIdSchema.shape({ filter: filterField, after: wallCursorField }),
     reply: defineReply<WallPage>(),
   }),
   listCheckIns: defineRoute({
     id: 'GET /wall/checkins',
-    schema: academySchema.shape({
+    schema: academyIdSchema.shape({
       localDate: localDateField.required(),
       filter: filterField,
       after: sequenceCursorField,

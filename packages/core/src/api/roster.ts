@@ -3,6 +3,8 @@ import type { Rank } from '../rules/belts';
 import type { LocalDate } from '../rules/dates';
 import { classCountField } from './class-progress';
 import {
+  academyIdSchema,
+  beltField,
   degreeField,
   disciplineField,
   idField,
@@ -33,7 +35,7 @@ export const rosterNameSchema = object({ displayName: nameField.required('Digite
 
 export const startingRankSchema = object({
   discipline: disciplineField.required('Escolha a modalidade.'),
-  belt: nameField.required('Informe a graduação.'),
+  belt: beltField,
   degree: degreeField.required(),
   gradedOn: localDateField.nullable(),
   classCount: classCountField,
@@ -45,7 +47,7 @@ export const rosterRoutes = {
   /** Includes archived entries. `PATCH /memberships/:id` archives and restores. */
   list: defineRoute({
     id: 'GET /roster',
-    schema: object({ academyId: idField.required() }),
+    schema: academyIdSchema,
     reply: defineReply<Page<RosterEntry>>(),
   }),
   create: defineQueuedRoute({

@@ -79,7 +79,7 @@ export const techniqueContentSchema = object({
 
 export type TechniqueContent = InferType<typeof techniqueContentSchema>;
 
-export const techniqueSchema = techniqueContentSchema.shape({
+const techniqueSchema = techniqueContentSchema.shape({
   visibility: visibilityField,
   academyId: idField.nullable(),
   isFavorite: booleanField,

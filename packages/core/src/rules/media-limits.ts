@@ -1,4 +1,9 @@
-import { ApiError, createRuleError } from '../api/errors';
+import {
+  createRuleError,
+  createTooLargeError,
+  createUnsupportedTypeError,
+  type ApiError,
+} from '../api/errors';
 import type { MediaKind } from '../api/media';
 import { formatClockDuration, MEGABYTE } from './media-text';
 
@@ -13,7 +18,7 @@ export const PHOTO_EXTENSIONS = ['jpg', 'png', 'webp'];
 export function createUnsupportedMediaError(
   message = 'Esse tipo de arquivo não é aceito. Use foto (JPEG, PNG, WebP), vídeo (MP4, MOV, WebM) ou áudio (M4A, MP3, Ogg).',
 ): ApiError {
-  return new ApiError(415, { code: 'unsupported_type', message });
+  return createUnsupportedTypeError(message);
 }
 
 export function createUnsupportedCodecError(): ApiError {
@@ -35,6 +40,10 @@ export function createIncompleteFileError(): ApiError {
   );
 }
 
+export function throwIncompleteFileError(): never {
+  throw createIncompleteFileError();
+}
+
 export function validateNotEmpty(sizeBytes: number): void {
   if (sizeBytes === 0) throw createRuleError('empty_file', 'O arquivo está vazio. Escolha outro.');
 }
@@ -42,8 +51,7 @@ export function validateNotEmpty(sizeBytes: number): void {
 export function validateMediaSize(sizeBytes: number): void {
   validateNotEmpty(sizeBytes);
   if (sizeBytes > MAX_MEDIA_BYTES) {
-    const message = 'O arquivo passa do limite de 100 MB. Escolha um menor.';
-    throw new ApiError(413, { code: 'too_large', message });
+    throw createTooLargeError('O arquivo passa do limite de 100 MB. Escolha um menor.');
   }
 }
 
@@ -75,4 +83,8 @@ export function fitImageSize(size: { width: number; height: number }, maxSidePx:
   const scale = Math.min(1, maxSidePx / Math.max(size.width, size.height));
   const scaleSide = (sidePx: number) => Math.max(1, Math.round(sidePx * scale));
   return { width: scaleSide(size.width), height: scaleSide(size.height) };
+}
+
+export function sumSizeBytes(files: readonly { sizeBytes: number }[]): number {
+  return files.reduce((total, file) => total + file.sizeBytes, 0);
 }

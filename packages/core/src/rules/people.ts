@@ -1,13 +1,10 @@
+import { compareNames } from './collation';
 import { isSameName } from './search';
-
-const nameCollator = new Intl.Collator('pt-BR');
 
 export function sortByDisplayName<Item extends { displayName: string }>(
   people: readonly Item[],
 ): Item[] {
-  return [...people].sort((first, second) =>
-    nameCollator.compare(first.displayName, second.displayName),
-  );
+  return [...people].sort((first, second) => compareNames(first.displayName, second.displayName));
 }
 
 export function hasSameFirstName(first: string, second: string): boolean {

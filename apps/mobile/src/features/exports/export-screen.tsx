@@ -1,6 +1,6 @@
 import { formatCount } from '@diario/core/rules/format';
+import { sumSizeBytes } from '@diario/core/rules/media-limits';
 import { formatFileSize } from '@diario/core/rules/media-text';
-import { sumSizeBytes } from '@diario/core/sync/media/media-items';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import FileArchive from 'lucide-react-native/icons/file-archive';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';

@@ -1,5 +1,5 @@
+import { sumSizeBytes } from '@diario/core/rules/media-limits';
 import { formatFileSize } from '@diario/core/rules/media-text';
-import { sumSizeBytes } from '@diario/core/sync/media/media-items';
 import useSWR from 'swr';
 import { useAccount } from '../../data/contexts';
 import { getErrorMessage } from '../../data/error-message';

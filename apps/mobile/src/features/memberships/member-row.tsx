@@ -19,7 +19,7 @@ export function MemberBelts({ member, children }: { member: Member; children?: R
 }
 
 /** A member's belts, followed by their role unless they are a student with an account. */
-export function MemberDetails({ member }: { member: Member }) {
+function MemberDetails({ member }: { member: Member }) {
   return (
     <MemberBelts member={member}>
       {(member.isRoster || member.role !== 'student') && (

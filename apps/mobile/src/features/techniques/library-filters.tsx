@@ -1,4 +1,5 @@
 import type { Technique } from '@diario/core/api/techniques';
+import { compareNames } from '@diario/core/rules/collation';
 import { filterByDiscipline } from '@diario/core/rules/disciplines';
 import { deduplicateNames } from '@diario/core/rules/search';
 import {
@@ -11,8 +12,6 @@ import { memo } from 'react';
 import { ChipRow } from '../../ui/chip-group';
 import { SelectChip } from '../../ui/select-chip';
 
-const collator = new Intl.Collator('pt-BR');
-
 interface FilterChipProps {
   label: string;
   names: readonly string[];
@@ -22,7 +21,7 @@ interface FilterChipProps {
 
 function FilterChip({ label, names, value, onChange }: FilterChipProps) {
   // The selected name stays listed after its last technique is gone, so that it can be cleared.
-  const sortedNames = deduplicateNames(value ? [value, ...names] : names).sort(collator.compare);
+  const sortedNames = deduplicateNames(value ? [value, ...names] : names).sort(compareNames);
   if (sortedNames.length === 0) return null;
   return (
     <SelectChip

@@ -1,7 +1,7 @@
 import {
-  createIncompleteFileError,
   fitImageSize,
   MAX_PHOTO_SIDE_PX,
+  throwIncompleteFileError,
   THUMBNAIL_SIDE_PX,
   validateMediaDuration,
   validateNotEmpty,
@@ -28,10 +28,6 @@ const VIDEO_COMPRESSION = {
   // In percent. The default reports progress, and so causes a render, for every frame.
   progressDivider: 2,
 } as const;
-
-function throwIncompleteFileError(): never {
-  throw createIncompleteFileError();
-}
 
 /** The compressor returns a bare path from some of its functions, and a URI from others. */
 function toFileUri(path: string): string {

@@ -8,6 +8,7 @@ import { ABSENCE_DAY_COUNT } from '@diario/core/rules/attendance';
 import { addDays } from '@diario/core/rules/dates';
 import { sql } from 'kysely';
 import type { Database } from '../../db/schema';
+import { PERSON_PROFILE_COLUMNS } from '../profile/person-sql';
 import type { AcademyCalendar } from './academy-calendar';
 import {
   BELONGS_TO_MEMBER,
@@ -27,8 +28,7 @@ export function selectAttendanceRows(calendar: AcademyCalendar, query: Attendanc
   // flattening the subquery, so that its index lookups are skipped for those students.
   const isRecent = sql`total."lastDate" > ${addDays(calendar.today, -ABSENCE_DAY_COUNT)}`;
   return sql<AttendanceRow>`
-    select member."userId", coalesce(profile."displayName", 'Sem nome') as "displayName",
-      profile."avatarHash", coalesce(total.count, 0) as count,
+    select member."userId", ${PERSON_PROFILE_COLUMNS}, coalesce(total.count, 0) as count,
       absence.absent is true as absent, absence."absentDayCount"
     from memberships member
     left join profiles profile on profile.id = member."userId"

@@ -1,6 +1,6 @@
 import { deriveCurrentBelt } from '@diario/core/rules/belts';
 import { isSameName } from '@diario/core/rules/search';
-import { validateRowCount } from '../../db/row-limits';
+import { validateRowLimit } from '../../db/row-limits';
 import type { LockedDiary } from '../sync/locked-diary';
 
 export async function findDisciplineByName(diary: LockedDiary, name: string) {
@@ -11,8 +11,8 @@ export async function findDisciplineByName(diary: LockedDiary, name: string) {
 export async function recomputeCurrentBelts(diary: LockedDiary): Promise<void> {
   const gradings = await diary.listRows('gradings');
   const disciplines = await diary.listRows('disciplines');
-  validateRowCount('grading_limit', gradings.length);
-  validateRowCount('discipline_limit', disciplines.length);
+  validateRowLimit('grading_limit', gradings.length);
+  validateRowLimit('discipline_limit', disciplines.length);
 
   for (const row of disciplines) {
     const current = deriveCurrentBelt(row, gradings);

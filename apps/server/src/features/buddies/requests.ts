@@ -1,7 +1,7 @@
 import type { Buddy, buddyRoutes } from '@diario/core/api/buddies';
 import { createConflictError, createRuleError } from '@diario/core/api/errors';
 import type { InputOf } from '@diario/core/api/route';
-import { validateRowCount } from '../../db/row-limits';
+import { validateRowLimit } from '../../db/row-limits';
 import type { WriteContext } from '../../http/router';
 import { hasBlocked } from '../moderation/blocks';
 import { isPair } from './pairs';
@@ -22,7 +22,7 @@ async function validateNewBuddy({ db, caller }: WriteContext, otherUserId: strin
       where('requesterId', '=', userId).or(where.and({ addresseeId: userId, status: 'accepted' })),
     )
     .executeTakeFirstOrThrow();
-  validateRowCount('buddy_limit', buddyCount + 1);
+  validateRowLimit('buddy_limit', buddyCount + 1);
 }
 
 export async function answerRequest(

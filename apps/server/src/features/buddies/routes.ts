@@ -2,9 +2,9 @@ import { buddyRoutes } from '@diario/core/api/buddies';
 import { sql } from 'kysely';
 import { allowAddressee, allowFellowMembers, allowPairMembers } from '../../access/buddy-access';
 import { allowOwnData } from '../../access/diary-access';
-import { queryJsonList } from '../../db/json-queries';
+import { formatTimestamp, queryJsonList } from '../../db/json-queries';
 import type { Router } from '../../http/router';
-import { buildPersonJson, formatTimestamp } from '../wall/post-sql';
+import { buildPersonJson } from '../profile/person-sql';
 import { registerCopyRoutes } from './copy-routes';
 import { answerRequest, createRequest } from './requests';
 

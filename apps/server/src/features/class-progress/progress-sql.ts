@@ -11,6 +11,7 @@ import {
   selectAttendances,
   selectClassAttendances,
 } from '../attendance/attendance-sql';
+import { PERSON_PROFILE_COLUMNS } from '../profile/person-sql';
 
 const REGULAR_WINDOW_DAYS = 42;
 
@@ -72,8 +73,8 @@ function selectRegularSessionIds({ today }: AcademyCalendar) {
 
 export function selectStudents(calendar: AcademyCalendar, progress: RawBuilder<Progress>) {
   return sql<Student>`
-    select member."userId", coalesce(profile."displayName", 'Sem nome') as "displayName",
-      profile."avatarHash", member.id as "membershipId", member."isRoster", absence.*,
+    select member."userId", ${PERSON_PROFILE_COLUMNS}, member.id as "membershipId",
+      member."isRoster", absence.*,
       array(${selectRegularSessionIds(calendar)}) as "regularSessionIds",
       array(select to_json(progress) from (${progress}) progress) as progress
     from memberships member

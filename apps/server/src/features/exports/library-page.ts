@@ -1,6 +1,7 @@
 import type { Media } from '@diario/core/api/media';
 import { NOTE_KIND_LABELS, type TechniqueNote } from '@diario/core/api/notes';
 import type { Technique } from '@diario/core/api/techniques';
+import { compareNames } from '@diario/core/rules/collation';
 import { DEFAULT_TIME_ZONE, toLocalDateInZone } from '@diario/core/rules/dates';
 import { formatCount, formatDate } from '@diario/core/rules/format';
 import { formatMediaDetails, formatMediaName } from '@diario/core/rules/media-text';
@@ -10,8 +11,6 @@ import { groupBy } from '@diario/core/rules/totals';
 import { html, Markup } from './html';
 import { PAGE_SCRIPT, PAGE_STYLE } from './library-page-assets';
 import { getArchivePaths, type DiaryRows } from './snapshot';
-
-const collator = new Intl.Collator('pt-BR');
 
 interface Library {
   techniquesById: Map<string, Technique>;
@@ -97,7 +96,7 @@ export function renderLibraryPage(diary: DiaryRows, exportedAt: Date): string {
     mediaByTechnique: groupByTechnique(diary.media),
   };
   const techniques = [...diary.techniques].sort((first, second) =>
-    collator.compare(first.name, second.name),
+    compareNames(first.name, second.name),
   );
   const groups = [...groupBy(techniques, (row) => normalizeForSearch(row.discipline)).values()];
   groups.sort((first, second) => second.length - first.length);

@@ -3,9 +3,9 @@ import { buildGrading, gradingRoutes, type Grading } from '@diario/core/api/grad
 import { assertNotInFuture, getWorldDateRange, type LocalDate } from '@diario/core/rules/dates';
 import {
   allowGradingBatch,
-  allowGradingCreate,
-  allowGradingDelete,
-  allowGradingUpdate,
+  allowGradingCreation,
+  allowGradingDeletion,
+  allowGradingChange,
 } from '../../access/grading-access';
 import { allowStaff, isActiveMember } from '../../access/roles';
 import type { CallerContext, Router } from '../../http/router';
@@ -43,7 +43,7 @@ export function registerGradingRoutes(router: Router): void {
 
   router.addWriteRoute(
     gradingRoutes.create,
-    allowGradingCreate,
+    allowGradingCreation,
     async (input, context) => {
       const { db, diary, grant: confirmation } = context;
       await validateGradingDate(context, input.date, confirmation?.academyId);
@@ -92,7 +92,7 @@ export function registerGradingRoutes(router: Router): void {
 
   router.addWriteRoute(
     gradingRoutes.update,
-    allowGradingUpdate,
+    allowGradingChange,
     async ({ id, ...changes }, context) => {
       const { grant: stored, getDiary } = context;
       if (!stored) throw createDeletedError();
@@ -110,7 +110,7 @@ export function registerGradingRoutes(router: Router): void {
 
   router.addWriteRoute(
     gradingRoutes.remove,
-    allowGradingDelete,
+    allowGradingDeletion,
     async ({ id }, { grant: stored, getDiary }) => {
       if (!stored) return {};
       const diary = getDiary(stored.userId);

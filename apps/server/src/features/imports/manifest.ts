@@ -1,5 +1,4 @@
-import { createRuleError } from '@diario/core/api/errors';
-import { createTooLargeError } from '@diario/core/rules/import/limits';
+import { createRuleError, createTooLargeError } from '@diario/core/api/errors';
 import { formatFileSize, MEGABYTE } from '@diario/core/rules/media-text';
 import { ARCHIVE_FORMAT, ARCHIVE_FORMAT_VERSION, ARCHIVE_PATHS } from '../exports/archive-format';
 import { createDamagedFileError, createUnsupportedFileError } from './problems';

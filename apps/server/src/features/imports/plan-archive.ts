@@ -1,5 +1,6 @@
 import type { Grading } from '@diario/core/api/gradings';
 import { TABLE_NAMES } from '@diario/core/api/sync';
+import { sumSizeBytes } from '@diario/core/rules/media-limits';
 import { isSameName, normalizeForSearch } from '@diario/core/rules/search';
 import { groupBy } from '@diario/core/rules/totals';
 import type { Replacement } from '../../db/tables/imports';
@@ -26,7 +27,9 @@ function listReplacements<Row extends { id: string }>(
 
 /** A new account has only its onboarding answers, which the archive's profile and belts replace. */
 function planReplacements(archive: Archive, stored: DiaryRows): Replacement[] {
-  const isInUse = [stored.checkins, stored.techniques, stored.gradings].some((rows) => rows[0]);
+  const isInUse = [stored.checkins, stored.techniques, stored.gradings].some(
+    (rows) => rows.length > 0,
+  );
   if (isInUse) return [];
   return [
     ...stored.profiles.flatMap((row) =>
@@ -85,7 +88,7 @@ export async function planArchive(context: CallerContext, archive: Archive): Pro
   const isNew = ({ id }: { id: string }) => !storedIds.has(id);
 
   const media = remapped.media.filter(isNew);
-  const mediaBytes = media.reduce((sum, { file }) => sum + file.sizeBytes, 0);
+  const mediaBytes = sumSizeBytes(media.map(({ file }) => file));
   if (mediaBytes > 0) await validateQuota(context, userId, mediaBytes);
 
   const checkIns = await planCheckIns(remapped.checkins, stored.checkins);

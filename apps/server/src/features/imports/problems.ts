@@ -1,5 +1,6 @@
-import { ApiError, UserFacingError } from '@diario/core/api/errors';
+import { ApiError, createUnsupportedTypeError, UserFacingError } from '@diario/core/api/errors';
 import type { ImportProblem } from '@diario/core/api/imports';
+import { createUnreadableError } from '../../http/errors';
 import { mapInBatches } from './batches';
 
 export type RowLocation = Pick<ImportProblem, 'line' | 'section'>;
@@ -32,16 +33,13 @@ export async function readValidRows<Row extends RowLocation, Value>(
 }
 
 export function createUnsupportedFileError(): ApiError {
-  return new ApiError(415, {
-    code: 'unsupported_type',
-    message:
-      'Esse tipo de arquivo não pode ser importado. Salve a planilha como .xlsx ou .csv, sem senha, ou use o .zip exportado pelo Diário de Treino. Se o .zip veio de outro app, envie a planilha que está dentro dele.',
-  });
+  return createUnsupportedTypeError(
+    'Esse tipo de arquivo não pode ser importado. Salve a planilha como .xlsx ou .csv, sem senha, ou use o .zip exportado pelo Diário de Treino. Se o .zip veio de outro app, envie a planilha que está dentro dele.',
+  );
 }
 
 export function createDamagedFileError(): ApiError {
-  return new ApiError(400, {
-    code: 'unreadable',
-    message: 'O arquivo está incompleto ou danificado. Salve ou exporte de novo.',
-  });
+  return createUnreadableError(
+    'O arquivo está incompleto ou danificado. Salve ou exporte de novo.',
+  );
 }

@@ -1,6 +1,9 @@
 import { buffer } from 'node:stream/consumers';
-import { createTooLargeError, validateSpreadsheetSize } from '@diario/core/rules/import/limits';
+import { createTooLargeError } from '@diario/core/api/errors';
+import { HOUR_MS } from '@diario/core/rules/clock';
+import { validateSpreadsheetSize } from '@diario/core/rules/import/limits';
 import type { Sheet, SheetRow } from '@diario/core/rules/import/table';
+import { sumSizeBytes } from '@diario/core/rules/media-limits';
 import { ZipArchive } from 'archiver';
 import readExcelFile from 'read-excel-file/node';
 import { mapInBatches } from './batches';
@@ -12,11 +15,21 @@ const WORKBOOK_PATH = 'xl/workbook.xml';
 const MAX_GRID_CELL_COUNT = 10_000_000;
 /** `r="12"` on a row and `r="B12"` on a cell. */
 const ADDRESS_ATTRIBUTE = /(?<!\sxmlns:)\br\s*=\s*["']([A-Z]*)([^"']*)/g;
+const COLUMN_LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 const EPOCH_1900_MS = Date.UTC(1899, 11, 30);
 const EPOCH_1904_MS = Date.UTC(1904, 0, 1);
 
 export function isWorkbook(entries: ZipEntries): boolean {
   return entries.has(WORKBOOK_PATH);
+}
+
+/** 1 for "A", 26 for "Z", 27 for "AA". */
+function parseColumnNumber(letters: string): number {
+  let columnNumber = 0;
+  for (const letter of letters) {
+    columnNumber = columnNumber * COLUMN_LETTERS.length + COLUMN_LETTERS.indexOf(letter) + 1;
+  }
+  return columnNumber;
 }
 
 /** read-excel-file fills the grid up to the last cell, so one distant cell could exhaust memory. */
@@ -28,7 +41,7 @@ function countGridCells(xml: string): number {
   for (const [, letters = '', digits] of xml.matchAll(ADDRESS_ATTRIBUTE)) {
     const row = Number(digits);
     if (Number.isNaN(row)) throw createDamagedFileError();
-    const column = [...letters].reduce((sum, letter) => sum * 26 + parseInt(letter, 36) - 9, 0);
+    const column = parseColumnNumber(letters);
     lastRow = Math.max(lastRow, row);
     lastColumn = Math.max(lastColumn, column);
     if (letters) lastCellRow = Math.max(lastCellRow, row);
@@ -38,7 +51,7 @@ function countGridCells(xml: string): number {
 
 /** read-excel-file unpacks without limits, so it gets a copy that holds only measured entries. */
 async function repackWithinLimits(entries: ZipEntries): Promise<Buffer> {
-  validateSpreadsheetSize([...entries.values()].reduce((sum, entry) => sum + entry.sizeBytes, 0));
+  validateSpreadsheetSize(sumSizeBytes([...entries.values()]));
   const copy = new ZipArchive({ store: true });
   let gridCellCount = 0;
   for (const [name, entry] of entries) {
@@ -64,7 +77,7 @@ function formatDateCell(date: Date): string {
   const [day = '', time = ''] = new Date(epochMs).toISOString().split(/[T.]/);
   if (day >= '1905') return time === '00:00:00' ? day : `${day} ${time}`;
   const elapsedMs = epochMs - (epochMs >= EPOCH_1904_MS ? EPOCH_1904_MS : EPOCH_1900_MS);
-  return `${Math.floor(elapsedMs / 3_600_000)}${time.slice(2)}`;
+  return `${Math.floor(elapsedMs / HOUR_MS)}${time.slice(2)}`;
 }
 
 /** Typed cells become unambiguous text, so that XLSX and CSV share every later step. */

@@ -4,7 +4,7 @@ import { HEADER_SEARCH_ROW_COUNT, type SheetRow } from '@diario/core/rules/impor
 import type { RowLocation } from './problems';
 
 /** Excel's own limit. Empty rows count only against this one. */
-export const MAX_LINE_COUNT = 1_048_576;
+const MAX_LINE_COUNT = 1_048_576;
 
 /** Skips an empty row, and throws a 413 as soon as `rows` is too long or too wide. */
 export function appendRow(rows: SheetRow[], location: RowLocation, rawCells: readonly string[]) {

@@ -1,7 +1,7 @@
 import { access, mkdir, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import { ApiError } from '@diario/core/api/errors';
-import { createTooLargeError, validateSpreadsheetSize } from '@diario/core/rules/import/limits';
+import { ApiError, createTooLargeError } from '@diario/core/api/errors';
+import { validateSpreadsheetSize } from '@diario/core/rules/import/limits';
 import { validateNotEmpty } from '@diario/core/rules/media-limits';
 import { formatFileSize, MEGABYTE } from '@diario/core/rules/media-text';
 import { Mutex } from 'async-mutex';

@@ -1,7 +1,7 @@
 import type { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { crc32 } from 'node:zlib';
-import { createTooLargeError } from '@diario/core/rules/import/limits';
+import { createTooLargeError } from '@diario/core/api/errors';
 import yauzl from 'yauzl';
 import { createDamagedFileError } from './problems';
 

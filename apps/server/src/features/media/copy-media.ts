@@ -1,3 +1,4 @@
+import { sumSizeBytes } from '@diario/core/rules/media-limits';
 import { sql } from 'kysely';
 import type { Services } from '../../services';
 import type { LockedDiary } from '../sync/locked-diary';
@@ -29,8 +30,7 @@ export async function copyTechniqueMedia(
     .forKeyShare()
     .execute();
   if (sources.length === 0) return;
-  const totalBytes = sources.reduce((total, source) => total + source.sizeBytes, 0);
-  await validateQuota(context, diary.userId, totalBytes);
+  await validateQuota(context, diary.userId, sumSizeBytes(sources));
 
   const copiedPaths: string[] = [];
   async function copyFile(path: string, sourcePath: string): Promise<string> {

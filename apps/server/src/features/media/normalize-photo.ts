@@ -1,8 +1,8 @@
 import { writeFile } from 'node:fs/promises';
-import { ApiError } from '@diario/core/api/errors';
+import { createTooLargeError } from '@diario/core/api/errors';
 import {
-  createIncompleteFileError,
   MAX_PHOTO_SIDE_PX,
+  throwIncompleteFileError,
   THUMBNAIL_SIDE_PX,
 } from '@diario/core/rules/media-limits';
 import sharp from 'sharp';
@@ -11,10 +11,6 @@ const MAX_INPUT_PIXELS = 120_000_000;
 
 // Each file is read once, so the cache would only hold memory and handles of deleted files.
 sharp.cache(false);
-
-function throwIncompleteFileError(): never {
-  throw createIncompleteFileError();
-}
 
 /** sharp writes no metadata unless asked to, which removes the location. */
 function resizeUpright(input: string | Buffer, maxSidePx: number) {
@@ -29,8 +25,7 @@ export async function normalizePhoto(inputFile: string, outputFile: string, thum
     .metadata()
     .catch(throwIncompleteFileError);
   if (width * height > MAX_INPUT_PIXELS) {
-    const message = 'A foto passa do limite de 120 megapixels. Escolha uma menor.';
-    throw new ApiError(413, { code: 'too_large', message });
+    throw createTooLargeError('A foto passa do limite de 120 megapixels. Escolha uma menor.');
   }
 
   // Encoding to memory keeps a full disk from being reported as a damaged photo.

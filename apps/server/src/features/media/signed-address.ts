@@ -1,9 +1,10 @@
-import { createHmac, timingSafeEqual } from 'node:crypto';
+import { createHmac } from 'node:crypto';
 import { createUnauthorizedError } from '@diario/core/api/errors';
 import { buildRequest } from '@diario/core/api/http-client';
 import { mediaRoutes } from '@diario/core/api/media';
 import { MINUTE_MS } from '@diario/core/rules/clock';
 import type { Services } from '../../services';
+import { isSameSignature } from '../accounts/keyed-hash';
 
 /** An address stays the same within one interval, so browsers can cache it, and lasts one more. */
 const SIGNING_INTERVAL_MS = 15 * MINUTE_MS;
@@ -34,9 +35,8 @@ export async function authenticateSignature(
 ): Promise<{ userId: string }> {
   const [signInId = '', expiry] = signature.split('_');
   const expiresAtMs = Number(expiry);
-  const expected = Buffer.from(buildSignature(settings.JWT_SECRET, path, signInId, expiresAtMs));
-  const actual = Buffer.from(signature);
-  const isAuthentic = actual.length === expected.length && timingSafeEqual(actual, expected);
+  const expected = buildSignature(settings.JWT_SECRET, path, signInId, expiresAtMs);
+  const isAuthentic = isSameSignature(signature, expected);
   if (!isAuthentic || expiresAtMs <= clock.now().getTime()) throw createUnauthorizedError();
 
   return db

@@ -3,10 +3,10 @@ import type { Page } from '@diario/core/api/route';
 import { findPresetDiscipline } from '@diario/core/rules/disciplines';
 import { isSameName } from '@diario/core/rules/search';
 import { sql } from 'kysely';
-import { queryJsonRows } from '../../db/json-queries';
+import { formatTimestamp, queryJsonRows } from '../../db/json-queries';
 import type { Database } from '../../db/schema';
 import type { JsonText } from '../../http/json-text';
-import { formatTimestamp } from '../wall/post-sql';
+import { PERSON_PROFILE_COLUMNS } from '../profile/person-sql';
 
 export function findMembership(
   db: Database,
@@ -30,7 +30,10 @@ export async function listMemberUserIds(db: Database, academyId: string): Promis
   return members.map((member) => member.userId);
 }
 
-export async function listUserIds(db: Database, membershipIds: string[]): Promise<string[]> {
+export async function listMembershipUserIds(
+  db: Database,
+  membershipIds: string[],
+): Promise<string[]> {
   const { rows } = await sql<{ userId: string }>`
     select "userId" from memberships where id = any(${membershipIds})`.execute(db);
   return rows.map((row) => row.userId);
@@ -93,7 +96,7 @@ export async function listMembers(
   const members = sql<Member>`
     select m.id, m."academyId", m."userId", m.role, m.status, m."isRoster",
       ${formatTimestamp('m.joinedAt')} as "joinedAt",
-      coalesce(p."displayName", 'Sem nome') as "displayName", p."avatarHash",
+      ${PERSON_PROFILE_COLUMNS},
       array(
         select json_build_object(
           'discipline', d.discipline, 'belt', d."currentBelt", 'degree', d."currentDegree")

@@ -9,7 +9,7 @@ import { allowOwnData } from '../../access/diary-access';
 import { runWrite, type Router } from '../../http/router';
 import { consumeAccountLimit } from '../accounts/limits';
 import { approveMemberships, changeMembership, requestMembership } from './changes';
-import { listMembers, listOwnMemberships, listUserIds } from './queries';
+import { listMembers, listOwnMemberships, listMembershipUserIds } from './queries';
 
 export function registerMembershipRoutes(router: Router): void {
   router.addRoute(membershipRoutes.request, allowOwnData, async (input, context) => {
@@ -31,14 +31,14 @@ export function registerMembershipRoutes(router: Router): void {
     membershipRoutes.update,
     allowMembershipChange,
     (changes, context) => changeMembership(context, context.grant, changes),
-    { listOtherUserIds: ({ id }, { db }) => listUserIds(db, [id]) },
+    { listOtherUserIds: ({ id }, { db }) => listMembershipUserIds(db, [id]) },
   );
 
   router.addWriteRoute(
     membershipRoutes.approveMany,
     allowApprovals,
     async (input, context) => ({ approvedCount: await approveMemberships(context, input) }),
-    { listOtherUserIds: ({ ids }, { db }) => listUserIds(db, ids) },
+    { listOtherUserIds: ({ ids }, { db }) => listMembershipUserIds(db, ids) },
   );
 
   router.addRoute(membershipRoutes.getAvatar, allowAvatarViewers, async ({ userId }, { db }) => {

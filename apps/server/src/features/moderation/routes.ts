@@ -5,15 +5,11 @@ import { allowOwnData } from '../../access/diary-access';
 import { allowBlocking, allowReportDismissal } from '../../access/moderation-access';
 import { allowStaff } from '../../access/roles';
 import { allowCommentReaders } from '../../access/wall-access';
-import { queryJsonList } from '../../db/json-queries';
+import { formatTimestamp, queryJsonList } from '../../db/json-queries';
 import type { Router } from '../../http/router';
+import { buildPersonJson } from '../profile/person-sql';
 import { findComment } from '../wall/comments';
-import {
-  buildPersonJson,
-  formatTimestamp,
-  selectCommentJson,
-  selectPostJson,
-} from '../wall/post-sql';
+import { selectCommentJson, selectPostJson } from '../wall/post-sql';
 import { blockUser } from './blocks';
 
 const MAX_LISTED_REPORTS = 100;

@@ -1,7 +1,6 @@
-import { timingSafeEqual } from 'node:crypto';
 import type { Grading } from '@diario/core/api/gradings';
 import type { Services } from '../../services';
-import { computeKeyedHash } from '../accounts/keyed-hash';
+import { computeKeyedHash, isSameSignature } from '../accounts/keyed-hash';
 
 function computeSignature(services: Services, grading: Grading): string {
   const { id, userId, academyId, recordedBy, discipline, belt, degree, date, createdAt } = grading;
@@ -17,7 +16,5 @@ export function signGrading(services: Services, grading: Grading): Grading {
 }
 
 export function hasValidSignature(services: Services, grading: Grading, signature = ''): boolean {
-  const expected = Buffer.from(computeSignature(services, grading));
-  const actual = Buffer.from(signature);
-  return actual.length === expected.length && timingSafeEqual(actual, expected);
+  return isSameSignature(signature, computeSignature(services, grading));
 }

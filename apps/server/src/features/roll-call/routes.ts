@@ -2,7 +2,7 @@ import { markRoutes } from '@diario/core/api/marks';
 import { addDays, assertNotInFuture, getWorldDateRange } from '@diario/core/rules/dates';
 import { sql } from 'kysely';
 import { allowOwnAcademies, allowStaff } from '../../access/roles';
-import { allowMarkCreate, allowMarkDelete } from '../../access/roll-call-access';
+import { allowMarkCreation, allowMarkDeletion } from '../../access/roll-call-access';
 import type { Router } from '../../http/router';
 import { getAcademyCalendar } from '../attendance/academy-calendar';
 
@@ -41,7 +41,7 @@ export function registerRollCallRoutes(router: Router): void {
 
   router.addWriteRoute(
     markRoutes.create,
-    allowMarkCreate,
+    allowMarkCreation,
     async (input, context) => {
       const { db, grant } = context;
       const { today } = await getAcademyCalendar(context, input.academyId);
@@ -63,7 +63,7 @@ export function registerRollCallRoutes(router: Router): void {
 
   router.addWriteRoute(
     markRoutes.remove,
-    allowMarkDelete,
+    allowMarkDeletion,
     async (input, { db, grant }) => {
       await db
         .deleteFrom('marks')

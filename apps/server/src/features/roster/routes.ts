@@ -1,6 +1,6 @@
 import { rosterRoutes } from '@diario/core/api/roster';
 import { allowStaff } from '../../access/roles';
-import { allowRosterEdit, allowRosterMerge } from '../../access/roster-access';
+import { allowRosterChange, allowRosterMerge } from '../../access/roster-access';
 import { queryJsonRows } from '../../db/json-queries';
 import type { Router } from '../../http/router';
 import { approveMemberships } from '../memberships/changes';
@@ -22,7 +22,7 @@ export function registerRosterRoutes(router: Router): void {
 
   router.addWriteRoute(
     rosterRoutes.rename,
-    allowRosterEdit,
+    allowRosterChange,
     async (input, { db, getDiary }) => {
       await getDiary(input.id).updateRow('profiles', input.id, { displayName: input.displayName });
       return getRosterEntry(db, input);
@@ -32,7 +32,7 @@ export function registerRosterRoutes(router: Router): void {
 
   router.addWriteRoute(
     rosterRoutes.saveStartingRank,
-    allowRosterEdit,
+    allowRosterChange,
     async (input, context) => {
       await saveStartingRank(context, input);
       return getRosterEntry(context.db, input);

@@ -2,7 +2,7 @@ import { createConflictError, createDeletedError } from '@diario/core/api/errors
 import type { Session } from '@diario/core/api/timetable';
 import { addDays, getWorldDateRange } from '@diario/core/rules/dates';
 import { sql } from 'kysely';
-import { validateRowCount } from '../../db/row-limits';
+import { validateRowLimit } from '../../db/row-limits';
 import type { Database } from '../../db/schema';
 
 const ONE_OFF_LISTING_DAYS = 366;
@@ -58,7 +58,7 @@ export async function insertSession(
   if (stored.academyId !== academyId) throw createConflictError();
   if (deletedAt) throw createDeletedError();
 
-  validateRowCount('session_limit', (await listSessions(context, [academyId])).length);
+  validateRowLimit('session_limit', (await listSessions(context, [academyId])).length);
   return stored;
 }
 

@@ -1,18 +1,6 @@
 import { sql, type Expression } from 'kysely';
-
-/** Formats a `timestamptz` column as a `Timestamp`. */
-export function formatTimestamp(column: string) {
-  return sql`to_char(${sql.ref(column)} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
-}
-
-/** The `Person` whose user id is in `column`. An API client can join without a profile. */
-export function buildPersonJson(column: string) {
-  return sql`(select to_json(person) from (
-    select ${sql.ref(column)} as "userId", coalesce("displayName", 'Sem nome') as "displayName",
-      "avatarHash"
-    from (select) one_row left join profiles on profiles.id = ${sql.ref(column)}
-  ) person)`;
-}
+import { formatTimestamp } from '../../db/json-queries';
+import { buildPersonJson } from '../profile/person-sql';
 
 /** Whether `viewerId` has not blocked the user in `column`. A null viewer blocks nobody. */
 export function isNotBlocked(column: string, viewerId: string | null) {

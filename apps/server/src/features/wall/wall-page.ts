@@ -4,14 +4,9 @@ import { sql, type Expression } from 'kysely';
 import { queryJson } from '../../db/json-queries';
 import type { CallerContext } from '../../http/router';
 import { selectBuddyIds } from '../buddies/pairs';
+import { buildPersonJson } from '../profile/person-sql';
 import { MAX_SEQUENCE, POST_PAGE_SIZE, selectPage } from './post-pages';
-import {
-  buildPersonJson,
-  buildPostJson,
-  isNotBlocked,
-  isPostVisible,
-  selectPostJson,
-} from './post-sql';
+import { buildPostJson, isNotBlocked, isPostVisible, selectPostJson } from './post-sql';
 
 const PEOPLE_PER_DAY = sql.lit(3);
 const KEY_LIMIT = sql.lit(POST_PAGE_SIZE + 1);

@@ -1,16 +1,12 @@
-import { ApiError } from '../../api/errors';
+import { createTooLargeError } from '../../api/errors';
 import { formatNumber } from '../format';
 import { formatFileSize, MEGABYTE } from '../media-text';
 
 /** Applies to the file, and again to the unpacked contents of an XLSX. */
-export const MAX_SPREADSHEET_BYTES = 20 * MEGABYTE;
-export const MAX_ROW_COUNT = 50_000;
+const MAX_SPREADSHEET_BYTES = 20 * MEGABYTE;
+const MAX_ROW_COUNT = 50_000;
 export const MAX_COLUMN_COUNT = 500;
 export const MAX_FILTER_VALUE_COUNT = 50;
-
-export function createTooLargeError(message: string): ApiError {
-  return new ApiError(413, { code: 'too_large', message });
-}
 
 export function validateSpreadsheetSize(sizeBytes: number): void {
   if (sizeBytes <= MAX_SPREADSHEET_BYTES) return;

@@ -30,7 +30,3 @@ export function groupMediaItems(
   for (const items of groups.values()) items.sort(compareItems);
   return groups;
 }
-
-export function sumSizeBytes(files: readonly { sizeBytes: number }[]): number {
-  return files.reduce((total, file) => total + file.sizeBytes, 0);
-}
