@@ -5,7 +5,7 @@ import { MOBILE_DIRECTORY } from './paths';
 
 const INDIGO = '#28397A';
 const LIGHT_INDIGO = '#A5B5F7';
-const PAPER = '#F6F3EC';
+const OFF_WHITE = '#F6F3EC';
 
 /** `markScale` is the mark's share of the width. Launchers crop adaptive and maskable icons. */
 const ICONS = [
@@ -28,7 +28,7 @@ for (const icon of ICONS) {
     path,
     size,
     background = 'none',
-    color = PAPER,
+    color = OFF_WHITE,
     markScale = 0.76,
     cornerRadius = 0,
   } = icon;

@@ -71,7 +71,7 @@ function scheduleGroup(context: SampleContext, groupName: GroupName, students: S
 
   NAMES_BY_GROUP[groupName].forEach((displayName, index) => {
     const isBeginner = index % 4 === 3;
-    const traits = {
+    const attributes = {
       groupName,
       rank: isBeginner ? WHITE_BELT : pickRank(context, groupName),
       attendancePercent: random.nextInteger(35, 85),
@@ -79,8 +79,8 @@ function scheduleGroup(context: SampleContext, groupName: GroupName, students: S
     };
     const joinedDaysAgo = isBeginner ? random.nextInteger(3, timeline.dayCount) : timeline.dayCount;
     timeline.scheduleOnDay(joinedDaysAgo, async () => {
-      const person = await addPerson(context, { displayName, discipline, rank: traits.rank });
-      students.push({ ...traits, ...person });
+      const person = await addPerson(context, { displayName, discipline, rank: attributes.rank });
+      students.push({ ...attributes, ...person });
     });
   });
 }
@@ -88,14 +88,16 @@ function scheduleGroup(context: SampleContext, groupName: GroupName, students: S
 /** Adds the instructor and the classmates now, and schedules everyone else. */
 export async function addPeople(context: SampleContext): Promise<SamplePeople> {
   const { owner, timeline } = context;
-  const regularTraits = {
+  const regularAttributes = {
     groupName: 'evening',
     attendancePercent: 88,
     absentDayCount: 0,
   } as const;
   await addDiscipline(owner, JIU_JITSU, OWNER_RANK);
   await addDiscipline(owner, MUAY_THAI, WHITE_BELT);
-  const students: Student[] = [{ ...regularTraits, id: owner.id, user: owner, rank: OWNER_RANK }];
+  const students: Student[] = [
+    { ...regularAttributes, id: owner.id, user: owner, rank: OWNER_RANK },
+  ];
 
   const { user: instructor } = await addMember(
     context,
@@ -107,7 +109,7 @@ export async function addPeople(context: SampleContext): Promise<SamplePeople> {
     const rank = pickRank(context, 'evening');
     const member = await addMember(context, { displayName, discipline: JIU_JITSU, rank });
     classmates.push(member.user);
-    students.push({ ...regularTraits, ...member, rank });
+    students.push({ ...regularAttributes, ...member, rank });
   }
 
   for (const groupName of Object.keys(NAMES_BY_GROUP) as GroupName[]) {

@@ -1,7 +1,7 @@
 import { buildRepertoire } from '@diario/core/rules/repertoire';
 import { listTechniqueLinks } from '@diario/core/rules/technique-links';
 import { describe, expect, test } from 'vitest';
-import { buildTechniqueRow } from '../support/technique-rows';
+import { buildTechniqueRow } from '../support/diary-rows';
 
 function listFilledCells(...techniqueFields) {
   const { rows } = buildRepertoire(techniqueFields.map(buildTechniqueRow), 'Jiu-Jitsu');

@@ -6,7 +6,7 @@ import {
 } from '@diario/core/rules/technique-names';
 import { formatTechniqueSubtitle } from '@diario/core/rules/technique-text';
 import { expect, test } from 'vitest';
-import { buildTechniqueRow } from '../support/technique-rows';
+import { buildTechniqueRow } from '../support/diary-rows';
 
 test('spellings of a tag are listed once, in the most used spelling', () => {
   const techniques = ['No Gi', 'no-gi', 'no-gi'].map((tag) => buildTechniqueRow({ tags: [tag] }));

@@ -5,8 +5,8 @@ import {
   summarizePractice,
 } from '@diario/core/rules/technique-review';
 import { describe, expect, test } from 'vitest';
+import { buildTechniqueRow } from '../support/diary-rows';
 import { TODAY } from '../support/inputs';
-import { buildTechniqueRow } from '../support/technique-rows';
 
 const january = buildTechniqueRow({ createdAt: '2026-01-10T12:00:00.000Z' });
 const february = buildTechniqueRow({ createdAt: '2026-02-10T12:00:00.000Z' });

@@ -5,7 +5,7 @@ import {
 } from '@diario/core/rules/technique-search';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { buildNoteRow, buildTechniqueRow } from '../support/technique-rows';
+import { buildNoteRow, buildTechniqueRow } from '../support/diary-rows';
 
 const choke = buildTechniqueRow({
   name: 'Mata-leão',

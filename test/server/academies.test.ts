@@ -35,8 +35,8 @@ describe('creating', () => {
 
   test("another user's id is a conflict", async () => {
     const academy = await createAcademy(server);
-    const outsider = await server.createUser();
-    const { status } = await outsider.post('/academies', buildAcademyInput({ id: academy.id }));
+    const nonMember = await server.createUser();
+    const { status } = await nonMember.post('/academies', buildAcademyInput({ id: academy.id }));
     expect(status).toBe(409);
   });
 

@@ -50,9 +50,9 @@ it.each([
   expect(status).toBe(expectedStatus);
 });
 
-it('refuses an outsider', async () => {
-  const outsider = await server.createUser();
-  expect((await outsider.post('/comments', buildCommentInput(post))).status).toBe(403);
+it('refuses a non-member', async () => {
+  const nonMember = await server.createUser();
+  expect((await nonMember.post('/comments', buildCommentInput(post))).status).toBe(403);
 });
 
 it('refuses a comment on a deleted post', async () => {

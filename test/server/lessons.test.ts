@@ -39,7 +39,7 @@ it('keeps one lesson for a repeated class, date and technique', async () => {
   ]);
 });
 
-it('lists no lesson to an outsider', async () => {
+it('lists no lesson to a non-member', async () => {
   await createLesson(academy.owner);
   expect(await listLessons(await server.createUser())).toEqual([]);
 });

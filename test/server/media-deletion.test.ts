@@ -47,8 +47,8 @@ describe('deleting', () => {
   });
 
   test("another user's media is a 404 that deletes nothing", async () => {
-    const stranger = await server.createUser();
-    expect((await stranger.delete(mediaUrl)).status).toBe(404);
+    const otherUser = await server.createUser();
+    expect((await otherUser.delete(mediaUrl)).status).toBe(404);
     expect(await owner.listMedia()).toHaveLength(1);
   });
 });

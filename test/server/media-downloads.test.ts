@@ -99,8 +99,8 @@ describe('a signed address', () => {
   });
 
   test('is not issued for a file that the caller cannot see', async () => {
-    const stranger = await server.createUser();
-    expect((await stranger.get(`/media/address?path=${path}`)).status).toBe(404);
+    const otherUser = await server.createUser();
+    expect((await otherUser.get(`/media/address?path=${path}`)).status).toBe(404);
   });
 
   test('expires within 30 minutes', async () => {

@@ -129,9 +129,9 @@ describe('limits', () => {
   });
 
   test("a 403 for another user's technique reaches a client that is still sending", async () => {
-    const stranger = await server.createUser();
+    const otherUser = await server.createUser();
     const largeVideo = createPaddedVideo(30 * MEGABYTE);
-    const reply = await uploadMedia(server.url, stranger, owner.techniqueId, 'video', largeVideo);
+    const reply = await uploadMedia(server.url, otherUser, owner.techniqueId, 'video', largeVideo);
     expect(reply.status).toBe(403);
   });
 

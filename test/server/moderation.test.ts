@@ -125,8 +125,8 @@ describe('blocks', () => {
     expect(await listPosts(ana, academy)).toHaveLength(1);
   });
 
-  it('refuses a stranger, whose name the list would reveal', async () => {
-    const stranger = await server.createUser();
-    expect((await ana.post('/blocks', { userId: stranger.id })).status).toBe(404);
+  it('refuses an unrelated user, whose name the list would reveal', async () => {
+    const otherUser = await server.createUser();
+    expect((await ana.post('/blocks', { userId: otherUser.id })).status).toBe(404);
   });
 });

@@ -57,6 +57,6 @@ test('a note on a deleted technique gets 410', async () => {
 
 test("another user's note cannot be edited", async () => {
   const { id } = await requireSuccess(postNote());
-  const stranger = await server.createUser();
-  expect((await stranger.patch(`/notes/${id}`, { text: 'Outro texto' })).status).toBe(404);
+  const otherUser = await server.createUser();
+  expect((await otherUser.patch(`/notes/${id}`, { text: 'Outro texto' })).status).toBe(404);
 });

@@ -100,7 +100,7 @@ describe('POST /posts', () => {
 
   it.each([
     ['nobody', async () => undefined],
-    ['an outsider', async () => (await server.createUser()).id],
+    ['a non-member', async () => (await server.createUser()).id],
   ])('refuses praise for %s', async (_name, getTargetUserId) => {
     const input = buildPostInput(academy, {
       kind: 'praise',

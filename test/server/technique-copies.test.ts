@@ -94,9 +94,9 @@ describe('a technique on the wall', () => {
     });
   });
 
-  it('cannot be saved by an outsider', async () => {
-    const outsider = await server.createUser();
-    expect((await createCopy(outsider, { to: outsider })).status).toBe(404);
+  it('cannot be saved by a non-member', async () => {
+    const nonMember = await server.createUser();
+    expect((await createCopy(nonMember, { to: nonMember })).status).toBe(404);
   });
 
   it("lists its media as the owner's diary has them", async () => {

@@ -52,11 +52,11 @@ describe("another user's technique", () => {
     [
       'overwritten',
       409,
-      (stranger, id) => stranger.post('/techniques', buildTechniqueInput({ id })),
+      (otherUser, id) => otherUser.post('/techniques', buildTechniqueInput({ id })),
     ],
-    ['edited', 404, (stranger, id) => stranger.patch(`/techniques/${id}`, { name: 'Outra' })],
-    ['deleted', 404, (stranger, id) => stranger.delete(`/techniques/${id}`)],
-    ['annotated', 404, (stranger, id) => stranger.post('/notes', buildNoteInput(id))],
+    ['edited', 404, (otherUser, id) => otherUser.patch(`/techniques/${id}`, { name: 'Outra' })],
+    ['deleted', 404, (otherUser, id) => otherUser.delete(`/techniques/${id}`)],
+    ['annotated', 404, (otherUser, id) => otherUser.post('/notes', buildNoteInput(id))],
   ])('cannot be %s', async (_action, expectedStatus, sendRequest) => {
     const { id } = await requireSuccess(postTechnique());
     await requireSuccess(user.post('/notes', buildNoteInput(id)));

@@ -21,27 +21,27 @@ function pickRefusedWrite({ random, instance }) {
 }
 
 export async function discardRefusedWrite(context) {
-  const { ledger, device, instance } = context;
+  const { auditLog, device, instance } = context;
   const refused = pickRefusedWrite(context);
   if (!refused) return;
-  const discarded = ledger.getWrite(refused.write.key);
+  const discarded = auditLog.getWrite(refused.write.key);
   // The other tab may have stored dependents that this one does not show yet.
-  for (const write of ledger.listWrites()) {
+  for (const write of auditLog.listWrites()) {
     const isSameRow = write.device === device && write.rowId === discarded.rowId;
-    if (isSameRow && write.wasSetAside) write.mayBeWithdrawn = true;
+    if (isSameRow && write.wasBlocked) write.mayBeWithdrawn = true;
   }
   await instance.diary.discardWrite(refused.write.key);
 }
 
 export async function correctRefusedWrite(context) {
-  const { ledger, device, instance } = context;
+  const { auditLog, device, instance } = context;
   // The correction sheet closes when another tab resolves its write.
   await instance.diary.reload();
   const refused = pickRefusedWrite(context);
   if (refused?.refusal.code !== 'daily_limit') return;
   const { key, routeId, input } = refused.write;
   const changes = { id: input.id, note: context.createText(), ...pickCheckInTimes(context) };
-  await ledger.recordSave(device, routeId, changes, async () => {
+  await auditLog.recordSave(device, routeId, changes, async () => {
     await instance.diary.retryWrite(key, changes);
     return key;
   });

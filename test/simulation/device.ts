@@ -15,18 +15,18 @@ class AppInstance {
   private readonly killSignal = new Promise((resolve) => (this.releaseLocks = resolve));
 
   constructor(
-    private readonly world,
+    private readonly simulation,
     private readonly device,
   ) {}
 
   async open() {
-    const { world, device } = this;
+    const { simulation, device } = this;
     const { clock, user } = device;
     const store = {
       load: (prefix) => this.accessStore(() => device.store.load(prefix)),
       commit: (changes) => this.accessStore(() => device.store.commit(changes)),
     };
-    const network = createFaultyClient(world, device);
+    const network = createFaultyClient(simulation, device);
     const client = {
       call: (...parameters) => network.call(...parameters).finally(() => this.haltIfKilled()),
     };
@@ -35,10 +35,10 @@ class AppInstance {
       userId: user.id,
       store,
       clock,
-      createId: world.createId,
+      createId: simulation.createId,
       tabs,
     });
-    const observeView = () => world.ledger.observeView(device, diary.view.getValue());
+    const observeView = () => simulation.auditLog.observeView(device, diary.view.getValue());
     diary.view.subscribe(observeView);
     observeView();
     this.diary = diary;
@@ -57,7 +57,7 @@ class AppInstance {
       if (!(error instanceof OfflineError || error instanceof ApiError)) throw error;
       if (!hasStatus(error, 401)) return;
       this.device.token = null;
-      this.world.countEvent('refusedTokens');
+      this.simulation.countEvent('refusedTokens');
     }
   }
 
@@ -66,7 +66,7 @@ class AppInstance {
   }
 
   private async waitForTurn(options?) {
-    await this.world.scheduler.waitForTurn(options);
+    await this.simulation.scheduler.waitForTurn(options);
     await this.haltIfKilled();
   }
 
@@ -79,7 +79,7 @@ class AppInstance {
   }
 
   private createTabCoordinator() {
-    const { device, world } = this;
+    const { device, simulation } = this;
     return {
       runExclusive: (lockName, task) =>
         (device.locks[lockName] ??= new Mutex())
@@ -87,7 +87,7 @@ class AppInstance {
           .finally(() => this.haltIfKilled()),
       broadcast: () => {
         for (const other of device.instances.filter((instance) => instance !== this)) {
-          const delaySteps = world.random.nextInteger(0, 100);
+          const delaySteps = simulation.random.nextInteger(0, 100);
           void other.waitForTurn({ delaySteps }).then(() => other.listener?.());
         }
       },
@@ -105,14 +105,16 @@ export class SimulatedDevice {
   instances;
   token;
   clockOffsetMs = 0;
-  clock = { now: () => new Date(this.world.server.clock.now().getTime() + this.clockOffsetMs) };
+  clock = {
+    now: () => new Date(this.simulation.server.clock.now().getTime() + this.clockOffsetMs),
+  };
   /** The instance in which the user's last action is still running. */
   busyInstance;
   /** The deletion for which the screen offers "Desfazer". */
   undoableSave;
 
   constructor(
-    private readonly world,
+    private readonly simulation,
     readonly name,
     readonly user,
     instanceCount = 1,
@@ -124,8 +126,8 @@ export class SimulatedDevice {
 
   restartInstance(index) {
     this.instances[index]?.kill();
-    const instance = new AppInstance(this.world, this);
+    const instance = new AppInstance(this.simulation, this);
     this.instances[index] = instance;
-    this.world.scheduler.startTask(() => instance.open());
+    this.simulation.scheduler.startTask(() => instance.open());
   }
 }

@@ -1,7 +1,7 @@
 import { UNDO_WINDOW_MS } from '@diario/core/sync/queued-write';
 import * as deviceActions from './device-actions';
 import { INVARIANTS } from './invariants';
-import { createWorld, readServerState } from './world';
+import { createSimulation, readServerState } from './create-simulation';
 import * as writeActions from './write-actions';
 
 const ACTION_COUNT = 60;
@@ -33,15 +33,15 @@ const INSTRUCTOR_ACTION_NAMES = repeatByWeight({
 });
 
 /** Kills one app instance, or starts a user's action in it. */
-function startRandomAction(world) {
-  const { random, scheduler, devices, student } = world;
+function startRandomAction(simulation) {
+  const { random, scheduler, devices, student } = simulation;
   const targets = devices.flatMap((device) =>
     device.instances.map((instance, index) => ({ device, instance, index })),
   );
   const { device, instance, index } = random.pickItem(targets);
   if (random.nextInteger(1, 100) <= KILL_PERCENT) {
     scheduler.logEvent(`${device.name}[${index}] killed`);
-    world.countEvent('kills');
+    simulation.countEvent('kills');
     device.restartInstance(index);
     return;
   }
@@ -52,31 +52,31 @@ function startRandomAction(world) {
   scheduler.logEvent(`${device.name}[${index}] ${name}`);
   scheduler.startTask(async () => {
     device.busyInstance = instance;
-    await ACTIONS[name]({ ...world, device, instance });
+    await ACTIONS[name]({ ...simulation, device, instance });
     device.busyInstance = undefined;
   });
 }
 
-async function runRandomActions(world) {
-  const { random, scheduler, server } = world;
-  world.faultPercent = random.pickItem([5, 20, 40]);
+async function runRandomActions(simulation) {
+  const { random, scheduler, server } = simulation;
+  simulation.faultPercent = random.pickItem([5, 20, 40]);
   const maxStepsPerAction = random.pickItem([8, 30, 60]);
   for (let count = 0; count < ACTION_COUNT; count += 1) {
     server.clock.advanceTime(random.nextInteger(1, UNDO_WINDOW_MS / 3));
-    startRandomAction(world);
+    startRandomAction(simulation);
     await scheduler.waitUntilSuspended();
     let stepCount = random.nextInteger(0, maxStepsPerAction);
     while (stepCount > 0 && (await scheduler.runStep())) stepCount -= 1;
   }
-  world.faultPercent = 0;
+  simulation.faultPercent = 0;
 }
 
-async function synchronizeDevices(world) {
-  await world.scheduler.runUntilIdle();
-  world.server.clock.advanceTime(UNDO_WINDOW_MS);
-  for (const device of world.devices) {
-    await deviceActions.signIn({ ...world, device, instance: device.instances[0] });
-    await world.scheduler.runUntilIdle();
+async function synchronizeDevices(simulation) {
+  await simulation.scheduler.runUntilIdle();
+  simulation.server.clock.advanceTime(UNDO_WINDOW_MS);
+  for (const device of simulation.devices) {
+    await deviceActions.signIn({ ...simulation, device, instance: device.instances[0] });
+    await simulation.scheduler.runUntilIdle();
   }
 }
 
@@ -93,22 +93,23 @@ export class HistoryError extends Error {
 
 /** Rejects with a `HistoryError` when an invariant does not hold. */
 export async function runHistory(server, seed) {
-  const world = await createWorld(server, seed);
-  const { scheduler, ledger, eventCounts } = world;
+  const simulation = await createSimulation(server, seed);
+  const { scheduler, auditLog, eventCounts } = simulation;
   try {
-    await synchronizeDevices(world);
-    await runRandomActions(world);
-    for (let round = 0; round < FINAL_ROUND_COUNT; round += 1) await synchronizeDevices(world);
+    await synchronizeDevices(simulation);
+    await runRandomActions(simulation);
+    for (let round = 0; round < FINAL_ROUND_COUNT; round += 1) await synchronizeDevices(simulation);
 
-    const serverState = await readServerState(world);
-    for (const assertInvariant of INVARIANTS) assertInvariant(world, serverState);
+    const serverState = await readServerState(simulation);
+    for (const assertInvariant of INVARIANTS) assertInvariant(simulation, serverState);
     if (scheduler.errors.length > 0) throw scheduler.errors[0];
   } catch (cause) {
     // Lets the open transactions end, so that the server can close.
-    for (const instance of world.devices.flatMap((device) => device.instances)) instance.kill();
+    for (const instance of simulation.devices.flatMap((device) => device.instances))
+      instance.kill();
     await scheduler.runUntilIdle().catch(() => undefined);
     throw new HistoryError(seed, scheduler.trace, cause);
   }
-  world.countEvent('refusals', ledger.refusedWritesByKey.size);
+  simulation.countEvent('refusals', auditLog.refusedWritesByKey.size);
   return { trace: scheduler.trace, eventCounts };
 }

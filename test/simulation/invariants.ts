@@ -22,48 +22,48 @@ function assertDevicesEqualServer({ devices }, serverState) {
   }
 }
 
-function assertServerEqualsModel({ ledger: { model }, student }, serverState) {
+function assertServerEqualsModel({ auditLog: { model }, student }, serverState) {
   const actual = formatTables(serverState.tablesByUserId[student.id]);
   assert.equal(actual, model.states.at(-1), 'Server differs from model: diary');
   assert.deepEqual(serverState.markedDates, model.markedDates, 'Server differs from model: marks');
 }
 
-function assertReplicasWereConsistent({ ledger }) {
-  for (const tables of ledger.replicas) {
+function assertReplicasWereConsistent({ auditLog }) {
+  for (const tables of auditLog.replicas) {
     const state = formatTables(tables);
-    assert.ok(ledger.model.states.includes(state), `Replica was never a server state:\n${state}`);
+    assert.ok(auditLog.model.states.includes(state), `Replica was never a server state:\n${state}`);
   }
 }
 
-function assertAppliedAtMostOnce({ ledger }) {
-  for (const { device, commits } of ledger.listWrites()) {
+function assertAppliedAtMostOnce({ auditLog }) {
+  for (const { device, commits } of auditLog.listWrites()) {
     assert.ok(commits.length <= 1, `Applied twice: ${describeWrite({ device, ...commits[0] })}`);
   }
 }
 
-function assertAppliedInOrder({ ledger, devices }) {
+function assertAppliedInOrder({ auditLog, devices }) {
   for (const device of devices) {
-    const indexes = ledger.saves
-      .filter((save) => save.device === device && save.write && !save.write.wasSetAside)
+    const indexes = auditLog.saves
+      .filter((save) => save.device === device && save.write && !save.write.wasBlocked)
       .flatMap((save) => save.write.commits.map(({ index }) => index));
     const expected = indexes.toSorted((first, second) => first - second);
     assert.deepEqual(indexes, expected, `Applied out of order: ${device.name}`);
   }
 }
 
-function assertRefusalsAreValid({ ledger }) {
-  const createdIds = ledger
+function assertRefusalsAreValid({ auditLog }) {
+  const createdIds = auditLog
     .listWrites()
     .filter(({ routeId, commits }) => routeId.startsWith('POST') && commits.length > 0)
     .map(({ rowId }) => rowId);
-  for (const [key, write] of ledger.refusedWritesByKey) {
+  for (const [key, write] of auditLog.refusedWritesByKey) {
     const { code } = write.refusal;
     // A stale tab can edit a row whose refused create another tab has discarded.
     const isExpected =
       ['daily_limit', 'deleted'].includes(code) ||
       (code === 'not_found' && !createdIds.includes(write.input.id));
     assert.ok(isExpected, `Refused without cause: ${code} ${describeWrite(write)}`);
-    assert.ok(!ledger.committedKeys.has(key), `Refused but applied: ${describeWrite(write)}`);
+    assert.ok(!auditLog.committedKeys.has(key), `Refused but applied: ${describeWrite(write)}`);
   }
 }
 
@@ -71,44 +71,47 @@ function isDeletion({ routeId, input }) {
   return routeId.startsWith('DELETE') && input.id !== undefined;
 }
 
-function assertDeletionsHold({ ledger }) {
-  for (const save of ledger.saves.filter((save) => save.isConfirmed && isDeletion(save))) {
+function assertDeletionsPersist({ auditLog }) {
+  for (const save of auditLog.saves.filter((save) => save.isConfirmed && isDeletion(save))) {
     if (save.isUndone) {
       assert.equal(save.write.commits.length, 0, `Undone but applied: ${describeWrite(save)}`);
     } else if (!save.write.mayBeWithdrawn) {
-      assert.ok(!ledger.model.rows.has(save.input.id), `Deleted but back: ${describeWrite(save)}`);
+      assert.ok(
+        !auditLog.model.rows.has(save.input.id),
+        `Deleted but present: ${describeWrite(save)}`,
+      );
     }
   }
 }
 
-function assertNoSaveIsLost({ ledger, devices }) {
+function assertNoSaveIsLost({ auditLog, devices }) {
   const refusedInputs = new Map(
     devices
       .flatMap(({ instances }) => instances[0].diary.view.getValue().refusedWrites)
       .flatMap(({ write, dependents }) => [write, ...dependents])
-      .map(({ key, input }) => [ledger.getWrite(key), input]),
+      .map(({ key, input }) => [auditLog.getWrite(key), input]),
   );
   const getFinalInput = (write) => write?.commits[0]?.input ?? refusedInputs.get(write);
 
-  for (const [index, save] of ledger.saves.entries()) {
+  for (const [index, save] of auditLog.saves.entries()) {
     if (!save.isConfirmed || isDeletion(save)) continue;
     if (save.write?.mayBeWithdrawn && !getFinalInput(save.write)) continue;
     const isSameRow = (other) => other.device === save.device && other.input.id === save.input.id;
     // The edits of a row whose create was refused are merged into it, and are withdrawn with it.
-    const refusedCreate = ledger
+    const refusedCreate = auditLog
       .listWrites()
       .filter(({ device, rowId }) => device === save.device && rowId === save.input.id)
-      .find(({ routeId, wasSetAside }) => routeId.startsWith('POST') && wasSetAside);
+      .find(({ routeId, wasBlocked }) => routeId.startsWith('POST') && wasBlocked);
     const finalInput = getFinalInput(save.write) ?? getFinalInput(refusedCreate);
 
     if (!finalInput) {
       const isAbandoned =
         refusedCreate &&
-        ledger.saves.some((other) => isSameRow(other) && isDeletion(other) && !other.isUndone);
+        auditLog.saves.some((other) => isSameRow(other) && isDeletion(other) && !other.isUndone);
       assert.ok(refusedCreate?.mayBeWithdrawn || isAbandoned, `Save lost: ${describeWrite(save)}`);
       continue;
     }
-    const candidates = ledger.saves.slice(index).filter(isSameRow);
+    const candidates = auditLog.saves.slice(index).filter(isSameRow);
     for (const field of Object.keys(save.input)) {
       const isCurrent = candidates.some(({ input }) => input[field] === finalInput[field]);
       assert.ok(isCurrent, `Field lost: ${field} of ${describeWrite(save)}`);
@@ -122,13 +125,13 @@ function assertNoCheckInIsInFuture({ student }, serverState) {
   }
 }
 
-/** Each takes the world and the server's final state. */
+/** Each takes the simulation and the server's final state. */
 export const INVARIANTS = [
   assertAppliedAtMostOnce,
   assertAppliedInOrder,
   assertRefusalsAreValid,
   assertNoSaveIsLost,
-  assertDeletionsHold,
+  assertDeletionsPersist,
   assertServerEqualsModel,
   assertDevicesEqualServer,
   assertReplicasWereConsistent,

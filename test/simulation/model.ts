@@ -49,7 +49,8 @@ export class Model {
   applyWrite({ routeId, input }) {
     const { method, path } = parseRouteId(routeId);
     const table = path.split('/')[1];
-    if (table === 'marks') this.markedDates[method === 'POST' ? 'add' : 'delete'](input.localDate);
+    if (table === 'marks' && method === 'POST') this.markedDates.add(input.localDate);
+    else if (table === 'marks') this.markedDates.delete(input.localDate);
     else if (table === 'posts') this.deletePost(input.id);
     else if (method === 'POST') this.rows.set(input.id, { ...input, table, shareCount: 0 });
     else if (method === 'PATCH') this.updateRow(input.id ?? this.userId, input);

@@ -15,27 +15,27 @@ function buildResponse(status, body) {
   return { status, headers: new Map(), text: async () => body };
 }
 
-/** The real HTTP client, over a network that fails `world.faultPercent` of its requests. */
-export function createFaultyClient(world, device) {
-  const { scheduler, random, server, ledger } = world;
+/** The real HTTP client, over a network that fails `simulation.faultPercent` of its requests. */
+export function createFaultyClient(simulation, device) {
+  const { scheduler, random, server, auditLog } = simulation;
   const pickDelay = () => random.nextInteger(1, MAX_DELAY_STEPS);
   let isBehindPortal = false;
 
   async function deliverRequest(request, write, delaySteps = 0) {
-    const onCommit = () => write.key && ledger.recordCommit(write);
+    const onCommit = () => write.key && auditLog.recordCommit(write);
     const response = await server.handleRequest(request, { scheduler, delaySteps, onCommit });
     scheduler.logEvent(`${device.name} ${write.routeId} -> ${response.statusCode}`);
-    world.countEvent('requests');
+    simulation.countEvent('requests');
     if (response.statusCode >= 500)
       scheduler.errors.push(new Error(`Server error: ${write.routeId}`));
     return buildResponse(response.statusCode, response.body);
   }
 
   async function sendRequest(request, write) {
-    const fault = random.nextInteger(1, 100) <= world.faultPercent && random.pickItem(FAULTS);
+    const fault = random.nextInteger(1, 100) <= simulation.faultPercent && random.pickItem(FAULTS);
     if (fault) {
       scheduler.logEvent(`${device.name} ${write.routeId} ${fault}`);
-      world.countEvent('networkFaults');
+      simulation.countEvent('networkFaults');
     }
     if (fault === 'captivePortal' || isBehindPortal) {
       // The portal answers until the end of the cycle, which is its pull.
@@ -57,7 +57,12 @@ export function createFaultyClient(world, device) {
   return {
     call(route, input, options) {
       const key = options?.idempotencyKey;
-      const write = { key, routeId: route.id, input, isRetry: ledger.refusedWritesByKey.has(key) };
+      const write = {
+        key,
+        routeId: route.id,
+        input,
+        isRetry: auditLog.refusedWritesByKey.has(key),
+      };
       const fetch = (url, { method, headers, body }) =>
         sendRequest({ url, method, headers, body }, write);
       const client = createHttpClient({ serverUrl: '', getToken: () => device.token, fetch });

@@ -15,12 +15,12 @@ import {
   TODAY,
 } from '../support/inputs';
 
-// Each action takes the world plus the `device` and the `instance` in which the user acts.
+// Each action takes the simulation plus the `device` and the `instance` in which the user acts.
 
 async function saveWrite(context, route, input, options?) {
-  const { ledger, device, instance, scheduler, random } = context;
+  const { auditLog, device, instance, scheduler, random } = context;
   scheduler.logEvent(`${device.name} saves ${route.id}`);
-  const save = await ledger.recordSave(device, route.id, input, () =>
+  const save = await auditLog.recordSave(device, route.id, input, () =>
     instance.diary.saveWrite(route, input, options),
   );
   context.countEvent('savedWrites');
@@ -142,8 +142,8 @@ export async function confirmGrading(context) {
 }
 
 export async function changeConfirmedGrading(context) {
-  const { ledger, device, random, createText } = context;
-  const creates = ledger.saves.filter(
+  const { auditLog, device, random, createText } = context;
+  const creates = auditLog.saves.filter(
     (save) =>
       save.device === device && save.isConfirmed && save.routeId === gradingRoutes.create.id,
   );
@@ -154,13 +154,13 @@ export async function changeConfirmedGrading(context) {
 }
 
 export async function deletePost(context) {
-  const { scheduler, server, academy, ledger, random } = context;
+  const { scheduler, server, academy, auditLog, random } = context;
   const query = server.db.selectFrom('posts').select(['id', 'refId']).orderBy('sequence');
   const posts = await scheduler.runRequest(() =>
     query.where('academyId', '=', academy.id).execute(),
   );
   const post = random.pickItem(posts);
   if (!post) return;
-  ledger.model.registerPost(post);
+  auditLog.model.registerPost(post);
   await saveWrite(context, postRoutes.remove, { id: post.id });
 }

@@ -1,7 +1,16 @@
 import { buildCheckIn } from '@diario/core/api/check-ins';
 import { buildDiscipline } from '@diario/core/api/disciplines';
 import { buildGrading } from '@diario/core/api/gradings';
-import { buildDisciplineInput, buildGradingInput, buildPastCheckInInput, NOW } from './inputs';
+import { buildNote } from '@diario/core/api/notes';
+import { buildTechnique } from '@diario/core/api/techniques';
+import {
+  buildDisciplineInput,
+  buildGradingInput,
+  buildNoteInput,
+  buildPastCheckInInput,
+  buildTechniqueInput,
+  NOW,
+} from './inputs';
 
 const ROW_CONTEXT = { userId: crypto.randomUUID(), savedAt: NOW };
 
@@ -15,4 +24,12 @@ export function buildDisciplineRow(overrides = {}) {
 
 export function buildGradingRow(belt, date, overrides = {}) {
   return { ...buildGrading(buildGradingInput({ belt, date }), ROW_CONTEXT), ...overrides };
+}
+
+export function buildTechniqueRow(overrides = {}) {
+  return buildTechnique(buildTechniqueInput(overrides), ROW_CONTEXT);
+}
+
+export function buildNoteRow(techniqueId, overrides = {}) {
+  return buildNote(buildNoteInput(techniqueId, overrides), ROW_CONTEXT);
 }

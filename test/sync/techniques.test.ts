@@ -1,9 +1,9 @@
 import { noteRoutes } from '@diario/core/api/notes';
 import { techniqueRoutes } from '@diario/core/api/techniques';
 import { beforeEach, expect, test } from 'vitest';
+import { buildTechniqueRow } from '../support/diary-rows';
 import { buildNoteInput, buildTechniqueInput } from '../support/inputs';
 import { setUpServer } from '../support/server-fixture';
-import { buildTechniqueRow } from '../support/technique-rows';
 import { openTestDevice } from '../support/test-device';
 
 const server = await setUpServer();

@@ -90,7 +90,7 @@ export async function createFixture(server) {
   const otherAcademy = await createAcademy(server, { name: 'Outra Equipe' });
   const actors = {
     visitor: server.visitor,
-    outsider: await server.createUser(),
+    nonMember: await server.createUser(),
     pending: await academy.addMember('Paula', 'pending'),
     removed: await academy.addMember('Renato', 'removed'),
     otherOwner: otherAcademy.owner,

@@ -2,7 +2,7 @@ export const ALLOWED = 'allowed';
 
 export const STAFF = ['instructor', 'owner'];
 export const MEMBERS = ['author', 'buddy', 'student', ...STAFF];
-export const ACCOUNTS = ['outsider', 'pending', 'removed', 'otherOwner', ...MEMBERS];
+export const ACCOUNTS = ['nonMember', 'pending', 'removed', 'otherOwner', ...MEMBERS];
 export const EVERYONE = ['visitor', ...ACCOUNTS];
 
 export function assignOutcome(actorNames, outcome) {

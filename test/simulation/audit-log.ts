@@ -1,5 +1,5 @@
 /** What the users did and saw, and what the server committed. The invariants read it at the end. */
-export class Ledger {
+export class AuditLog {
   /** In order. A save has no `write` if the app was killed first or merged it into a create. */
   saves = [];
   replicas = new Set();
@@ -45,7 +45,7 @@ export class Ledger {
     }
     for (const { write, dependents } of refusedWrites) {
       this.refusedWritesByKey.set(write.key, write);
-      for (const { key } of [write, ...dependents]) this.getWrite(key).wasSetAside = true;
+      for (const { key } of [write, ...dependents]) this.getWrite(key).wasBlocked = true;
     }
   }
 }

@@ -7,8 +7,8 @@ import { runDiaryTransaction } from '@diario/server/features/sync/diary-transact
 import { createRandom } from '../../bench/harness/random';
 import { createAcademy } from '../support/academies';
 import { buildDisciplineInput, buildPastCheckInInput, TODAY } from '../support/inputs';
+import { AuditLog } from './audit-log';
 import { SimulatedDevice } from './device';
-import { Ledger } from './ledger';
 import { Model } from './model';
 import { Scheduler } from './scheduler';
 
@@ -48,7 +48,7 @@ function seedDiary({ db, clock }, userId, createId) {
 }
 
 /** A new academy, with a student on three devices and an instructor on one. */
-export async function createWorld(server, seed) {
+export async function createSimulation(server, seed) {
   server.clock.setTime(START_TIME);
   const random = createRandom(seed);
   // The prefix lets a seed run twice on one database, and does not affect the order of ids.
@@ -60,14 +60,14 @@ export async function createWorld(server, seed) {
   const student = await academy.addMember();
   await seedDiary(server, student.id, createId);
   const eventCounts = {};
-  const world = {
+  const simulation = {
     server,
     random,
     academy,
     student,
     session: await academy.addSession(),
     scheduler: new Scheduler(random),
-    ledger: new Ledger(new Model(student.id, await readTables(server.db, student.id))),
+    auditLog: new AuditLog(new Model(student.id, await readTables(server.db, student.id))),
     faultPercent: 0,
     eventCounts,
     createId,
@@ -76,11 +76,11 @@ export async function createWorld(server, seed) {
       eventCounts[name] = (eventCounts[name] ?? 0) + count;
     },
   };
-  world.devices = [
-    new SimulatedDevice(world, 'phone', student),
-    new SimulatedDevice(world, 'tablet', student),
-    new SimulatedDevice(world, 'browser', student, 2),
-    new SimulatedDevice(world, 'instructor', academy.owner),
+  simulation.devices = [
+    new SimulatedDevice(simulation, 'phone', student),
+    new SimulatedDevice(simulation, 'tablet', student),
+    new SimulatedDevice(simulation, 'browser', student, 2),
+    new SimulatedDevice(simulation, 'instructor', academy.owner),
   ];
-  return world;
+  return simulation;
 }
