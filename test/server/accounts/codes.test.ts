@@ -153,7 +153,7 @@ test('forty students sign up at once from one IP address', async () => {
   expect(new Set(students.map((student) => student.id)).size).toBe(40);
 });
 
-test("an IP address at its ceiling is refused without using up the e-mail's minute", async () => {
+test("an IP address at its limit is refused without using up the e-mail's minute", async () => {
   const setIpCounters = (count) =>
     server.services.pool.query(`update rate_limits set points = $1 where key like '%:ip:%'`, [
       count,

@@ -63,11 +63,9 @@ export class AccountManager {
   /** Replaces a token that is over a day old, so that one in regular use never expires. */
   async renewToken(account: Account): Promise<void> {
     const stored = await this.services.credentials.load();
-    if (
-      !stored ||
-      Math.abs(this.services.clock.now().getTime() - Date.parse(stored.issuedAt)) < DAY_MS
-    )
-      return;
+    if (!stored) return;
+    const tokenAgeMs = this.services.clock.now().getTime() - Date.parse(stored.issuedAt);
+    if (Math.abs(tokenAgeMs) < DAY_MS) return;
     await this.signIn(await account.client.call(accountRoutes.refreshToken, {}));
   }
 

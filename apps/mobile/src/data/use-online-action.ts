@@ -2,9 +2,8 @@ import type { CallOptions } from '@diario/core/api/data-client';
 import type { Route } from '@diario/core/api/route';
 import type { ConfirmOptions } from '../ui/overlay-context';
 import { useConfirm } from '../ui/use-confirm';
-import { useToast } from '../ui/use-toast';
-import { getErrorMessage } from './error-message';
 import { useOnlineWrite } from './use-online-write';
+import { useOutcomeToast } from './use-outcome-toast';
 
 interface OnlineActionOptions extends CallOptions {
   confirmation?: ConfirmOptions;
@@ -15,7 +14,7 @@ interface OnlineActionOptions extends CallOptions {
 export function useOnlineAction() {
   const sendWrite = useOnlineWrite();
   const confirm = useConfirm();
-  const showToast = useToast();
+  const reportOutcome = useOutcomeToast();
 
   return async function runAction<Input extends object>(
     route: Route<Input>,
@@ -23,13 +22,6 @@ export function useOnlineAction() {
     { confirmation, successMessage, ...callOptions }: OnlineActionOptions = {},
   ): Promise<boolean> {
     if (confirmation && !(await confirm(confirmation))) return false;
-    try {
-      await sendWrite(route, input, callOptions);
-    } catch (error) {
-      showToast(getErrorMessage(error));
-      return false;
-    }
-    if (successMessage) showToast(successMessage);
-    return true;
+    return reportOutcome(sendWrite(route, input, callOptions), successMessage);
   };
 }

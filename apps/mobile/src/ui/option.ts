@@ -22,3 +22,7 @@ export function listNumberOptions(min: number, max: number): Option<number>[] {
     label: String(min + index),
   }));
 }
+
+export function listNameOptions(names: readonly string[]): Option<string>[] {
+  return names.map((name) => ({ value: name, label: name }));
+}

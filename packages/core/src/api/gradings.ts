@@ -36,10 +36,9 @@ export const gradingSchema = object({
   date: localDateField.required('Escolha a data.'),
 });
 
-const batchItemSchema = gradingSchema
-  .pick(['belt', 'degree'])
-  .concat(idSchema)
-  .shape({ userId: idField.required() });
+export const rankSchema = gradingSchema.pick(['belt', 'degree']);
+
+const batchItemSchema = rankSchema.concat(idSchema).shape({ userId: idField.required() });
 
 export const gradingRoutes = {
   /** The gradings that the academy confirmed for one student, newest first. */

@@ -1,12 +1,10 @@
 import { disciplineRoutes, type UserDiscipline } from '@diario/core/api/disciplines';
-import { gradingSchema } from '@diario/core/api/gradings';
+import { rankSchema } from '@diario/core/api/gradings';
 import type { Rank } from '@diario/core/rules/belts';
 import { useAccount } from '../../data/contexts';
 import { useSchemaForm } from '../../data/use-schema-form';
 import { FormSheet } from '../../ui/form-sheet';
 import { FormRankPicker } from './form-rank-picker';
-
-const rankSchema = gradingSchema.pick(['belt', 'degree']);
 
 interface BaselineSheetProps {
   userDiscipline: UserDiscipline;

@@ -5,11 +5,8 @@ import { useState } from 'react';
 import { Chip } from '../../ui/chip';
 import { ChipGroup, MultiChipGroup } from '../../ui/chip-group';
 import { Column } from '../../ui/layout';
+import { listNameOptions } from '../../ui/option';
 import { TextField, type TextFieldProps } from '../../ui/text-field';
-
-function toOptions(names: readonly string[]) {
-  return names.map((name) => ({ value: name, label: name }));
-}
 
 function CustomNameField(props: Pick<TextFieldProps, 'value' | 'onChangeText' | 'error'>) {
   return (
@@ -54,7 +51,7 @@ export function DisciplinePicker({
     <Column gap="sm">
       <ChipGroup
         label="Modalidade"
-        options={toOptions(names)}
+        options={listNameOptions(names)}
         value={isCustom ? null : value}
         onChange={onChange}
         error={isCustom ? undefined : error}
@@ -100,7 +97,9 @@ export function MultiDisciplinePicker({ values, onChange, error }: MultiDiscipli
     <Column gap="sm">
       <MultiChipGroup
         label="Modalidades"
-        options={toOptions(deduplicateNames([...DISCIPLINES, ...initialValues, ...selectedNames]))}
+        options={listNameOptions(
+          deduplicateNames([...DISCIPLINES, ...initialValues, ...selectedNames]),
+        )}
         values={selectedNames}
         onChange={(names) => changeSelection(names, customName)}
         error={error}

@@ -12,7 +12,7 @@ import { useState } from 'react';
 import { Chip } from '../../ui/chip';
 import { ChipGroup } from '../../ui/chip-group';
 import { Column } from '../../ui/layout';
-import { listNumberOptions } from '../../ui/option';
+import { listNameOptions, listNumberOptions } from '../../ui/option';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { TextField } from '../../ui/text-field';
 import { RankBelt } from './rank-belt';
@@ -82,7 +82,7 @@ function RankFields({ discipline, value, onChange, error }: RankPickerProps) {
       {presets.length > 0 && (
         <ChipGroup
           label={beltLabel}
-          options={presets.map(({ name }) => ({ value: name, label: name }))}
+          options={listNameOptions(presets.map(({ name }) => name))}
           value={preset?.name}
           onChange={selectBelt}
         >

@@ -33,7 +33,7 @@ function RecipientRow({ person, techniqueId, openedAt, disabled, ...position }: 
   const { diary } = useAccount();
   const { createId } = useServices();
   const reportOutcome = useOutcomeToast();
-  const send = useDiary(({ queue }) =>
+  const copyWrite = useDiary(({ queue }) =>
     queue
       .filter((write) => isWriteTo(copyRoutes.create, write))
       .filter(({ input }) => input.techniqueId === techniqueId && input.toUserId === person.userId)
@@ -52,10 +52,10 @@ function RecipientRow({ person, techniqueId, openedAt, disabled, ...position }: 
       {...position}
       title={person.displayName}
       leading={<PersonAvatar person={person} />}
-      subtitle={send && <SyncBadge rowId={send.input.id} />}
-      trailing={!!send?.appliedAt && <Badge label="Enviada" tone="done" icon={Check} />}
+      subtitle={copyWrite && <SyncBadge rowId={copyWrite.input.id} />}
+      trailing={!!copyWrite?.appliedAt && <Badge label="Enviada" tone="done" icon={Check} />}
       actions={
-        !send && (
+        !copyWrite && (
           <Button
             label="Enviar"
             accessibilityLabel={`Enviar para ${person.displayName}`}

@@ -10,7 +10,7 @@ import { useMyAcademies, type MyAcademy } from '../academies/use-my-academies';
 import { AcademyChoiceButton } from './academy-choice-button';
 import { SendTechniqueSheet } from './send-technique-sheet';
 
-const BUTTON_LOOK = { variant: 'tinted', compact: true, fill: true } as const;
+const BUTTON_PROPS = { variant: 'tinted', compact: true, fill: true } as const;
 
 /** Puts an own technique on a wall, takes it off, or sends it to a buddy. */
 export function TechniqueSharing({ technique }: { technique: Technique }) {
@@ -50,15 +50,15 @@ export function TechniqueSharing({ technique }: { technique: Technique }) {
     <Column gap="sm">
       <Row wrap>
         {technique.visibility === 'academy' ? (
-          <Button {...BUTTON_LOOK} label="Tirar do mural" onPress={removeFromWall} />
+          <Button {...BUTTON_PROPS} label="Tirar do mural" onPress={removeFromWall} />
         ) : (
           <AcademyChoiceButton
-            {...BUTTON_LOOK}
+            {...BUTTON_PROPS}
             label="Compartilhar no mural"
             onChoose={shareOnWall}
           />
         )}
-        <Button {...BUTTON_LOOK} label="Enviar a parceiro" onPress={() => setIsSending(true)} />
+        <Button {...BUTTON_PROPS} label="Enviar a parceiro" onPress={() => setIsSending(true)} />
       </Row>
       {wallAcademy && (
         <Text variant="caption" tone="muted">{`No mural de ${wallAcademy.name}`}</Text>

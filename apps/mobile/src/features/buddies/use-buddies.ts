@@ -1,4 +1,5 @@
 import { buddyRoutes } from '@diario/core/api/buddies';
+import { compareNames } from '@diario/core/rules/collation';
 import { useMemo } from 'react';
 import { useAccount } from '../../data/contexts';
 import { useQuery } from '../../data/use-query';
@@ -10,7 +11,7 @@ export function useBuddies() {
   const items = query.data?.items;
   const lists = useMemo(() => {
     const sorted = [...(items ?? [])].sort((first, second) =>
-      first.person.displayName.localeCompare(second.person.displayName, 'pt-BR'),
+      compareNames(first.person.displayName, second.person.displayName),
     );
     const requests = sorted.filter(({ status }) => status === 'pending');
     return {

@@ -1,4 +1,5 @@
 import { ChipGroup } from '../../ui/chip-group';
+import { listNameOptions } from '../../ui/option';
 
 interface DisciplineChipsProps {
   disciplines: readonly string[];
@@ -14,7 +15,7 @@ export function DisciplineChips({ disciplines, value, onChange, hideLabel }: Dis
     <ChipGroup
       label="Modalidade"
       hideLabel={hideLabel}
-      options={disciplines.map((name) => ({ value: name, label: name }))}
+      options={listNameOptions(disciplines)}
       value={value}
       onChange={(name) => name !== value && onChange(name)}
     />

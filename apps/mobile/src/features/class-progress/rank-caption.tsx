@@ -9,7 +9,7 @@ interface RankCaptionProps {
   text?: string;
 }
 
-/** A row's subtitle: a small belt, followed by a remark. */
+/** A row's subtitle: a small belt, followed by `text`. */
 export function RankCaption({ discipline, rank, text }: RankCaptionProps) {
   return (
     <Row wrap style={{ rowGap: 2 }}>

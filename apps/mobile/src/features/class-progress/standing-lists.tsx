@@ -6,13 +6,13 @@ import {
   type Standing,
 } from '@diario/core/rules/class-progress';
 import { formatNumber } from '@diario/core/rules/format';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Badge } from '../../ui/badge';
 import { ListRow } from '../../ui/list-row';
 import { SectionList } from '../../ui/section-list';
 import { Table, type TableColumn } from '../../ui/table';
 import { Text } from '../../ui/text';
+import { openMember } from '../memberships/navigation';
 import { PersonAvatar } from '../memberships/person-avatar';
 import { buildOpenColumn, NAME_COLUMN } from '../memberships/person-columns';
 import { RankCaption } from './rank-caption';
@@ -20,10 +20,6 @@ import { RankCaption } from './rank-caption';
 interface StandingListProps {
   standings: Standing[];
   empty: ReactNode;
-}
-
-function openMember({ membershipId }: Standing) {
-  router.push(`/painel/membros/${membershipId}`);
 }
 
 function CurrentRank({ standing }: { standing: Standing }) {
@@ -62,7 +58,7 @@ export function StandingList({
               </Text>
             </>
           }
-          onPress={() => openMember(standing)}
+          onPress={() => openMember(standing.membershipId)}
         />
       )}
     />
@@ -79,7 +75,7 @@ const COLUMNS: TableColumn<Standing>[] = [
     title: 'Esperado',
     renderCell: ({ isEligible }) => isEligible && <Badge label="Atingiu" tone="done" />,
   },
-  buildOpenColumn(openMember),
+  buildOpenColumn(({ membershipId }) => openMember(membershipId)),
 ];
 
 export function StandingTable({ standings, empty }: StandingListProps) {

@@ -1,6 +1,7 @@
 import { DISCIPLINES } from '@diario/core/rules/disciplines';
 import { deduplicateNames } from '@diario/core/rules/search';
 import { ChipGroup } from '../../ui/chip-group';
+import { listNameOptions } from '../../ui/option';
 import { useMyDisciplines } from '../belts/use-my-disciplines';
 import type { SettingsProps } from './use-preview';
 
@@ -11,7 +12,7 @@ export function DefaultDisciplineField({ state }: SettingsProps) {
     <ChipGroup
       label="Para as linhas sem modalidade"
       hint="Para usá-la em todas as linhas, vá em Colunas e deixe a modalidade como “Nenhuma”."
-      options={names.map((name) => ({ value: name, label: name }))}
+      options={listNameOptions(names)}
       value={state.options.discipline}
       onChange={(discipline) => state.correctOptions({ discipline })}
     />

@@ -1,12 +1,10 @@
 import type { TechniqueContent } from '@diario/core/api/techniques';
 import { useDraft } from '../../data/use-draft';
 import { goBack } from '../../ui/go-back';
-import { TechniqueForm } from '../techniques/technique-form';
+import { BLANK_TECHNIQUE_FIELDS, TechniqueForm } from '../techniques/technique-form';
 import type { RowDraft } from '../techniques/use-draft-form';
 import { LessonScreen } from './lesson-screen';
 import { useLessonClass } from './use-lesson-class';
-
-const BLANK_FIELDS = { name: '', type: undefined, position: '', tags: [], description: '' };
 
 /** The technique editor, whose result also becomes the class's lesson. */
 export function NewLessonScreen() {
@@ -19,7 +17,7 @@ export function NewLessonScreen() {
     <TechniqueForm
       title="Nova técnica da aula"
       draft={draft}
-      initialValues={{ ...BLANK_FIELDS, discipline: session.discipline }}
+      initialValues={{ ...BLANK_TECHNIQUE_FIELDS, discipline: session.discipline }}
       onSaved={(id) => void addLesson(id).then(goBack)}
     />
   );

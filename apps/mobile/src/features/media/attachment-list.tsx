@@ -3,18 +3,17 @@ import type { MediaItem } from '@diario/core/sync/media/media-items';
 import Trash from 'lucide-react-native/icons/trash';
 import { View } from 'react-native';
 import { useAccount } from '../../data/contexts';
-import { getErrorMessage } from '../../data/error-message';
+import { useOutcomeToast } from '../../data/use-outcome-toast';
 import { IconButton } from '../../ui/icon-button';
 import { ListRow } from '../../ui/list-row';
 import { getRowPosition } from '../../ui/row-frame';
 import { useConfirm } from '../../ui/use-confirm';
-import { useToast } from '../../ui/use-toast';
 import { MediaThumbnail } from './media-thumbnail';
 
 export function AttachmentList({ items }: { items: readonly MediaItem[] }) {
   const { media } = useAccount();
   const confirm = useConfirm();
-  const showToast = useToast();
+  const reportOutcome = useOutcomeToast();
 
   async function removeItem(item: MediaItem): Promise<void> {
     const isConfirmed = await confirm({
@@ -24,7 +23,7 @@ export function AttachmentList({ items }: { items: readonly MediaItem[] }) {
       destructive: true,
     });
     if (!isConfirmed) return;
-    await media.removeMedia(item).catch((error: unknown) => showToast(getErrorMessage(error)));
+    await reportOutcome(media.removeMedia(item));
   }
 
   return (

@@ -2,22 +2,20 @@ import { sumSizeBytes } from '@diario/core/rules/media-limits';
 import { formatFileSize } from '@diario/core/rules/media-text';
 import useSWR from 'swr';
 import { useAccount } from '../../data/contexts';
-import { getErrorMessage } from '../../data/error-message';
 import { useObservable } from '../../data/use-observable';
+import { useOutcomeToast } from '../../data/use-outcome-toast';
 import { ListRow } from '../../ui/list-row';
 import { RowGroup } from '../../ui/row-frame';
 import { Section } from '../../ui/section';
 import { SwitchRow } from '../../ui/switch-row';
 import { useConfirm } from '../../ui/use-confirm';
-import { useToast } from '../../ui/use-toast';
 import { useDownloadAll } from './use-download-all';
 import { useMediaState } from './use-technique-media';
 
 export function StorageSection() {
   const { media } = useAccount();
   const confirm = useConfirm();
-  const showToast = useToast();
-  const showError = (error: unknown) => showToast(getErrorMessage(error));
+  const reportOutcome = useOutcomeToast();
   const entries = useObservable(media.index.entries);
   const allowsMeteredUploads = useObservable(media.index.allowsMeteredUploads);
   const remoteBytes = useMediaState(() => sumSizeBytes(media.downloads.listRemoteMedia()));
@@ -41,7 +39,7 @@ export function StorageSection() {
         'As mídias continuam na sua conta, e você vai precisar de conexão para abri-las de novo.',
       confirmLabel: 'Liberar',
     });
-    if (isConfirmed) await media.freeUploadedFiles().catch(showError);
+    if (isConfirmed) await reportOutcome(media.freeUploadedFiles());
   }
 
   return (
@@ -52,7 +50,7 @@ export function StorageSection() {
           subtitle="Desligado, os vídeos esperam pelo Wi-Fi."
           checked={allowsMeteredUploads}
           onChange={(isAllowed) =>
-            void media.index.setAllowsMeteredUploads(isAllowed).catch(showError)
+            void reportOutcome(media.index.setAllowsMeteredUploads(isAllowed))
           }
         />
         <ListRow

@@ -1,25 +1,21 @@
 import { useAccount } from '../../data/contexts';
-import { getErrorMessage } from '../../data/error-message';
-import { useToast } from '../../ui/use-toast';
+import { useOutcomeToast } from '../../data/use-outcome-toast';
 
 type Items = readonly { id: string }[];
+
+async function applyToItems(items: Items, command: (id: string) => Promise<void>): Promise<void> {
+  for (const { id } of items) await command(id);
+}
 
 /** The user's commands to the upload queue. A command that cannot be stored shows a toast. */
 export function useUploadActions() {
   const { uploads } = useAccount().media;
-  const showToast = useToast();
-
-  async function applyToItems(items: Items, command: (id: string) => Promise<void>): Promise<void> {
-    try {
-      for (const { id } of items) await command(id);
-    } catch (error) {
-      showToast(getErrorMessage(error));
-    }
-  }
+  const reportOutcome = useOutcomeToast();
 
   return {
-    retryUploads: (items: Items) => applyToItems(items, (id) => uploads.retryUpload(id)),
+    retryUploads: (items: Items) =>
+      reportOutcome(applyToItems(items, (id) => uploads.retryUpload(id))),
     allowMeteredUploads: (items: Items) =>
-      applyToItems(items, (id) => uploads.allowMeteredUpload(id)),
+      reportOutcome(applyToItems(items, (id) => uploads.allowMeteredUpload(id))),
   };
 }

@@ -1,13 +1,13 @@
 import type { Member } from '@diario/core/api/memberships';
 import { toLocalDate } from '@diario/core/rules/dates';
 import { formatDate, formatNumber } from '@diario/core/rules/format';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
 import { SectionList } from '../../ui/section-list';
 import { Table, type TableColumn } from '../../ui/table';
 import { MemberBelts, MemberRow } from './member-row';
+import { openMember } from './navigation';
 import { NAME_COLUMN } from './person-columns';
 import { RequestActions } from './request-actions';
 import { formatMemberRole } from './role-labels';
@@ -16,10 +16,6 @@ interface MemberListProps {
   requests: Member[];
   members: Member[];
   empty: ReactNode;
-}
-
-function openMember({ id }: Member) {
-  router.push(`/painel/membros/${id}`);
 }
 
 export function MemberList({
@@ -42,7 +38,7 @@ export function MemberList({
             actions={<RequestActions key={member.id} request={member} />}
           />
         ) : (
-          <MemberRow {...position} member={member} chevron onPress={() => openMember(member)} />
+          <MemberRow {...position} member={member} chevron onPress={() => openMember(member.id)} />
         )
       }
     />
@@ -70,7 +66,7 @@ const COLUMNS: TableColumn<Member>[] = [
           variant="plain"
           label="Abrir"
           accessibilityLabel={`Abrir ${member.displayName}`}
-          onPress={() => openMember(member)}
+          onPress={() => openMember(member.id)}
         />
       ),
   },

@@ -1,3 +1,4 @@
+import { formatNumber } from '@diario/core/rules/format';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import useSWR from 'swr';
 import { useAccount, useAccountManager } from '../../data/contexts';
@@ -14,7 +15,7 @@ const OFFLINE_MESSAGE =
 
 function describeProgress(rowCount: number): string {
   if (rowCount === 0) return 'Baixando seu diário…';
-  return `Baixando seu diário… ${rowCount.toLocaleString('pt-BR')} registros`;
+  return `Baixando seu diário… ${formatNumber(rowCount)} registros`;
 }
 
 /** Shown until the first pull tells whether the account has a profile. */
@@ -24,7 +25,7 @@ export function FirstSyncScreen() {
   const rowCount = useObservable(synchronizer.pulledRowCount);
   const isOffline = useIsOffline();
   // The sync scheduler retries by itself; this request only exposes the error.
-  const { error, mutate: retry } = useSWR<unknown, unknown>(
+  const { error, mutate: retrySync } = useSWR<unknown, unknown>(
     'first-sync',
     () => synchronizer.synchronize(),
     { shouldRetryOnError: false },
@@ -40,7 +41,7 @@ export function FirstSyncScreen() {
           icon={CloudOff}
           title={isOffline ? 'Sem conexão' : 'Não foi possível baixar seu diário'}
           message={isOffline ? OFFLINE_MESSAGE : getErrorMessage(error)}
-          action={{ label: 'Tentar de novo', onPress: () => retry() }}
+          action={{ label: 'Tentar de novo', onPress: () => retrySync() }}
         />
       ) : (
         <LoadingState label={describeProgress(rowCount)} />

@@ -28,14 +28,14 @@ function useGridLayout(columnCount: number) {
   const { width, fontScale } = useWindowDimensions();
   const scale = Math.max(1, fontScale);
   const availableWidth = Math.min(width, sizes.contentWidth) - 2 * spacing.xl;
-  const spareWidth = availableWidth - columnCount * sizes.touchTarget * scale;
-  const isStacked = spareWidth < MIN_POSITION_WIDTH * scale;
-  const positionWidth = isStacked ? 0 : Math.min(spareWidth, availableWidth * 0.3);
+  const remainingWidth = availableWidth - columnCount * sizes.touchTarget * scale;
+  const isStacked = remainingWidth < MIN_POSITION_WIDTH * scale;
+  const positionWidth = isStacked ? 0 : Math.min(remainingWidth, availableWidth * 0.3);
   const columnWidth = (availableWidth - positionWidth) / columnCount;
   return {
     isStacked,
     positionWidth,
-    gridWidth: availableWidth - Math.min(0, spareWidth),
+    gridWidth: availableWidth - Math.min(0, remainingWidth),
     typeLabels:
       columnWidth >= FULL_LABEL_COLUMN_WIDTH * scale ? TECHNIQUE_TYPE_LABELS : SHORT_TYPE_LABELS,
   };

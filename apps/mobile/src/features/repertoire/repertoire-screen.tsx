@@ -5,6 +5,7 @@ import { listUsedDisciplines } from '@diario/core/rules/technique-names';
 import { useMemo, useState } from 'react';
 import { useRows } from '../../data/use-diary';
 import { Row } from '../../ui/layout';
+import { listNameOptions } from '../../ui/option';
 import { Screen } from '../../ui/screen';
 import { SelectChip } from '../../ui/select-chip';
 import { Text } from '../../ui/text';
@@ -39,7 +40,7 @@ export function RepertoireScreen() {
       <Row justify="space-between" wrap>
         <SelectChip
           label="Modalidade"
-          options={disciplines.map((name) => ({ value: name, label: name }))}
+          options={listNameOptions(disciplines)}
           value={discipline}
           onChange={setDiscipline}
         />

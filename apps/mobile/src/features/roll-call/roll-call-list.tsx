@@ -14,7 +14,7 @@ import type { NamedStudent } from './use-marks';
 
 type PresenceHandler = (student: NamedStudent, isPresent: boolean) => void;
 
-function formatRemark(standing: Standing): string | undefined {
+function formatStudentCaption(standing: Standing): string | undefined {
   if (standing.absent) return formatAbsence(standing);
   if (standing.isEligible) return formatClassCount(standing);
   return standing.isRoster ? 'sem conta' : undefined;
@@ -38,7 +38,9 @@ const StudentRow = memo(function StudentRow({
       {...position}
       label={displayName}
       leading={<PersonAvatar person={standing} />}
-      subtitle={<RankCaption discipline={discipline} rank={rank} text={formatRemark(standing)} />}
+      subtitle={
+        <RankCaption discipline={discipline} rank={rank} text={formatStudentCaption(standing)} />
+      }
       checked={isPresent}
       onChange={(isChecked) => onChange(standing, isChecked)}
     />

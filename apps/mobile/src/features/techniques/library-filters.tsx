@@ -10,6 +10,7 @@ import {
 import type { TechniqueFilters } from '@diario/core/rules/technique-search';
 import { memo } from 'react';
 import { ChipRow } from '../../ui/chip-group';
+import { listNameOptions } from '../../ui/option';
 import { SelectChip } from '../../ui/select-chip';
 
 interface FilterChipProps {
@@ -26,7 +27,7 @@ function FilterChip({ label, names, value, onChange }: FilterChipProps) {
   return (
     <SelectChip
       label={label}
-      options={sortedNames.map((name) => ({ value: name, label: name }))}
+      options={listNameOptions(sortedNames)}
       value={value}
       onChange={onChange}
       onClear={() => onChange(undefined)}

@@ -2,7 +2,7 @@ import { TECHNIQUE_TYPES, type TechniqueContent } from '@diario/core/api/techniq
 import { router, useLocalSearchParams } from 'expo-router';
 import { useDraft } from '../../data/use-draft';
 import type { TechniquePrefill } from './navigation';
-import { TechniqueForm } from './technique-form';
+import { BLANK_TECHNIQUE_FIELDS, TechniqueForm } from './technique-form';
 import { useDefaultDiscipline } from './use-default-discipline';
 import type { RowDraft } from './use-draft-form';
 
@@ -16,12 +16,10 @@ export function NewTechniqueScreen() {
       title="Nova técnica"
       draft={draft}
       initialValues={{
-        name: '',
+        ...BLANK_TECHNIQUE_FIELDS,
         discipline: prefill.discipline ?? defaultDiscipline,
         type: TECHNIQUE_TYPES.find((type) => type === prefill.type),
         position: prefill.position ?? '',
-        tags: [],
-        description: '',
       }}
       onSaved={(id) => router.replace(`/tecnica/${id}`)}
     />

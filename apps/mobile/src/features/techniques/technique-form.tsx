@@ -28,6 +28,14 @@ const TYPE_OPTIONS = TECHNIQUE_TYPES.map((value) => ({
   label: TECHNIQUE_TYPE_LABELS[value],
 }));
 
+export const BLANK_TECHNIQUE_FIELDS = {
+  name: '',
+  type: undefined,
+  position: '',
+  tags: [],
+  description: '',
+};
+
 interface TechniqueFormProps {
   title: string;
   existingId?: string;

@@ -3,10 +3,8 @@ import type { LocalDate } from '@diario/core/rules/dates';
 import { MAX_LENGTH } from '@diario/core/rules/limits';
 import { Controller } from 'react-hook-form';
 import { TimeField } from '../../ui/date-time-field';
+import { FormSheet } from '../../ui/form-sheet';
 import { FormTextField } from '../../ui/form-text-field';
-import { Sheet } from '../../ui/sheet';
-import { SubmitButton } from '../../ui/submit-button';
-import { useGuardedClose } from '../../ui/use-discard-guard';
 import type { MyAcademy } from '../academies/use-my-academies';
 import { DisciplinePicker } from '../belts/discipline-picker';
 import { DurationField } from '../check-ins/duration-field';
@@ -29,15 +27,10 @@ export function SessionSheet({
   onSaved,
   onClose,
 }: SessionSheetProps) {
-  const { form, submit, errorMessage } = useSessionForm(academy, session, onSaved);
-  const closeSheet = useGuardedClose(form.formState.isDirty, onClose);
-  const { control } = form;
+  const schemaForm = useSessionForm(academy, session, onSaved);
+  const { control } = schemaForm.form;
   return (
-    <Sheet
-      title={session ? 'Editar aula' : 'Nova aula'}
-      onClose={closeSheet}
-      footer={<SubmitButton label="Salvar" errorMessage={errorMessage} onPress={submit} />}
-    >
+    <FormSheet {...schemaForm} title={session ? 'Editar aula' : 'Nova aula'} onClose={onClose}>
       <ScheduleFields control={control} isNew={!session} defaultDate={defaultDate} />
       <Controller
         control={control}
@@ -72,6 +65,6 @@ export function SessionSheet({
         placeholder="Fundamentos, Infantil, Seminário…"
         maxLength={MAX_LENGTH.name}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -50,9 +50,12 @@ function PostForm({ academy, kind }: { academy: MyAcademy; kind: WrittenPostKind
       await diary.saveWrite(postRoutes.create, { ...values, id: createId() }, { subject });
       allowLeave();
       goBack();
-      const share = () => shareText(formatAnnouncement(academy.name, values.text));
+      const shareAnnouncement = () => shareText(formatAnnouncement(academy.name, values.text));
       showToast(`${title} ${isOffline ? 'aguardando envio' : 'publicado'}.`, {
-        action: kind === 'announcement' ? { label: 'Compartilhar', onPress: share } : undefined,
+        action:
+          kind === 'announcement'
+            ? { label: 'Compartilhar', onPress: shareAnnouncement }
+            : undefined,
       });
     },
   );

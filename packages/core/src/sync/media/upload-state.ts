@@ -39,7 +39,7 @@ export function isAwaitingWifi({ network, index }: MediaContext, entry: LocalMed
   return entry.kind === 'video' && network.getValue() === 'metered' && !isAllowed;
 }
 
-/** What the server lacks of `entry` and may be sent now, backoff aside. */
+/** What the server lacks of `entry` and may be sent now, ignoring the backoff. */
 export function getSendablePart(
   context: MediaContext,
   entry: LocalMedia,
