@@ -1,3 +1,4 @@
+import { commentRoutes } from '@diario/core/api/comments';
 import { gradingRoutes } from '@diario/core/api/gradings';
 import { markRoutes } from '@diario/core/api/marks';
 import { beforeEach, expect, test } from 'vitest';
@@ -5,7 +6,13 @@ import { createAcademy } from '../support/academies';
 import { requireSuccess } from '../support/api-client';
 import { addConfirmedGrading, buildMarkInput } from '../support/attendance';
 import { buildGradingInput, buildTechniqueInput } from '../support/inputs';
-import { openSyncedDevice, recoverDevice, setUpRestorableServer } from './restorable-server';
+import { buildCommentInput, listItems, postAnnouncement } from '../support/wall';
+import {
+  openSyncedDevice,
+  recoverDevice,
+  sendLostWrites,
+  setUpRestorableServer,
+} from './restorable-server';
 
 const server = await setUpRestorableServer();
 let academy;
@@ -69,3 +76,25 @@ test('a technique shared with a lost academy returns private', async () => {
   const { techniques } = await recoverStudentRows(await openSyncedDevice(server, student));
   expect(techniques).toMatchObject([{ id: input.id, visibility: 'private', academyId: null }]);
 });
+
+test.each([
+  ['before', (author, moderator) => [author, moderator]],
+  ['after', (author, moderator) => [moderator, author]],
+])(
+  'a deleted comment stays deleted when its author recovers %s the moderator',
+  async (_, order) => {
+    const comment = buildCommentInput(await postAnnouncement(academy));
+    backup = await server.createBackup();
+    const authorDevice = await openSyncedDevice(server, student);
+    await authorDevice.diary.saveWrite(commentRoutes.create, comment);
+    await authorDevice.synchronize();
+    const moderatorDevice = await openSyncedDevice(server, academy.owner);
+    await moderatorDevice.diary.saveWrite(commentRoutes.remove, { id: comment.id });
+    await moderatorDevice.synchronize();
+
+    await server.restoreBackup(backup);
+    for (const device of order(authorDevice, moderatorDevice)) await sendLostWrites(device);
+
+    expect(await listItems(student, `/comments?postId=${comment.postId}`)).toEqual([]);
+  },
+);

@@ -31,7 +31,7 @@ export async function setUpRestorableServer() {
     const mediaDirectory = join(backupDirectory, 'files');
     const { DATABASE_URL, MEDIA_DIR } = server.services.settings;
     await runCommand('pg_dump', ['--format=custom', '--file', dumpFile, DATABASE_URL]);
-    await runCommand('cp', ['-a', MEDIA_DIR, mediaDirectory]);
+    await runCommand('cp', ['-a', `${MEDIA_DIR}/.`, mediaDirectory]);
     server.clock.advanceTime(MINUTE_MS);
     return { dumpFile, mediaDirectory };
   }
@@ -45,7 +45,7 @@ export async function setUpRestorableServer() {
     const options = ['--no-owner', '--single-transaction', '--dbname', DATABASE_URL];
     await runCommand('pg_restore', [...options, dumpFile]);
     await rm(environment.MEDIA_DIR, { recursive: true });
-    await runCommand('cp', ['-a', mediaDirectory, environment.MEDIA_DIR]);
+    await runCommand('cp', ['-a', `${mediaDirectory}/.`, environment.MEDIA_DIR]);
 
     server.clock.advanceTime(DAY_MS);
     const restoredServer = await startTestServer({
@@ -66,8 +66,13 @@ export async function openSyncedDevice(server, user) {
 }
 
 /** One cycle notices the restore, and the next sends what was lost. */
+export async function sendLostWrites(device) {
+  await device.synchronize();
+  await device.synchronize();
+}
+
+/** Also checks that the server accepted every lost write. */
 export async function recoverDevice(device) {
-  await device.synchronize();
-  await device.synchronize();
+  await sendLostWrites(device);
   expect(device.getView()).toMatchObject({ pendingWrites: [], refusedWrites: [] });
 }

@@ -38,6 +38,13 @@ create table comments (
 create index on comments ("postId", sequence) include ("authorId");
 create index on comments ("authorId");
 
+create table wall_tombstones (
+  id uuid not null,
+  "deletedBy" uuid not null references users on delete cascade,
+  primary key (id, "deletedBy")
+);
+create index on wall_tombstones ("deletedBy");
+
 create table lessons (
   id uuid primary key,
   "academyId" uuid not null references academies on delete cascade,

@@ -22,6 +22,8 @@ export interface WallTables {
   };
   post_gradings: { gradingId: string; postId: string };
   comments: Omit<Comment, 'author'> & { sequence: Generated<number> };
+  /** `id` is that of a post or a comment. */
+  wall_tombstones: { id: string; deletedBy: string };
   lessons: Lesson;
   announcement_reads: { postId: string; userId: string };
   buddies: Buddy;

@@ -10,6 +10,7 @@ import type { Router } from '../../http/router';
 import { findComment } from './comments';
 import { listComments } from './post-pages';
 import { selectCommentJson } from './post-sql';
+import { assertNotDeleted, insertWallTombstone } from './tombstones';
 
 export function registerCommentRoutes(router: Router): void {
   router.addRoute(commentRoutes.list, allowCommentReaders, listComments);
@@ -22,12 +23,14 @@ export function registerCommentRoutes(router: Router): void {
       .execute();
     const comment = await findComment(db, input.id);
     if (comment?.authorId !== diary.userId) throw createConflictError();
+    await assertNotDeleted(db, comment);
     return queryJson(db, selectCommentJson(input.id));
   });
 
-  router.addWriteRoute(commentRoutes.remove, allowCommentDeletion, async (_input, context) => {
+  router.addWriteRoute(commentRoutes.remove, allowCommentDeletion, async ({ id }, context) => {
     const { db, grant: comment } = context;
     if (comment) await db.deleteFrom('comments').where('id', '=', comment.id).execute();
+    await insertWallTombstone(context, id);
     return {};
   });
 }

@@ -16,6 +16,7 @@ import { listCheckInPosts, listPosts } from './post-pages';
 import { selectPostJson } from './post-sql';
 import { deletePost, findPost, insertPost, unpinExcessPosts } from './posts';
 import { registerWallSocket } from './socket/route';
+import { assertNotDeleted, insertWallTombstone } from './tombstones';
 import { listWallEntries } from './wall-page';
 
 function queryPost({ id }: { id: string }, { db, caller }: CallerContext) {
@@ -47,6 +48,7 @@ export function registerWallRoutes(router: Router): void {
     if (post?.authorId !== caller.userId || post.academyId !== input.academyId) {
       throw createConflictError();
     }
+    await assertNotDeleted(db, post);
     if (post.pinned) await unpinExcessPosts(db, post);
     return queryPost(post, context);
   });
@@ -64,14 +66,15 @@ export function registerWallRoutes(router: Router): void {
   router.addWriteRoute(
     postRoutes.remove,
     allowPostDeletion,
-    async (_input, context) => {
+    async ({ id }, context) => {
       if (context.grant) await deletePost(context, context.grant);
+      await insertWallTombstone(context, id);
       return {};
     },
     { listOtherUserIds: listAuthorId },
   );
 
-  router.addWriteRoute(postRoutes.removeMention, allowMentionRemoval, async (_input, context) => {
+  router.addWriteRoute(postRoutes.removeMention, allowMentionRemoval, async ({ id }, context) => {
     const { db, caller, grant: post } = context;
     if (post?.kind === 'praise') await deletePost(context, post);
     if (post?.kind === 'grading') {
@@ -82,6 +85,7 @@ export function registerWallRoutes(router: Router): void {
         .where((where) => where.and({ postId: post.id, userId: caller.userId }))
         .execute();
     }
+    if (!(await findPost(db, id))) await insertWallTombstone(context, id);
     return {};
   });
 
