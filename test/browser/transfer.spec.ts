@@ -1,5 +1,5 @@
-import { mkdir, readFile, writeFile } from 'node:fs/promises';
-import { dirname } from 'node:path';
+import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { requireSuccess } from '../support/api-client';
 import { buildCheckInInput, buildNoteInput, buildTechniqueInput, NOW } from '../support/inputs';
@@ -41,6 +41,22 @@ test('a spreadsheet is imported from the empty history, and undone later', async
   await clickButton(page, 'Desfazer');
   await expect(page.getByText('Importações anteriores')).toBeHidden();
   expect((await pullRows(user)).checkins).toEqual([]);
+});
+
+test('a previewed file that the server no longer holds is sent again', async ({
+  server,
+  openApp,
+}) => {
+  const user = await server.createUser();
+  const page = await openApp(user, { path: '/importar', time: NOW });
+  await chooseFile(page, 'treinos.csv', 'Data;Arte;Tempo\n27/02/2026;boxe;1h30');
+  await expect(page.getByText('Importar 1 treino')).toBeVisible();
+  await rm(join(server.services.settings.MEDIA_DIR, `tmp/import-${user.id}`), { recursive: true });
+
+  await clickButton(page, 'Importar 1 treino');
+
+  await expect(page.getByText('Importação concluída')).toBeVisible();
+  expect((await pullRows(user)).checkins).toHaveLength(1);
 });
 
 test("another app's file is filtered, and its columns corrected", async ({ server, openApp }) => {

@@ -15,7 +15,7 @@ export function ImportScreen() {
 
 function UploadSteps({ upload, onRestart }: { upload: Upload; onRestart: () => void }) {
   const state = usePreview(upload);
-  const { runningId, result, errorMessage, saveImport } = useSaveImport();
+  const { runningId, result, errorMessage, saveImport } = useSaveImport(upload);
 
   if (result) return <ResultStep result={result} onRestart={onRestart} />;
   if (runningId) return <SavingStep importId={runningId} preview={state.preview} />;

@@ -1,12 +1,6 @@
-import {
-  importRoutes,
-  type ImportOptions,
-  type ImportResult,
-  type SheetLayout,
-} from '@diario/core/api/imports';
+import type { ImportOptions, ImportResult, SheetLayout } from '@diario/core/api/imports';
 import { MINUTE_MS } from '@diario/core/rules/clock';
 import { useRef, useState } from 'react';
-import { useAccount } from '../../data/contexts';
 import { getErrorMessage } from '../../data/error-message';
 import { useToast } from '../../ui/use-toast';
 import type { Upload } from './use-upload';
@@ -28,9 +22,8 @@ export interface SettingsProps {
 
 /** Repeats the dry run after each correction. A correction that fails is reverted. */
 export function usePreview(upload: Upload): PreviewState {
-  const { client } = useAccount();
   const showToast = useToast();
-  const [confirmed, setConfirmed] = useState(upload);
+  const [confirmed, setConfirmed] = useState<Pick<Upload, 'options' | 'preview'>>(upload);
   const [pendingOptions, setPendingOptions] = useState<ImportOptions>();
   const latestOptions = useRef(upload.options);
   const options = pendingOptions ?? confirmed.options;
@@ -40,8 +33,7 @@ export function usePreview(upload: Upload): PreviewState {
     latestOptions.current = nextOptions;
     setPendingOptions(nextOptions);
     try {
-      const input = { ...nextOptions, dryRun: true };
-      const preview = await client.call(importRoutes.create, input, { timeoutMs: MINUTE_MS });
+      const preview = await upload.requestImport({ ...nextOptions, dryRun: true }, MINUTE_MS);
       if (isLatest()) setConfirmed({ options: nextOptions, preview });
     } catch (error) {
       if (isLatest()) showToast(getErrorMessage(error));

@@ -1,17 +1,17 @@
 import { OfflineError } from '@diario/core/api/errors';
-import { importRoutes, type ImportOptions, type ImportResult } from '@diario/core/api/imports';
+import type { ImportOptions, ImportResult } from '@diario/core/api/imports';
 import { HOUR_MS } from '@diario/core/rules/clock';
 import { useState } from 'react';
-import { useAccount, useServices } from '../../data/contexts';
+import { useServices } from '../../data/contexts';
 import { getErrorMessage } from '../../data/error-message';
 import { useRequestSync } from '../../data/use-sync';
+import type { Upload } from './use-upload';
 
 const LOST_REPLY_MESSAGE =
   'A conexão caiu antes da confirmação. Tente de novo: o que já foi importado não se repete.';
 
-export function useSaveImport() {
+export function useSaveImport(upload: Upload) {
   const { createId } = useServices();
-  const { client } = useAccount();
   const requestSync = useRequestSync();
   const [runningId, setRunningId] = useState<string>();
   const [result, setResult] = useState<ImportResult>();
@@ -21,7 +21,7 @@ export function useSaveImport() {
     const id = createId();
     setRunningId(id);
     try {
-      setResult(await client.call(importRoutes.create, { ...options, id }, { timeoutMs: HOUR_MS }));
+      setResult(await upload.requestImport({ ...options, id }, HOUR_MS));
     } catch (error) {
       setErrorMessage(error instanceof OfflineError ? LOST_REPLY_MESSAGE : getErrorMessage(error));
     } finally {

@@ -1,21 +1,55 @@
+import { hasStatus } from '@diario/core/api/errors';
 import { buildRequest, parseReply } from '@diario/core/api/http-client';
 import { importRoutes, type ImportOptions, type ImportResult } from '@diario/core/api/imports';
-import { runTransfer } from '@diario/core/sync/media/transfer';
+import { runTransfer, type TransferOptions } from '@diario/core/sync/media/transfer';
 import { useAccount, useServices } from '../../data/contexts';
 import { useCancellableTask } from '../../data/use-cancellable-task';
+import type { PickedDocument } from '../../platform/services';
 import { useMyDisciplines } from '../belts/use-my-disciplines';
 
-/** A file that the server holds, with the dry run that it made under `options`. */
+type ImportRequester = (options: ImportOptions, timeoutMs: number) => Promise<ImportResult>;
+
+/** A file that the server has received, with the dry run that it made under `options`. */
 export interface Upload {
   options: ImportOptions;
   preview: ImportResult;
+  requestImport: ImportRequester;
 }
 
 export function useUpload(onUploaded: (upload: Upload) => void) {
   const { serverUrl, pickDocument } = useServices();
-  const { token, synchronizer } = useAccount();
+  const { client, token, synchronizer } = useAccount();
   const [firstDiscipline] = useMyDisciplines();
   const task = useCancellableTask<{ fileName: string; fraction: number }>();
+
+  async function sendFile(
+    document: PickedDocument,
+    options: ImportOptions,
+    transferOptions?: TransferOptions,
+  ): Promise<ImportResult> {
+    const { path } = buildRequest(importRoutes.create, options);
+    const headers = { 'content-type': 'application/octet-stream' };
+    const { status, body } = await runTransfer(
+      { serverUrl, token },
+      { path, headers, ...transferOptions },
+      (request) => document.upload(request),
+    );
+    return parseReply(status, body) as ImportResult;
+  }
+
+  /** The requester sends `document` again when its upload has expired or is on another server. */
+  function createRequester(document: PickedDocument, uploadId?: string): ImportRequester {
+    return async (options, timeoutMs) => {
+      try {
+        return await client.call(importRoutes.create, { ...options, uploadId }, { timeoutMs });
+      } catch (error) {
+        if (!hasStatus(error, 410)) throw error;
+        const result = await sendFile(document, options);
+        uploadId = result.uploadId ?? uploadId;
+        return result;
+      }
+    };
+  }
 
   const chooseFile = () =>
     task.runTask(async (signal, setProgress) => {
@@ -31,15 +65,12 @@ export function useUpload(onUploaded: (upload: Upload) => void) {
         timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
         discipline: firstDiscipline?.discipline,
       };
-      const { path } = buildRequest(importRoutes.create, { ...options, dryRun: true });
-      const headers = { 'content-type': 'application/octet-stream' };
-      const { status, body } = await runTransfer(
-        { serverUrl, token },
-        { path, headers, signal, onProgress },
-        (request) => document.upload(request),
+      const preview = await sendFile(
+        document,
+        { ...options, dryRun: true },
+        { signal, onProgress },
       );
-      const preview = parseReply(status, body) as ImportResult;
-      onUploaded({ options: { ...options, uploadId: preview.uploadId }, preview });
+      onUploaded({ options, preview, requestImport: createRequester(document, preview.uploadId) });
     });
 
   return { ...task, chooseFile };
