@@ -1,8 +1,11 @@
+import { markMissingFiles } from '@diario/server/features/media/missing-files';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { createAcademy } from '../support/academies';
 import { requireSuccess } from '../support/api-client';
 import { addConfirmedGrading } from '../support/attendance';
 import { buildCheckInInput, buildNoteInput, buildTechniqueInput } from '../support/inputs';
+import { createTechniqueOwner } from '../support/media-api';
+import { readFixture } from '../support/media-files';
 import { setUpServer } from '../support/server-fixture';
 
 const server = await setUpServer();
@@ -68,6 +71,20 @@ test('a recovered check-in keeps to the daily limit', async () => {
   for (let count = 0; count < 5; count += 1) await user.post('/checkins', buildCheckInInput());
   const copy = buildCheckInInput();
   expect((await user.put(`/sync/checkins/${copy.id}`, copy)).body.code).toBe('daily_limit');
+});
+
+test("the scan for missing files does not hold the diary's lock", async () => {
+  const owner = await createTechniqueOwner(server);
+  await requireSuccess(owner.upload('audio', readFixture('audio.mp3')));
+  const { mediaStore } = server.services;
+  async function findFileAfterWrite(path) {
+    await requireSuccess(owner.patch('/profile', { weeklyGoal: 5 }));
+    return mediaStore.findFile(path);
+  }
+
+  const services = { ...server.services, mediaStore: { findFile: findFileAfterWrite } };
+
+  expect(await markMissingFiles(services)).toBe(0);
 });
 
 describe('cancelling an idempotency key', () => {
