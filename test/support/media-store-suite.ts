@@ -76,6 +76,14 @@ export function defineMediaStoreTests(store) {
     expect(await store.findFile(storedPath)).toBeUndefined();
   });
 
+  test('deleteDirectory deletes the files of that directory only', async () => {
+    const siblingPath = `${directory}-sibling/other.mp4`;
+    await saveContent(store, siblingPath, 'outside');
+    await store.deleteDirectory(directory);
+    expect(await listSortedPaths(store, directory)).toEqual([]);
+    expect(await readText(siblingPath)).toBe('outside');
+  });
+
   test('listPaths gives the files at any depth of that directory only', async () => {
     await saveContent(store, `${directory}/top.mp4`, 'inside');
     await saveContent(store, `${directory}-sibling/other.mp4`, 'outside');

@@ -1,5 +1,5 @@
-import { existsSync, readFileSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { dirname, join } from 'node:path';
 import { listFiles } from '../../../support/media-files';
 
 /** In order of creation, so a table comes after those that it references. */
@@ -45,6 +45,9 @@ export async function createSnapshot({ services: { pool, settings } }) {
 
   return async function restoreSnapshot() {
     await pool.query('call snapshot.restore()');
-    for (const { path, bytes } of files) if (!existsSync(path)) writeFileSync(path, bytes);
+    for (const { path, bytes } of files.filter((file) => !existsSync(file.path))) {
+      mkdirSync(dirname(path), { recursive: true });
+      writeFileSync(path, bytes);
+    }
   };
 }

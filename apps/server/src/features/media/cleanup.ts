@@ -22,9 +22,10 @@ export async function queueUserDirectoryDeletion(db: Database, userId: string): 
 }
 
 /** A `path` that ends with a slash names a directory. */
-async function deletePath(mediaStore: MediaStore, path: string): Promise<void> {
-  const filePaths = path.endsWith('/') ? mediaStore.listPaths(path.slice(0, -1)) : [path];
-  for await (const filePath of filePaths) await mediaStore.deleteFile(filePath);
+function deletePath(mediaStore: MediaStore, path: string): Promise<void> {
+  return path.endsWith('/')
+    ? mediaStore.deleteDirectory(path.slice(0, -1))
+    : mediaStore.deleteFile(path);
 }
 
 /** Deletes the files whose `media` rows are gone. A file that fails stays pending. */

@@ -61,6 +61,7 @@ export function createDiskStore(rootDirectory: string): MediaStore {
       return handle.createReadStream(range);
     },
     deleteFile: (path) => rm(resolvePath(path), { force: true }),
+    deleteDirectory: (directory) => rm(resolvePath(directory), { recursive: true, force: true }),
     listPaths,
   };
 }

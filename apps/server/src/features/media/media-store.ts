@@ -23,6 +23,8 @@ export interface MediaStore {
   openFile(path: string, range?: ByteRange): Promise<Readable>;
   /** Succeeds when there is no such file. */
   deleteFile(path: string): Promise<void>;
+  /** Deletes `directory` with everything under it, and succeeds when there is none. */
+  deleteDirectory(directory: string): Promise<void>;
   /** The paths of all files under `directory`, at any depth. */
   listPaths(directory: string): AsyncIterable<string>;
 }

@@ -59,6 +59,22 @@ export function createS3Store(settings: Settings): MediaStore {
     await sendRequest((client) => client.copyObject({ Bucket, Key, CopySource }));
   }
 
+  async function deleteFile(Key: string): Promise<void> {
+    await sendRequest((client) => client.deleteObject({ Bucket, Key }));
+  }
+
+  async function* listPaths(directory: string): AsyncIterable<string> {
+    const Prefix = `${directory}/`;
+    let ContinuationToken: string | undefined;
+    do {
+      const page = await sendRequest((client) =>
+        client.listObjectsV2({ Bucket, Prefix, ContinuationToken }),
+      );
+      for (const { Key } of page.Contents ?? []) yield Key as string;
+      ContinuationToken = page.NextContinuationToken;
+    } while (ContinuationToken);
+  }
+
   return {
     async saveFile(Key, sourceFile) {
       const handle = await open(sourceFile);
@@ -85,19 +101,10 @@ export function createS3Store(settings: Settings): MediaStore {
       const { Body } = await sendRequest((client) => client.getObject({ Bucket, Key, Range }));
       return Body as Readable;
     },
-    async deleteFile(Key) {
-      await sendRequest((client) => client.deleteObject({ Bucket, Key }));
+    deleteFile,
+    async deleteDirectory(directory) {
+      for await (const path of listPaths(directory)) await deleteFile(path);
     },
-    async *listPaths(directory) {
-      const Prefix = `${directory}/`;
-      let ContinuationToken: string | undefined;
-      do {
-        const page = await sendRequest((client) =>
-          client.listObjectsV2({ Bucket, Prefix, ContinuationToken }),
-        );
-        for (const { Key } of page.Contents ?? []) yield Key as string;
-        ContinuationToken = page.NextContinuationToken;
-      } while (ContinuationToken);
-    },
+    listPaths,
   };
 }
