@@ -1,6 +1,10 @@
 import { spawnSync } from 'node:child_process';
 import { once } from 'node:events';
+import { existsSync } from 'node:fs';
+import { mkdtemp, rm } from 'node:fs/promises';
 import { request as sendRequest } from 'node:http';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { createDatabase, getDatabaseUrl } from '../../dev/database';
 import { SERVER_BUNDLE_PATH } from '../../scripts/paths';
@@ -10,7 +14,12 @@ import { startServerProcess } from '../support/server-process';
 test('names every missing or invalid setting and exits', () => {
   const { status, stderr } = spawnSync(process.execPath, [SERVER_BUNDLE_PATH], {
     cwd: import.meta.dirname,
-    env: { JWT_SECRET: 'short', PORT: 'eighty' },
+    env: {
+      JWT_SECRET: 'short',
+      PORT: 'eighty',
+      PUBLIC_URL: 'https://example.com/diario',
+      TRUST_PROXY: '2',
+    },
     encoding: 'utf8',
   });
 
@@ -24,6 +33,7 @@ test('names every missing or invalid setting and exits', () => {
       'PUBLIC_URL',
       'MEDIA_DIR',
       'PORT',
+      'TRUST_PROXY',
     ]),
   );
 });
@@ -39,6 +49,17 @@ test('migrates an empty database before it listens', async () => {
   });
 
   expect(response.status).toBe(202);
+});
+
+test('creates MEDIA_DIR before it listens', async () => {
+  const parentDirectory = await mkdtemp(join(tmpdir(), 'diario-main-'));
+  onTestFinished(() => rm(parentDirectory, { recursive: true }));
+  const MEDIA_DIR = join(parentDirectory, 'new');
+
+  const server = await startServerProcess({ MEDIA_DIR });
+  onTestFinished(() => server.stop());
+
+  expect(existsSync(MEDIA_DIR)).toBe(true);
 });
 
 test.each(['SIGTERM', 'SIGINT'])('%s lets a request in progress finish', async (signal) => {

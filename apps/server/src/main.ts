@@ -1,3 +1,4 @@
+import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { FastifyInstance } from 'fastify';
 import { migrateDatabase } from './db/migrate';
@@ -23,6 +24,7 @@ async function shutDown(app: FastifyInstance): Promise<void> {
 async function runServer(): Promise<void> {
   loadEnvironmentFile();
   const settings = parseSettings(process.env);
+  await mkdir(settings.MEDIA_DIR, { recursive: true });
   const services = createServices(settings);
   await migrateDatabase(settings.DATABASE_URL);
 

@@ -1,3 +1,4 @@
+import { isIP } from 'node:net';
 import {
   array,
   boolean,
@@ -43,6 +44,15 @@ function defineS3Setting(schema: StringSchema<string>) {
   return schema.when('MEDIA_STORE', { is: 's3', otherwise: () => string().default('') });
 }
 
+function isOrigin(url: string): boolean {
+  return URL.canParse(url) && new URL(url).pathname === '/';
+}
+
+function isProxySetting(value: string): boolean {
+  if (['true', 'false', '1', '0'].includes(value)) return true;
+  return value.split(',').every((range) => isIP(range.trim().replace(/\/\d+$/, '')));
+}
+
 const settingsSchema = object({
   DATABASE_URL: defineUrlSetting('postgres', 'postgresql'),
   DATABASE_POOL_SIZE: defineIntegerSetting(10, 2, 1_000),
@@ -52,9 +62,9 @@ const settingsSchema = object({
   MAIL_FROM: defineRequiredSetting().matches(/@/, '${path} must contain an e-mail address'),
   CONTACT_EMAIL: string().email('${path} must be an e-mail address'),
   PUBLIC_URL: defineUrlSetting('http', 'https').test(
-    'url',
-    '${path} must be a valid URL',
-    (url) => !url || URL.canParse(url),
+    'origin',
+    '${path} must be a URL with no path',
+    (url) => !url || isOrigin(url),
   ),
   MEDIA_DIR: defineRequiredSetting(),
   MEDIA_STORE: string().oneOf(['disk', 's3'], '${path} must be one of ${values}').default('disk'),
@@ -83,7 +93,11 @@ const settingsSchema = object({
         '${path} must be a SHA-256 fingerprint with colons',
       ),
   ),
-  TRUST_PROXY: string(),
+  TRUST_PROXY: string().test(
+    'proxies',
+    '${path} must be true, false, or IP addresses or CIDR ranges separated by commas',
+    (value) => !value || isProxySetting(value),
+  ),
   LOG_LEVEL: string()
     .oneOf(['debug', 'info', 'warn', 'error', 'silent'], '${path} must be one of ${values}')
     .default('info'),
