@@ -1,3 +1,7 @@
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { ROOT_DIRECTORY } from '../../scripts/paths';
+
 const DIARY = 'packages/core/src/sync/diary.ts';
 const SYNCHRONIZER = 'packages/core/src/sync/synchronizer.ts';
 const TRANSACTION = 'apps/server/src/features/sync/diary-transaction.ts';
@@ -92,3 +96,15 @@ export const MUTANTS = [
     replacements: { 'Math.min(recordedMs, now.getTime())': 'recordedMs' },
   },
 ];
+
+export async function readMutatedSource({ name, path, replacements }) {
+  let source = await readFile(join(ROOT_DIRECTORY, path), 'utf8');
+  for (const [text, replacement] of Object.entries(replacements)) {
+    const parts = source.split(text);
+    if (parts.length !== 2) {
+      throw new Error(`Mutant ${name}: "${text}" occurs ${parts.length - 1} times in ${path}`);
+    }
+    source = parts.join(replacement);
+  }
+  return source;
+}

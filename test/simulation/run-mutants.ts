@@ -1,25 +1,13 @@
 import { spawnSync } from 'node:child_process';
-import { readFile, rm } from 'node:fs/promises';
+import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { build } from 'esbuild';
 import { ROOT_DIRECTORY, SERVER_DIRECTORY } from '../../scripts/paths';
-import { MUTANTS } from './mutants';
+import { MUTANTS, readMutatedSource } from './mutants';
 
 const MAX_HISTORY_COUNT = 1_000;
 // Here the bundle resolves the server's dependencies as the source does.
 const BUNDLE_PATH = join(SERVER_DIRECTORY, `dist/mutant-${process.pid}.js`);
-
-async function readMutatedSource({ name, path, replacements }) {
-  let source = await readFile(join(ROOT_DIRECTORY, path), 'utf8');
-  for (const [text, replacement] of Object.entries(replacements)) {
-    const parts = source.split(text);
-    if (parts.length !== 2) {
-      throw new Error(`Mutant ${name}: "${text}" occurs ${parts.length - 1} times in ${path}`);
-    }
-    source = parts.join(replacement);
-  }
-  return source;
-}
 
 async function buildMutant(mutant) {
   const contents = await readMutatedSource(mutant);
