@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 process.env.TZ = 'America/Sao_Paulo';
 
 /** Prefixes of the packages that are published as untranspiled source or as ES modules only. */
@@ -34,7 +36,7 @@ function defineProject(platform) {
 export default {
   projects: ['ios', 'android'].map(defineProject),
   testTimeout: 120_000,
-  maxWorkers: 2,
+  maxWorkers: Math.min(4, availableParallelism()),
   // SWR's deduplication and retry timers outlive an unmounted app.
   forceExit: true,
 };

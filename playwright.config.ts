@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { findChromium, PHONE_OPTIONS } from './test/support/browser';
 
@@ -5,7 +6,7 @@ export default defineConfig({
   testDir: 'test/browser',
   globalSetup: './test/support/template-database.ts',
   fullyParallel: true,
-  workers: 2,
+  workers: Math.min(4, availableParallelism()),
   timeout: 60_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

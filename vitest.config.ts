@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
@@ -6,6 +7,12 @@ export default defineConfig({
     exclude: ['test/screens/**', 'test/bundles/**', 'test/restore/**', 'test/system/**'],
     globalSetup: ['test/support/template-database.ts', 'test/support/server-bundle.ts'],
     env: { TZ: 'America/Sao_Paulo' },
+    // Importing the server again for each file would take longer than the tests do.
+    isolate: false,
+    restoreMocks: true,
+    unstubEnvs: true,
+    // More workers could exceed PostgreSQL's default limit of 100 connections.
+    maxWorkers: Math.min(6, availableParallelism()),
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

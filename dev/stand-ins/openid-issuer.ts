@@ -4,9 +4,13 @@ import { createServer, type IncomingMessage } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 import type { OpenIdProvider } from '@diario/server/features/accounts/openid-provider';
-import { OAuth2Issuer, OAuth2Service } from 'oauth2-mock-server';
+import { JWKStore, OAuth2Issuer, OAuth2Service, type JWK } from 'oauth2-mock-server';
 
 const CLIENT_ID = 'diario-development';
+
+export function generateSigningKey(): Promise<JWK> {
+  return new JWKStore().generate('RS256');
+}
 
 const AUTHORIZATION_PAGE = `<!doctype html>
 <html lang="pt-BR">
@@ -36,10 +40,10 @@ function buildAccountClaims(email: string) {
 }
 
 /** An OpenID issuer on loopback. It adds the implicit flow, which oauth2-mock-server lacks. */
-export async function startOpenIdIssuer() {
+export async function startOpenIdIssuer(signingKey?: JWK) {
   const issuer = new OAuth2Issuer();
   const service = new OAuth2Service(issuer);
-  await issuer.keys.generate('RS256');
+  await issuer.keys.add(signingKey ?? (await generateSigningKey()));
 
   function signIdToken(email: string, claimOverrides: object = {}): Promise<string> {
     const claims = {

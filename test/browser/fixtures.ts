@@ -1,9 +1,13 @@
 import { test as base, expect } from '@playwright/test';
 import { WEB_BUILD_DIRECTORY } from '../../scripts/paths';
 import { createAppContext } from '../support/browser';
+import { cloneTemplateDatabase, truncateTables } from '../support/template-database';
 import { startTestServer } from '../support/test-server';
 
 export { expect };
+
+// A worker runs one test at a time, so its tests can share a database.
+let workerDatabaseUrl;
 
 export const test = base.extend({
   /** Options of `startTestServer`, set with `test.use`. */
@@ -11,7 +15,13 @@ export const test = base.extend({
 
   /** The real server with an empty database, serving the production web build. */
   async server({ serverOptions }, use) {
-    const server = await startTestServer({ webDirectory: WEB_BUILD_DIRECTORY, ...serverOptions });
+    workerDatabaseUrl ??= await cloneTemplateDatabase();
+    await truncateTables(workerDatabaseUrl);
+    const server = await startTestServer({
+      environment: { DATABASE_URL: workerDatabaseUrl },
+      webDirectory: WEB_BUILD_DIRECTORY,
+      ...serverOptions,
+    });
     await use(server);
     await server.close();
   },

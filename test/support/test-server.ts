@@ -4,12 +4,15 @@ import { join } from 'node:path';
 import { createServer } from '@diario/server/server';
 import { createServices } from '@diario/server/services';
 import { parseSettings } from '@diario/server/settings';
-import { startOpenIdIssuer } from '../../dev/stand-ins/openid-issuer';
+import { generateSigningKey, startOpenIdIssuer } from '../../dev/stand-ins/openid-issuer';
 import { startSmtpServer } from '../../dev/stand-ins/smtp-server';
 import { createApiClient } from './api-client';
 import { cloneTemplateDatabase } from './template-database';
 import { createTestClock } from './test-clock';
 import { createTestUser } from './test-user';
+
+// Generating an RSA key takes longer than starting a server, so the issuers share one.
+const pendingSigningKey = generateSigningKey();
 
 /** The real server on a free port, with its own database, media directory and stand-ins. */
 export async function startTestServer({
@@ -19,7 +22,7 @@ export async function startTestServer({
 } = {}) {
   const mails = [];
   const smtpServer = await startSmtpServer((mail) => mails.push(mail));
-  const issuer = await startOpenIdIssuer();
+  const issuer = await startOpenIdIssuer(await pendingSigningKey);
   const mediaDirectory = await mkdtemp(join(tmpdir(), 'diario-media-'));
   const settings = parseSettings({
     DATABASE_URL: environment.DATABASE_URL ?? (await cloneTemplateDatabase()),

@@ -2,6 +2,7 @@ import { buildCheckIn } from '@diario/core/api/check-ins';
 import { addDays } from '@diario/core/rules/dates';
 import { runDiaryTransaction } from '@diario/server/features/sync/diary-transaction';
 import { expect, test } from 'vitest';
+import { requireSuccess } from '../support/api-client';
 import { buildPastCheckInInput, TODAY } from '../support/inputs';
 import { setUpServer } from '../support/server-fixture';
 import { openTestDevice } from '../support/test-device';
@@ -15,12 +16,14 @@ function buildDailyInputs(count) {
 test('pulls made during parallel writes miss none of them', async () => {
   const user = await server.createUser();
   const device = await openTestDevice(server, user);
-  await Promise.all(
-    buildDailyInputs(150).map(async (input) => {
-      await user.post('/checkins', input);
+  const inputs = buildDailyInputs(150);
+  const writers = Array.from({ length: 8 }, async () => {
+    while (inputs.length > 0) {
+      await requireSuccess(user.post('/checkins', inputs.pop()));
       await device.synchronize();
-    }),
-  );
+    }
+  });
+  await Promise.all(writers);
   expect(device.listRows('checkins')).toHaveLength(150);
 });
 
