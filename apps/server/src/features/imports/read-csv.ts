@@ -10,13 +10,12 @@ import {
   type SheetRow,
 } from '@diario/core/rules/import/table';
 import iconv from 'iconv-lite';
-import jschardet from 'jschardet';
+import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 import { createUnsupportedFileError } from './problems';
 import { appendRow } from './sheet-builder';
 
-const detectEncodings = ['UTF-8', 'windows-1252', 'UTF-16LE', 'UTF-16BE'];
-
+const ENCODINGS = ['UTF-8', 'windows-1252', 'UTF-16LE', 'UTF-16BE'];
 const DELIMITERS = [';', ',', '\t', '|'];
 const DELIMITER_DECLARATION = /^"?sep=([^"\n])/i;
 const CHUNK_LENGTH = 64 * 1024;
@@ -82,7 +81,10 @@ function parseRows(text: string, delimiter: string | undefined): Promise<SheetRo
 }
 
 export async function readCsv(bytes: Buffer): Promise<Sheet[]> {
-  const { encoding } = jschardet.detect(bytes, { detectEncodings });
+  const { encoding } = chardet.detect(bytes, {
+    includeEncodings: ENCODINGS,
+    maxBytes: bytes.length,
+  });
   if (!encoding) throw createUnsupportedFileError();
   const text = iconv.decode(bytes, encoding);
   const delimiter = DELIMITER_DECLARATION.exec(text)?.[1] ?? detectDelimiter(text);
