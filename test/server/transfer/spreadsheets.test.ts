@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 import writeExcelFile from 'write-excel-file/node';
 import { requireSuccess } from '../../support/api-client';
 import { setUpServer } from '../../support/server-fixture';
-import { packZip, sendImport, unpackZip } from '../../support/transfer';
+import { packZip, pullRows, sendImport, unpackZip } from '../../support/transfer';
 
 const server = await setUpServer();
 const user = await server.createUser();
@@ -90,6 +90,18 @@ describe('CSV', () => {
     expect(checkins.filter((checkIn) => checkIn.note === note)).toHaveLength(2_000);
   });
 
+  test('a Windows-1252 file is decoded when its first accent follows 300 kB of ASCII', async () => {
+    const rows = Array.from(
+      { length: 300 },
+      (_, index) => `${40_000 + index};${'a'.repeat(1_000)}`,
+    );
+    const text = ['Data;Obs', ...rows, '06/01/2026;Pressão'].join('\r\n');
+
+    const checkIns = await previewRows(iconv.encode(text, 'windows-1252'));
+
+    expect(checkIns.at(-1)).toEqual(['2026-01-06', 'Judô', 60, 'Pressão']);
+  });
+
   test('a column "Time" of times of day is not the duration', async () => {
     expect(await previewRows('Date,Time\n2026-01-06,07:00')).toEqual([
       ['2026-01-06', 'Judô', 60, null],
@@ -114,6 +126,68 @@ describe('CSV', () => {
     const query = { disciplineColumn: -1, noteColumn: 3, dateOrder: 'monthFirst' };
 
     expect(await previewRows(file, query)).toEqual([['2026-01-02', 'Judô', 60, 'Dia bom']]);
+  });
+});
+
+describe('a sheet kept by hand', () => {
+  test.each(['19:00-20:30', '19h – 20h30', 'das 19h às 20h30'])(
+    'the time range %s gives the duration',
+    async (cell) => {
+      expect(await previewRows(`Data;Horário\n06/01/2026;${cell}`)).toEqual([
+        ['2026-01-06', 'Judô', 90, null],
+      ]);
+    },
+  );
+
+  test.each([
+    ['Treinei', '1', '0'],
+    ['Treino', 'Sim', 'Não'],
+    ['Aula', 'x', ''],
+    ['Foi ao treino?', 'TRUE', 'FALSE'],
+    ['Modalidade', 'Judô', 'Descanso'],
+  ])('under "%s", "%s" is a check-in and "%s" is a day off', async (title, trained, rested) => {
+    const file = `Data;${title}\n06/01/2026;${trained}\n07/01/2026;${rested}`;
+
+    expect(await previewRows(file)).toEqual([['2026-01-06', 'Judô', 60, null]]);
+  });
+
+  test.each([
+    ['Treino', 'ok', 'pesado'],
+    ['Aula', '1', '2'],
+    ['Sparring', 'Sim', 'Não'],
+  ])('under "%s", both "%s" and "%s" are check-ins', async (title, first, second) => {
+    const file = `Data;${title}\n06/01/2026;${first}\n07/01/2026;${second}`;
+
+    expect(await previewRows(file)).toHaveLength(2);
+  });
+
+  test.each([
+    ['Data;Modalidade\n06/01/2026;No-Gi', 'nogi'],
+    ['Data;Modalidade\n06/01/2026;Jiu-Jitsu (com kimono)', 'gi'],
+    ['Data;Tipo\n06/01/2026;Gi', 'gi'],
+    ['Data;Modalidade;Tipo\n06/01/2026;BJJ;Sem kimono', 'nogi'],
+  ])('%j is Jiu-Jitsu with the attire %s', async (file, attire) => {
+    const owner = await server.createUser();
+
+    await requireSuccess(sendImport(server.url, owner, file));
+
+    expect((await pullRows(owner)).checkins).toMatchObject([{ discipline: 'Jiu-Jitsu', attire }]);
+  });
+
+  test('month and year headings are skipped', async () => {
+    const file = 'Data;Obs\n2025\nDezembro\n16/12/2025;\nJaneiro de 2026\n06/01/2026;';
+
+    expect(await previewRows(file)).toHaveLength(2);
+  });
+
+  test.each([
+    ['two text columns are joined', 'Técnicas;Obs', 'Kimura;Cansado', {}, 'Kimura\nCansado'],
+    ['a rating is left out', 'Nota;Descrição', '8;Quedas', {}, 'Quedas'],
+    ['a removed column stays out', 'Obs', 'Cansado', { noteColumn: -1 }, null],
+  ])('in the note, %s', async (_name, titles, cells, query, expectedNote) => {
+    const { checkins } = await previewFile(`Data;${titles}\n06/01/2026;${cells}`, query);
+
+    expect(checkins[0].note).toBe(expectedNote);
   });
 });
 

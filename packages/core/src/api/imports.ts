@@ -23,6 +23,7 @@ export const COLUMN_FIELDS = [
   'endTimeColumn',
   'attireColumn',
   'noteColumn',
+  'extraNoteColumn',
 ] as const;
 
 export type ColumnField = (typeof COLUMN_FIELDS)[number];
@@ -132,6 +133,7 @@ const importSchema = object({
   endTimeColumn: columnField,
   attireColumn: columnField,
   noteColumn: columnField,
+  extraNoteColumn: columnField,
   dateOrder: defineEnum<DateOrder>(['dayFirst', 'monthFirst']),
   durationUnit: defineEnum<DurationUnit>(['minutes', 'hours', 'seconds']),
   isUtc: booleanField,

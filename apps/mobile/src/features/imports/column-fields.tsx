@@ -22,6 +22,7 @@ const FIELD_LABELS: Record<ColumnField, string> = {
   endTimeColumn: 'Fim',
   attireColumn: 'Kimono',
   noteColumn: 'Anotação',
+  extraNoteColumn: 'Juntar à anotação',
 };
 
 const DATE_ORDERS: Option<DateOrder>[] = [

@@ -3,7 +3,7 @@ import { MAX_DURATION_MIN, MIN_DURATION_MIN } from '../limits';
 import { AMBIGUOUS_TIME_TITLE, normalizeTitle, TITLE_PATTERNS } from './column-titles';
 import { isDateCell } from './date-cells';
 import { findDurationMin } from './duration-cells';
-import { findAttire, findKnownDiscipline } from './name-cells';
+import { findAttire, findKnownDiscipline, isAttireName } from './name-cells';
 import { listColumnIndexes, sampleCells, type Table } from './table';
 import { findTimeOfDay } from './time-cells';
 
@@ -35,10 +35,15 @@ function hasClassTimes(column: Column): boolean {
 /** Under an unknown title, a bare number may be a weight or a count of rounds. */
 function hasDurations(column: Column): boolean {
   return hasMajority(column, (cell) => {
-    const minutes = findDurationMin(cell, { unit: 'minutes', hasMinuteClocks: false }) ?? 0;
+    const minutes = findDurationMin(cell, { unit: 'minutes' }) ?? 0;
     const isInRange = minutes >= MIN_DURATION_MIN && minutes <= MAX_DURATION_MIN;
     return isInRange && (!column.title || /h|min/i.test(cell));
   });
+}
+
+/** A column "Nota" may hold ratings instead of notes. */
+function mayHoldNotes(column: Column): boolean {
+  return !hasMajority(column, (cell) => /^[\d.,]+$/.test(cell));
 }
 
 /** `titled` has the free columns whose title names the field, best first; `free` has all of them. */
@@ -57,14 +62,21 @@ const COLUMN_FINDERS: Record<ColumnField, ColumnFinder> = {
     free.find((column) => hasDurations(column) && !hasClassTimes(column)),
   startTimeColumn: (titled) => titled.find(hasClassTimes),
   endTimeColumn: (titled) => titled.find(hasClassTimes),
-  attireColumn: (titled) => titled.find((column) => hasMajority(column, findAttire)),
+  attireColumn: (titled, free) =>
+    titled.find((column) => hasMajority(column, findAttire)) ??
+    free.find((column) => hasMajority(column, isAttireName)),
   noteColumn: (titled, free) =>
+    titled.find(mayHoldNotes) ??
     titled[0] ??
     free.find((column) => !column.title && hasMajority(column, (cell) => /\D \D/.test(cell))),
+  extraNoteColumn: (titled) => titled.find(mayHoldNotes),
 };
 
 /** Completes `corrections` by the columns' titles and contents. No column is proposed twice. */
 export function proposeColumns(table: Table, corrections: Partial<ColumnMapping>): ColumnMapping {
+  // A column that the user took out of the note must not return as its second part.
+  const chosen = { ...corrections };
+  if (chosen.noteColumn !== undefined) chosen.extraNoteColumn ??= NO_COLUMN;
   // Cells past the header usually come from an unquoted delimiter, and form no column.
   const indexes = listColumnIndexes(table).slice(0, table.titles.length || undefined);
   const columns = indexes.map((index) => ({
@@ -72,14 +84,14 @@ export function proposeColumns(table: Table, corrections: Partial<ColumnMapping>
     title: normalizeTitle(table.titles[index] ?? ''),
     sample: sampleCells(table, index),
   }));
-  const usedIndexes = new Set(COLUMN_FIELDS.map((field) => corrections[field]));
+  const usedIndexes = new Set(COLUMN_FIELDS.map((field) => chosen[field]));
 
   const entries = COLUMN_FIELDS.map((field) => {
     const free = columns.filter(({ index }) => !usedIndexes.has(index));
     const titled = TITLE_PATTERNS[field].flatMap((pattern) =>
       free.filter(({ title }) => pattern.test(title)),
     );
-    const index = corrections[field] ?? COLUMN_FINDERS[field](titled, free)?.index ?? NO_COLUMN;
+    const index = chosen[field] ?? COLUMN_FINDERS[field](titled, free)?.index ?? NO_COLUMN;
     usedIndexes.add(index);
     return [field, index];
   });

@@ -4,6 +4,13 @@ import { normalizeCell } from './cell-text';
 /** Titles that name a duration in some files and a time of day in others. */
 export const AMBIGUOUS_TIME_TITLE = /^(time|horas?|hours?)$/;
 
+const NOTE_TITLES = [
+  /^(observac(ao|oes)|obs|anotac(ao|oes))\b/,
+  /^(notas?|notes?|comentarios?|comments?)\b/,
+  /\b(descricao|description|notes?|resumo|detalhes|details|conteudo|memo)\b/,
+  /^(titulo|title|(tecnicas?|posic(ao|oes))( do dia)?|techniques?)$/,
+];
+
 /** Patterns of normalized titles, best match first. */
 export const TITLE_PATTERNS: Record<ColumnField, RegExp[]> = {
   dateColumn: [
@@ -28,12 +35,8 @@ export const TITLE_PATTERNS: Record<ColumnField, RegExp[]> = {
   startTimeColumn: [/\b(inicio|start|entrada)\b/, /^(horario|hora)\b/, AMBIGUOUS_TIME_TITLE],
   endTimeColumn: [/\b(fim|termino|end|saida)\b/],
   attireColumn: [/^(kimono|quimono|gi|gi no gi|traje|attire)$/],
-  noteColumn: [
-    /^(observac(ao|oes)|obs|anotac(ao|oes))\b/,
-    /^(notas?|notes?|comentarios?|comments?)\b/,
-    /\b(descricao|description|notes?|resumo|detalhes|details|conteudo|memo)\b/,
-    /^(titulo|title|tecnicas?|techniques?)$/,
-  ],
+  noteColumn: NOTE_TITLES,
+  extraNoteColumn: NOTE_TITLES,
 };
 
 /** "Duração (min)" and "duracaoMin" both become "duracao min". */

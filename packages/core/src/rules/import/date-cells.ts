@@ -92,6 +92,13 @@ export function isDateCell(cell: string): boolean {
   return Boolean(dayFirst ?? monthFirst);
 }
 
+/** True for "Janeiro", "Março de 2026" and "2026". */
+export function isMonthOrYear(cell: string): boolean {
+  const tokens = splitTokens(normalizeCell(cell));
+  const patterns = [...MONTH_PATTERNS, /^(19|20)\d\d$/];
+  return tokens.length > 0 && tokens.every((token) => patterns.some((name) => name.test(token)));
+}
+
 /** The day comes first, unless more cells are valid only with the month first. */
 export function detectDateOrder(cells: readonly DateCell[]): DateOrder {
   const countValid = (order: DateOrder) => cells.filter((cell) => cell[order]).length;

@@ -8,7 +8,9 @@ export interface DurationFormat {
   /** The unit of bare numbers. */
   unit: DurationUnit;
   /** The column has a value such as "45:00", which can only be minutes and seconds. */
-  hasMinuteClocks: boolean;
+  hasMinuteClocks?: boolean;
+  /** Every fraction in the column is ,15, ,30 or ,45, so in hours it counts minutes. */
+  hasDecimalClocks?: boolean;
 }
 
 const MINUTES_PER_UNIT: Record<DurationUnit, number> = { hours: 60, minutes: 1, seconds: 1 / 60 };
@@ -24,6 +26,8 @@ const TITLE_UNITS: [DurationUnit, RegExp][] = [
 const NUMBER = String.raw`(\d+(?:\.\d+)?)`;
 const BARE_NUMBER = new RegExp(`^${NUMBER}$`);
 const GROUPED_NUMBER = /^\d{1,2}\.\d{3}(\.\d+)?$/;
+/** A spreadsheet stores 1,30 as 1.3. */
+const DECIMAL_CLOCK = /^\d+(\.(0+|15|30?|45))?$/;
 const CLOCK = /^(\d+):([0-5]\d)(?::([0-5]\d(?:\.\d+)?))?(h|hs|hrs?)?$/;
 const NUMBERS_WITH_UNITS = new RegExp(
   `^(?:pt)?(?:${NUMBER}(?:h|hs|hrs?|horas?|hours?)(?:e|and)?)?` +
@@ -61,7 +65,13 @@ export function detectDurationFormat(
   return {
     unit: detectUnit(normalizedTitle, texts),
     hasMinuteClocks: texts.some((text) => /^(2[4-9]|[3-9]\d):\d\d$/.test(text)),
+    hasDecimalClocks: texts.every((text) => !BARE_NUMBER.test(text) || DECIMAL_CLOCK.test(text)),
   };
+}
+
+function convertNumber(value: number, { unit, hasDecimalClocks }: DurationFormat): number {
+  if (unit === 'hours' && hasDecimalClocks) return Math.trunc(value) * 60 + (value % 1) * 100;
+  return value * MINUTES_PER_UNIT[unit];
 }
 
 function convertClock(match: RegExpExecArray, { hasMinuteClocks }: DurationFormat): number {
@@ -80,7 +90,7 @@ export function findDurationMin(cell: string, format: DurationFormat): number | 
     if (format.unit === 'seconds') return minutesIfSeconds;
     if (minutesIfSeconds <= MAX_DURATION_MIN) return undefined;
   }
-  if (BARE_NUMBER.test(text)) return Number(text) * MINUTES_PER_UNIT[format.unit];
+  if (BARE_NUMBER.test(text)) return convertNumber(Number(text), format);
   const clock = CLOCK.exec(text);
   if (clock) return convertClock(clock, format);
   const parts = text ? NUMBERS_WITH_UNITS.exec(text) : null;

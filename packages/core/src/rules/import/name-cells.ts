@@ -3,8 +3,13 @@ import { findPresetDiscipline, type PresetDiscipline } from '../disciplines';
 import { normalizeForSearch } from '../search';
 import { normalizeCell } from './cell-text';
 
+const JIU_JITSU = '(bjj|jj|jiu|(brazilian)?jiujitsu(brasileiro)?)';
+const GI = '(gi|(com)?(k|qu)imono)';
+const NO_GI = '(nogi|sem(k|qu)imono)';
+
 const DISCIPLINE_ALIASES: [PresetDiscipline, RegExp][] = [
-  ['Jiu-Jitsu', /^(bjj|jj|jiu|jiujitsubrasileiro|brazilianjiujitsu)$/],
+  ['Jiu-Jitsu', new RegExp(`^${JIU_JITSU}$`)],
+  ['Jiu-Jitsu', new RegExp(`^${JIU_JITSU}?(${GI}|${NO_GI})$`)],
   ['Muay Thai', /^(muay|thai|muaitai|muaytai|thaiboxing|boxetailandes)$/],
   ['Karatê', /^carate$/],
   ['Boxe', /^boxing$/],
@@ -13,12 +18,12 @@ const DISCIPLINE_ALIASES: [PresetDiscipline, RegExp][] = [
 ];
 
 const ATTIRE_NAMES: [Attire, RegExp][] = [
-  ['gi', /^(gi|(com)?(k|qu)imono|com|sim|yes)$/],
-  ['nogi', /^(nogi|sem((k|qu)imono)?|nao|no)$/],
+  ['gi', new RegExp(`^(${JIU_JITSU}?${GI}|com|sim|yes)$`)],
+  ['nogi', new RegExp(`^(${JIU_JITSU}?${NO_GI}|sem|nao|no)$`)],
 ];
 
 function matchName<Value>(patterns: [Value, RegExp][], cell: string): Value | undefined {
-  const key = normalizeForSearch(normalizeCell(cell));
+  const key = normalizeForSearch(normalizeCell(cell)).replace(/[()]/g, '');
   return patterns.find(([, pattern]) => pattern.test(key))?.[0];
 }
 
@@ -28,6 +33,11 @@ export function findKnownDiscipline(cell: string): PresetDiscipline | undefined 
 
 export function findAttire(cell: string): Attire | undefined {
   return matchName(ATTIRE_NAMES, cell);
+}
+
+/** True for "No-Gi" and "Com kimono", and false for a bare "Sim", which needs its column's title. */
+export function isAttireName(cell: string): boolean {
+  return Boolean(findAttire(cell) && findKnownDiscipline(cell));
 }
 
 /** The returned function spells a name as in `ownNames`, else as a preset, else as first seen. */

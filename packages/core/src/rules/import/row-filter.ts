@@ -1,15 +1,19 @@
 import { NO_COLUMN, type SheetColumn, type SheetSettings } from '../../api/imports';
 import { MAX_VALUE_LENGTH, normalizeCell } from './cell-text';
-import { normalizeTitle } from './column-titles';
+import { countKnownTitles, normalizeTitle } from './column-titles';
 import { MAX_FILTER_VALUE_COUNT } from './limits';
 import { getCell, type SheetRow, type Table } from './table';
 
 type RowFilter = Pick<SheetSettings, 'filterColumn' | 'filterValues'>;
 
 const ATTENDANCE_TITLE =
-  /^(value|valor|status|treinei|treinou|fui|presenca|presente|feito|concluido|done|completed|attended|trained)$/;
+  /^(value|valor|status|(treinei|treinou)( hoje)?|fui|(fui|foi) (ao treino|a aula|treinar)|presenca|presente|feito|concluido|done|completed|attended|trained)$/;
+/** Under these titles, people write either a tick or what they trained. */
+const ACTIVITY_TITLE = /^(treino|aula|training|class|workout)$/;
 const AFFIRMATIVE_VALUE =
   /^(s|sim|y|yes|yes_manual|x|ok|true|verdadeiro|p|presente|fui|feito|concluido|done|completed|[✓✔✅]\ufe0f?)$/;
+const NEGATIVE_VALUE = /^(n|nao|no|false|falso|0|-|)$/;
+const REST_VALUE = /^(descanso|folga|faltei|nao treinei|rest( day)?)$/;
 
 function countValues({ rows }: Table, columnIndex: number): SheetColumn['values'] {
   const counts = new Map<string, number>();
@@ -32,16 +36,24 @@ export function describeColumn(table: Table, columnIndex: number): SheetColumn {
   };
 }
 
-function listAffirmativeValues(column: SheetColumn | undefined): string[] {
-  return (column?.values ?? [])
-    .map(({ value }) => value)
-    .filter((value) => AFFIRMATIVE_VALUE.test(normalizeCell(value)));
-}
+/** The values of `column` that mark a day of training. Empty unless it tells those days apart. */
+function listTrainedValues(column: SheetColumn): string[] {
+  const title = normalizeTitle(column.title);
+  const values = (column.values ?? []).map(({ value }) => value);
+  const listMatches = (...patterns: RegExp[]) =>
+    values.filter((value) => patterns.some((pattern) => pattern.test(normalizeCell(value))));
 
-function isAttendanceColumn(column: SheetColumn): boolean {
-  return (
-    ATTENDANCE_TITLE.test(normalizeTitle(column.title)) && listAffirmativeValues(column).length > 0
-  );
+  const isAttendance = ATTENDANCE_TITLE.test(title);
+  const isActivity =
+    ACTIVITY_TITLE.test(title) || countKnownTitles([title], ['disciplineColumn']) > 0;
+  if (!isAttendance && !isActivity) return [];
+
+  const trueValues = listMatches(AFFIRMATIVE_VALUE, /^1$/);
+  const isBoolean = trueValues.length + listMatches(NEGATIVE_VALUE).length === values.length;
+  if (isBoolean) return trueValues;
+  if (isAttendance) return listMatches(AFFIRMATIVE_VALUE);
+  const restValues = listMatches(REST_VALUE);
+  return restValues.length > 0 ? values.filter((value) => !restValues.includes(value)) : [];
 }
 
 /** A sheet with a row for every day must not turn the days off into check-ins. */
@@ -51,8 +63,9 @@ export function proposeFilter(
 ): RowFilter {
   const { filterColumn, filterValues = [] } = corrections;
   if (filterColumn !== undefined) return { filterColumn, filterValues };
-  const index = columns.findIndex(isAttendanceColumn);
-  return { filterColumn: index, filterValues: listAffirmativeValues(columns[index]) };
+  const valuesByColumn = columns.map(listTrainedValues);
+  const index = valuesByColumn.findIndex((values) => values.length > 0);
+  return { filterColumn: index, filterValues: valuesByColumn[index] ?? [] };
 }
 
 export function matchesFilter(row: SheetRow, { filterColumn, filterValues }: RowFilter): boolean {

@@ -9,7 +9,7 @@ import { resolveDate, type DateCell } from './date-cells';
 import { findDurationMin, validateDuration, type DurationFormat } from './duration-cells';
 import { findAttire } from './name-cells';
 import { getCell, type SheetRow } from './table';
-import { findTimeOfDay, type TimeOfDay } from './time-cells';
+import { findTimeOfDay, findTimeRange, type TimeOfDay } from './time-cells';
 
 const MINUTES_PER_DAY = 24 * 60;
 
@@ -59,12 +59,26 @@ function readDuration(row: SheetRow, format: RowFormat, startTime?: TimeOfDay): 
   if (!isBlankCell(cell))
     return validateDuration(findDurationMin(cell, format.durationFormat), cell);
 
+  const startCell = getCell(row, format.settings.startTimeColumn);
   const endCell = getCell(row, format.settings.endTimeColumn);
-  const endTime = findTimeOfDay(endCell);
+  const endTime = findTimeOfDay(endCell) ?? findTimeRange(startCell)?.end;
   if (!startTime || !endTime) return DEFAULT_DURATION_MIN;
   const elapsedMin =
     (endTime.minuteOfDay - startTime.minuteOfDay + MINUTES_PER_DAY) % MINUTES_PER_DAY;
-  return validateDuration(elapsedMin, `até ${endCell}`);
+  return validateDuration(elapsedMin, endCell ? `até ${endCell}` : startCell);
+}
+
+function readNote(row: SheetRow, { noteColumn, extraNoteColumn }: SheetSettings): string | null {
+  const cells = row.cells.filter(
+    (cell, index) => cell && (index === noteColumn || index === extraNoteColumn),
+  );
+  return validateText('A anotação', cells.join('\n'), MAX_LENGTH.checkInNote) || null;
+}
+
+function readAttire(row: SheetRow, { attireColumn, disciplineColumn }: SheetSettings) {
+  return (
+    findAttire(getCell(row, attireColumn)) ?? findAttire(getCell(row, disciplineColumn)) ?? null
+  );
 }
 
 /** Throws a `UserFacingError` for the first cell that cannot be read. */
@@ -75,13 +89,12 @@ export function readRowValues(row: SheetRow, dateCell: DateCell, format: RowForm
   const startTime =
     findTimeOfDay(getCell(row, settings.startTimeColumn)) ??
     (format.hasDateTimes ? dateCell.time : undefined);
-  const note = getCell(row, settings.noteColumn);
   return {
     localDate,
     startTime,
     discipline: readDiscipline(row, format),
     durationMin: readDuration(row, format, startTime),
-    note: validateText('A anotação', note, MAX_LENGTH.checkInNote) || null,
-    attire: findAttire(getCell(row, settings.attireColumn)) ?? null,
+    note: readNote(row, settings),
+    attire: readAttire(row, settings),
   };
 }

@@ -3,7 +3,7 @@ import type { ImportProblem } from '../../api/imports';
 import { groupBy } from '../totals';
 import { isBlankCell, quoteCell } from './cell-text';
 import { countKnownTitles, normalizeTitle } from './column-titles';
-import { isDateCell } from './date-cells';
+import { isDateCell, isMonthOrYear } from './date-cells';
 import { validateRowCount } from './limits';
 
 export const HEADER_SEARCH_ROW_COUNT = 50;
@@ -60,8 +60,17 @@ function isTotalRow({ cells }: SheetRow): boolean {
   return /^((sub)?tota(l|is)|soma)\b/i.test(cells.find(Boolean) ?? '') && !hasDateCell(cells);
 }
 
+function isPeriodHeading({ cells }: SheetRow): boolean {
+  return cells.filter(Boolean).every(isMonthOrYear);
+}
+
 function isRepeatedHeader({ cells }: SheetRow, titles: readonly string[]): boolean {
   return cells.length === titles.length && cells.every((cell, index) => cell === titles[index]);
+}
+
+function isDataRow(row: SheetRow, titles: readonly string[]): boolean {
+  const isBlank = row.cells.every(isBlankCell);
+  return !(isBlank || isRepeatedHeader(row, titles) || isTotalRow(row) || isPeriodHeading(row));
 }
 
 /** Finds the header and the data rows. Undefined for a sheet with no dates or no data. */
@@ -76,11 +85,7 @@ export function findTable({ name, rows }: Sheet): SheetTable | undefined {
   const problems = topRows
     .filter(({ cells }, index) => index < headerIndex && isDateCell(cells.find(Boolean) ?? ''))
     .map(({ line, section }) => ({ line, section, message }));
-  const dataRows = rows
-    .slice(headerIndex + 1)
-    .filter(
-      (row) => !isRepeatedHeader(row, titles) && !isTotalRow(row) && !row.cells.every(isBlankCell),
-    );
+  const dataRows = rows.slice(headerIndex + 1).filter((row) => isDataRow(row, titles));
   return dataRows.length > 0 ? { name, titles, rows: dataRows, problems } : undefined;
 }
 

@@ -9,6 +9,7 @@ export interface TimeOfDay {
 const CLOCK = String.raw`(\d{1,2})(?:[:h](\d\d)(?::\d\d(?:[.,]\d+)?| ?h|min)?|h(?:r?s)?|(?= ?[ap]\.?m))`;
 const MERIDIEM = String.raw`(?: ?([ap])\.?m\.?)?`;
 const OFFSET = String.raw` ?(z|utc|gmt)?(?:([+-])(\d\d?):?(\d\d)?)?`;
+const RANGE_SEPARATOR = / ?- ?| (?:as?|ate|to) /;
 const TRAILING_TIME = new RegExp(`(?:^|[ t])${CLOCK}${MERIDIEM}${OFFSET}$`);
 
 /** Splits normalized `text` into its trailing time of day, if it has one, and what comes before. */
@@ -29,7 +30,17 @@ export function splitTrailingTime(text: string): { prefix: string; time?: TimeOf
   return { prefix: text.slice(0, match.index), time };
 }
 
-/** Reads "19:30", "19h30", "7:30 PM" and the time of a date-time. */
+/** Reads "19:00-20:30" and "das 19h às 21h". */
+export function findTimeRange(cell: string): { start: TimeOfDay; end: TimeOfDay } | undefined {
+  const parts = normalizeCell(cell)
+    .replace(/^das? /, '')
+    .split(RANGE_SEPARATOR);
+  if (parts.length !== 2) return;
+  const [start, end] = parts.map(splitTrailingTime).map(({ prefix, time }) => !prefix && time);
+  return start && end ? { start, end } : undefined;
+}
+
+/** Reads "19:30", "19h30", "7:30 PM", the start of a range and the time of a date-time. */
 export function findTimeOfDay(cell: string): TimeOfDay | undefined {
-  return splitTrailingTime(normalizeCell(cell)).time;
+  return findTimeRange(cell)?.start ?? splitTrailingTime(normalizeCell(cell)).time;
 }
