@@ -1,10 +1,11 @@
 import X from 'lucide-react-native/icons/x';
-import { ScrollView, View } from 'react-native';
+import { Suspense } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../ui/icon-button';
 import { OverlayModal } from '../../ui/overlay-modal';
 import { createThemedStyles, spacing } from '../../ui/theme';
-import { SlideImage } from './slide-parts';
+import { ZoomablePhoto } from './lazy-zoomable-photo';
 
 interface PhotoViewerProps {
   uri: string;
@@ -17,13 +18,11 @@ export function PhotoViewer({ uri, name, onClose }: PhotoViewerProps) {
   const { top, right } = useSafeAreaInsets();
   return (
     <OverlayModal label={name} visible onClose={onClose}>
-      <ScrollView
-        maximumZoomScale={4}
-        style={styles.backdrop}
-        contentContainerStyle={styles.content}
-      >
-        <SlideImage uri={uri} label={name} />
-      </ScrollView>
+      <View style={styles.backdrop}>
+        <Suspense>
+          <ZoomablePhoto uri={uri} label={name} />
+        </Suspense>
+      </View>
       <View style={[styles.closeButton, { top, right }]}>
         <IconButton label="Fechar" icon={X} variant="media" onPress={onClose} />
       </View>
@@ -32,7 +31,6 @@ export function PhotoViewer({ uri, name, onClose }: PhotoViewerProps) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  backdrop: { backgroundColor: colors.media },
-  content: { flexGrow: 1 },
+  backdrop: { flex: 1, backgroundColor: colors.media },
   closeButton: { position: 'absolute', margin: spacing.md },
 }));

@@ -1,5 +1,5 @@
 import type { MediaItem } from '@diario/core/sync/media/media-items';
-import { Image } from 'expo-image';
+import { Image, type ImageProps } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useIsOffline } from '../../data/use-is-offline';
@@ -25,10 +25,16 @@ export function SlidePoster({ item }: { item: MediaItem }) {
   return uri ? <SlideImage uri={uri} label="" /> : null;
 }
 
+interface SlideImageProps extends Pick<ImageProps, 'onLoad' | 'allowDownscaling'> {
+  uri: string;
+  label: string;
+}
+
 /** Skips the disk cache, which would keep a copy of the image after sign-out. */
-export function SlideImage({ uri, label }: { uri: string; label: string }) {
+export function SlideImage({ uri, label, ...imageProps }: SlideImageProps) {
   return (
     <Image
+      {...imageProps}
       source={{ uri }}
       accessibilityLabel={label}
       contentFit="contain"
