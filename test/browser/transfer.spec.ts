@@ -68,6 +68,8 @@ test("another app's file is filtered, and its columns corrected", async ({ serve
     'Date,Activity Type,Elapsed Time\n2026-01-06,Workout,5400\n2026-01-07,Run,1800',
   );
 
+  await expect(page.getByText('Workout: 1 · Run: 1')).toBeVisible();
+
   await clickButton(page, /^Filtro/);
   await clickButton(page, 'Coluna');
   await page.getByRole('radio', { name: 'Activity Type' }).click();

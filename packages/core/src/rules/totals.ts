@@ -14,7 +14,7 @@ export interface GroupTotals extends Totals {
 /** From this duration on, a total omits its minutes. */
 const WHOLE_HOURS_THRESHOLD_MIN = 10 * 60;
 
-export function sumCheckIns(checkIns: readonly CheckIn[]): Totals {
+export function sumCheckIns(checkIns: readonly Pick<CheckIn, 'durationMin'>[]): Totals {
   const durationMin = checkIns.reduce((sum, checkIn) => sum + checkIn.durationMin, 0);
   return { classCount: checkIns.length, durationMin };
 }
@@ -39,7 +39,9 @@ export function sumByYear(checkIns: readonly CheckIn[]): GroupTotals[] {
 }
 
 /** Most classes first. Spellings of one discipline count together, under the first. */
-export function sumByDiscipline(checkIns: readonly CheckIn[]): GroupTotals[] {
+export function sumByDiscipline(
+  checkIns: readonly Pick<CheckIn, 'discipline' | 'durationMin'>[],
+): GroupTotals[] {
   const bySpelling = groupBy(checkIns, ({ discipline }) => discipline);
   return [...groupBy(bySpelling, ([spelling]) => normalizeForSearch(spelling)).values()]
     .map((groups) => ({ name: groups[0][0], ...sumCheckIns(groups.flatMap(([, group]) => group)) }))

@@ -1,6 +1,8 @@
 import type { ArchiveAdditions, ImportReport } from '@diario/core/api/imports';
-import { formatCount, formatDate } from '@diario/core/rules/format';
-import { formatTotalDuration } from '@diario/core/rules/totals';
+import { formatCount, formatDate, formatNumber } from '@diario/core/rules/format';
+import { formatTotalDuration, sumByDiscipline, sumCheckIns } from '@diario/core/rules/totals';
+
+const MAX_LISTED_DISCIPLINES = 6;
 
 /** "120 treinos · 8 técnicas", without the counts that are zero. */
 export function formatCounts(
@@ -24,7 +26,19 @@ export function formatPeriod({ checkins }: ImportReport): string {
   const dates = checkins.map((checkIn) => checkIn.localDate).sort();
   const [from, to] = [dates[0], dates.at(-1)];
   if (!from || !to) return '';
-  const durationMin = checkins.reduce((sum, checkIn) => sum + checkIn.durationMin, 0);
+  const { durationMin } = sumCheckIns(checkins);
   const period = from === to ? formatDate(from) : `de ${formatDate(from)} a ${formatDate(to)}`;
   return `${formatTotalDuration(durationMin)} · ${period}`;
+}
+
+/** "Jiu-Jitsu: 120 · Corrida: 8", which exposes rows that a filter should leave out. */
+export function formatDisciplineCounts({ checkins }: ImportReport): string {
+  const labels = sumByDiscipline(checkins).map(
+    ({ name, classCount }) => `${name}: ${formatNumber(classCount)}`,
+  );
+  const listed = labels.slice(0, MAX_LISTED_DISCIPLINES).join(' · ');
+  const omittedCount = labels.length - MAX_LISTED_DISCIPLINES;
+  return omittedCount > 0
+    ? `${listed} · e mais ${formatCount(omittedCount, 'modalidade')}`
+    : listed;
 }

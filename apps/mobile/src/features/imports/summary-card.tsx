@@ -4,11 +4,12 @@ import { useMemo } from 'react';
 import { Card } from '../../ui/card';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { formatCounts, formatPeriod } from './import-text';
+import { formatCounts, formatDisciplineCounts, formatPeriod } from './import-text';
 
 export function SummaryCard({ report }: { report: ImportReport }) {
   const { checkins, archive } = report;
   const period = useMemo(() => formatPeriod(report), [report]);
+  const disciplineCounts = useMemo(() => formatDisciplineCounts(report), [report]);
   const otherAdditions = formatCounts(archive ?? {});
 
   return (
@@ -20,6 +21,7 @@ export function SummaryCard({ report }: { report: ImportReport }) {
         <Text tone="muted">{checkins.length === 1 ? 'treino novo' : 'treinos novos'}</Text>
       </Row>
       {!!period && <Text variant="captionStrong">{period}</Text>}
+      {!!disciplineCounts && <Text variant="caption">{disciplineCounts}</Text>}
       {!!otherAdditions && <Text variant="captionStrong">E também: {otherAdditions}</Text>}
       <Text variant="caption" tone="muted">
         O que você importa fica só para você.

@@ -4,7 +4,7 @@ import { useIsFocused } from 'expo-router';
 import { useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Column, Row } from '../../ui/layout';
-import { createThemedStyles, radii, spacing } from '../../ui/theme';
+import { createThemedStyles, radii, spacing, useIsWide } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { ClipSlide } from './clip-slide';
 import { MediaPill } from './media-pill';
@@ -21,6 +21,7 @@ export function MediaCarousel({ techniqueId, media }: TechniqueMediaProps) {
 
 function Carousel({ items }: { items: readonly MediaItem[] }) {
   const styles = useStyles();
+  const aspectRatio = useIsWide() ? 16 / 9 : 5 / 4;
   const isFocused = useIsFocused();
   const scrollView = useRef<ScrollView>(null);
   const [width, setWidth] = useState(0);
@@ -29,7 +30,10 @@ function Carousel({ items }: { items: readonly MediaItem[] }) {
 
   return (
     <Column gap="sm">
-      <View style={styles.frame} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+      <View
+        style={[styles.frame, { aspectRatio }]}
+        onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+      >
         <ScrollView
           ref={scrollView}
           horizontal
@@ -57,20 +61,22 @@ function Carousel({ items }: { items: readonly MediaItem[] }) {
         )}
       </View>
       {items.length > 1 && (
-        <Row wrap gap="xs" role="radiogroup" aria-label="Mídias">
-          {items.map((item, index) => (
-            <Touchable
-              key={item.id}
-              role="radio"
-              label={formatMediaName(item, index)}
-              aria-checked={index === activeIndex}
-              onPress={() => scrollView.current?.scrollTo({ x: index * width, animated: false })}
-              style={[styles.option, index === activeIndex && styles.activeOption]}
-            >
-              <MediaThumbnail item={item} />
-            </Touchable>
-          ))}
-        </Row>
+        <ScrollView horizontal>
+          <Row gap="xs" role="radiogroup" aria-label="Mídias">
+            {items.map((item, index) => (
+              <Touchable
+                key={item.id}
+                role="radio"
+                label={formatMediaName(item, index)}
+                aria-checked={index === activeIndex}
+                onPress={() => scrollView.current?.scrollTo({ x: index * width, animated: false })}
+                style={[styles.option, index === activeIndex && styles.activeOption]}
+              >
+                <MediaThumbnail item={item} />
+              </Touchable>
+            ))}
+          </Row>
+        </ScrollView>
       )}
       {items.map(
         (item, index) =>
@@ -84,7 +90,6 @@ function Carousel({ items }: { items: readonly MediaItem[] }) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   frame: {
-    aspectRatio: 5 / 4,
     overflow: 'hidden',
     borderRadius: radii.lg,
     backgroundColor: colors.media,

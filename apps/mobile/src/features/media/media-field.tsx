@@ -53,7 +53,7 @@ export function MediaField({ techniqueId }: { techniqueId: string }) {
   const hint =
     remainingCount > 0
       ? 'Vídeos de até 1 minuto e áudios de até 5.'
-      : 'Esta técnica já tem 10 mídias. Remova uma para anexar outra.';
+      : `Esta técnica já tem ${MAX_MEDIA_PER_TECHNIQUE} mídias. Remova uma para anexar outra.`;
 
   return (
     <Column gap="sm">

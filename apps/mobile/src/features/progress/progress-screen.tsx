@@ -21,6 +21,7 @@ import { Row } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useCheckInsWhileFocused } from '../check-ins/use-check-ins-while-focused';
+import { ImportButton } from '../imports/import-button';
 import { TotalsSection } from './totals-section';
 import { YearCalendar } from './year-calendar';
 
@@ -37,7 +38,9 @@ export function ProgressScreen() {
           title="Sua evolução começa no primeiro treino"
           message="Horas de tatame, sequências e o calendário do ano aparecem aqui."
           action={{ label: 'Registrar treino', onPress: () => router.navigate('/check-in') }}
-        />
+        >
+          <ImportButton />
+        </EmptyState>
       </Screen>
     );
   }
@@ -61,6 +64,7 @@ export function ProgressScreen() {
       <YearCalendar
         trainedDates={trainedDates}
         firstYear={Number(yearTotals.at(-1)?.name)}
+        initialYear={Number(yearTotals[0]?.name)}
         today={today}
       />
       <TotalsSection title="Por modalidade" groups={sumByDiscipline(checkIns)} />

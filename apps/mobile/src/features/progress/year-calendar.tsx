@@ -14,12 +14,13 @@ const MONTHS = Array.from({ length: 12 }, (_, index) => String(index + 1).padSta
 interface YearCalendarProps {
   trainedDates: ReadonlySet<LocalDate>;
   firstYear: number;
+  initialYear: number;
   today: LocalDate;
 }
 
-export function YearCalendar({ trainedDates, firstYear, today }: YearCalendarProps) {
+export function YearCalendar({ trainedDates, firstYear, initialYear, today }: YearCalendarProps) {
   const currentYear = Number(today.slice(0, 4));
-  const [year, setYear] = useState(currentYear);
+  const [year, setYear] = useState(initialYear);
   const dayCount = [...trainedDates].filter((date) => date.startsWith(String(year))).length;
 
   return (

@@ -43,7 +43,7 @@ article:target { border-color: var(--accent); }
 img, video {
   display: block; width: 100%; aspect-ratio: 16 / 10; border-radius: 12px; background: #2f385c;
 }
-img { object-fit: cover; }
+img { object-fit: contain; }
 audio { width: 100%; }
 .audio { grid-column: 1 / -1; order: 1; }
 .note { padding-left: 12px; border-left: 2px solid var(--accent); }
