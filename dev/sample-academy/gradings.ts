@@ -31,7 +31,8 @@ async function promoteStudents(
     const items = [];
     for (const student of students) {
       if (GROUP_CLASSES[student.groupName].discipline !== discipline) continue;
-      student.rank = proposeNextRank({ discipline, rank: student.rank, isRoster: !student.user });
+      const isChild = student.groupName === 'children';
+      student.rank = proposeNextRank({ discipline, rank: student.rank }, { isChild });
       items.push({ id: crypto.randomUUID(), userId: student.id, ...student.rank });
     }
     if (items.length === 0) continue;

@@ -57,3 +57,14 @@ test('grading day records proposed and adjusted ranks, with one post', async ({
   const { body } = await academy.student.get(`/posts?academyId=${academy.id}`);
   expect(body.items).toMatchObject([{ kind: 'grading' }]);
 });
+
+test('grading day asks which ladder a white belt with no account takes', async ({
+  academy,
+  openPath,
+}) => {
+  await addRosterEntry(academy, 'Davi Rocha', { belt: 'Branca', degree: 4 });
+  const page = await openPath('/painel/graduacao');
+  await page.getByRole('checkbox', { name: 'Davi Rocha' }).click();
+  await clickButton(page, 'Azul Adulto');
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveText(/Próxima: Azul$/);
+});

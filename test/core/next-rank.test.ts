@@ -1,4 +1,4 @@
-import { proposeNextRank } from '@diario/core/rules/next-rank';
+import { findAmbiguousProposals, proposeNextRank } from '@diario/core/rules/next-rank';
 import { expect, test } from 'vitest';
 
 test.each([
@@ -14,15 +14,23 @@ test.each([
   ['Capoeira', 'Crua', 0, 'Crua', 1],
   ['Capoeira', 'Sem graduação', 0, '', 0],
 ])('%s: %s %i is followed by "%s" %i', (discipline, belt, degree, expectedBelt, expectedDegree) => {
-  const nextRank = proposeNextRank({ discipline, rank: { belt, degree }, isRoster: false });
+  const nextRank = proposeNextRank({ discipline, rank: { belt, degree } });
   expect(nextRank).toEqual({ belt: expectedBelt, degree: expectedDegree });
 });
 
-test("a white belt with no account moves up the children's ladder", () => {
-  const candidate = {
-    discipline: 'Jiu-Jitsu',
-    rank: { belt: 'Branca', degree: 4 },
-    isRoster: true,
-  };
-  expect(proposeNextRank(candidate)).toEqual({ belt: 'Cinza e branca', degree: 0 });
+test('a roster entry leaving the white belt can take either ladder', () => {
+  const rank = { belt: 'Branca', degree: 4 };
+  expect(findAmbiguousProposals({ discipline: 'Jiu-Jitsu', rank, isRoster: true })).toEqual({
+    adult: { belt: 'Azul', degree: 0 },
+    child: { belt: 'Cinza e branca', degree: 0 },
+  });
+});
+
+test.each([
+  { belt: 'Branca', degree: 3, isRoster: true },
+  { belt: 'Cinza', degree: 4, isRoster: true },
+  { belt: 'Azul', degree: 4, isRoster: true },
+  { belt: 'Branca', degree: 4, isRoster: false },
+])('$belt $degree has one proposal when isRoster is $isRoster', ({ isRoster, ...rank }) => {
+  expect(findAmbiguousProposals({ discipline: 'Jiu-Jitsu', rank, isRoster })).toBeUndefined();
 });

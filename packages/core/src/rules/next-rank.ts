@@ -7,11 +7,13 @@ const USUAL_CHILD_MAX_DEGREE = 4;
 interface Candidate {
   discipline: string;
   rank: Rank | null;
-  isRoster: boolean;
 }
 
-/** The next degree, or the next belt after the last degree. `belt` is blank with nothing to propose. */
-export function proposeNextRank({ discipline, rank, isRoster }: Candidate): Rank {
+/**
+ * The next degree, or the next belt after the last degree. `belt` is blank with nothing to propose.
+ * `isChild` matters only on Jiu-Jitsu's white belt, with which both ladders start.
+ */
+export function proposeNextRank({ discipline, rank }: Candidate, { isChild = false } = {}): Rank {
   const { belt, degree } = rank ?? getInitialRank(discipline);
   const adultBelts = getBeltLadder(discipline)?.belts ?? [];
   if (belt === NO_BELT) return { belt: adultBelts[0]?.name ?? '', degree: 0 };
@@ -20,15 +22,22 @@ export function proposeNextRank({ discipline, rank, isRoster }: Candidate): Rank
   const preset = findBeltPreset(discipline, belt);
   if (!preset) return nextDegree;
 
-  // Both Jiu-Jitsu ladders start with white, where having no account suggests a child.
   const isSharedBelt = discipline === 'Jiu-Jitsu' && preset === adultBelts[0];
-  const isChild = isSharedBelt ? isRoster : JIU_JITSU_CHILD_LADDER.belts.includes(preset);
-  const isLastDegree = isChild
+  const isChildLadder = isSharedBelt ? isChild : JIU_JITSU_CHILD_LADDER.belts.includes(preset);
+  const isLastDegree = isChildLadder
     ? [USUAL_CHILD_MAX_DEGREE, MAX_DEGREE].includes(degree)
     : degree >= preset.maxDegree;
   if (!isLastDegree) return nextDegree;
 
-  const belts = isChild ? listBeltPresets(discipline) : adultBelts;
+  const belts = isChildLadder ? listBeltPresets(discipline) : adultBelts;
   const nextBelt = belts[belts.indexOf(preset) + 1];
   return nextBelt ? { belt: nextBelt.name, degree: nextBelt.minDegree } : { belt, degree };
+}
+
+/** Both proposals for a roster entry, whose age is unknown. Undefined when there is no ambiguity. */
+export function findAmbiguousProposals(candidate: Candidate & { isRoster: boolean }) {
+  if (!candidate.isRoster) return undefined;
+  const adult = proposeNextRank(candidate);
+  const child = proposeNextRank(candidate, { isChild: true });
+  return adult.belt === child.belt ? undefined : { adult, child };
 }

@@ -4,14 +4,14 @@ import {
   formatMonthCount,
   type Standing,
 } from '@diario/core/rules/class-progress';
-import { proposeNextRank } from '@diario/core/rules/next-rank';
+import { findAmbiguousProposals, proposeNextRank } from '@diario/core/rules/next-rank';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { CheckboxRow } from '../../ui/checkbox-row';
 import { IconButton } from '../../ui/icon-button';
 import type { RowPosition } from '../../ui/row-frame';
 import { Text } from '../../ui/text';
 import { RankCaption } from '../class-progress/rank-caption';
-import type { Promotion } from './use-grading-day';
+import type { LadderChoice, Promotion } from './use-grading-day';
 
 interface CandidateRowProps extends RowPosition {
   standing: Standing;
@@ -19,6 +19,7 @@ interface CandidateRowProps extends RowPosition {
   selectedRank: Rank | undefined;
   onSelect: (rank: Rank | undefined) => void;
   onAdjust: (promotion: Promotion) => void;
+  onAskLadder: (choice: LadderChoice) => void;
 }
 
 export function CandidateRow({
@@ -26,14 +27,20 @@ export function CandidateRow({
   selectedRank,
   onSelect,
   onAdjust,
+  onAskLadder,
   ...position
 }: CandidateRowProps) {
   const { displayName, discipline, rank } = standing;
   const nextRank = selectedRank ?? proposeNextRank(standing);
+  const proposals = selectedRank ? undefined : findAmbiguousProposals(standing);
+  const nextRankText = (proposals ? [proposals.child, proposals.adult] : [nextRank])
+    .map((option) => formatRank(discipline, option))
+    .join(' ou ');
   const adjustRank = () => onAdjust({ standing, nextRank });
 
   function changeSelection(isChecked: boolean) {
     if (!isChecked) onSelect(undefined);
+    else if (proposals) onAskLadder({ standing, ...proposals });
     else if (nextRank.belt) onSelect(nextRank);
     else adjustRank();
   }
@@ -52,7 +59,7 @@ export function CandidateRow({
             text={`${formatClassCount(standing)} · ${formatMonthCount(standing)}`}
           />
           <Text variant="captionStrong" tone={selectedRank ? 'accent' : 'muted'}>
-            {`Próxima: ${formatRank(discipline, nextRank) || 'a escolher'}`}
+            {`Próxima: ${nextRankText || 'a escolher'}`}
           </Text>
         </>
       }

@@ -17,8 +17,13 @@ import { groupByEligibility } from '../class-progress/standing-lists';
 import { useNameSearch } from '../memberships/use-members';
 import { StaffGuard } from '../panel/staff-guard';
 import { CandidateRow } from './candidate-row';
-import { AdjustRankSheet, ReviewSheet } from './promotion-sheets';
-import { useGradingDay, type BatchOptions, type Promotion } from './use-grading-day';
+import { AdjustRankSheet, LadderSheet, ReviewSheet } from './promotion-sheets';
+import {
+  useGradingDay,
+  type BatchOptions,
+  type LadderChoice,
+  type Promotion,
+} from './use-grading-day';
 
 const TITLE = 'Dia de graduação';
 
@@ -38,6 +43,7 @@ function GradingDay({ academy }: { academy: MyAcademy }) {
   const { allowLeave } = useDiscardGuard(hasSelection);
   const [searchText, setSearchText] = useState('');
   const [adjusted, setAdjusted] = useState<Promotion>();
+  const [ladderChoice, setLadderChoice] = useState<LadderChoice>();
   const [isReviewing, setIsReviewing] = useState(false);
   // A search also finds those who practise only other disciplines.
   const candidates = useNameSearch(gradingDay.standings, searchText).filter(
@@ -92,6 +98,7 @@ function GradingDay({ academy }: { academy: MyAcademy }) {
             selectedRank={gradingDay.nextRanks[standing.userId]}
             onSelect={(rank) => setNextRank(standing.userId, rank)}
             onAdjust={setAdjusted}
+            onAskLadder={setLadderChoice}
           />
         )}
         empty={<NoStudentsState query={gradingDay.query} searchText={searchText} />}
@@ -101,6 +108,13 @@ function GradingDay({ academy }: { academy: MyAcademy }) {
           {...adjusted}
           onChange={(rank) => setNextRank(adjusted.standing.userId, rank)}
           onClose={() => setAdjusted(undefined)}
+        />
+      )}
+      {ladderChoice && (
+        <LadderSheet
+          {...ladderChoice}
+          onChange={(rank) => setNextRank(ladderChoice.standing.userId, rank)}
+          onClose={() => setLadderChoice(undefined)}
         />
       )}
       {isReviewing && (

@@ -6,13 +6,14 @@ import { assertNotInFuture, type LocalDate } from '@diario/core/rules/dates';
 import { formatCount } from '@diario/core/rules/format';
 import { groupBy } from '@diario/core/rules/totals';
 import { useSchemaForm } from '../../data/use-schema-form';
+import { ActionSheet } from '../../ui/action-sheet';
 import { FormSheet } from '../../ui/form-sheet';
 import { ListRow } from '../../ui/list-row';
 import { RowGroup } from '../../ui/row-frame';
 import { FormRankPicker } from '../belts/form-rank-picker';
 import { RankBelt } from '../belts/rank-belt';
 import { GradingDateField, PostToWallRow } from './grading-fields';
-import type { BatchOptions, Promotion } from './use-grading-day';
+import type { BatchOptions, LadderChoice, Promotion } from './use-grading-day';
 
 const rankSchema = gradingSchema.pick(['belt', 'degree']);
 const optionsSchema = gradingSchema.pick(['date']).shape({ postToWall: booleanField });
@@ -38,6 +39,26 @@ export function AdjustRankSheet({ standing, nextRank, onChange, onClose }: Adjus
     >
       <FormRankPicker discipline={standing.discipline} />
     </FormSheet>
+  );
+}
+
+interface LadderSheetProps extends LadderChoice {
+  onChange: (rank: Rank) => void;
+  onClose: () => void;
+}
+
+export function LadderSheet({ standing, adult, child, onChange, onClose }: LadderSheetProps) {
+  const buildAction = (rank: Rank, description: string) => ({
+    label: formatRank(standing.discipline, rank),
+    description,
+    onPress: () => onChange(rank),
+  });
+  return (
+    <ActionSheet
+      title={`O que ${standing.displayName} recebe?`}
+      actions={[buildAction(child, 'Infantil'), buildAction(adult, 'Adulto')]}
+      onClose={onClose}
+    />
   );
 }
 

@@ -27,9 +27,10 @@ interface StaffGradingSheetProps {
   onClose: () => void;
 }
 
+/** Most roster entries are children, and the form has a switch for the adults' ladder. */
 function proposeGrading({ belts, isRoster }: Member, discipline: string) {
   const [rank = null] = filterByDiscipline(belts, discipline);
-  return { discipline, ...proposeNextRank({ discipline, rank, isRoster }) };
+  return { discipline, ...proposeNextRank({ discipline, rank }, { isChild: isRoster }) };
 }
 
 export function StaffGradingSheet({ academy, member, original, onClose }: StaffGradingSheetProps) {

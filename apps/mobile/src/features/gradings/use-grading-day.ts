@@ -16,6 +16,13 @@ export interface Promotion {
   nextRank: Rank;
 }
 
+/** The next rank on each ladder, for a student whose age is unknown. */
+export interface LadderChoice {
+  standing: Standing;
+  adult: Rank;
+  child: Rank;
+}
+
 /** The state of a grading day. It starts from a batch that the server refused, if there is one. */
 export function useGradingDay(academy: MyAcademy) {
   const { diary } = useAccount();
