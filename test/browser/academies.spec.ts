@@ -64,8 +64,8 @@ test('staff decline one request and approve the rest at once, on a laptop', asyn
 
   await clickButton(page, 'Recusar Bruno');
   await clickButton(page, 'Recusar');
+  await clickButton(page, 'Aprovar vários');
   await clickButton(page, 'Aprovar 2 pedidos');
-  await clickButton(page, 'Aprovar todos');
 
   await expect(page.getByRole('row', { name: /^(Ana|Carla) Aluno/ })).toHaveCount(2);
   await expect(page.getByRole('row', { name: /Bruno/ })).toBeHidden();

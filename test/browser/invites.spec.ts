@@ -62,3 +62,18 @@ test('printing sends the poster with its QR code to the print dialog', async ({
   const posterPattern = new RegExp(`Academia Exemplo.*<svg.*/convite/${inviteCode}`, 's');
   await expect.poll(() => page.evaluate("window.printedHtml ?? ''")).toMatch(posterPattern);
 });
+
+test('a request left out of a bulk approval stays pending', async ({ server, openApp }) => {
+  const academy = await createAcademy(server);
+  for (const name of ['Ana', 'Bruno', 'Carla']) await academy.addMember(name, 'pending');
+  const page = await openApp(academy.owner, { path: '/painel/membros' });
+
+  await clickButton(page, 'Aprovar vários');
+  await page.getByRole('checkbox', { name: 'Bruno' }).click();
+  await clickButton(page, 'Aprovar 2 pedidos');
+
+  await expect(page.getByText('2 pedidos aprovados.')).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Recusar/ })).toHaveAccessibleName(
+    'Recusar Bruno',
+  );
+});

@@ -9,8 +9,8 @@ import { SearchField } from '../../ui/search-field';
 import { useIsWide } from '../../ui/theme';
 import type { MyAcademy } from '../academies/use-my-academies';
 import { StaffGuard } from '../panel/staff-guard';
+import { ApproveManyButton } from './approve-many';
 import { MemberList, MemberTable } from './member-lists';
-import { ApproveAllButton } from './request-actions';
 import { REQUEST_POLL_INTERVAL_MS, useMembers, useNameSearch } from './use-members';
 
 const TITLE = 'Membros';
@@ -44,7 +44,7 @@ function Members({ academy }: { academy: MyAcademy }) {
         />
       }
       footer={
-        requests.length > 1 && <ApproveAllButton academyId={academy.id} requests={requests} />
+        requests.length > 1 && <ApproveManyButton academyId={academy.id} requests={requests} />
       }
     >
       <SearchField label="Buscar por nome" value={searchText} onChangeText={setSearchText} />

@@ -1,8 +1,6 @@
 import { membershipRoutes, type Member } from '@diario/core/api/memberships';
-import { formatCount } from '@diario/core/rules/format';
 import X from 'lucide-react-native/icons/x';
 import { useOnlineAction } from '../../data/use-online-action';
-import { Button } from '../../ui/button';
 import { IconButton } from '../../ui/icon-button';
 import { Row } from '../../ui/layout';
 import { ApproveButton } from '../roster/approve-button';
@@ -32,28 +30,4 @@ export function RequestActions({ request }: { request: Member }) {
       <ApproveButton request={request} onApprove={approveRequest} />
     </Row>
   );
-}
-
-/** Approves the `requests` on screen, and none that arrives after the tap. */
-export function ApproveAllButton({
-  academyId,
-  requests,
-}: {
-  academyId: string;
-  requests: Member[];
-}) {
-  const runAction = useOnlineAction();
-  const label = `Aprovar ${formatCount(requests.length, 'pedido')}`;
-  const confirmation = {
-    title: `${label}?`,
-    message: 'Essas pessoas passam a ver o mural, os horários e os membros.',
-    confirmLabel: 'Aprovar todos',
-  };
-  const approveRequests = () =>
-    runAction(
-      membershipRoutes.approveMany,
-      { academyId, ids: requests.map((request) => request.id) },
-      { confirmation, successMessage: 'Pedidos aprovados.' },
-    );
-  return <Button label={label} onPress={approveRequests} />;
 }

@@ -1,0 +1,95 @@
+import { membershipRoutes, type Member } from '@diario/core/api/memberships';
+import { formatCount } from '@diario/core/rules/format';
+import { useState } from 'react';
+import { getErrorMessage } from '../../data/error-message';
+import { useOnlineWrite } from '../../data/use-online-write';
+import { Button } from '../../ui/button';
+import { CheckboxRow } from '../../ui/checkbox-row';
+import { List } from '../../ui/list';
+import { getRowPosition } from '../../ui/row-frame';
+import { Sheet } from '../../ui/sheet';
+import { SubmitButton } from '../../ui/submit-button';
+import { useToast } from '../../ui/use-toast';
+import { MemberBelts } from './member-row';
+import { PersonAvatar } from './person-avatar';
+
+interface ApproveManyProps {
+  academyId: string;
+  requests: Member[];
+}
+
+function ApprovalSheet({
+  academyId,
+  requests,
+  onClose,
+}: ApproveManyProps & { onClose: () => void }) {
+  const sendWrite = useOnlineWrite();
+  const showToast = useToast();
+  const [selectedIds, setSelectedIds] = useState(requests.map(({ id }) => id));
+  const [errorMessage, setErrorMessage] = useState<string>();
+
+  function changeSelection(id: string, isSelected: boolean) {
+    setSelectedIds((ids) => (isSelected ? [...ids, id] : ids.filter((otherId) => otherId !== id)));
+  }
+
+  async function approveSelection() {
+    try {
+      const input = { academyId, ids: selectedIds };
+      const { approvedCount } = await sendWrite(membershipRoutes.approveMany, input);
+      onClose();
+      showToast(formatCount(approvedCount, 'pedido aprovado.', 'pedidos aprovados.'));
+    } catch (error) {
+      setErrorMessage(getErrorMessage(error));
+    }
+  }
+
+  return (
+    <Sheet
+      title="Quem entra?"
+      subtitle="Quem você desmarcar continua aguardando."
+      scroll={false}
+      onClose={onClose}
+      footer={
+        <SubmitButton
+          label={`Aprovar ${formatCount(selectedIds.length, 'pedido')}`}
+          disabled={selectedIds.length === 0}
+          errorMessage={errorMessage}
+          onPress={approveSelection}
+        />
+      }
+    >
+      <List
+        data={requests}
+        extraData={selectedIds}
+        keyExtractor={(request) => request.id}
+        renderItem={({ item, index }) => (
+          <CheckboxRow
+            {...getRowPosition(index, requests.length)}
+            label={item.displayName}
+            leading={<PersonAvatar person={item} />}
+            subtitle={<MemberBelts member={item} />}
+            checked={selectedIds.includes(item.id)}
+            onChange={(isChecked) => changeSelection(item.id, isChecked)}
+          />
+        )}
+      />
+    </Sheet>
+  );
+}
+
+/** Offers the `requests` on screen, and none that arrives after the tap. */
+export function ApproveManyButton({ academyId, requests }: ApproveManyProps) {
+  const [offeredRequests, setOfferedRequests] = useState<Member[]>();
+  return (
+    <>
+      <Button label="Aprovar vários" onPress={() => setOfferedRequests(requests)} />
+      {offeredRequests && (
+        <ApprovalSheet
+          academyId={academyId}
+          requests={offeredRequests}
+          onClose={() => setOfferedRequests(undefined)}
+        />
+      )}
+    </>
+  );
+}
