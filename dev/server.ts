@@ -1,3 +1,4 @@
+import { buildInvitePath } from '@diario/core/rules/invite-codes';
 import { migrateDatabase } from '@diario/server/db/migrate';
 import { createServer } from '@diario/server/server';
 import { createServices } from '@diario/server/services';
@@ -29,6 +30,10 @@ export async function startDevelopmentServer(appUrl: string) {
   await migrateDatabase(settings.DATABASE_URL);
 
   const { app } = createServer(services);
+  // Invite links name the server, which in production also serves the app. Here Expo does.
+  app.get(buildInvitePath(':code'), (request, reply) =>
+    reply.redirect(`http://${request.hostname}:${new URL(appUrl).port}${request.url}`),
+  );
   await app.listen({ host: settings.HOST, port: settings.PORT });
 
   async function close(): Promise<void> {

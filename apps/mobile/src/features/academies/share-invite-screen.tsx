@@ -53,7 +53,7 @@ function InviteDetails({ academy: { name, inviteCode = '' } }: { academy: MyAcad
           <Text variant="caption" tone="muted">
             Código de convite
           </Text>
-          <Text variant="largeTitle" selectable>
+          <Text variant="largeTitle" align="center" selectable>
             {formatInviteCode(inviteCode)}
           </Text>
         </Column>
