@@ -4,6 +4,7 @@ import { QueryEmptyState } from '../../data/query-empty-state';
 import { useOnlineAction } from '../../data/use-online-action';
 import { useQuery } from '../../data/use-query';
 import { Button } from '../../ui/button';
+import { Row } from '../../ui/layout';
 import { List } from '../../ui/list';
 import { ListRow } from '../../ui/list-row';
 import { getRowPosition } from '../../ui/row-frame';
@@ -43,7 +44,11 @@ export function BlockedScreen() {
             {...getRowPosition(index, people.length)}
             title={item.displayName}
             leading={<PersonAvatar person={item} />}
-            actions={<UnblockButton person={item} />}
+            subtitle={
+              <Row>
+                <UnblockButton person={item} />
+              </Row>
+            }
           />
         )}
         empty={emptyState}

@@ -43,7 +43,7 @@ export function ReportCard({ report }: { report: ReportedContent }) {
         ))}
       </Row>
       <Row wrap>
-        <Row fill>
+        <Row style={{ flexGrow: 1 }}>
           <Button label="Abrir" variant="plain" onPress={() => openPost(post)} />
         </Row>
         <Button label="Manter" variant="tinted" compact onPress={keepContent} />
