@@ -1,7 +1,25 @@
 import { requireSuccess } from '../support/api-client';
 import { addMark, addRosterEntry, getAttendanceRow, listAttendance } from '../support/attendance';
-import { clickButton } from '../support/page-controls';
+import { clickButton, clickButtons } from '../support/page-controls';
 import { expect, test } from './panel-fixtures';
+
+function waitForRequestEnd(page, path) {
+  return page.waitForEvent(
+    'requestfinished',
+    (request) => new URL(request.url()).pathname === path,
+  );
+}
+
+/** Returns an array that collects the path of each request from now on. */
+function recordRequestPaths(page) {
+  const paths = [];
+  page.on('request', (request) => paths.push(new URL(request.url()).pathname));
+  return paths;
+}
+
+async function preloadStudents(page) {
+  await Promise.all([waitForRequestEnd(page, '/class-progress'), page.reload()]);
+}
 
 test('marking 20 of 60 students offline takes at most 22 taps', async ({ academy, openPath }) => {
   const names = Array.from({ length: 59 }, (_, index) => `Aluno ${index + 10}`);
@@ -9,10 +27,7 @@ test('marking 20 of 60 students offline takes at most 22 taps', async ({ academy
   const present = entries.filter((_, index) => index % 3 === 0);
   await Promise.all(present.map((entry) => addMark(academy, academy.session, entry, '2026-03-05')));
   const page = await openPath('/');
-  await Promise.all([
-    page.waitForEvent('requestfinished', (request) => request.url().includes('/class-progress?')),
-    page.reload(),
-  ]);
+  await preloadStudents(page);
   await expect(page.getByRole('button', { name: /^Chamada/ })).toBeVisible();
   await page.context().setOffline(true);
   await page.evaluate(() => {
@@ -65,8 +80,8 @@ test('a marked student logs the class in one tap, and it counts once', async ({
   await addMark(academy, session, student);
   const page = await openPath('/', { user: student });
 
-  await clickButton(page, 'Registrar no meu diário');
-  await expect(page.getByText('Sua presença foi marcada')).toBeHidden();
+  await clickButton(page, /^Registrar no meu diário/);
+  await expect(page.getByText('Registrar no meu diário')).toBeHidden();
   await expect
     .poll(async () => (await student.get('/sync')).body.rows.checkins)
     .toMatchObject([{ sessionId: session.id, durationMin: 90, visibility: 'private' }]);
@@ -83,4 +98,50 @@ test('a refused mark names its student', async ({ academy, openPath }) => {
   await clickButton(page, /Revisar/);
 
   await expect(page.getByText('Ana Costa 12/03/2026')).toBeVisible();
+});
+
+test("an instructor's own check-in does not refetch the student list", async ({ openPath }) => {
+  const page = await openPath('/');
+  await preloadStudents(page);
+  await clickButton(page, 'Check-in');
+  const paths = recordRequestPaths(page);
+
+  await clickButton(page, 'Salvar');
+
+  await expect.poll(() => paths.slice(paths.indexOf('/checkins'))).toContain('/marks');
+  expect(paths).not.toContain('/class-progress');
+});
+
+test('a student approved just before losing the connection is in the roll call', async ({
+  academy,
+  openPath,
+}) => {
+  await academy.addMember('Lia Torres', 'pending');
+  const page = await openPath('/painel');
+  await clickButton(page, 'Chamada');
+  await page.getByRole('checkbox', { name: 'Ana Costa' }).waitFor();
+  await clickButtons(page, 'Voltar', /^Membros/);
+  await Promise.all([
+    waitForRequestEnd(page, '/class-progress'),
+    clickButton(page, 'Aprovar Lia Torres'),
+  ]);
+  await page.context().setOffline(true);
+
+  await clickButtons(page, 'Voltar', 'Chamada');
+
+  await expect(page.getByRole('checkbox', { name: 'Lia Torres' })).toBeVisible();
+});
+
+test('a synced mark does not refetch the queries of other screens', async ({ openPath }) => {
+  const page = await openPath('/painel/chamada');
+  const checkbox = page.getByRole('checkbox', { name: 'Ana Costa' });
+  const toggleMark = () => Promise.all([waitForRequestEnd(page, '/sync'), checkbox.click()]);
+  await checkbox.waitFor();
+  await toggleMark();
+  const paths = recordRequestPaths(page);
+
+  await toggleMark();
+  await toggleMark();
+
+  expect(paths).not.toContain('/sessions');
 });

@@ -72,6 +72,6 @@ describe("a student's Home", () => {
   it('dismisses the offer to log a marked class', async () => {
     await renderHome();
     await pressControl('Dispensar sugestão de check-in');
-    expect(screen.queryByText('Sua presença foi marcada')).toBeNull();
+    expect(screen.queryByText('Registrar no meu diário')).toBeNull();
   });
 });

@@ -9,6 +9,9 @@ import { useAccount, useServices } from './contexts';
 import type { CachedReply } from './reply-cache';
 import { useDiary } from './use-diary';
 
+const PRELOAD_KEY_PREFIX = 'preload';
+const PRELOAD_FOCUS_THROTTLE_MS = 15 * 60_000;
+
 interface QueryOptions<Reply> {
   /** Lays one queued write over the reply. It must be idempotent and have a stable identity. */
   applyWrite?: (reply: Reply, write: QueuedWrite) => Reply;
@@ -42,6 +45,28 @@ export function listNewerWrites(queue: readonly QueuedWrite[], requestedAt: Time
   );
 }
 
+/** Returns an SWR fetcher that keeps the device's copy of the reply current. */
+function useReplyFetcher<Input extends object, Reply>(
+  route: Route<Input, Reply>,
+  isTransient = false,
+) {
+  const { clock } = useServices();
+  const { client, replyCache } = useAccount();
+
+  return async function fetchReply(input: Input): Promise<CachedReply<Reply>> {
+    const queryKey = buildRequest(route, input).path;
+    const requestedAt = clock.now().toISOString();
+    try {
+      const cached = { requestedAt, reply: await client.call(route, input) };
+      if (!isTransient) replyCache.writeReply(queryKey, cached);
+      return cached;
+    } catch (error) {
+      if (isAccessLost(error)) replyCache.deleteReply(queryKey);
+      throw error;
+    }
+  };
+}
+
 /** Reads academy data. A null `input` skips the request. */
 export function useQuery<Input extends object, Reply>(
   route: Route<Input, Reply>,
@@ -54,22 +79,10 @@ export function useQuery<Input extends object, Reply>(
     initialReply,
   }: QueryOptions<NoInfer<Reply>> = {},
 ): Query<Reply> {
-  const { clock } = useServices();
-  const { client, replyCache } = useAccount();
+  const { replyCache } = useAccount();
+  const fetchReply = useReplyFetcher(route, isTransient);
   const queue = useDiary((view) => (applyWrite ? view.queue : undefined));
   const queryKey = input && buildRequest(route, input).path;
-
-  async function fetchReply(key: string): Promise<CachedReply<Reply>> {
-    const requestedAt = clock.now().toISOString();
-    try {
-      const cached = { requestedAt, reply: await client.call(route, input as Input) };
-      if (!isTransient) replyCache.writeReply(key, cached);
-      return cached;
-    } catch (error) {
-      if (isAccessLost(error)) replyCache.deleteReply(key);
-      throw error;
-    }
-  }
 
   const fallbackData = useMemo(() => {
     const storedReply = queryKey ? replyCache.readReply<Reply>(queryKey) : undefined;
@@ -79,7 +92,7 @@ export function useQuery<Input extends object, Reply>(
     data: cached,
     error,
     mutate,
-  } = useSWR<CachedReply<Reply>, unknown>(queryKey, fetchReply, {
+  } = useSWR<CachedReply<Reply>, unknown>(queryKey, () => fetchReply(input as Input), {
     fallbackData,
     keepPreviousData: isTransient,
     refreshInterval: refreshIntervalMs,
@@ -96,11 +109,36 @@ export function useQuery<Input extends object, Reply>(
   return { data, requestedAt: cached?.requestedAt, error, refresh };
 }
 
-/** Returns a function that refetches every query on screen. */
-export function useRefreshQueries(): () => Promise<unknown> {
+/**
+ * Stores a large reply for later offline use. Unlike a query, it is not refetched after a sync: only
+ * on mount, on reconnection, on focus (throttled) and by `useRefreshPreloads`.
+ */
+export function usePreload<Input extends object>(route: Route<Input>, input: NoInfer<Input>): void {
+  const fetchReply = useReplyFetcher(route);
+  const { mutate } = useSWRConfig();
+  const queryKey = buildRequest(route, input).path;
+
+  // SWR may hold an older reply under `queryKey`, which would hide the stored one.
+  const preloadReply = async () => mutate(queryKey, await fetchReply(input));
+  useSWR(PRELOAD_KEY_PREFIX + queryKey, preloadReply, {
+    focusThrottleInterval: PRELOAD_FOCUS_THROTTLE_MS,
+    shouldRetryOnError: (cause) => !isAccessLost(cause),
+  });
+}
+
+function useRevalidateByPrefix(prefix: string): () => Promise<unknown> {
   const { mutate } = useSWRConfig();
   return useCallback(
-    () => mutate((key) => typeof key === 'string' && key.startsWith('/')),
-    [mutate],
+    () => mutate((key) => typeof key === 'string' && key.startsWith(prefix)),
+    [mutate, prefix],
   );
+}
+
+/** Returns a function that refetches every query on screen. */
+export function useRefreshQueries(): () => Promise<unknown> {
+  return useRevalidateByPrefix('/');
+}
+
+export function useRefreshPreloads(): () => Promise<unknown> {
+  return useRevalidateByPrefix(PRELOAD_KEY_PREFIX);
 }

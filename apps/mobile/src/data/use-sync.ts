@@ -1,5 +1,6 @@
 import { ApiError } from '@diario/core/api/errors';
-import { getRemainingUndoMs } from '@diario/core/sync/queued-write';
+import { markRoutes } from '@diario/core/api/marks';
+import { getRemainingUndoMs, type QueuedWrite } from '@diario/core/sync/queued-write';
 import { useCallback, useEffect, useRef } from 'react';
 import useSWR, { useSWRConfig } from 'swr';
 import { useAccount, useAccountManager, useServices } from './contexts';
@@ -11,6 +12,11 @@ const PULL_INTERVAL_MS = 30_000;
 const MAX_RETRY_DELAY_SEC = 15;
 // Timers can fire slightly early, which would find the undo window still open.
 const TIMER_MARGIN_MS = 50;
+
+function hasOnlyMarks(writes: readonly QueuedWrite[]): boolean {
+  const markRouteIds: string[] = [markRoutes.create.id, markRoutes.remove.id];
+  return writes.length > 0 && writes.every(({ routeId }) => markRouteIds.includes(routeId));
+}
 
 /** Returns a function that sends the queue and pulls now. It never rejects. */
 export function useRequestSync(): () => Promise<unknown> {
@@ -26,13 +32,19 @@ export function useSyncScheduler(): void {
   const requestSync = useRequestSync();
   const refreshQueries = useRefreshQueries();
   const retryTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const areQueriesStale = useRef(false);
 
   async function runSync(): Promise<null> {
-    const readCursor = () => account.diary.view.getValue().replica.cursor;
-    const previousCursor = readCursor();
+    const previousView = account.diary.view.getValue();
     const wasReachable = account.isServerReachable.getValue();
     await account.synchronizer.synchronize();
-    if (readCursor() !== previousCursor || !wasReachable) void refreshQueries();
+    const { cursor } = account.diary.view.getValue().replica;
+    if (cursor !== previousView.replica.cursor || !wasReachable) areQueriesStale.current = true;
+    // A roll call syncs once a tap, so its refetch waits for the next sync of another kind.
+    if (areQueriesStale.current && !hasOnlyMarks(previousView.pendingWrites)) {
+      areQueriesStale.current = false;
+      void refreshQueries();
+    }
     await accountManager.renewToken(account);
     return null;
   }

@@ -22,9 +22,9 @@ export function HomeScreen() {
       footer={<Button label="Check-in" icon={Check} onPress={() => router.navigate('/check-in')} />}
     >
       <WeekCard />
-      <UnreadAnnouncement />
-      <MarkOffer />
       <RollCallShortcuts />
+      <MarkOffer />
+      <UnreadAnnouncement />
       <TodaysClasses />
       <TodaysCheckIns />
       <ReviewSection />

@@ -1,16 +1,15 @@
 import type { OwnMark } from '@diario/core/api/marks';
 import { formatRelativeDate } from '@diario/core/rules/format';
 import { listUnloggedMarks } from '@diario/core/rules/roll-call';
+import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import X from 'lucide-react-native/icons/x';
 import { useRows } from '../../data/use-diary';
 import { useOutcomeToast } from '../../data/use-outcome-toast';
 import { useStoredText } from '../../data/use-stored-text';
 import { useToday } from '../../data/use-today';
-import { Button } from '../../ui/button';
-import { Card } from '../../ui/card';
 import { IconButton } from '../../ui/icon-button';
-import { Column, Row } from '../../ui/layout';
-import { Text } from '../../ui/text';
+import { ListRow } from '../../ui/list-row';
+import { useGuardedPress } from '../../ui/use-guarded-press';
 import { useSaveCheckIn } from '../check-ins/use-save-check-in';
 import { useOwnMarks } from './use-own-marks';
 
@@ -26,6 +25,7 @@ export function MarkOffer() {
   const mark = listUnloggedMarks(useOwnMarks(), useRows('checkins'), today).find(
     ({ id }) => !dismissedIds.includes(id),
   );
+  const { handlePress } = useGuardedPress(() => mark && logMark(mark));
   if (!mark || dismissed.isLoading) return null;
 
   function dismissMark({ id }: OwnMark) {
@@ -40,27 +40,20 @@ export function MarkOffer() {
   }
 
   return (
-    <Card>
-      <Row>
-        <Column fill>
-          <Text variant="bodyStrong">Sua presença foi marcada</Text>
-          <Text variant="caption" tone="muted">
-            {`${formatRelativeDate(mark.localDate, today)}, ${mark.startTime} · ${mark.discipline}`}
-          </Text>
-        </Column>
+    <ListRow
+      title="Registrar no meu diário"
+      tone="accent"
+      subtitle={`Na chamada: ${formatRelativeDate(mark.localDate, today).toLowerCase()}, ${mark.startTime} · ${mark.discipline}`}
+      icon={CirclePlus}
+      onPress={handlePress}
+      actions={
         <IconButton
           label="Dispensar sugestão de check-in"
           icon={X}
           tone="muted"
           onPress={() => dismissMark(mark)}
         />
-      </Row>
-      <Button
-        variant="tinted"
-        compact
-        label="Registrar no meu diário"
-        onPress={() => logMark(mark)}
-      />
-    </Card>
+      }
+    />
   );
 }

@@ -1,16 +1,16 @@
+import { classProgressRoutes } from '@diario/core/api/class-progress';
 import { markRoutes } from '@diario/core/api/marks';
 import { isStaffRole } from '@diario/core/api/memberships';
 import { usePathname } from 'expo-router';
-import { useQuery } from '../../data/use-query';
+import { usePreload, useQuery } from '../../data/use-query';
 import { useTodayInZone } from '../../data/use-today';
 import { useMyAcademies, type MyAcademy } from '../academies/use-my-academies';
-import { useStudents } from '../class-progress/use-students';
 import { useSessions } from '../timetable/use-classes';
 import { ROLL_CALL_PATH } from './navigation';
 
 function AcademyPreloader({ academy }: { academy: MyAcademy }) {
   useSessions();
-  useStudents(academy.id);
+  usePreload(classProgressRoutes.list, { academyId: academy.id });
   useQuery(markRoutes.list, { academyId: academy.id, localDate: useTodayInZone(academy.timeZone) });
   return null;
 }

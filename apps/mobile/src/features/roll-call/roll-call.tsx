@@ -38,7 +38,7 @@ export function RollCall({ academyClass, onSelectClass }: RollCallProps) {
   const [searchText, setSearchText] = useState('');
   const [isChoosingClass, setIsChoosingClass] = useState(false);
   const [hasStarted, setHasStarted] = useState(false);
-  // Every synced mark would otherwise download the whole list again, and could move its rows.
+  // A refetch in the middle of a roll call could move the rows.
   const students = useStudents(academy.id, { isPaused: hasStarted });
   const { presentUserIds, savePresence } = useMarks(academyClass);
 
