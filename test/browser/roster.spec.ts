@@ -67,3 +67,15 @@ test("merging at approval puts the entry's history on the student's profile", as
     studentPage.getByText('31 treinos em 4 meses desde a última graduação'),
   ).toBeVisible();
 });
+
+test('an entry is merged into someone who is already a member', async ({ academy, openPath }) => {
+  await addMark(academy, academy.session, await addRosterEntry(academy, 'Aninha'));
+  const page = await openPath('/painel/sem-conta');
+  await clickButton(page, 'Opções de Aninha');
+  await clickButton(page, 'Juntar a uma conta');
+  await clickButton(page, /Ana Costa/);
+  await clickButton(page, 'Juntar');
+  await expect
+    .poll(() => listAttendance(academy))
+    .toMatchObject([{ displayName: 'Ana Costa', count: 1 }]);
+});
