@@ -7,19 +7,17 @@ import {
 import Download from 'lucide-react-native/icons/download';
 import { useOutcomeToast } from '../../data/use-outcome-toast';
 import { useSaveDownload } from '../../data/use-save-download';
-import { Button } from '../../ui/button';
+import { IconButton } from '../../ui/icon-button';
 
 export function SpreadsheetButton({ input }: { input: AttendanceQuery }) {
   const saveDownload = useSaveDownload();
   const reportOutcome = useOutcomeToast();
   const file = { fileName: getSpreadsheetFileName(input), mimeType: SPREADSHEET_MIME_TYPE };
   return (
-    <Button
+    <IconButton
       variant="tinted"
-      compact
       icon={Download}
-      label="Planilha"
-      accessibilityLabel="Baixar planilha"
+      label="Baixar planilha"
       onPress={() => reportOutcome(saveDownload(attendanceRoutes.getSpreadsheet, input, file))}
     />
   );
