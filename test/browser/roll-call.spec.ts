@@ -103,7 +103,7 @@ test('a refused mark names its student', async ({ academy, openPath }) => {
 test("an instructor's own check-in does not refetch the student list", async ({ openPath }) => {
   const page = await openPath('/');
   await preloadStudents(page);
-  await clickButton(page, 'Check-in');
+  await clickButton(page, /^19:30/);
   const paths = recordRequestPaths(page);
 
   await clickButton(page, 'Salvar');
