@@ -1,16 +1,21 @@
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { userInfo } from 'node:os';
-import { loadEnvironmentFile } from '@diario/server/environment-file';
+import { parseEnv } from 'node:util';
 import pg from 'pg';
 
 const DEVELOPMENT_DATABASE_NAME = 'diario_dev';
 const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/tmp'];
 
-/** `DATABASE_URL`, or the local server as `psql` reaches it. */
+/**
+ * `DATABASE_URL`, or the local server as `psql` reaches it. `.env` holds production settings, so it
+ * supplies only the PostgreSQL server here: the stand-ins must never open its database.
+ */
 function getPostgresUrl(): string {
-  loadEnvironmentFile();
-  const { DATABASE_URL, PGHOST, PGPORT = '5432', PGUSER = userInfo().username } = process.env;
+  const fileSettings = existsSync('.env') ? parseEnv(readFileSync('.env', 'utf8')) : {};
+  const { DATABASE_URL } = { ...fileSettings, ...process.env };
   if (DATABASE_URL) return DATABASE_URL;
+
+  const { PGHOST, PGPORT = '5432', PGUSER = userInfo().username } = process.env;
   const socketDirectory = SOCKET_DIRECTORIES.find((directory) =>
     existsSync(`${directory}/.s.PGSQL.${PGPORT}`),
   );

@@ -1,5 +1,4 @@
 import { once } from 'node:events';
-import { loadEnvironmentFile } from '@diario/server/environment-file';
 import { exitWithError } from '@diario/server/startup-error';
 import { startExpo } from './expo';
 import { findFreePort } from './ports';
@@ -8,7 +7,6 @@ import { startDevelopmentServer } from './server';
 const DEFAULT_APP_PORT = 8081;
 
 async function runDevelopment(): Promise<void> {
-  loadEnvironmentFile();
   const appPort = await findFreePort(DEFAULT_APP_PORT);
   const appUrl = `http://localhost:${appPort}`;
   const server = await startDevelopmentServer(appUrl);

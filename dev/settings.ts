@@ -2,7 +2,6 @@ import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { loadEnvironmentFile } from '@diario/server/environment-file';
 import { parseSettings, type Settings } from '@diario/server/settings';
 import { ROOT_DIRECTORY } from '../scripts/paths';
 import { ensureDevelopmentDatabase } from './database';
@@ -23,7 +22,6 @@ async function loadOrCreateSecret(): Promise<string> {
 export async function loadDevelopmentSettings(
   overrides: Record<string, string>,
 ): Promise<Settings> {
-  loadEnvironmentFile();
   const { env } = process;
   return parseSettings({
     ...env,
