@@ -5,6 +5,7 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useOnlineAction } from '../../data/use-online-action';
+import { useToday } from '../../data/use-today';
 import { ActionSheet, type MenuAction } from '../../ui/action-sheet';
 import type { AcademyClass } from './use-classes';
 
@@ -17,12 +18,13 @@ interface ClassMenuProps {
 export function ClassMenu({ academyClass, onEdit, onClose }: ClassMenuProps) {
   const { id, localDate, discipline, startTime, isCancelled } = academyClass;
   const runAction = useOnlineAction();
+  const isPast = localDate < useToday();
   const cancellation = { id, date: localDate };
   const scope = academyClass.date ? undefined : 'Vale para todas as semanas';
 
   const cancelAction: MenuAction = {
     label: `Cancelar em ${formatDate(localDate, 'dd/MM')}`,
-    description: 'Os alunos veem o aviso na tela Treino',
+    description: isPast ? undefined : 'Os alunos veem o aviso na tela Treino',
     icon: CalendarX,
     onPress: () =>
       runAction(sessionRoutes.cancelDate, cancellation, { successMessage: 'Aula cancelada.' }),
