@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@diario/core/rules/clock';
-import { requireSuccess } from '../support/api-client';
+import { pullRows, requireSuccess } from '../support/api-client';
 import { buildTechniqueInput } from '../support/inputs';
 import { uploadMedia } from '../support/media-api';
 import { createPortraitPhoto, readFixture } from '../support/media-files';
@@ -8,7 +8,7 @@ import { connectBuddies, postTechnique } from '../support/wall';
 import { expect, test } from './wall-fixtures';
 
 async function listMedia(user) {
-  return (await requireSuccess(user.get('/sync'))).rows.media;
+  return (await pullRows(user)).media;
 }
 
 test('two members become buddies', async ({ openPath, ana, bruno }) => {

@@ -1,6 +1,6 @@
 import { UNDO_WINDOW_MS } from '@diario/core/sync/queued-write';
 import { createAcademy } from '../support/academies';
-import { requireSuccess } from '../support/api-client';
+import { pullRows, requireSuccess } from '../support/api-client';
 import { buildDisciplineInput, buildPastCheckInInput, NOW, TODAY } from '../support/inputs';
 import { clickButton } from '../support/page-controls';
 import { expect, test as base } from './fixtures';
@@ -17,7 +17,7 @@ const test = base.extend({
 
 const postCheckIn = (user, localDate, fields?) =>
   requireSuccess(user.post('/checkins', buildPastCheckInInput(localDate, fields)));
-const listCheckIns = async (user) => (await user.get('/sync')).body.rows.checkins;
+const listCheckIns = async (user) => (await pullRows(user)).checkins;
 const getStreak = (page) => page.getByRole('group', { name: /seguidos?$/ });
 const getRing = (page) => page.getByRole('progressbar', { name: /Meta da semana/ });
 const getRows = (page) => page.getByRole('button', { name: /Jiu-Jitsu · 1h/ });

@@ -1,3 +1,4 @@
+import { pullRows } from '../support/api-client';
 import { findChromium } from '../support/browser';
 import { createTechniqueOwner } from '../support/media-api';
 import { createPortraitPhoto, listFiles, readFixture } from '../support/media-files';
@@ -144,7 +145,7 @@ test('recorded audio reaches the server', async ({ server, openApp }) => {
   await expect(getButton(page, 'Remover Áudio 1')).toBeVisible();
   await saveTechnique(page);
 
-  const listMedia = async () => (await user.get('/sync')).body.rows.media;
+  const listMedia = async () => (await pullRows(user)).media;
   await expect.poll(listMedia).toMatchObject([{ kind: 'audio' }]);
 });
 

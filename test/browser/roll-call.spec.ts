@@ -1,4 +1,4 @@
-import { requireSuccess } from '../support/api-client';
+import { pullRows, requireSuccess } from '../support/api-client';
 import { addMark, addRosterEntry, getAttendanceRow, listAttendance } from '../support/attendance';
 import { clickButton, clickButtons } from '../support/page-controls';
 import { expect, test } from './panel-fixtures';
@@ -83,7 +83,7 @@ test('a marked student logs the class in one tap, and it counts once', async ({
   await clickButton(page, /^Registrar no meu diário/);
   await expect(page.getByText('Registrar no meu diário')).toBeHidden();
   await expect
-    .poll(async () => (await student.get('/sync')).body.rows.checkins)
+    .poll(async () => (await pullRows(student)).checkins)
     .toMatchObject([{ sessionId: session.id, durationMin: 90, visibility: 'private' }]);
   expect(await getAttendanceRow(academy, student)).toMatchObject({ count: 1 });
 });

@@ -1,4 +1,4 @@
-import { requireSuccess } from '../support/api-client';
+import { pullRows, requireSuccess } from '../support/api-client';
 import { buildDisciplineInput } from '../support/inputs';
 import { clickButton } from '../support/page-controls';
 import { expect, test } from './fixtures';
@@ -41,7 +41,7 @@ test('two tabs send each queued write once', async ({ server, openApp }) => {
 
   await context.setOffline(false);
 
-  await expect.poll(async () => (await user.get('/sync')).body.rows.checkins).toHaveLength(2);
+  await expect.poll(async () => (await pullRows(user)).checkins).toHaveLength(2);
   for (const tab of [firstTab, secondTab])
     await expect(tab.getByText('aguardando envio')).toHaveCount(0);
   await expect.poll(() => statuses).toEqual([201, 201]);
@@ -55,7 +55,7 @@ test('a tab sends the write that a closed tab queued', async ({ server, openApp 
 
   await context.setOffline(false);
 
-  await expect.poll(async () => (await user.get('/sync')).body.rows.checkins).toHaveLength(1);
+  await expect.poll(async () => (await pullRows(user)).checkins).toHaveLength(1);
 });
 
 test('removing the credentials in one tab signs the other out', async ({ server, openApp }) => {

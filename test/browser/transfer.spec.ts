@@ -1,12 +1,12 @@
 import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pathToFileURL } from 'node:url';
-import { requireSuccess } from '../support/api-client';
+import { pullRows, requireSuccess } from '../support/api-client';
 import { buildCheckInInput, buildNoteInput, buildTechniqueInput, NOW } from '../support/inputs';
 import { createTechniqueOwner } from '../support/media-api';
 import { createPortraitPhoto } from '../support/media-files';
 import { clickButton } from '../support/page-controls';
-import { downloadExport, pullRows, unpackZip } from '../support/transfer';
+import { downloadExport, unpackZip } from '../support/transfer';
 import { expect, test } from './fixtures';
 
 async function chooseFile(page, name, content) {

@@ -1,4 +1,5 @@
 import { UNDO_WINDOW_MS } from '@diario/core/sync/queued-write';
+import { pullRows } from '../support/api-client';
 import { buildDisciplineInput, NOW } from '../support/inputs';
 import { clickButtons, getButton, pullDown, selectOption } from '../support/page-controls';
 import { listPosts, postAnnouncement, postCheckIn, postTechnique } from '../support/wall';
@@ -16,7 +17,7 @@ test('acceptance check 8: a private check-in makes no post', async ({
   await expect(anaPage.getByText(/Academia Exemplo/).first()).toBeVisible();
   await clickButtons(anaPage, 'Salvar');
   await expect
-    .poll(async () => (await ana.get('/sync')).body.rows.checkins)
+    .poll(async () => (await pullRows(ana)).checkins)
     .toMatchObject([{ visibility: 'private', academyId: academy.id }]);
 
   const brunoPage = await openPath(bruno, '/mural');

@@ -3,7 +3,7 @@ import { gradingRoutes } from '@diario/core/api/gradings';
 import { markRoutes } from '@diario/core/api/marks';
 import { beforeEach, expect, test } from 'vitest';
 import { createAcademy } from '../support/academies';
-import { requireSuccess } from '../support/api-client';
+import { pullRows, requireSuccess } from '../support/api-client';
 import { addConfirmedGrading, buildMarkInput } from '../support/attendance';
 import { buildGradingInput, buildTechniqueInput } from '../support/inputs';
 import { buildCommentInput, listItems, postAnnouncement } from '../support/wall';
@@ -30,7 +30,7 @@ beforeEach(async () => {
 async function recoverStudentRows(device) {
   await server.restoreBackup(backup);
   await recoverDevice(device);
-  return (await requireSuccess(student.get('/sync'))).rows;
+  return pullRows(student);
 }
 
 test("a confirmed grading returns confirmed from the student's device", async () => {

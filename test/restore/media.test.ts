@@ -4,7 +4,7 @@ import { copyRoutes } from '@diario/core/api/buddies';
 import { markMissingFiles } from '@diario/server/features/media/missing-files';
 import { beforeEach, expect, test } from 'vitest';
 import { createAcademy } from '../support/academies';
-import { requireSuccess } from '../support/api-client';
+import { pullRows, requireSuccess } from '../support/api-client';
 import { buildTechniqueInput } from '../support/inputs';
 import { createTechniqueOwner } from '../support/media-api';
 import { openMediaDevice } from '../support/media-device';
@@ -95,11 +95,11 @@ test("a lost copy returns from the sender's device with the same media id", asyn
   const input = { id: crypto.randomUUID(), techniqueId: owner.techniqueId, toUserId: buddy.id };
   await device.diary.saveWrite(copyRoutes.create, input);
   await device.synchronize();
-  const [{ id }] = (await buddy.get('/sync')).body.rows.media;
+  const [{ id }] = (await pullRows(buddy)).media;
 
   await server.restoreBackup(backup);
   await recoverDevice(device);
-  expect((await buddy.get('/sync')).body.rows.media).toMatchObject([{ id }]);
+  expect((await pullRows(buddy)).media).toMatchObject([{ id }]);
 });
 
 test('a second check clears the flag of a file that was put back', async () => {

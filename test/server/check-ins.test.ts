@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, test } from 'vitest';
+import { pullRows } from '../support/api-client';
 import { buildCheckInInput, buildPastCheckInInput, NOW, TODAY } from '../support/inputs';
 import { setUpServer } from '../support/server-fixture';
 
@@ -105,7 +106,7 @@ describe('ids and idempotency keys', () => {
     const headers = createKeyHeader();
     const responses = await Promise.all([1, 2, 3].map(() => createCheckIn({}, headers)));
     expect(responses.map(({ status }) => status).sort()).toEqual([200, 200, 201]);
-    expect((await user.get('/sync')).body.rows.checkins).toHaveLength(1);
+    expect((await pullRows(user)).checkins).toHaveLength(1);
   });
 
   test('a refused write does not record its key', async () => {
@@ -142,7 +143,7 @@ describe('fields', () => {
     ['1,000 emojis', '🥋'.repeat(1000), '🥋'.repeat(1000)],
   ])('stores a note with %s', async (_name, note, expectedNote) => {
     await createCheckIn({ note });
-    expect((await user.get('/sync')).body.rows.checkins[0].note).toBe(expectedNote);
+    expect((await pullRows(user)).checkins[0].note).toBe(expectedNote);
   });
 
   test.each([

@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { createAcademy } from '../support/academies';
+import { pullRows } from '../support/api-client';
 import { addConfirmedGrading, addRosterEntry } from '../support/attendance';
 import { buildDisciplineInput, buildGradingInput, TODAY } from '../support/inputs';
 import { setUpServer } from '../support/server-fixture';
@@ -23,10 +24,6 @@ function postBatch(subjects, overrides = {}) {
   const items = subjects.map(({ id }) => buildGradingInput({ userId: id }));
   const batch = { academyId: academy.id, discipline: 'Jiu-Jitsu', date: TODAY, items };
   return owner.post('/gradings/batch', { ...batch, ...overrides });
-}
-
-async function pullRows(user) {
-  return (await user.get('/sync')).body.rows;
 }
 
 async function getCurrentBelt(user, discipline = 'Jiu-Jitsu') {

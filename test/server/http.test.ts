@@ -7,14 +7,14 @@ import { startTestServer } from '../support/test-server';
 const server = await setUpServer();
 
 test('health answers 200 while the database does', async () => {
-  expect((await server.visitor.get('/health')).status).toBe(200);
+  expect((await server.anonymous.get('/health')).status).toBe(200);
 });
 
 test('health answers 503 without a database', async () => {
   const environment = { DATABASE_URL: getDatabaseUrl('diario_missing'), LOG_LEVEL: 'silent' };
   const disconnectedServer = await startTestServer({ environment });
   onTestFinished(disconnectedServer.close);
-  expect(await disconnectedServer.visitor.get('/health')).toMatchObject({
+  expect(await disconnectedServer.anonymous.get('/health')).toMatchObject({
     status: 503,
     body: { code: 'unavailable' },
   });

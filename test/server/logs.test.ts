@@ -18,9 +18,9 @@ function findLogLines(text) {
 test('the log of a whole visit holds no secret, address or note', async () => {
   const { email, password, code, token, ...user } = await signUp(server);
   const idToken = await server.issuer.signIdToken(email);
-  await server.visitor.post('/auth/login', { email, password });
-  await server.visitor.post('/auth/login', { email, password: `${password}!` });
-  await server.visitor.post('/auth/google', { idToken });
+  await server.anonymous.post('/auth/login', { email, password });
+  await server.anonymous.post('/auth/login', { email, password: `${password}!` });
+  await server.anonymous.post('/auth/google', { idToken });
   await user.post('/checkins', buildCheckInInput({ note: NOTE }));
   await user.get(`/sync?cursor=${NOTE}`);
   await user.get(`/${NOTE}`);
@@ -42,7 +42,7 @@ test('an SMTP error that quotes the recipient is logged without the address', as
   const email = createEmail();
   const smtpError = Object.assign(new Error(`550 <${email}> unknown`), { code: 'EENVELOPE' });
   vi.spyOn(server.services.mailer, 'sendMail').mockRejectedValueOnce(smtpError);
-  await server.visitor.post('/auth/code', { email });
+  await server.anonymous.post('/auth/code', { email });
 
   expect(findLogLines('EENVELOPE')).toHaveLength(1);
   expect(findLogLines(email)).toEqual([]);

@@ -1,7 +1,7 @@
 import { mkdir, rm, utimes, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { DAY_MS } from '@diario/core/rules/clock';
-import { cleanUpMedia, SCAN_TURN_MS } from '@diario/server/features/media/cleanup';
+import { cleanUpMedia, SCAN_INTERVAL_MS } from '@diario/server/features/media/cleanup';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { NOW } from '../support/inputs';
 import { createTechniqueOwner } from '../support/media-api';
@@ -54,7 +54,7 @@ describe('deleting', () => {
 });
 
 describe('the periodic cleanup', () => {
-  async function writeStrayFile(path, ageMs) {
+  async function writeOrphanFile(path, ageMs) {
     const file = join(MEDIA_DIR, path);
     const modifiedAt = new Date(server.clock.now().getTime() - ageMs);
     await mkdir(dirname(file), { recursive: true });
@@ -62,11 +62,11 @@ describe('the periodic cleanup', () => {
     await utimes(file, modifiedAt, modifiedAt);
   }
 
-  // Moves the clock to a turn in which the owner's files are scanned.
+  // Moves the clock to an interval in which the owner's files are scanned.
   beforeEach(() => {
     const firstByte = Number.parseInt(owner.id.slice(0, 2), 16);
-    const nextCycle = Math.ceil((Date.now() + 2 * DAY_MS) / (256 * SCAN_TURN_MS));
-    server.clock.setTime((nextCycle * 256 + firstByte) * SCAN_TURN_MS);
+    const nextCycle = Math.ceil((Date.now() + 2 * DAY_MS) / (256 * SCAN_INTERVAL_MS));
+    server.clock.setTime((nextCycle * 256 + firstByte) * SCAN_INTERVAL_MS);
   });
 
   test('deletes a file whose deletion failed during the request', async () => {
@@ -81,7 +81,7 @@ describe('the periodic cleanup', () => {
 
   test('deletes old files that nothing refers to, and no others', async () => {
     const referencedFiles = listFiles(MEDIA_DIR).sort();
-    await writeStrayFile(`media/${owner.id}/${owner.techniqueId}/orphan.mp4`, 2 * DAY_MS);
+    await writeOrphanFile(`media/${owner.id}/${owner.techniqueId}/orphan.mp4`, 2 * DAY_MS);
     await cleanUpMedia(server.services);
     expect(listFiles(MEDIA_DIR).sort()).toEqual(referencedFiles);
   });
@@ -90,7 +90,7 @@ describe('the periodic cleanup', () => {
     const { mediaStore } = server.services;
     const id = crypto.randomUUID();
     const path = `media/${owner.id}/${owner.techniqueId}/${id}.jpg`;
-    await writeStrayFile(path, 2 * DAY_MS);
+    await writeOrphanFile(path, 2 * DAY_MS);
     vi.spyOn(mediaStore, 'findFile').mockImplementationOnce(async () => {
       server.clock.setTime(NOW);
       await owner.upload('photo', photo, { id });
@@ -104,21 +104,21 @@ describe('the periodic cleanup', () => {
 
   test('gives the same result when several servers run it at once', async () => {
     const referencedFiles = listFiles(MEDIA_DIR).sort();
-    await writeStrayFile(`media/${owner.id}/orphan.staged`, 2 * DAY_MS);
-    await writeStrayFile('tmp/upload-abc/received', 2 * DAY_MS);
+    await writeOrphanFile(`media/${owner.id}/orphan.staged`, 2 * DAY_MS);
+    await writeOrphanFile('tmp/upload-abc/received', 2 * DAY_MS);
     await Promise.all([1, 2, 3].map(() => cleanUpMedia(server.services)));
     expect(listFiles(MEDIA_DIR).sort()).toEqual(referencedFiles);
   });
 
   test('keeps a recent file, whose transaction may still commit', async () => {
     const path = `media/${owner.id}/${owner.techniqueId}/recent.mp4`;
-    await writeStrayFile(path, 0);
+    await writeOrphanFile(path, 0);
     await cleanUpMedia(server.services);
     expect(listFiles(MEDIA_DIR)).toContain(path);
   });
 
   test('deletes the temporary file of an upload that a crash interrupted', async () => {
-    await writeStrayFile('tmp/upload-abc/received', 2 * DAY_MS);
+    await writeOrphanFile('tmp/upload-abc/received', 2 * DAY_MS);
     await cleanUpMedia(server.services);
     expect(listFiles(MEDIA_DIR)).not.toContain('tmp/upload-abc/received');
   });

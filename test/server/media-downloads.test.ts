@@ -64,7 +64,7 @@ describe('GET /media', () => {
 
 describe('access', () => {
   test('a request with no token is a 401', async () => {
-    expect((await server.visitor.get(`/media?path=${path}`)).status).toBe(401);
+    expect((await server.anonymous.get(`/media?path=${path}`)).status).toBe(401);
   });
 
   test("a fellow member cannot see a private technique's file", async () => {

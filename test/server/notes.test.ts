@@ -1,5 +1,5 @@
 import { beforeEach, expect, test } from 'vitest';
-import { requireSuccess } from '../support/api-client';
+import { pullRows, requireSuccess } from '../support/api-client';
 import { buildNoteInput } from '../support/inputs';
 import { createTechniqueOwner } from '../support/media-api';
 import { setUpServer } from '../support/server-fixture';
@@ -47,7 +47,7 @@ test('an edit changes only the fields sent', async () => {
 test('a deleted note is no longer pulled', async () => {
   const { id } = await requireSuccess(postNote());
   await owner.delete(`/notes/${id}`);
-  expect((await owner.get('/sync')).body.rows.notes).toEqual([]);
+  expect((await pullRows(owner)).notes).toEqual([]);
 });
 
 test('a note on a deleted technique gets 410', async () => {

@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createAcademy } from '../support/academies';
-import { requireSuccess } from '../support/api-client';
+import { pullRows, requireSuccess } from '../support/api-client';
 import { buildCheckInInput, buildDisciplineInput, NOW, TODAY } from '../support/inputs';
 import { setUpServer } from '../support/server-fixture';
 import {
@@ -22,8 +22,8 @@ beforeEach(async () => {
   student = await academy.addMember('Ana Costa');
 });
 
-async function pullRows(user, table) {
-  return (await requireSuccess(user.get('/sync'))).rows[table];
+async function pullTable(user, table) {
+  return (await pullRows(user))[table];
 }
 
 describe('GET /posts', () => {
@@ -115,7 +115,7 @@ describe('DELETE /posts/:id', () => {
   it("makes a check-in private in its owner's diary, and keeps it linked", async () => {
     const post = await postCheckIn(student, academy);
     await requireSuccess(academy.owner.delete(`/posts/${post.id}`));
-    expect(await pullRows(student, 'checkins')).toMatchObject([
+    expect(await pullTable(student, 'checkins')).toMatchObject([
       { visibility: 'private', academyId: academy.id },
     ]);
   });
@@ -123,7 +123,7 @@ describe('DELETE /posts/:id', () => {
   it('makes a technique private', async () => {
     const post = await postTechnique(student, academy);
     await requireSuccess(student.delete(`/posts/${post.id}`));
-    expect(await pullRows(student, 'techniques')).toMatchObject([
+    expect(await pullTable(student, 'techniques')).toMatchObject([
       { visibility: 'private', academyId: null },
     ]);
   });

@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 import { beforeEach, expect, test } from 'vitest';
+import { pullRows } from '../support/api-client';
 import { buildDisciplineInput } from '../support/inputs';
 import { setUpServer } from '../support/server-fixture';
 
@@ -44,9 +45,7 @@ test('an unreadable photo is refused', async () => {
 test('two spellings of a discipline leave one row', async () => {
   await user.post('/disciplines', buildDisciplineInput({ discipline: 'Kung Fu' }));
   await user.post('/disciplines', buildDisciplineInput({ discipline: 'kung-fú' }));
-  expect((await user.get('/sync')).body.rows.disciplines).toMatchObject([
-    { discipline: 'Kung Fu' },
-  ]);
+  expect((await pullRows(user)).disciplines).toMatchObject([{ discipline: 'Kung Fu' }]);
 });
 
 test('editing the belt of a discipline replaces its baseline', async () => {

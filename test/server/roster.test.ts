@@ -1,6 +1,7 @@
 import { markRoutes } from '@diario/core/api/marks';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { createAcademy } from '../support/academies';
+import { pullRows } from '../support/api-client';
 import {
   addConfirmedGrading,
   addMark,
@@ -156,6 +157,6 @@ describe('merging', () => {
 
   test('a grading that the member recorded for the entry is no longer confirmed', async () => {
     await mergeEntry(owner, await academy.addMember('Rafael Lima', 'instructor'));
-    expect((await owner.get('/sync')).body.rows.gradings).toMatchObject([{ confirmed: false }]);
+    expect((await pullRows(owner)).gradings).toMatchObject([{ confirmed: false }]);
   });
 });

@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createAcademy } from '../support/academies';
-import { requireSuccess } from '../support/api-client';
+import { pullRows, requireSuccess } from '../support/api-client';
 import { downloadMedia, createTechniqueOwner } from '../support/media-api';
 import { createPortraitPhoto } from '../support/media-files';
 import { setUpServer } from '../support/server-fixture';
@@ -23,7 +23,7 @@ function createCopy(caller, { id = crypto.randomUUID(), to = recipient, headers 
 }
 
 async function pullRecipientRows() {
-  return (await requireSuccess(recipient.get('/sync'))).rows;
+  return pullRows(recipient);
 }
 
 describe('sending to a buddy', () => {

@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { createAcademy } from '../support/academies';
-import { requireSuccess } from '../support/api-client';
+import { pullRows, requireSuccess } from '../support/api-client';
 import { buildNoteInput, buildTechniqueInput } from '../support/inputs';
 import { setUpServer } from '../support/server-fixture';
 
@@ -43,7 +43,7 @@ describe('POST /techniques', () => {
   test('sends links to other devices as arrays of ids', async () => {
     const links = { followUpIds: [crypto.randomUUID()], counterIds: [crypto.randomUUID()] };
     await postTechnique(links);
-    expect((await user.get('/sync')).body.rows.techniques).toMatchObject([links]);
+    expect((await pullRows(user)).techniques).toMatchObject([links]);
   });
 });
 
@@ -65,7 +65,7 @@ describe("another user's technique", () => {
     const { status } = await sendRequest(await server.createUser(), id);
 
     expect(status).toBe(expectedStatus);
-    expect((await user.get('/sync')).body.rows).toEqual(rows);
+    expect(await pullRows(user)).toEqual(rows);
   });
 });
 

@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { buildSessionInput, createAcademy } from '../support/academies';
+import { pullRows } from '../support/api-client';
 import { buildCheckInInput, TODAY } from '../support/inputs';
 import { setUpServer } from '../support/server-fixture';
 
@@ -46,7 +47,10 @@ describe('adding', () => {
     ['durationMin', 601],
     ['date', '2026-02-30'],
   ])('%s %j is refused by name', async (field, value) => {
-    const { body } = await owner.post('/sessions', buildSessionInput(academy.id, { [field]: value }));
+    const { body } = await owner.post(
+      '/sessions',
+      buildSessionInput(academy.id, { [field]: value }),
+    );
     expect(Object.keys(body.fields)).toEqual([field]);
   });
 });
@@ -83,7 +87,7 @@ describe('deleting', () => {
     await owner.post('/checkins', buildCheckInInput({ sessionId: id }));
     await owner.delete(`/sessions/${id}`);
     expect(await listSessions()).toEqual([]);
-    expect((await owner.get('/sync')).body.rows.checkins).toMatchObject([{ sessionId: id }]);
+    expect((await pullRows(owner)).checkins).toMatchObject([{ sessionId: id }]);
   });
 
   test('a deleted session can be deleted again but not edited', async () => {

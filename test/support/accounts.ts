@@ -11,7 +11,7 @@ export function readMailedCode(server, email) {
 }
 
 export async function requestCode(server, email) {
-  await requireSuccess(server.visitor.post('/auth/code', { email }));
+  await requireSuccess(server.anonymous.post('/auth/code', { email }));
   return readMailedCode(server, email);
 }
 
@@ -19,7 +19,7 @@ export async function requestCode(server, email) {
 export async function signUp(server, { email = createEmail(), password = PASSWORD } = {}) {
   const code = await requestCode(server, email);
   const { token, revocationToken, userId } = await requireSuccess(
-    server.visitor.post('/auth/password', { email, code, password }),
+    server.anonymous.post('/auth/password', { email, code, password }),
   );
   const client = createApiClient(server.url, token);
   return { id: userId, email, password, code, token, revocationToken, ...client };

@@ -30,3 +30,8 @@ export async function requireSuccess(pendingResponse) {
     throw new Error(`Setup request failed with status ${status}: ${JSON.stringify(body)}`);
   return body;
 }
+
+/** The first page of a pull, which holds the whole of a small diary. */
+export async function pullRows(user) {
+  return (await requireSuccess(user.get('/sync'))).rows;
+}

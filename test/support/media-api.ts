@@ -1,4 +1,4 @@
-import { requireSuccess } from './api-client';
+import { pullRows, requireSuccess } from './api-client';
 import { buildTechniqueInput } from './inputs';
 
 /** `PUT /media` as an outside client sends it. */
@@ -28,6 +28,6 @@ export async function createTechniqueOwner(server) {
     upload: (kind, bytes, options?) =>
       uploadMedia(server.url, user, techniqueId, kind, bytes, options),
     download: (path, headers?) => downloadMedia(server.url, user, path, headers),
-    listMedia: async () => (await requireSuccess(user.get('/sync'))).rows.media,
+    listMedia: async () => (await pullRows(user)).media,
   };
 }

@@ -63,7 +63,7 @@ export async function startTestServer({
     clock,
     mails,
     issuer,
-    visitor: createApiClient(url),
+    anonymous: createApiClient(url),
     createUser: (displayName?) => createTestUser(services, url, displayName),
     close,
   };

@@ -1,7 +1,6 @@
 import { buffer } from 'node:stream/consumers';
 import { ZipArchive } from 'archiver';
 import yauzl from 'yauzl';
-import { requireSuccess } from './api-client';
 
 /** `POST /imports` as an outside client sends it. `query` is what `URLSearchParams` takes. */
 export async function sendImport(serverUrl, user, file, query = {}, headers = {}) {
@@ -38,9 +37,4 @@ export async function packZip(files, options?) {
   for (const [name, content] of Object.entries(files)) archive.append(content, { name });
   const [bytes] = await Promise.all([buffer(archive), archive.finalize()]);
   return bytes;
-}
-
-/** The first page of a pull, which holds the whole of a small diary. */
-export async function pullRows(user) {
-  return (await requireSuccess(user.get('/sync'))).rows;
 }

@@ -6,6 +6,7 @@ import { StorageError } from '@diario/core/sync/device-store';
 import { prepareWrite } from '@diario/core/sync/prepared-write';
 import { UNDO_WINDOW_MS } from '@diario/core/sync/queued-write';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
+import { pullRows } from '../support/api-client';
 import { buildCheckInInput, buildPastCheckInInput, TODAY } from '../support/inputs';
 import { setUpServer } from '../support/server-fixture';
 import { openTestDevice } from '../support/test-device';
@@ -28,7 +29,7 @@ async function saveCheckIn(overrides?) {
 }
 
 async function listServerCheckIns() {
-  return (await user.get('/sync')).body.rows.checkins;
+  return (await pullRows(user)).checkins;
 }
 
 function failNextRequest(status) {

@@ -2,6 +2,7 @@ import { checkInRoutes } from '@diario/core/api/check-ins';
 import { addDays } from '@diario/core/rules/dates';
 import { UNDO_WINDOW_MS } from '@diario/core/sync/queued-write';
 import { beforeEach, expect, test, vi } from 'vitest';
+import { pullRows } from '../support/api-client';
 import { buildCheckInInput, buildPastCheckInInput, TODAY } from '../support/inputs';
 import { setUpServer } from '../support/server-fixture';
 import { createSilentTabCoordinator, openTestDevice } from '../support/test-device';
@@ -25,7 +26,7 @@ beforeEach(async () => {
 });
 
 async function findServerCheckIn(id) {
-  return (await user.get('/sync')).body.rows.checkins.find((row) => row.id === id);
+  return (await pullRows(user)).checkins.find((row) => row.id === id);
 }
 
 test('the later of two edits wins when a stale tab makes it', async () => {

@@ -105,9 +105,7 @@ const settingsSchema = object({
 
 export type Settings = InferType<typeof settingsSchema>;
 
-export class SettingsError extends Error {}
-
-/** Throws one `SettingsError` that names every missing or invalid setting. */
+/** Throws one error that names every missing or invalid setting. */
 export function parseSettings(environment: Record<string, string | undefined>): Settings {
   const values = Object.keys(settingsSchema.fields).map((name) => [
     name,
@@ -117,6 +115,6 @@ export function parseSettings(environment: Record<string, string | undefined>): 
     return settingsSchema.validateSync(Object.fromEntries(values), { abortEarly: false });
   } catch (error) {
     if (!ValidationError.isError(error)) throw error;
-    throw new SettingsError(['Invalid settings:', ...new Set(error.errors)].join('\n  '));
+    throw new Error(['Invalid settings:', ...new Set(error.errors)].join('\n  '));
   }
 }

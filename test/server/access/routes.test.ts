@@ -39,6 +39,6 @@ test('the socket is ready only for active members', async () => {
   }
 
   expect(outcomes).toEqual(
-    allowOnly(MEMBERS, CLOSE_CODES.forbidden, { visitor: CLOSE_CODES.unauthorized }),
+    allowOnly(MEMBERS, CLOSE_CODES.forbidden, { anonymous: CLOSE_CODES.unauthorized }),
   );
 });

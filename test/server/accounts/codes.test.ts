@@ -16,7 +16,7 @@ import { startTestServer } from '../../support/test-server';
 const server = await setUpServer();
 
 function submitCode(email, code, password = PASSWORD) {
-  return server.visitor.post('/auth/password', { email, code, password });
+  return server.anonymous.post('/auth/password', { email, code, password });
 }
 
 async function startSignUp() {
@@ -43,8 +43,8 @@ async function startServerWithoutSmtp() {
 
 test('the reply to a code request is the same with and without an account', async () => {
   const { email } = await server.createUser();
-  const known = await server.visitor.post('/auth/code', { email });
-  const unknown = await server.visitor.post('/auth/code', { email: createEmail() });
+  const known = await server.anonymous.post('/auth/code', { email });
+  const unknown = await server.anonymous.post('/auth/code', { email: createEmail() });
   expect(known.status).toBe(202);
   expect([unknown.status, unknown.body]).toEqual([known.status, known.body]);
 });
@@ -60,7 +60,7 @@ test.each([
   null,
   {},
 ])('the malformed address %j is refused by field', async (email) => {
-  const { status, body } = await server.visitor.post('/auth/code', { email });
+  const { status, body } = await server.anonymous.post('/auth/code', { email });
   expect([status, Object.keys(body.fields)]).toEqual([422, ['email']]);
 });
 
@@ -118,7 +118,7 @@ test('a new code cancels the last', async () => {
 });
 
 test('an address gets one code a minute, across servers and parallel requests', async () => {
-  const visitors = [server.visitor, (await startSecondServer()).visitor];
+  const visitors = [server.anonymous, (await startSecondServer()).anonymous];
   const email = createEmail();
   const counts = await countParallelStatuses(8, (index) =>
     visitors[index % 2].post('/auth/code', { email }),
@@ -129,7 +129,7 @@ test('an address gets one code a minute, across servers and parallel requests', 
 test('a 429 says how long to wait', async () => {
   const { email } = await startSignUp();
   await ageRateLimits(server, 30_000);
-  const { body, headers } = await server.visitor.post('/auth/code', { email });
+  const { body, headers } = await server.anonymous.post('/auth/code', { email });
   expect(Number(headers.get('retry-after'))).toBeLessThanOrEqual(30);
   expect(body.message).toContain(`Aguarde ${headers.get('retry-after')} segundos`);
 });
@@ -161,9 +161,9 @@ test("an IP address at its limit is refused without using up the e-mail's minute
   const email = createEmail();
   await startSignUp();
   await setIpCounters(2_000);
-  const refused = await server.visitor.post('/auth/code', { email });
+  const refused = await server.anonymous.post('/auth/code', { email });
   await setIpCounters(0);
-  const accepted = await server.visitor.post('/auth/code', { email });
+  const accepted = await server.anonymous.post('/auth/code', { email });
   expect([refused.status, accepted.status]).toEqual([429, 202]);
 });
 
@@ -171,14 +171,14 @@ test('an SMTP failure is a 503 that does not use up the minute', async () => {
   const email = createEmail();
   const { status, body } = await (
     await startServerWithoutSmtp()
-  ).visitor.post('/auth/code', { email });
+  ).anonymous.post('/auth/code', { email });
   expect([status, body.message]).toEqual([503, expect.stringContaining('enviar o e-mail')]);
-  expect((await server.visitor.post('/auth/code', { email })).status).toBe(202);
+  expect((await server.anonymous.post('/auth/code', { email })).status).toBe(202);
 });
 
 test('an SMTP failure leaves the previous code valid', async () => {
   const { email, code } = await startSignUp();
   await ageRateLimits(server, MINUTE_MS);
-  await (await startServerWithoutSmtp()).visitor.post('/auth/code', { email });
+  await (await startServerWithoutSmtp()).anonymous.post('/auth/code', { email });
   expect((await submitCode(email, code)).status).toBe(200);
 });

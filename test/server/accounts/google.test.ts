@@ -23,8 +23,8 @@ function signIdToken(email = createEmail(), claims = {}) {
   return issuer.signIdToken(email, { iss: 'https://accounts.google.com', ...claims });
 }
 
-function postIdToken(idToken, { visitor } = server) {
-  return visitor.post('/auth/google', { idToken });
+function postIdToken(idToken, { anonymous } = server) {
+  return anonymous.post('/auth/google', { idToken });
 }
 
 async function signInAndGetUserId(email, claims?) {
@@ -119,7 +119,7 @@ test('unreachable keys are a 503', async () => {
 });
 
 test("the config names the first client id and MAIL_FROM's address", async () => {
-  expect((await server.visitor.get('/auth/config')).body).toEqual({
+  expect((await server.anonymous.get('/auth/config')).body).toEqual({
     google: { clientId: issuer.clientId, authorizationUrl: issuer.provider.authorizationUrl },
     contactEmail: 'diario@example.com',
   });
@@ -129,6 +129,6 @@ test('without a client id, Google is neither offered nor accepted', async () => 
   const plainServer = await startTestServer({ environment: { GOOGLE_CLIENT_IDS: '' } });
   onTestFinished(plainServer.close);
   const idToken = await plainServer.issuer.signIdToken(createEmail());
-  expect((await plainServer.visitor.get('/auth/config')).body.google).toBeNull();
+  expect((await plainServer.anonymous.get('/auth/config')).body.google).toBeNull();
   expect((await postIdToken(idToken, plainServer)).status).toBe(401);
 });

@@ -13,7 +13,7 @@ import { setUpServer } from '../../support/server-fixture';
 const server = await setUpServer();
 
 function logIn(email, password = PASSWORD) {
-  return server.visitor.post('/auth/login', { email, password });
+  return server.anonymous.post('/auth/login', { email, password });
 }
 
 async function replacePassword(email) {
@@ -48,7 +48,7 @@ test.each([
 ])('a password of %s is refused by field', async (_description, password) => {
   const email = createEmail();
   const code = await requestCode(server, email);
-  const { status, body } = await server.visitor.post('/auth/password', { email, code, password });
+  const { status, body } = await server.anonymous.post('/auth/password', { email, code, password });
   expect([status, Object.keys(body.fields)]).toEqual([422, ['password']]);
 });
 

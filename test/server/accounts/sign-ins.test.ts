@@ -47,7 +47,7 @@ test('signing out revokes every token of that sign-in', async () => {
 test('signing out leaves other devices signed in', async () => {
   const { email, password, ...phone } = await signUp(server);
   const laptop = await createClientFromReply(
-    server.visitor.post('/auth/login', { email, password }),
+    server.anonymous.post('/auth/login', { email, password }),
   );
   await requireSuccess(phone.post('/auth/logout'));
   expect(await getAccountStatus(laptop)).toBe(200);
@@ -55,7 +55,7 @@ test('signing out leaves other devices signed in', async () => {
 
 test('a revocation token revokes its sign-in, with no other credential', async () => {
   const { revocationToken, ...user } = await server.createUser();
-  await requireSuccess(server.visitor.post('/auth/revoke', { revocationToken }));
+  await requireSuccess(server.anonymous.post('/auth/revoke', { revocationToken }));
   expect(await getAccountStatus(user)).toBe(401);
 });
 
@@ -69,6 +69,6 @@ test("a revocation token with another token's signature revokes nothing", async 
   const [header, payload] = user.revocationToken.split('.');
   const signature = (await server.createUser()).revocationToken.split('.').at(-1);
   const revocationToken = [header, payload, signature].join('.');
-  const { status } = await server.visitor.post('/auth/revoke', { revocationToken });
+  const { status } = await server.anonymous.post('/auth/revoke', { revocationToken });
   expect([status, await getAccountStatus(user)]).toEqual([401, 200]);
 });

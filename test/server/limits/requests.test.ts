@@ -75,7 +75,7 @@ test.each([
 test('a client behind the proxy cannot choose the IP address that is counted', async () => {
   for (const claimedAddress of ['192.0.2.1', '192.0.2.2']) {
     const headers = { 'x-forwarded-for': `${claimedAddress}, 198.51.100.7` };
-    await server.visitor.post('/auth/code', { email: createEmail() }, headers);
+    await server.anonymous.post('/auth/code', { email: createEmail() }, headers);
   }
 
   const { rows } = await server.services.pool.query(
@@ -85,7 +85,7 @@ test('a client behind the proxy cannot choose the IP address that is counted', a
 });
 
 test('headers past the size limit get an error in the usual format', async () => {
-  const response = await server.visitor.get(`/health?q=${'a'.repeat(20_000)}`);
+  const response = await server.anonymous.get(`/health?q=${'a'.repeat(20_000)}`);
 
   expect(response).toMatchObject({ status: 431, body: { code: 'unreadable' } });
 });

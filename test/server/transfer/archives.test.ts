@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { createAcademy } from '../../support/academies';
-import { requireSuccess } from '../../support/api-client';
+import { pullRows, requireSuccess } from '../../support/api-client';
 import { addConfirmedGrading } from '../../support/attendance';
 import { buildCheckInInput, buildDisciplineInput, buildNoteInput } from '../../support/inputs';
 import { createTechniqueOwner, downloadMedia } from '../../support/media-api';
@@ -11,7 +11,7 @@ import {
   readFixture,
 } from '../../support/media-files';
 import { setUpServer } from '../../support/server-fixture';
-import { downloadExport, packZip, pullRows, sendImport, unpackZip } from '../../support/transfer';
+import { downloadExport, packZip, sendImport, unpackZip } from '../../support/transfer';
 import { postCheckIn } from '../../support/wall';
 
 const server = await setUpServer({ environment: { MEDIA_QUOTA_MB: '1' } });

@@ -1,13 +1,13 @@
 import { HOUR_MS } from '@diario/core/rules/clock';
 import { expect, test } from 'vitest';
 import { createAcademy } from '../../support/academies';
-import { requireSuccess } from '../../support/api-client';
+import { pullRows, requireSuccess } from '../../support/api-client';
 import { addMark } from '../../support/attendance';
 import { buildCheckInInput, TODAY } from '../../support/inputs';
 import { createTechniqueOwner } from '../../support/media-api';
 import { readFixture } from '../../support/media-files';
 import { setUpServer } from '../../support/server-fixture';
-import { downloadExport, pullRows, sendImport, unpackZip } from '../../support/transfer';
+import { downloadExport, sendImport, unpackZip } from '../../support/transfer';
 import { postCheckIn, postComment, postPraise, requestBuddy } from '../../support/wall';
 
 const server = await setUpServer();
@@ -83,7 +83,7 @@ test('a signature opens the export until it expires', async () => {
 
   server.clock.advanceTime(HOUR_MS);
 
-  expect((await server.visitor.get(`/export?signature=${signature}`)).status).toBe(401);
+  expect((await server.anonymous.get(`/export?signature=${signature}`)).status).toBe(401);
 });
 
 test("a media file's signature does not open the export", async () => {
@@ -91,5 +91,5 @@ test("a media file's signature does not open the export", async () => {
   const { body } = await owner.upload('audio', readFixture('audio.mp3'));
   const { url } = await requireSuccess(owner.get(`/media/address?path=${body.path}`));
 
-  expect((await server.visitor.get(url.replace('/media', '/export'))).status).toBe(401);
+  expect((await server.anonymous.get(url.replace('/media', '/export'))).status).toBe(401);
 });

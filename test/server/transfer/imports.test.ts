@@ -1,11 +1,11 @@
 import { describe, expect, test } from 'vitest';
 import writeExcelFile from 'write-excel-file/node';
 import { createAcademy } from '../../support/academies';
-import { requireSuccess } from '../../support/api-client';
+import { pullRows, requireSuccess } from '../../support/api-client';
 import { buildDisciplineInput, buildPastCheckInInput } from '../../support/inputs';
 import { createPortraitPhoto, listFiles } from '../../support/media-files';
 import { setUpServer } from '../../support/server-fixture';
-import { packZip, pullRows, sendImport, unpackZip } from '../../support/transfer';
+import { packZip, sendImport, unpackZip } from '../../support/transfer';
 import { listItems, listPosts } from '../../support/wall';
 
 const server = await setUpServer();

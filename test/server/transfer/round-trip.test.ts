@@ -3,12 +3,12 @@ import { TECHNIQUE_TYPES } from '@diario/core/api/techniques';
 import { addDays } from '@diario/core/rules/dates';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { requireSuccess } from '../../support/api-client';
+import { pullRows, requireSuccess } from '../../support/api-client';
 import { buildPastCheckInInput, TODAY } from '../../support/inputs';
 import { uploadMedia } from '../../support/media-api';
 import { readFixture } from '../../support/media-files';
 import { setUpServer } from '../../support/server-fixture';
-import { downloadExport, pullRows, sendImport } from '../../support/transfer';
+import { downloadExport, sendImport } from '../../support/transfer';
 
 const server = await setUpServer();
 

@@ -1,9 +1,9 @@
 import iconv from 'iconv-lite';
 import { describe, expect, test } from 'vitest';
 import writeExcelFile from 'write-excel-file/node';
-import { requireSuccess } from '../../support/api-client';
+import { pullRows, requireSuccess } from '../../support/api-client';
 import { setUpServer } from '../../support/server-fixture';
-import { packZip, pullRows, sendImport, unpackZip } from '../../support/transfer';
+import { packZip, sendImport, unpackZip } from '../../support/transfer';
 
 const server = await setUpServer();
 const user = await server.createUser();

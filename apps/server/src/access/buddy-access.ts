@@ -2,7 +2,7 @@ import type { Buddy, copyRoutes } from '@diario/core/api/buddies';
 import { createForbiddenError, createNotFoundError } from '@diario/core/api/errors';
 import type { InputOf } from '@diario/core/api/route';
 import { isPair } from '../features/buddies/pairs';
-import { isAccountMember } from '../features/wall/account-members';
+import { isAccountMember } from '../features/memberships/queries';
 import { definePolicy, type PolicyContext } from './define-policy';
 
 const REQUEST_NOT_FOUND = 'Esse pedido não existe mais.';

@@ -7,3 +7,4 @@ export const systemClock: Clock = { now: () => new Date() };
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
+export const MINUTES_PER_DAY = 24 * 60;

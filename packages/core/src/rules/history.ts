@@ -1,7 +1,8 @@
 import { ATTIRE_LABELS, type CheckIn } from '../api/check-ins';
 import type { LocalDate } from './dates';
+import { groupBy } from './group-by';
 import { matchesSearchTerms, normalizeForSearch, parseSearchTerms } from './search';
-import { groupBy, sumCheckIns, type Totals } from './totals';
+import { sumCheckIns, type Totals } from './totals';
 
 export type HistoryItem =
   | { type: 'month'; key: string; firstDate: LocalDate; totals: Totals }

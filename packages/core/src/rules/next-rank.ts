@@ -2,7 +2,7 @@ import { getBeltLadder, JIU_JITSU_CHILD_LADDER, MAX_DEGREE, NO_BELT } from './be
 import { findBeltPreset, getInitialRank, listBeltPresets, type Rank } from './belts';
 
 /** A child's belt holds up to ten degrees, but a change of belt is first proposed after four. */
-const USUAL_CHILD_MAX_DEGREE = 4;
+const DEFAULT_CHILD_MAX_DEGREE = 4;
 
 interface Candidate {
   discipline: string;
@@ -25,7 +25,7 @@ export function proposeNextRank({ discipline, rank }: Candidate, { isChild = fal
   const isSharedBelt = discipline === 'Jiu-Jitsu' && preset === adultBelts[0];
   const isChildLadder = isSharedBelt ? isChild : JIU_JITSU_CHILD_LADDER.belts.includes(preset);
   const isLastDegree = isChildLadder
-    ? [USUAL_CHILD_MAX_DEGREE, MAX_DEGREE].includes(degree)
+    ? [DEFAULT_CHILD_MAX_DEGREE, MAX_DEGREE].includes(degree)
     : degree >= preset.maxDegree;
   if (!isLastDegree) return nextDegree;
 

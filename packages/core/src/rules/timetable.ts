@@ -1,7 +1,7 @@
 import type { Session } from '../api/timetable';
+import { MINUTES_PER_DAY } from './clock';
 import { countDaysBetween, getWeekday, toLocalDateInZone, type LocalDate } from './dates';
-
-const MINUTES_PER_DAY = 24 * 60;
+import { formatRelativeDate } from './format';
 
 /** One occurrence of a session. `id` is the session's. */
 export interface ScheduledClass extends Session {
@@ -50,4 +50,12 @@ export function getMinutesSinceStart(
 export function isInProgress(scheduledClass: ScheduledClass, now: Date, timeZone: string): boolean {
   const elapsedMin = getMinutesSinceStart(scheduledClass, now, timeZone);
   return !scheduledClass.isCancelled && elapsedMin >= 0 && elapsedMin < scheduledClass.durationMin;
+}
+
+/** "Hoje, 19:30 · Fundamentos", with the discipline for a class that has no level. */
+export function formatClassSubtitle(
+  { localDate, startTime, level, discipline }: Session & { localDate: LocalDate },
+  today: LocalDate,
+): string {
+  return `${formatRelativeDate(localDate, today)}, ${startTime} · ${level ?? discipline}`;
 }

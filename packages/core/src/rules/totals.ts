@@ -1,5 +1,6 @@
 import type { CheckIn } from '../api/check-ins';
 import { formatCount, formatDuration } from './format';
+import { groupBy } from './group-by';
 import { normalizeForSearch } from './search';
 
 export interface Totals {
@@ -17,18 +18,6 @@ const WHOLE_HOURS_THRESHOLD_MIN = 10 * 60;
 export function sumCheckIns(checkIns: readonly Pick<CheckIn, 'durationMin'>[]): Totals {
   const durationMin = checkIns.reduce((sum, checkIn) => sum + checkIn.durationMin, 0);
   return { classCount: checkIns.length, durationMin };
-}
-
-/** Groups are in order of first appearance. */
-export function groupBy<Item>(items: Iterable<Item>, getKey: (item: Item) => string) {
-  const groups = new Map<string, [Item, ...Item[]]>();
-  for (const item of items) {
-    const key = getKey(item);
-    const group = groups.get(key);
-    if (group) group.push(item);
-    else groups.set(key, [item]);
-  }
-  return groups;
 }
 
 /** Latest year first. */

@@ -89,7 +89,7 @@ export async function createFixture(server) {
   const academy = await createAcademy(server);
   const otherAcademy = await createAcademy(server, { name: 'Outra Equipe' });
   const actors = {
-    visitor: server.visitor,
+    anonymous: server.anonymous,
     nonMember: await server.createUser(),
     pending: await academy.addMember('Paula', 'pending'),
     removed: await academy.addMember('Renato', 'removed'),

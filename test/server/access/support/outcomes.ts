@@ -3,7 +3,7 @@ export const ALLOWED = 'allowed';
 export const STAFF = ['instructor', 'owner'];
 export const MEMBERS = ['author', 'buddy', 'student', ...STAFF];
 export const ACCOUNTS = ['nonMember', 'pending', 'removed', 'otherOwner', ...MEMBERS];
-export const EVERYONE = ['visitor', ...ACCOUNTS];
+export const EVERYONE = ['anonymous', ...ACCOUNTS];
 
 export function assignOutcome(actorNames, outcome) {
   return Object.fromEntries(actorNames.map((name) => [name, outcome]));
@@ -12,7 +12,7 @@ export function assignOutcome(actorNames, outcome) {
 /** The outcome by actor. Other accounts get `refusalStatus`, unless `statusOverrides` names them. */
 export function allowOnly(actorNames, refusalStatus = 403, statusOverrides = {}) {
   return {
-    visitor: 401,
+    anonymous: 401,
     ...assignOutcome(ACCOUNTS, refusalStatus),
     ...statusOverrides,
     ...assignOutcome(actorNames, ALLOWED),

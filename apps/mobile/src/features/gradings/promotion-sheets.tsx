@@ -1,10 +1,10 @@
 import { booleanField } from '@diario/core/api/fields';
-import { gradingSchema } from '@diario/core/api/gradings';
+import { gradingSchema, rankSchema } from '@diario/core/api/gradings';
 import { formatRank, type Rank } from '@diario/core/rules/belts';
 import { formatCurrentRank } from '@diario/core/rules/class-progress';
 import { assertNotInFuture, type LocalDate } from '@diario/core/rules/dates';
 import { formatCount } from '@diario/core/rules/format';
-import { groupBy } from '@diario/core/rules/totals';
+import { groupBy } from '@diario/core/rules/group-by';
 import { useSchemaForm } from '../../data/use-schema-form';
 import { ActionSheet } from '../../ui/action-sheet';
 import { FormSheet } from '../../ui/form-sheet';
@@ -15,7 +15,6 @@ import { RankBelt } from '../belts/rank-belt';
 import { GradingDateField, PostToWallRow } from './grading-fields';
 import type { BatchOptions, LadderChoice, Promotion } from './use-grading-day';
 
-const rankSchema = gradingSchema.pick(['belt', 'degree']);
 const optionsSchema = gradingSchema.pick(['date']).shape({ postToWall: booleanField });
 
 interface AdjustRankSheetProps extends Promotion {

@@ -8,7 +8,7 @@ import {
 import { StyleSheet, View } from 'react-native';
 import { ChipGroup } from '../../ui/chip-group';
 import { ListRow } from '../../ui/list-row';
-import type { Option } from '../../ui/option';
+import { listNameOptions, type Option } from '../../ui/option';
 import { RowGroup } from '../../ui/row-frame';
 import { SelectChip } from '../../ui/select-chip';
 import { SwitchRow } from '../../ui/switch-row';
@@ -48,7 +48,7 @@ export function ColumnFields({ state, layout }: SettingsProps) {
         <ChipGroup
           label="Ler só uma aba"
           hint={`Abas lidas: ${layout.selectedSheetNames.join(', ')}`}
-          options={layout.sheetNames.map((name) => ({ value: name, label: name }))}
+          options={listNameOptions(layout.sheetNames)}
           value={options.sheetName}
           onChange={selectSheet}
           onClear={() => selectSheet(undefined)}

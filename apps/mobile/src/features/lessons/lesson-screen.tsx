@@ -1,6 +1,6 @@
 import { lessonRoutes } from '@diario/core/api/lessons';
-import { formatRelativeDate } from '@diario/core/rules/format';
 import { formatTechniqueSubtitle } from '@diario/core/rules/technique-text';
+import { formatClassSubtitle } from '@diario/core/rules/timetable';
 import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Video from 'lucide-react-native/icons/video';
@@ -80,7 +80,7 @@ function ClassLessons({ session }: { session: AcademySession }) {
   return (
     <Screen
       title={TITLE}
-      subtitle={`${formatRelativeDate(localDate, today)}, ${session.startTime} · ${session.level ?? session.discipline}`}
+      subtitle={formatClassSubtitle({ ...session, localDate }, today)}
       back
       footer={
         <>

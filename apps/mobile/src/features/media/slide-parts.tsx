@@ -67,11 +67,14 @@ interface MediaFileProps {
 /** Renders `children` once the item's file is available, and its download or error until then. */
 export function MediaFile({ item, children }: MediaFileProps) {
   const isOffline = useIsOffline();
-  const { uri, downloadedFraction, errorMessage, retry } = useFileUri(item);
+  const { uri, downloadedFraction, errorMessage, retryDownload } = useFileUri(item);
   if (uri) return children(uri);
   if (errorMessage) {
     return (
-      <SlideMessage message={isOffline ? NOT_DOWNLOADED_MESSAGE : errorMessage} onRetry={retry} />
+      <SlideMessage
+        message={isOffline ? NOT_DOWNLOADED_MESSAGE : errorMessage}
+        onRetry={retryDownload}
+      />
     );
   }
   if (downloadedFraction === undefined)

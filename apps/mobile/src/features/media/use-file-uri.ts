@@ -10,7 +10,7 @@ interface FileState {
 }
 
 /** Opens the item's file on mount, downloading it first if needed. Unmounting cancels the download. */
-export function useFileUri(item: MediaItem): FileState & { retry: () => void } {
+export function useFileUri(item: MediaItem): FileState & { retryDownload: () => void } {
   const { downloads } = useAccount().media;
   const [state, setState] = useState<FileState>({});
   const [attemptCount, setAttemptCount] = useState(1);
@@ -31,5 +31,5 @@ export function useFileUri(item: MediaItem): FileState & { retry: () => void } {
     return () => controller.abort();
   }, [item.id, attemptCount]);
 
-  return { ...state, retry: () => setAttemptCount(attemptCount + 1) };
+  return { ...state, retryDownload: () => setAttemptCount(attemptCount + 1) };
 }

@@ -1,5 +1,6 @@
 import { rosterRoutes } from '@diario/core/api/roster';
-import { formatCount, formatRelativeDate } from '@diario/core/rules/format';
+import { formatCount } from '@diario/core/rules/format';
+import { formatClassSubtitle } from '@diario/core/rules/timetable';
 import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Video from 'lucide-react-native/icons/video';
@@ -30,7 +31,7 @@ interface RollCallProps {
 }
 
 export function RollCall({ academyClass, onSelectClass }: RollCallProps) {
-  const { academy, localDate, startTime, discipline, level } = academyClass;
+  const { academy, localDate } = academyClass;
   const { diary } = useAccount();
   const { createId } = useServices();
   const showToast = useToast();
@@ -85,7 +86,7 @@ export function RollCall({ academyClass, onSelectClass }: RollCallProps) {
   return (
     <Screen
       title="Chamada"
-      subtitle={`${formatRelativeDate(localDate, today)}, ${startTime} · ${level ?? discipline}`}
+      subtitle={formatClassSubtitle(academyClass, today)}
       back
       scroll={false}
       actions={<Badge label={formatCount(presentUserIds.size, 'presente')} />}

@@ -1,8 +1,8 @@
 import type { Grading } from '@diario/core/api/gradings';
 import { TABLE_NAMES } from '@diario/core/api/sync';
+import { groupBy } from '@diario/core/rules/group-by';
 import { sumSizeBytes } from '@diario/core/rules/media-limits';
 import { isSameName, normalizeForSearch } from '@diario/core/rules/search';
-import { groupBy } from '@diario/core/rules/totals';
 import type { Replacement } from '../../db/tables/imports';
 import type { CallerContext } from '../../http/router';
 import { readDiaryRows, type DiaryRows } from '../exports/snapshot';

@@ -1,6 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 import { createTooLargeError } from '@diario/core/api/errors';
 import { HOUR_MS } from '@diario/core/rules/clock';
+import { EXCEL_EPOCH_MS } from '@diario/core/rules/import/date-cells';
 import { validateSpreadsheetSize } from '@diario/core/rules/import/limits';
 import type { Sheet, SheetRow } from '@diario/core/rules/import/table';
 import { sumSizeBytes } from '@diario/core/rules/media-limits';
@@ -16,8 +17,7 @@ const MAX_GRID_CELL_COUNT = 10_000_000;
 /** `r="12"` on a row and `r="B12"` on a cell. */
 const ADDRESS_ATTRIBUTE = /(?<!\sxmlns:)\br\s*=\s*["']([A-Z]*)([^"']*)/g;
 const COLUMN_LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
-const EPOCH_1900_MS = Date.UTC(1899, 11, 30);
-const EPOCH_1904_MS = Date.UTC(1904, 0, 1);
+const EXCEL_1904_EPOCH_MS = Date.UTC(1904, 0, 1);
 
 export function isWorkbook(entries: ZipEntries): boolean {
   return entries.has(WORKBOOK_PATH);
@@ -76,7 +76,8 @@ function formatDateCell(date: Date): string {
   const epochMs = Math.round(date.getTime() / 1000) * 1000;
   const [day = '', time = ''] = new Date(epochMs).toISOString().split(/[T.]/);
   if (day >= '1905') return time === '00:00:00' ? day : `${day} ${time}`;
-  const elapsedMs = epochMs - (epochMs >= EPOCH_1904_MS ? EPOCH_1904_MS : EPOCH_1900_MS);
+  const elapsedMs =
+    epochMs - (epochMs >= EXCEL_1904_EPOCH_MS ? EXCEL_1904_EPOCH_MS : EXCEL_EPOCH_MS);
   return `${Math.floor(elapsedMs / HOUR_MS)}${time.slice(2)}`;
 }
 

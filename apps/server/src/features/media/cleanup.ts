@@ -10,7 +10,7 @@ import { listUserDirectories } from './storage-paths';
 
 /** A younger file may belong to an upload or a transaction that is still running. */
 const MIN_ORPHAN_AGE_MS = DAY_MS;
-export const SCAN_TURN_MS = 10 * MINUTE_MS;
+export const SCAN_INTERVAL_MS = 10 * MINUTE_MS;
 
 /** Covers the files that no row refers to, since a deleted user is never scanned for orphans. */
 export async function queueUserDirectoryDeletion(db: Database, userId: string): Promise<void> {
@@ -45,7 +45,7 @@ export async function deletePendingFiles({ db, mediaStore }: Services): Promise<
   }
 }
 
-function isOldEnough({ clock }: Services, modifiedAt: Date): boolean {
+function exceedsMinOrphanAge({ clock }: Services, modifiedAt: Date): boolean {
   return clock.now().getTime() - modifiedAt.getTime() > MIN_ORPHAN_AGE_MS;
 }
 
@@ -72,16 +72,16 @@ async function deleteOrphanFiles(services: Services, userId: string): Promise<vo
   for (const directory of listUserDirectories(userId)) {
     for await (const path of mediaStore.listPaths(directory)) {
       const file = !referencedPaths.has(path) && (await mediaStore.findFile(path));
-      if (file && isOldEnough(services, file.modifiedAt)) {
+      if (file && exceedsMinOrphanAge(services, file.modifiedAt)) {
         await deleteUnreferencedFile(services, userId, path);
       }
     }
   }
 }
 
-/** Listing every file is costly, so the users take turns, by the first byte of their id. */
+/** Listing every file is costly, so each interval scans one shard: the ids with one first byte. */
 async function listUserIdsToScan({ db, clock }: Services): Promise<string[]> {
-  const firstByte = Math.floor(clock.now().getTime() / SCAN_TURN_MS) % 256;
+  const firstByte = Math.floor(clock.now().getTime() / SCAN_INTERVAL_MS) % 256;
   const { rows } = await sql<{ id: string }>`
     select id from users where get_byte(uuid_send(id), 0) = ${firstByte}`.execute(db);
   return rows.map(({ id }) => id);
@@ -94,7 +94,7 @@ async function deleteAbandonedUploads(services: Services): Promise<void> {
     const directory = join(temporaryDirectory, name);
     // An upload that ends meanwhile deletes its own directory.
     const stats = await stat(directory).catch(() => undefined);
-    if (stats && isOldEnough(services, stats.mtime)) {
+    if (stats && exceedsMinOrphanAge(services, stats.mtime)) {
       await rm(directory, { recursive: true, force: true });
     }
   }

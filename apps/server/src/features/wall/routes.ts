@@ -9,7 +9,7 @@ import {
 } from '../../access/wall-access';
 import { queryJson } from '../../db/json-queries';
 import type { CallerContext, Router } from '../../http/router';
-import { isAccountMember } from './account-members';
+import { isAccountMember } from '../memberships/queries';
 import { registerAnnouncementRoutes } from './announcement-routes';
 import { registerCommentRoutes } from './comment-routes';
 import { listCheckInPosts, listPosts } from './post-pages';

@@ -46,29 +46,29 @@ function mayHoldNotes(column: Column): boolean {
   return !hasMajority(column, (cell) => /^[\d.,]+$/.test(cell));
 }
 
-/** `titled` has the free columns whose title names the field, best first; `free` has all of them. */
-type ColumnFinder = (titled: Column[], free: Column[]) => Column | undefined;
+/** `titled` has those of `unassigned` whose title names the field, best match first. */
+type ColumnFinder = (titled: Column[], unassigned: Column[]) => Column | undefined;
 
 const COLUMN_FINDERS: Record<ColumnField, ColumnFinder> = {
-  dateColumn: (titled, free) =>
+  dateColumn: (titled, unassigned) =>
     titled.find(hasDates) ??
-    free.find(hasDates) ??
+    unassigned.find(hasDates) ??
     titled[0] ??
-    free.find(({ sample }) => sample.some(isDateCell)),
-  disciplineColumn: (titled, free) =>
-    titled[0] ?? free.find((column) => hasMajority(column, findKnownDiscipline)),
-  durationColumn: (titled, free) =>
+    unassigned.find(({ sample }) => sample.some(isDateCell)),
+  disciplineColumn: (titled, unassigned) =>
+    titled[0] ?? unassigned.find((column) => hasMajority(column, findKnownDiscipline)),
+  durationColumn: (titled, unassigned) =>
     titled.find((column) => !(AMBIGUOUS_TIME_TITLE.test(column.title) && hasClassTimes(column))) ??
-    free.find((column) => hasDurations(column) && !hasClassTimes(column)),
+    unassigned.find((column) => hasDurations(column) && !hasClassTimes(column)),
   startTimeColumn: (titled) => titled.find(hasClassTimes),
   endTimeColumn: (titled) => titled.find(hasClassTimes),
-  attireColumn: (titled, free) =>
+  attireColumn: (titled, unassigned) =>
     titled.find((column) => hasMajority(column, findAttire)) ??
-    free.find((column) => hasMajority(column, isAttireName)),
-  noteColumn: (titled, free) =>
+    unassigned.find((column) => hasMajority(column, isAttireName)),
+  noteColumn: (titled, unassigned) =>
     titled.find(mayHoldNotes) ??
     titled[0] ??
-    free.find((column) => !column.title && hasMajority(column, (cell) => /\D \D/.test(cell))),
+    unassigned.find((column) => !column.title && hasMajority(column, (cell) => /\D \D/.test(cell))),
   extraNoteColumn: (titled) => titled.find(mayHoldNotes),
 };
 
@@ -87,11 +87,11 @@ export function proposeColumns(table: Table, corrections: Partial<ColumnMapping>
   const usedIndexes = new Set(COLUMN_FIELDS.map((field) => chosen[field]));
 
   const entries = COLUMN_FIELDS.map((field) => {
-    const free = columns.filter(({ index }) => !usedIndexes.has(index));
+    const unassigned = columns.filter(({ index }) => !usedIndexes.has(index));
     const titled = TITLE_PATTERNS[field].flatMap((pattern) =>
-      free.filter(({ title }) => pattern.test(title)),
+      unassigned.filter(({ title }) => pattern.test(title)),
     );
-    const index = chosen[field] ?? COLUMN_FINDERS[field](titled, free)?.index ?? NO_COLUMN;
+    const index = chosen[field] ?? COLUMN_FINDERS[field](titled, unassigned)?.index ?? NO_COLUMN;
     usedIndexes.add(index);
     return [field, index];
   });

@@ -6,7 +6,7 @@ import { isBlankCell, normalizeCell, quoteCell } from './cell-text';
 import { splitTrailingTime, type TimeOfDay } from './time-cells';
 
 const EARLIEST_DATE = '1940-01-01';
-const EXCEL_EPOCH_MS = Date.UTC(1899, 11, 30);
+export const EXCEL_EPOCH_MS = Date.UTC(1899, 11, 30);
 /** Two-digit years from this one on are in the 1900s. */
 const CENTURY_PIVOT = 70;
 

@@ -102,10 +102,10 @@ export function findDurationMin(cell: string, format: DurationFormat): number | 
 /** Returns whole minutes, or throws a `UserFacingError` that quotes `sourceText`. */
 export function validateDuration(exactMin: number | undefined, sourceText: string): number {
   const subject = `A duração ${quoteCell(sourceText)}`;
-  const fix = 'Escreva com a unidade, como 1h30 ou 90 min.';
-  if (exactMin === undefined) throw new UserFacingError(`${subject} não está clara. ${fix}`);
+  const formatHint = 'Escreva com a unidade, como 1h30 ou 90 min.';
+  if (exactMin === undefined) throw new UserFacingError(`${subject} não está clara. ${formatHint}`);
   const durationMin = Math.round(exactMin);
   if (durationMin >= MIN_DURATION_MIN && durationMin <= MAX_DURATION_MIN) return durationMin;
   const range = `${formatDuration(MIN_DURATION_MIN)} a ${formatDuration(MAX_DURATION_MIN)}`;
-  throw new UserFacingError(`${subject} está fora do limite de ${range}. ${fix}`);
+  throw new UserFacingError(`${subject} está fora do limite de ${range}. ${formatHint}`);
 }

@@ -2,6 +2,7 @@ import type { CheckIn } from '../../api/check-ins';
 import { UserFacingError } from '../../api/errors';
 import { isWithinLength } from '../../api/fields';
 import type { ImportedCheckIn, SheetSettings } from '../../api/imports';
+import { MINUTES_PER_DAY } from '../clock';
 import { formatNumber } from '../format';
 import { DEFAULT_DURATION_MIN, MAX_LENGTH } from '../limits';
 import { isBlankCell, quoteCell } from './cell-text';
@@ -10,8 +11,6 @@ import { findDurationMin, validateDuration, type DurationFormat } from './durati
 import { findAttire } from './name-cells';
 import { getCell, type SheetRow } from './table';
 import { findTimeOfDay, findTimeRange, type TimeOfDay } from './time-cells';
-
-const MINUTES_PER_DAY = 24 * 60;
 
 export interface RowFormat {
   settings: SheetSettings;

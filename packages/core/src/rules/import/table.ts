@@ -1,6 +1,6 @@
 import { createRuleError } from '../../api/errors';
 import type { ImportProblem } from '../../api/imports';
-import { groupBy } from '../totals';
+import { groupBy } from '../group-by';
 import { isBlankCell, quoteCell } from './cell-text';
 import { countKnownTitles, normalizeTitle } from './column-titles';
 import { isDateCell, isMonthOrYear } from './date-cells';
