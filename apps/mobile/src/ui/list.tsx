@@ -1,5 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, useDeferredValue, useState, type ReactNode, type Ref } from 'react';
+import { useIsFocused } from 'expo-router';
+import { memo, useCallback, useDeferredValue, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RefreshControl } from './refresh-control';
 import { spacing, useTheme, type Spacing } from './theme';
@@ -24,6 +25,14 @@ const FIRST_FRAME_ITEM_COUNT = 100;
 /** FlashList's default on phones. Its default in a browser is twice as many points. */
 const DRAW_DISTANCE = 250;
 
+/** FlashList measures its rows on every render, which would delay the screen that covers it. */
+const RenderWhileFocused = memo(
+  function RenderWhileFocused({ children }: { isFocused: boolean; children: ReactNode }) {
+    return children;
+  },
+  (_previousProps, { isFocused }) => !isFocused,
+);
+
 /** A virtualized list that fills a `Screen` or a `Sheet` whose `scroll` is false. */
 export function List<Item>({
   data,
@@ -35,6 +44,7 @@ export function List<Item>({
   ...listProps
 }: ListProps<Item>) {
   const { colors } = useTheme();
+  const isFocused = useIsFocused();
   const [isRefreshing, setIsRefreshing] = useState(false);
   const Separator = useCallback(() => <View style={{ height: spacing[gap] }} />, [gap]);
   // FlashList lays out every item on mount, so a long list gets the rest after its first frame.
@@ -51,32 +61,34 @@ export function List<Item>({
 
   return (
     <View style={styles.container}>
-      <FlashList
-        data={hasAllItems ? data : data?.slice(0, FIRST_FRAME_ITEM_COUNT)}
-        drawDistance={DRAW_DISTANCE}
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
-        onEndReachedThreshold={0.5}
-        // When enabled, an item added at the top is inserted above the viewport, out of sight.
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.content}
-        ItemSeparatorComponent={gap === 'none' ? undefined : Separator}
-        ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
-        ListFooterComponent={footer ? <View style={styles.footer}>{footer}</View> : null}
-        ListEmptyComponent={<View>{empty}</View>}
-        refreshControl={
-          onRefresh && (
-            <RefreshControl
-              refreshing={isRefreshing}
-              onRefresh={() => void refreshItems()}
-              tintColor={colors.accent}
-              colors={[colors.accent]}
-              progressBackgroundColor={colors.card}
-            />
-          )
-        }
-        {...listProps}
-      />
+      <RenderWhileFocused isFocused={isFocused}>
+        <FlashList
+          data={hasAllItems ? data : data?.slice(0, FIRST_FRAME_ITEM_COUNT)}
+          drawDistance={DRAW_DISTANCE}
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          onEndReachedThreshold={0.5}
+          // When enabled, an item added at the top is inserted above the viewport, out of sight.
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={styles.content}
+          ItemSeparatorComponent={gap === 'none' ? undefined : Separator}
+          ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+          ListFooterComponent={footer ? <View style={styles.footer}>{footer}</View> : null}
+          ListEmptyComponent={<View>{empty}</View>}
+          refreshControl={
+            onRefresh && (
+              <RefreshControl
+                refreshing={isRefreshing}
+                onRefresh={() => void refreshItems()}
+                tintColor={colors.accent}
+                colors={[colors.accent]}
+                progressBackgroundColor={colors.card}
+              />
+            )
+          }
+          {...listProps}
+        />
+      </RenderWhileFocused>
     </View>
   );
 }
