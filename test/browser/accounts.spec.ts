@@ -119,6 +119,20 @@ test('a mailed code creates an account and leads through onboarding', async ({
   await expect(page.getByText('0/3')).toBeVisible();
 });
 
+test('a forgotten password is replaced with a mailed code', async ({ server, openApp }) => {
+  const { email } = await server.createUser();
+  const page = await openApp(null);
+
+  await getButton(page, 'Esqueci minha senha').click();
+  await page.getByLabel('E-mail').fill(email);
+  await getButton(page, 'Enviar código').click();
+  await page.getByLabel('Nova senha', { exact: true }).fill(`nova ${PASSWORD}`);
+  await page.getByLabel('Código', { exact: true }).fill(readMailedCode(server, email));
+  await getButton(page, 'Salvar senha').click();
+
+  await expect(page.getByText('0/3')).toBeVisible();
+});
+
 test('writes queued when the token expired arrive after signing in again', async ({
   server,
   openApp,

@@ -1,8 +1,9 @@
+import { UNDO_WINDOW_MS } from '@diario/core/sync/queued-write';
 import { pullRows } from '../support/api-client';
 import { findChromium } from '../support/browser';
 import { createTechniqueOwner } from '../support/media-api';
 import { createPortraitPhoto, listFiles, readFixture } from '../support/media-files';
-import { getButton } from '../support/page-controls';
+import { clickButtons, getButton } from '../support/page-controls';
 import { expect, test } from './fixtures';
 
 // Chromium's headless shell supports getUserMedia only with the second flag.
@@ -36,6 +37,16 @@ async function saveTechnique(page) {
   await expect(page.getByRole('heading', { name: 'Kimura' })).toBeVisible();
 }
 
+async function saveTechniqueWithPhoto(page) {
+  await pickFromGallery(page, { 'foto.jpg': photo });
+  await getButton(page, 'Remover Foto 1').waitFor();
+  await saveTechnique(page);
+}
+
+function listStoredFiles(server) {
+  return listFiles(server.services.settings.MEDIA_DIR).filter((path) => !path.startsWith('tmp'));
+}
+
 test('acceptance check 5: a technique shows its photo, its 30 s video and a sparring note', async ({
   server,
   openApp,
@@ -53,9 +64,32 @@ test('acceptance check 5: a technique shows its photo, its 30 s video and a spar
   await expect(page.getByRole('img', { name: 'Foto 1' })).toBeVisible();
   await expect(page.getByRole('radio', { name: 'Vídeo 2' })).toBeVisible();
   await expect(page.getByText('Funcionou duas vezes.')).toBeVisible();
-  const listStoredFiles = () =>
-    listFiles(server.services.settings.MEDIA_DIR).filter((path) => !path.startsWith('tmp'));
-  await expect.poll(listStoredFiles).toHaveLength(4);
+  await expect.poll(() => listStoredFiles(server)).toHaveLength(4);
+});
+
+test('deleting a technique removes its files from the server', async ({ server, openApp }) => {
+  const page = await openApp(await server.createUser(), { ...EDITOR, time: Date.now() });
+  await saveTechniqueWithPhoto(page);
+  await expect.poll(() => listStoredFiles(server)).toHaveLength(2);
+
+  await clickButtons(page, 'Mais opções', 'Excluir técnica', 'Excluir');
+  await getButton(page, 'Desfazer').waitFor();
+  await page.clock.fastForward(UNDO_WINDOW_MS);
+
+  await expect.poll(() => listStoredFiles(server)).toEqual([]);
+});
+
+test('the "Reenviar" badge sends a refused upload again', async ({ server, openApp }) => {
+  const page = await openApp(await server.createUser(), EDITOR);
+  const refusal = { status: 403, json: { code: 'forbidden', message: 'Sem permissão.' } };
+  await page.route('**/media/**', (route) => route.fulfill(refusal), { times: 1 });
+  await saveTechniqueWithPhoto(page);
+  await page.getByText('o envio falhou').waitFor();
+  await page.goto('/biblioteca');
+
+  await getButton(page, 'Reenviar').click();
+
+  await expect.poll(() => listStoredFiles(server)).toHaveLength(2);
 });
 
 test('acceptance check 6: a 90 s video is refused with a length message', async ({
