@@ -7,7 +7,8 @@ export default defineConfig({
     exclude: ['test/screens/**', 'test/bundles/**', 'test/restore/**', 'test/system/**'],
     globalSetup: ['test/support/template-database.ts', 'test/support/server-bundle.ts'],
     env: { TZ: 'America/Sao_Paulo' },
-    // Importing the server again for each file would take longer than the tests do.
+    // Importing the server again for each file would take longer than the tests do. Files
+    // therefore share modules, so inject doubles through the services, never with `vi.mock`.
     isolate: false,
     restoreMocks: true,
     unstubEnvs: true,

@@ -77,6 +77,7 @@ const settingsSchema = object({
   S3_TIMEOUT_SEC: defineIntegerSetting(60, 1, 3_600),
   MEDIA_QUOTA_MB: defineIntegerSetting(20_480, 1, 100_000_000),
   UPLOAD_STALL_TIMEOUT_SEC: defineIntegerSetting(60, 1, 3_600),
+  DOWNLOAD_STALL_TIMEOUT_SEC: defineIntegerSetting(300, 1, 3_600),
   HOST: string().default('127.0.0.1'),
   PORT: defineIntegerSetting(3000, 0, 65_535),
   GOOGLE_CLIENT_IDS: defineListSetting(),

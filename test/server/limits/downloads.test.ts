@@ -2,22 +2,16 @@ import { once } from 'node:events';
 import { truncate } from 'node:fs/promises';
 import { get as sendGetRequest } from 'node:http';
 import { join } from 'node:path';
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { requireSuccess } from '../../support/api-client';
 import { createTechniqueOwner } from '../../support/media-api';
 import { readFixture } from '../../support/media-files';
 import { setUpServer } from '../../support/server-fixture';
 
-// Fake timers do not reach a socket's timeout.
-vi.mock('@diario/server/http/connection-limits', async (importOriginal) => ({
-  ...(await importOriginal()),
-  DOWNLOAD_STALL_TIMEOUT_MS: 200,
-}));
-
 /** More than the kernel's socket buffers hold. */
 const FILE_SIZE_BYTES = 100_000_000;
 
-const server = await setUpServer();
+const server = await setUpServer({ environment: { DOWNLOAD_STALL_TIMEOUT_SEC: '1' } });
 
 test('a download that is not being read loses its connection', async () => {
   const owner = await createTechniqueOwner(server);

@@ -1,11 +1,9 @@
 import { STATUS_CODES } from 'node:http';
 import type { Socket } from 'node:net';
-import { MINUTE_MS } from '@diario/core/rules/clock';
 import type { ConnectionError, FastifyInstance } from 'fastify';
 import { createUnreadableError } from './errors';
 
 export const JSON_BODY_TIMEOUT_MS = 30_000;
-export const DOWNLOAD_STALL_TIMEOUT_MS = 5 * MINUTE_MS;
 
 declare module 'fastify' {
   interface FastifyContextConfig {

@@ -9,7 +9,6 @@ import {
   type DiaryTransaction,
 } from '../features/sync/diary-transaction';
 import type { Services } from '../services';
-import { DOWNLOAD_STALL_TIMEOUT_MS } from './connection-limits';
 import { JsonText } from './json-text';
 import { readBearerToken, readIdempotencyKey, readInput } from './request-input';
 import { createUploadLimiter } from './upload-limiter';
@@ -155,7 +154,9 @@ export class Router {
         request,
         reply,
       });
-      if (result instanceof Readable) reply.raw.setTimeout(DOWNLOAD_STALL_TIMEOUT_MS);
+      if (result instanceof Readable) {
+        reply.raw.setTimeout(this.services.settings.DOWNLOAD_STALL_TIMEOUT_SEC * 1000);
+      }
       if (!(result instanceof JsonText)) return result;
       reply.type('application/json; charset=utf-8');
       return result.text;
