@@ -25,11 +25,12 @@ function ApprovalSheet({
 }: ApproveManyProps & { onClose: () => void }) {
   const sendWrite = useOnlineWrite();
   const showToast = useToast();
-  const [selectedIds, setSelectedIds] = useState(requests.map(({ id }) => id));
+  const [excludedIds, setExcludedIds] = useState<string[]>([]);
   const [errorMessage, setErrorMessage] = useState<string>();
+  const selectedIds = requests.map(({ id }) => id).filter((id) => !excludedIds.includes(id));
 
   function changeSelection(id: string, isSelected: boolean) {
-    setSelectedIds((ids) => (isSelected ? [...ids, id] : ids.filter((otherId) => otherId !== id)));
+    setExcludedIds((ids) => (isSelected ? ids.filter((otherId) => otherId !== id) : [...ids, id]));
   }
 
   async function approveSelection() {
@@ -77,17 +78,20 @@ function ApprovalSheet({
   );
 }
 
-/** Offers the `requests` on screen, and none that arrives after the tap. */
+/** Offers the `requests` that were on screen at the tap, for as long as they stay pending. */
 export function ApproveManyButton({ academyId, requests }: ApproveManyProps) {
-  const [offeredRequests, setOfferedRequests] = useState<Member[]>();
+  const [offeredIds, setOfferedIds] = useState<Set<string>>();
   return (
     <>
-      <Button label="Aprovar vários" onPress={() => setOfferedRequests(requests)} />
-      {offeredRequests && (
+      <Button
+        label="Aprovar vários"
+        onPress={() => setOfferedIds(new Set(requests.map(({ id }) => id)))}
+      />
+      {offeredIds && (
         <ApprovalSheet
           academyId={academyId}
-          requests={offeredRequests}
-          onClose={() => setOfferedRequests(undefined)}
+          requests={requests.filter(({ id }) => offeredIds.has(id))}
+          onClose={() => setOfferedIds(undefined)}
         />
       )}
     </>
