@@ -25,11 +25,18 @@ export function FormSheet<Values extends FieldValues>({
   children,
   ...header
 }: FormSheetProps<Values>) {
-  const { isDirty } = useFormState({ control: form.control });
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  const confirmClose = useGuardedClose(isDirty, onClose);
+
+  // A write in flight cannot be discarded, and its reply would close the next sheet.
+  function requestClose() {
+    if (!isSubmitting) confirmClose();
+  }
+
   return (
     <Sheet
       {...header}
-      onClose={useGuardedClose(isDirty, onClose)}
+      onClose={requestClose}
       footer={<SubmitButton label={submitLabel} errorMessage={errorMessage} onPress={submit} />}
     >
       <FormProvider {...form}>{children}</FormProvider>

@@ -2,11 +2,13 @@ import { academySchema } from '@diario/core/api/academies';
 import { MAX_LENGTH } from '@diario/core/rules/limits';
 import { Controller } from 'react-hook-form';
 import type { InferType } from 'yup';
+import { useLiveDefaults } from '../../data/use-live-defaults';
 import { useSchemaForm } from '../../data/use-schema-form';
 import { FormTextField } from '../../ui/form-text-field';
 import { Screen } from '../../ui/screen';
 import { SubmitButton } from '../../ui/submit-button';
 import { useDiscardGuard } from '../../ui/use-discard-guard';
+import { useRunIfFocused } from '../../ui/use-run-if-focused';
 import { MultiDisciplinePicker } from '../belts/discipline-picker';
 
 export type AcademyValues = InferType<typeof academySchema>;
@@ -28,6 +30,8 @@ export function AcademyFormScreen({
   ...header
 }: AcademyFormScreenProps) {
   const { form, submit, errorMessage } = useSchemaForm(academySchema, initialValues, saveAcademy);
+  useLiveDefaults(form, initialValues);
+  const runIfFocused = useRunIfFocused();
   const { allowLeave } = useDiscardGuard(form.formState.isDirty);
   const nameProps = {
     control: form.control,
@@ -38,7 +42,7 @@ export function AcademyFormScreen({
   async function saveAcademy(values: AcademyValues): Promise<void> {
     await onSave(values);
     allowLeave();
-    onSaved();
+    runIfFocused(onSaved);
   }
 
   return (

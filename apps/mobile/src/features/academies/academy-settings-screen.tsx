@@ -12,6 +12,7 @@ import { Button } from '../../ui/button';
 import { ListRow } from '../../ui/list-row';
 import { RowGroup } from '../../ui/row-frame';
 import { Screen } from '../../ui/screen';
+import { useRunIfFocused } from '../../ui/use-run-if-focused';
 import { MemberPicker } from '../memberships/member-picker';
 import { OwnerGuard } from '../panel/staff-guard';
 import { AcademyCard } from './academy-card';
@@ -22,6 +23,7 @@ const TITLE = 'Ajustes da academia';
 function AcademySettings({ academy }: { academy: MyAcademy }) {
   const { id, name, inviteCode = '', membershipId } = academy;
   const runAction = useOnlineAction();
+  const runIfFocused = useRunIfFocused();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   function renewInviteCode() {
@@ -45,7 +47,7 @@ function AcademySettings({ academy }: { academy: MyAcademy }) {
     };
     const options = { confirmation, successMessage: 'Academia transferida.' };
     if (await runAction(academyRoutes.transfer, { id, userId }, options))
-      router.dismissTo('/painel');
+      runIfFocused(() => router.dismissTo('/painel'));
   }
 
   async function closeAcademy() {
@@ -58,7 +60,8 @@ function AcademySettings({ academy }: { academy: MyAcademy }) {
     };
     // Deleting years of posts can exceed the default timeout.
     const options = { confirmation, successMessage: 'Academia encerrada.', timeoutMs: MINUTE_MS };
-    if (await runAction(academyRoutes.close, { id }, options)) router.dismissTo('/');
+    if (await runAction(academyRoutes.close, { id }, options))
+      runIfFocused(() => router.dismissTo('/'));
   }
 
   return (

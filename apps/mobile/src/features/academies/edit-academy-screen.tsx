@@ -1,5 +1,4 @@
 import { academyRoutes } from '@diario/core/api/academies';
-import { useState } from 'react';
 import { pickChangedFields } from '../../data/changed-fields';
 import { useOnlineWrite } from '../../data/use-online-write';
 import { goBack } from '../../ui/go-back';
@@ -11,7 +10,7 @@ const TITLE = 'Dados da academia';
 
 function AcademyEditor({ academy }: { academy: MyAcademy }) {
   const { id, name, city, disciplines, timeZone } = academy;
-  const [initialValues] = useState({ name, city, disciplines, timeZone });
+  const initialValues = { name, city, disciplines, timeZone };
   const sendWrite = useOnlineWrite();
   return (
     <AcademyFormScreen

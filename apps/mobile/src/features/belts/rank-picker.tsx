@@ -42,10 +42,13 @@ function RankFields({ discipline, value, onChange, error }: RankPickerProps) {
   const adultLadder = getBeltLadder(discipline);
   const childLadder = discipline === 'Jiu-Jitsu' ? JIU_JITSU_CHILD_LADDER : null;
   const fitsAdultLadder = value.degree <= (findPreset(adultLadder, value.belt)?.maxDegree ?? -1);
-  const [isChild, setIsChild] = useState(!fitsAdultLadder && !!findPreset(childLadder, value.belt));
+  const needsChildLadder = !fitsAdultLadder && !!findPreset(childLadder, value.belt);
+  const [isChild, setIsChild] = useState(needsChildLadder);
   const ladder = isChild ? childLadder : adultLadder;
   // Keeps the text field open while the typed prefix equals a preset, as in "Azul e branca".
   const [isTyping, setIsTyping] = useState(false);
+  // A refetch can replace `value` while the picker is open.
+  if (needsChildLadder && !isChild && !isTyping) setIsChild(true);
   const preset = isTyping ? undefined : findPreset(ladder, value.belt);
   const presets = ladder?.belts ?? [];
   const { minDegree = 0, maxDegree = MAX_DEGREE } = preset ?? {};

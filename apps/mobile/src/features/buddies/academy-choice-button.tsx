@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { getErrorMessage } from '../../data/error-message';
 import { ActionSheet } from '../../ui/action-sheet';
 import { Button, type ButtonProps } from '../../ui/button';
 import { useToast } from '../../ui/use-toast';
@@ -11,11 +12,12 @@ interface AcademyChoiceButtonProps extends Omit<ButtonProps, 'onPress'> {
 
 /** For an action that needs an academy. It asks which one only when the user has several. */
 export function AcademyChoiceButton({ onChoose, ...button }: AcademyChoiceButtonProps) {
-  const { academies } = useMyAcademies();
+  const { academies, query } = useMyAcademies();
   const showToast = useToast();
   const [isOpen, setIsOpen] = useState(false);
 
   function chooseAcademy() {
+    if (!query.data) return showToast(getErrorMessage(query.error));
     if (academies.length > 1) return setIsOpen(true);
     if (academies[0]) return onChoose(academies[0]);
     const action = { label: 'Buscar', onPress: () => router.navigate('/academias/buscar') };
@@ -24,7 +26,7 @@ export function AcademyChoiceButton({ onChoose, ...button }: AcademyChoiceButton
 
   return (
     <>
-      <Button {...button} onPress={chooseAcademy} />
+      <Button {...button} busy={!query.data && !query.error} onPress={chooseAcademy} />
       {isOpen && (
         <ActionSheet
           title="Em qual academia?"

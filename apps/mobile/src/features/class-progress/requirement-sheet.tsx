@@ -3,6 +3,7 @@ import {
   requirementCountsSchema,
   type BeltRequirement,
 } from '@diario/core/api/class-progress';
+import { useLiveDefaults } from '../../data/use-live-defaults';
 import { useOnlineWrite } from '../../data/use-online-write';
 import { useSchemaForm } from '../../data/use-schema-form';
 import { FormSheet } from '../../ui/form-sheet';
@@ -26,6 +27,7 @@ export function RequirementSheet({ academyId, requirement, onClose }: Requiremen
     });
     onClose();
   });
+  useLiveDefaults(schemaForm.form, counts);
   const fieldProps = { control: schemaForm.form.control, inputMode: 'numeric' } as const;
 
   return (

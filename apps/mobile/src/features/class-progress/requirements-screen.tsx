@@ -1,4 +1,3 @@
-import type { BeltRequirement } from '@diario/core/api/class-progress';
 import { formatRequirement, listBeltRequirements } from '@diario/core/rules/class-progress';
 import { useState } from 'react';
 import { QueryFallback } from '../../data/query-fallback';
@@ -18,8 +17,10 @@ const TITLE = 'Aulas e meses esperados';
 
 function Requirements({ academy }: { academy: MyAcademy }) {
   const [discipline, setDiscipline] = useState(useInitialDiscipline(academy));
-  const [edited, setEdited] = useState<BeltRequirement>();
+  const [editedBelt, setEditedBelt] = useState<string>();
   const query = useStudents(academy.id);
+  const requirements = query.data && listBeltRequirements(query.data, discipline);
+  const edited = requirements?.find(({ belt }) => belt === editedBelt);
 
   return (
     <Screen title={TITLE} back>
@@ -33,9 +34,9 @@ function Requirements({ academy }: { academy: MyAcademy }) {
         value={discipline}
         onChange={setDiscipline}
       />
-      {query.data ? (
+      {requirements ? (
         <RowGroup>
-          {listBeltRequirements(query.data, discipline).map((requirement) => (
+          {requirements.map((requirement) => (
             <ListRow
               key={requirement.belt}
               title={requirement.belt}
@@ -44,7 +45,7 @@ function Requirements({ academy }: { academy: MyAcademy }) {
                 <RankBelt discipline={discipline} belt={requirement.belt} degree={0} size="mini" />
               }
               chevron
-              onPress={() => setEdited(requirement)}
+              onPress={() => setEditedBelt(requirement.belt)}
             />
           ))}
         </RowGroup>
@@ -55,7 +56,7 @@ function Requirements({ academy }: { academy: MyAcademy }) {
         <RequirementSheet
           academyId={academy.id}
           requirement={edited}
-          onClose={() => setEdited(undefined)}
+          onClose={() => setEditedBelt(undefined)}
         />
       )}
     </Screen>

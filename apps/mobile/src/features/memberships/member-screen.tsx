@@ -13,6 +13,7 @@ import { Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { useRunIfFocused } from '../../ui/use-run-if-focused';
 import type { MyAcademy } from '../academies/use-my-academies';
 import { RankBelt } from '../belts/rank-belt';
 import { MemberProgress } from '../class-progress/member-progress';
@@ -43,6 +44,7 @@ function MemberBeltCard({ member, belt }: { member: Member; belt: MemberBelt }) 
 
 function RemoveMemberRow({ member: { id, displayName } }: { member: Member }) {
   const runAction = useOnlineAction();
+  const runIfFocused = useRunIfFocused();
 
   async function removeMember() {
     const confirmation = {
@@ -53,7 +55,8 @@ function RemoveMemberRow({ member: { id, displayName } }: { member: Member }) {
       destructive: true,
     };
     const options = { confirmation, successMessage: `${displayName} saiu da academia.` };
-    if (await runAction(membershipRoutes.update, { id, status: 'removed' }, options)) goBack();
+    if (await runAction(membershipRoutes.update, { id, status: 'removed' }, options))
+      runIfFocused(goBack);
   }
 
   return (

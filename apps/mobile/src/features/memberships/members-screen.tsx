@@ -3,13 +3,14 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { QueryEmptyState } from '../../data/query-empty-state';
 import { useFocusedInterval } from '../../data/use-focused-interval';
+import { Button } from '../../ui/button';
 import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
 import { SearchField } from '../../ui/search-field';
 import { useIsWide } from '../../ui/theme';
 import type { MyAcademy } from '../academies/use-my-academies';
 import { StaffGuard } from '../panel/staff-guard';
-import { ApproveManyButton } from './approve-many';
+import { ApprovalSheet } from './approval-sheet';
 import { MemberList, MemberTable } from './member-lists';
 import { REQUEST_POLL_INTERVAL_MS, useMembers, useNameSearch } from './use-members';
 
@@ -21,6 +22,8 @@ function Members({ academy }: { academy: MyAcademy }) {
   const { query, ...lists } = useMembers(academy.id, useFocusedInterval(REQUEST_POLL_INTERVAL_MS));
   const requests = useNameSearch(lists.requests, searchText);
   const members = useNameSearch(lists.members, searchText);
+  // The sheet offers the requests that were on screen at the tap, for as long as they stay pending.
+  const [offeredIds, setOfferedIds] = useState<string[]>();
   const empty = (
     <QueryEmptyState
       query={query}
@@ -44,7 +47,12 @@ function Members({ academy }: { academy: MyAcademy }) {
         />
       }
       footer={
-        requests.length > 1 && <ApproveManyButton academyId={academy.id} requests={requests} />
+        requests.length > 1 && (
+          <Button
+            label="Aprovar vários"
+            onPress={() => setOfferedIds(requests.map(({ id }) => id))}
+          />
+        )
       }
     >
       <SearchField label="Buscar por nome" value={searchText} onChangeText={setSearchText} />
@@ -52,6 +60,13 @@ function Members({ academy }: { academy: MyAcademy }) {
         <MemberTable requests={requests} members={members} empty={empty} />
       ) : (
         <MemberList requests={requests} members={members} empty={empty} onRefresh={query.refresh} />
+      )}
+      {offeredIds && (
+        <ApprovalSheet
+          academyId={academy.id}
+          requests={requests.filter(({ id }) => offeredIds.includes(id))}
+          onClose={() => setOfferedIds(undefined)}
+        />
       )}
     </Screen>
   );

@@ -11,6 +11,7 @@ import { useAccount, useServices } from '../../data/contexts';
 import { useOutcomeToast } from '../../data/use-outcome-toast';
 import { ActionSheet, MenuButton, type MenuAction } from '../../ui/action-sheet';
 import { goBack } from '../../ui/go-back';
+import { useRunIfFocused } from '../../ui/use-run-if-focused';
 import { useBlockAction } from './use-block-action';
 
 interface ContentMenuProps {
@@ -26,7 +27,8 @@ export function ContentMenu({ content, actions, ...menu }: ContentMenuProps) {
   const { diary, userId } = useAccount();
   const { createId } = useServices();
   const reportOutcome = useOutcomeToast();
-  const blockAction = useBlockAction(author, commentId ? undefined : goBack);
+  const runIfFocused = useRunIfFocused();
+  const blockAction = useBlockAction(author, commentId ? undefined : () => runIfFocused(goBack));
   const [isReporting, setIsReporting] = useState(false);
 
   function sendReport(reason: ReportReason) {

@@ -9,6 +9,7 @@ import { getInitialRank } from '@diario/core/rules/belts';
 import { assertNotInFuture } from '@diario/core/rules/dates';
 import { filterByDiscipline } from '@diario/core/rules/disciplines';
 import { useAccount } from '../../data/contexts';
+import { useLiveDefaults } from '../../data/use-live-defaults';
 import { useSchemaForm } from '../../data/use-schema-form';
 import { useTodayInZone } from '../../data/use-today';
 import { Button } from '../../ui/button';
@@ -74,6 +75,7 @@ export function StartingRankSheet({ academy, entry, onClose }: EntrySheetProps) 
   });
   const { form } = schemaForm;
   const { discipline, gradedOn } = form.watch();
+  useLiveDefaults(form, getStartingRank(entry, discipline));
   const setGradedOn = (date: string | null) =>
     form.setValue('gradedOn', date, { shouldDirty: true });
 

@@ -5,6 +5,7 @@ import { useAccount } from '../../data/contexts';
 import { goBack } from '../../ui/go-back';
 import { ListRow } from '../../ui/list-row';
 import { RowGroup } from '../../ui/row-frame';
+import { useRunIfFocused } from '../../ui/use-run-if-focused';
 import type { MyAcademy } from '../academies/use-my-academies';
 import { MemberPicker } from '../memberships/member-picker';
 import { useEntryActions } from './use-entry-actions';
@@ -29,7 +30,8 @@ function EntryPicker({ member, onClose }: { member: Member; onClose: () => void 
 export function MemberRosterActions({ academy, member }: { academy: MyAcademy; member: Member }) {
   const { userId } = useAccount();
   const { entries } = useRoster(academy.id);
-  const { listActions, sheet } = useEntryActions(academy, goBack);
+  const runIfFocused = useRunIfFocused();
+  const { listActions, sheet } = useEntryActions(academy, () => runIfFocused(goBack));
   const [isPicking, setIsPicking] = useState(false);
   if (member.userId === userId || entries.every(({ isArchived }) => isArchived)) return null;
 

@@ -10,16 +10,18 @@ import { useOnlineAction } from '../../data/use-online-action';
 import type { MenuAction } from '../../ui/action-sheet';
 import type { MyAcademy } from '../academies/use-my-academies';
 import { MergeSheet, RenameSheet, StartingRankSheet, type EntrySheetProps } from './entry-sheets';
+import { useRoster } from './use-roster';
 
 interface OpenSheet {
   Component: ComponentType<EntrySheetProps>;
-  entry: RosterEntry;
+  entryId: string;
 }
 
 /** The commands on a roster entry. Render `sheet`, which is the form that a command opened. */
 export function useEntryActions(academy: MyAcademy, onRemove?: () => void) {
   const runAction = useOnlineAction();
   const [openSheet, setOpenSheet] = useState<OpenSheet>();
+  const openEntry = useRoster(academy.id).entries.find(({ id }) => id === openSheet?.entryId);
 
   async function archiveEntry({ id, displayName }: RosterEntry) {
     const successMessage = `${displayName} foi para os arquivados.`;
@@ -34,7 +36,7 @@ export function useEntryActions(academy: MyAcademy, onRemove?: () => void) {
   }
 
   function editStartingRank(entry: RosterEntry) {
-    setOpenSheet({ Component: StartingRankSheet, entry });
+    setOpenSheet({ Component: StartingRankSheet, entryId: entry.id });
   }
 
   function listActions(entry: RosterEntry): MenuAction[] {
@@ -43,12 +45,12 @@ export function useEntryActions(academy: MyAcademy, onRemove?: () => void) {
       {
         label: 'Renomear',
         icon: Pencil,
-        onPress: () => setOpenSheet({ Component: RenameSheet, entry }),
+        onPress: () => setOpenSheet({ Component: RenameSheet, entryId: entry.id }),
       },
       {
         label: 'Juntar a uma conta',
         icon: Merge,
-        onPress: () => setOpenSheet({ Component: MergeSheet, entry }),
+        onPress: () => setOpenSheet({ Component: MergeSheet, entryId: entry.id }),
       },
       entry.isArchived
         ? { label: 'Restaurar', icon: ArchiveRestore, onPress: () => restoreEntry(entry) }
@@ -56,10 +58,10 @@ export function useEntryActions(academy: MyAcademy, onRemove?: () => void) {
     ];
   }
 
-  const sheet = openSheet && (
+  const sheet = openSheet && openEntry && (
     <openSheet.Component
       academy={academy}
-      entry={openSheet.entry}
+      entry={openEntry}
       onClose={() => setOpenSheet(undefined)}
       onRemove={onRemove}
     />

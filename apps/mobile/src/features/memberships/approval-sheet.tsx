@@ -3,7 +3,6 @@ import { formatCount } from '@diario/core/rules/format';
 import { useState } from 'react';
 import { getErrorMessage } from '../../data/error-message';
 import { useOnlineWrite } from '../../data/use-online-write';
-import { Button } from '../../ui/button';
 import { CheckboxRow } from '../../ui/checkbox-row';
 import { List } from '../../ui/list';
 import { getRowPosition } from '../../ui/row-frame';
@@ -13,16 +12,13 @@ import { useToast } from '../../ui/use-toast';
 import { MemberBelts } from './member-row';
 import { PersonAvatar } from './person-avatar';
 
-interface ApproveManyProps {
+interface ApprovalSheetProps {
   academyId: string;
   requests: Member[];
+  onClose: () => void;
 }
 
-function ApprovalSheet({
-  academyId,
-  requests,
-  onClose,
-}: ApproveManyProps & { onClose: () => void }) {
+export function ApprovalSheet({ academyId, requests, onClose }: ApprovalSheetProps) {
   const sendWrite = useOnlineWrite();
   const showToast = useToast();
   const [excludedIds, setExcludedIds] = useState<string[]>([]);
@@ -75,25 +71,5 @@ function ApprovalSheet({
         )}
       />
     </Sheet>
-  );
-}
-
-/** Offers the `requests` that were on screen at the tap, for as long as they stay pending. */
-export function ApproveManyButton({ academyId, requests }: ApproveManyProps) {
-  const [offeredIds, setOfferedIds] = useState<Set<string>>();
-  return (
-    <>
-      <Button
-        label="Aprovar vários"
-        onPress={() => setOfferedIds(new Set(requests.map(({ id }) => id)))}
-      />
-      {offeredIds && (
-        <ApprovalSheet
-          academyId={academyId}
-          requests={requests.filter(({ id }) => offeredIds.has(id))}
-          onClose={() => setOfferedIds(undefined)}
-        />
-      )}
-    </>
   );
 }
