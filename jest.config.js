@@ -22,6 +22,8 @@ function defineProject(platform) {
     displayName: platform,
     testMatch: ['<rootDir>/test/screens/**/*.test.{ts,tsx}'],
     setupFilesAfterEnv: ['<rootDir>/test/screens/support/setup.ts'],
+    // Timers then fire only inside `act`, when a test waits, and none outlives its file.
+    fakeTimers: { enableGlobally: true },
     transform: {
       '\\.[jt]sx?$': ['babel-jest', babelOptions],
       '\\.mjs$': ['babel-jest', babelOptions],
@@ -37,6 +39,4 @@ export default {
   projects: ['ios', 'android'].map(defineProject),
   testTimeout: 120_000,
   maxWorkers: Math.min(4, availableParallelism()),
-  // SWR's deduplication and retry timers outlive an unmounted app.
-  forceExit: true,
 };

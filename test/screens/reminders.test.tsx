@@ -112,6 +112,8 @@ test("a permission granted in the system's settings takes effect on return, even
   act(() => services.network.setValue('offline'));
 
   setPermission('granted');
+  // SWR ignores a focus event in the millisecond of the mount.
+  await act(() => jest.advanceTimersByTimeAsync(1));
   await focusApp();
 
   await waitForFirstReminders('12/03 20:00', '13/03 20:00');
