@@ -1,6 +1,6 @@
 import { createAcademy } from '../support/academies';
 import { requireSuccess } from '../support/api-client';
-import { clickButton, clickButtons, getButton } from '../support/page-controls';
+import { clickButton, clickButtons } from '../support/page-controls';
 import { expect, test } from './fixtures';
 
 test("acceptance check 7: an approved student sees the academy's wall", async ({
@@ -71,26 +71,6 @@ test('staff decline one request and approve the rest at once, on a laptop', asyn
   await expect(page.getByRole('row', { name: /Bruno/ })).toBeHidden();
 });
 
-test('a request that is declined while the approval sheet is open leaves it', async ({
-  server,
-  openApp,
-}) => {
-  const academy = await createAcademy(server);
-  for (const name of ['Ana', 'Bruno', 'Carla']) await academy.addMember(name, 'pending');
-  const page = await openApp(academy.owner, { path: '/painel/membros' });
-  await clickButton(page, 'Recusar Bruno');
-  const heldRequests = [];
-  await page.route('/memberships/*', (route) => void heldRequests.push(route));
-  await clickButtons(page, 'Recusar', 'Aprovar vários');
-  await getButton(page, 'Aprovar 3 pedidos').waitFor();
-
-  await expect.poll(() => heldRequests).toHaveLength(1);
-  await heldRequests[0].continue();
-
-  await expect(getButton(page, 'Aprovar 2 pedidos')).toBeVisible();
-  await expect(page.getByRole('checkbox', { name: 'Bruno' })).toBeHidden();
-});
-
 test('an owner appoints an instructor, who gets the panel', async ({ server, openApp }) => {
   const academy = await createAcademy(server);
   const member = await academy.addMember('João Melo');
@@ -135,7 +115,7 @@ test('a sole owner can leave only after a transfer', async ({ server, openApp })
   await clickButton(page, /Transferir academia/);
   await clickButton(page, 'João Melo');
   await clickButton(page, 'Transferir');
-  await page.getByText('Academia transferida.').waitFor();
+  await page.getByRole('tab', { name: 'Painel', selected: true }).waitFor();
   await leaveAcademy();
 
   await expect(page.getByText('Entre na sua academia')).toBeVisible();

@@ -1,7 +1,7 @@
 import { UNDO_WINDOW_MS } from '@diario/core/sync/queued-write';
 import { createAcademy } from '../support/academies';
 import { pullRows, requireSuccess } from '../support/api-client';
-import { buildDisciplineInput, buildPastCheckInInput, NOW, TODAY } from '../support/inputs';
+import { buildDisciplineInput, buildPastCheckInInput, TODAY } from '../support/inputs';
 import { clickButton } from '../support/page-controls';
 import { expect, test as base } from './fixtures';
 
@@ -39,7 +39,7 @@ test('acceptance check 2: a check-in after two days of training makes a streak o
 }) => {
   await postCheckIn(user, '2026-03-10');
   await postCheckIn(user, YESTERDAY);
-  const page = await openApp(user, { time: NOW });
+  const page = await openApp(user);
 
   await saveCheckIn(page);
 
@@ -52,7 +52,7 @@ test('acceptance check 3: a second check-in on one day raises neither count', as
   openApp,
 }) => {
   await postCheckIn(user, TODAY);
-  const page = await openApp(user, { time: NOW });
+  const page = await openApp(user);
 
   await saveCheckIn(page);
 
@@ -100,6 +100,7 @@ test("Home's first steps drop the one that a new user has done", async ({ user, 
   await clickButton(page, /Registre um treino/);
   await clickButton(page, 'Salvar');
 
+  await expect(getRing(page)).toHaveText('1/3');
   await expect(page.getByText('Registre um treino')).toBeHidden();
   await expect(page.getByText('Encontre sua academia')).toBeVisible();
 });
@@ -166,7 +167,7 @@ test("moving yesterday's check-in to today moves it everywhere", async ({
 test.describe('deleting a check-in', () => {
   async function deleteCheckIn(user, openApp) {
     await postCheckIn(user, YESTERDAY);
-    const page = await openApp(user, { time: NOW, path: '/perfil' });
+    const page = await openApp(user, { path: '/perfil' });
     await getRows(page).click();
     await clickButton(page, 'Excluir');
     await page.getByText('Nenhum treino ainda').waitFor();
@@ -197,10 +198,11 @@ test('a check-in refused for the daily limit is sent after its date is corrected
   user,
   openApp,
 }) => {
-  const page = await openApp(user, { time: NOW });
+  const page = await openApp(user);
   await disconnectPage(page);
-  await Promise.all(Array.from({ length: 5 }, () => postCheckIn(user, TODAY)));
   await saveCheckIn(page, 'Sexto treino');
+  await expect(getRows(page)).toContainText('Aguardando envio');
+  await Promise.all(Array.from({ length: 5 }, () => postCheckIn(user, TODAY)));
   await page.context().setOffline(false);
 
   await page.getByRole('button', { name: /Revisar/ }).click();
@@ -219,11 +221,14 @@ test('an edit of a check-in deleted elsewhere shows its text until it is discard
   openApp,
 }) => {
   const { id } = await postCheckIn(user, TODAY);
-  const page = await openApp(user, { time: NOW });
+  const page = await openApp(user);
+  await disconnectPage(page);
   await getRows(page).click();
-  await user.delete(`/checkins/${id}`);
   await page.getByLabel('Anotação').fill('Pegada cruzada');
   await clickButton(page, 'Salvar');
+  await expect(getRows(page)).toContainText('Aguardando envio');
+  await requireSuccess(user.delete(`/checkins/${id}`));
+  await page.context().setOffline(false);
 
   await page.getByRole('button', { name: /Revisar/ }).click();
   await expect(page.getByText('Pegada cruzada')).toBeVisible();

@@ -1,6 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 import { WEB_BUILD_DIRECTORY } from '../../scripts/paths';
 import { createAppContext } from '../support/browser';
+import { NOW } from '../support/inputs';
 import { cloneTemplateDatabase, truncateTables } from '../support/template-database';
 import { startTestServer } from '../support/test-server';
 
@@ -13,7 +14,7 @@ export const test = base.extend({
   /** Options of `startTestServer`, set with `test.use`. */
   serverOptions: [{}, { option: true }],
 
-  /** The real server with an empty database, serving the production web build. */
+  /** The real server with an empty database and its clock at `NOW`, serving the web build. */
   async server({ serverOptions }, use) {
     workerDatabaseUrl ??= await cloneTemplateDatabase();
     await truncateTables(workerDatabaseUrl);
@@ -22,21 +23,25 @@ export const test = base.extend({
       webDirectory: WEB_BUILD_DIRECTORY,
       ...serverOptions,
     });
+    server.clock.setTime(NOW);
     await use(server);
     await server.close();
   },
 
   /**
    * `openApp(user, { path, time, ...contextOptions })` resolves with a page on a new device.
-   * `time` sets the clocks of the server and the page. An uncaught error or a violation of the
-   * content security policy fails the test.
+   * The page's clock starts at the server's time, and `time` sets both. An uncaught error or a
+   * violation of the content security policy fails the test.
    */
   async openApp({ browser, server }, use) {
     const contexts = [];
     const pageErrors = [];
 
     await use(async (user, { path = '/', time, ...contextOptions } = {}) => {
-      const context = await createAppContext(browser, server.url, user, {
+      if (time) server.clock.setTime(time);
+      const now = server.clock.now();
+      const account = user && { ...user, issuedAt: now };
+      const context = await createAppContext(browser, server.url, account, {
         reducedMotion: 'reduce',
         // `page.route` cannot intercept a request that a service worker handles.
         serviceWorkers: 'block',
@@ -47,10 +52,7 @@ export const test = base.extend({
       context.on('console', (message) => {
         if (message.text().includes('Content Security Policy')) pageErrors.push(message.text());
       });
-      if (time) {
-        server.clock.setTime(time);
-        await context.clock.install({ time });
-      }
+      await context.clock.install({ time: now });
       const page = await context.newPage();
       await page.goto(path);
       return page;

@@ -1,6 +1,7 @@
 import { requireSuccess } from '../support/api-client';
 import { buildTechniqueInput } from '../support/inputs';
 import { clickButton } from '../support/page-controls';
+import { waitForStoredRecord } from '../support/stored-records';
 import { expect, test } from './fixtures';
 
 test('a technique and a note written offline reach a second device', async ({
@@ -30,7 +31,7 @@ test('a technique and a note written offline reach a second device', async ({
 test('a draft survives the tab being closed', async ({ server, openApp }) => {
   const page = await openApp(await server.createUser(), { path: '/tecnica/nova' });
   await page.getByRole('textbox', { name: 'Descrição' }).fill('Dominar o punho');
-  await page.getByRole('radio', { name: 'Raspagem' }).click();
+  await waitForStoredRecord(page, /Dominar o punho/);
 
   const reopenedPage = await page.context().newPage();
   await page.close();

@@ -68,7 +68,7 @@ test('acceptance check 5: a technique shows its photo, its 30 s video and a spar
 });
 
 test('deleting a technique removes its files from the server', async ({ server, openApp }) => {
-  const page = await openApp(await server.createUser(), { ...EDITOR, time: Date.now() });
+  const page = await openApp(await server.createUser(), EDITOR);
   await saveTechniqueWithPhoto(page);
   await expect.poll(() => listStoredFiles(server)).toHaveLength(2);
 

@@ -1,6 +1,7 @@
 import { pullRows, requireSuccess } from '../support/api-client';
 import { addMark, addRosterEntry, getAttendanceRow, listAttendance } from '../support/attendance';
 import { clickButton, clickButtons } from '../support/page-controls';
+import { waitForStoredRecord } from '../support/stored-records';
 import { expect, test } from './panel-fixtures';
 
 function waitForRequestEnd(page, path) {
@@ -17,8 +18,8 @@ function recordRequestPaths(page) {
   return paths;
 }
 
-async function preloadStudents(page) {
-  await Promise.all([waitForRequestEnd(page, '/class-progress'), page.reload()]);
+function waitForPreloadedStudent(page, displayName) {
+  return waitForStoredRecord(page, new RegExp(`/class-progress.*${displayName}`));
 }
 
 test('marking 20 of 60 students offline takes at most 22 taps', async ({ academy, openPath }) => {
@@ -27,7 +28,7 @@ test('marking 20 of 60 students offline takes at most 22 taps', async ({ academy
   const present = entries.filter((_, index) => index % 3 === 0);
   await Promise.all(present.map((entry) => addMark(academy, academy.session, entry, '2026-03-05')));
   const page = await openPath('/');
-  await preloadStudents(page);
+  await waitForPreloadedStudent(page, 'Ana Costa');
   await expect(page.getByRole('button', { name: /^Chamada/ })).toBeVisible();
   await page.context().setOffline(true);
   await page.evaluate(() => {
@@ -92,9 +93,11 @@ test('a refused mark names its student', async ({ academy, openPath }) => {
   const page = await openPath('/painel/chamada');
   const checkbox = page.getByRole('checkbox', { name: 'Ana Costa' });
   await checkbox.waitFor();
+  await page.context().setOffline(true);
+  await checkbox.click();
   await requireSuccess(academy.student.delete('/account'));
 
-  await checkbox.click();
+  await page.context().setOffline(false);
   await clickButton(page, /Revisar/);
 
   await expect(page.getByText('Ana Costa 12/03/2026')).toBeVisible();
@@ -102,7 +105,7 @@ test('a refused mark names its student', async ({ academy, openPath }) => {
 
 test("an instructor's own check-in does not refetch the student list", async ({ openPath }) => {
   const page = await openPath('/');
-  await preloadStudents(page);
+  await waitForPreloadedStudent(page, 'Ana Costa');
   await clickButton(page, /^19:30/);
   const paths = recordRequestPaths(page);
 
@@ -121,10 +124,8 @@ test('a student approved just before losing the connection is in the roll call',
   await clickButton(page, 'Chamada');
   await page.getByRole('checkbox', { name: 'Ana Costa' }).waitFor();
   await clickButtons(page, 'Voltar', /^Membros/);
-  await Promise.all([
-    waitForRequestEnd(page, '/class-progress'),
-    clickButton(page, 'Aprovar Lia Torres'),
-  ]);
+  await clickButton(page, 'Aprovar Lia Torres');
+  await waitForPreloadedStudent(page, 'Lia Torres');
   await page.context().setOffline(true);
 
   await clickButtons(page, 'Voltar', 'Chamada');

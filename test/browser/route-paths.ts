@@ -1,11 +1,9 @@
 import { addSampleAcademy } from '../../dev/sample-academy/add-sample-academy';
-import { NOW } from '../support/inputs';
 
 const SAMPLE_DAY_COUNT = 21;
 
 /** Makes `user` the owner of a full academy, and returns the values that routes take. */
 export async function addRouteData(server, user) {
-  server.clock.setTime(NOW);
   const { academyId } = await addSampleAcademy(server.services, user.id, SAMPLE_DAY_COUNT);
   const findRow = (table, values = {}) =>
     server.db

@@ -2,7 +2,6 @@ import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
 import { MOBILE_DIRECTORY } from '../../scripts/paths';
-import { NOW } from '../support/inputs';
 import { expect, test } from './fixtures';
 import { addRouteData, buildPathsByRouteFile } from './route-paths';
 
@@ -34,7 +33,7 @@ test('every route passes axe and logs no error or warning', async ({ server, ope
   test.setTimeout(ALL_ROUTES_TIMEOUT_MS);
   const user = await server.createUser();
   const paths = Object.values(buildPathsByRouteFile(await addRouteData(server, user)));
-  const page = await openApp(user, { time: NOW, serviceWorkers: 'allow' });
+  const page = await openApp(user, { serviceWorkers: 'allow' });
   await page.getByRole('tab', { name: 'Painel' }).waitFor();
   const problems = [];
   const recordProblem = (text) => problems.push(`${new URL(page.url()).pathname} ${text}`);

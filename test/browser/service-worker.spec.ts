@@ -85,6 +85,7 @@ test('an update waits while another tab is open', async ({ page, serverOptions }
   await secondTab.goto('/');
   await secondTab.getByRole('tab', { name: 'Treino' }).waitFor();
   await secondTab.reload();
+  await secondTab.getByRole('tab', { name: 'Treino' }).waitFor();
 
   await expect(secondTab.locator('#second-release')).toHaveCount(0);
 });

@@ -15,6 +15,9 @@ test("acceptance check 9: an instructor's blue belt grading is current and confi
   await selectOption(page, 'Azul');
   await clickButton(page, 'Salvar');
   await expect(page.getByText('Confirmada')).toBeVisible();
+  await expect
+    .poll(() => getProgress(academy, academy.student))
+    .toMatchObject({ rank: { belt: 'Azul' } });
 
   const studentPage = await openPath('/faixas', { user: academy.student });
   await expect(studentPage.getByText('Confirmada')).toBeVisible();

@@ -1,20 +1,16 @@
 import { createAcademy } from '../support/academies';
-import { NOW } from '../support/inputs';
 import { clickButton } from '../support/page-controls';
 import { expect, test as base } from './fixtures';
 
 const test = base.extend({
   async academy({ server }, use) {
-    server.clock.setTime(NOW);
     await use(await createAcademy(server));
   },
   async openTimetable({ academy, openApp }, use) {
-    await use(() =>
-      openApp(academy.owner, { path: `/academias/${academy.id}/horarios`, time: NOW }),
-    );
+    await use(() => openApp(academy.owner, { path: `/academias/${academy.id}/horarios` }));
   },
   async openStudentHome({ academy, openApp }, use) {
-    await use(async () => openApp(await academy.addMember(), { time: NOW }));
+    await use(async () => openApp(await academy.addMember()));
   },
 });
 

@@ -2,7 +2,7 @@ import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { pullRows, requireSuccess } from '../support/api-client';
-import { buildCheckInInput, buildNoteInput, buildTechniqueInput, NOW } from '../support/inputs';
+import { buildCheckInInput, buildNoteInput, buildTechniqueInput } from '../support/inputs';
 import { createTechniqueOwner } from '../support/media-api';
 import { createPortraitPhoto } from '../support/media-files';
 import { clickButton } from '../support/page-controls';
@@ -22,7 +22,7 @@ test('a spreadsheet is imported from the empty history, and undone later', async
   openApp,
 }) => {
   const user = await server.createUser();
-  const page = await openApp(user, { path: '/perfil', time: NOW });
+  const page = await openApp(user, { path: '/perfil' });
   await clickButton(page, 'Importar histórico');
   await chooseFile(
     page,
@@ -48,7 +48,7 @@ test('a previewed file that the server no longer holds is sent again', async ({
   openApp,
 }) => {
   const user = await server.createUser();
-  const page = await openApp(user, { path: '/importar', time: NOW });
+  const page = await openApp(user, { path: '/importar' });
   await chooseFile(page, 'treinos.csv', 'Data;Arte;Tempo\n27/02/2026;boxe;1h30');
   await expect(page.getByText('Importar 1 treino')).toBeVisible();
   await rm(join(server.services.settings.MEDIA_DIR, `tmp/import-${user.id}`), { recursive: true });
@@ -61,7 +61,7 @@ test('a previewed file that the server no longer holds is sent again', async ({
 
 test("another app's file is filtered, and its columns corrected", async ({ server, openApp }) => {
   const user = await server.createUser();
-  const page = await openApp(user, { path: '/importar', time: NOW });
+  const page = await openApp(user, { path: '/importar' });
   await chooseFile(
     page,
     'activities.csv',
@@ -94,21 +94,17 @@ test('an export is downloaded by the browser and restored in a new account', asy
   server,
   openApp,
 }) => {
-  server.clock.setTime(NOW);
   const owner = await createTechniqueOwner(server);
   await owner.upload('photo', await createPortraitPhoto());
   await requireSuccess(owner.post('/checkins', buildCheckInInput()));
-  const exportPage = await openApp(owner, { path: '/ajustes', time: NOW });
+  const exportPage = await openApp(owner, { path: '/ajustes' });
   await clickButton(exportPage, /^Exportar tudo/);
   const pendingDownload = exportPage.waitForEvent('download');
   await clickButton(exportPage, 'Exportar');
   const download = await pendingDownload;
   expect(download.url()).toContain('/export?signature=');
 
-  const page = await openApp(await server.createUser('Conta nova'), {
-    path: '/importar',
-    time: NOW,
-  });
+  const page = await openApp(await server.createUser('Conta nova'), { path: '/importar' });
   await chooseFile(page, download.suggestedFilename(), await readFile(await download.path()));
   await clickButton(page, 'Restaurar diário');
 

@@ -1,6 +1,6 @@
 import { UNDO_WINDOW_MS } from '@diario/core/sync/queued-write';
 import { pullRows } from '../support/api-client';
-import { buildDisciplineInput, NOW } from '../support/inputs';
+import { buildDisciplineInput } from '../support/inputs';
 import { clickButtons, getButton, pullDown, selectOption } from '../support/page-controls';
 import { listPosts, postAnnouncement, postCheckIn, postTechnique } from '../support/wall';
 import { expect, test } from './wall-fixtures';
@@ -101,7 +101,7 @@ test('a check-in shared offline is pending on the wall until it is sent', async 
 });
 
 test('pulling the wall down refreshes it', async ({ openApp, academy, ana }) => {
-  const page = await openApp(ana, { time: NOW, hasTouch: true });
+  const page = await openApp(ana, { hasTouch: true });
   // A socket that never connects leaves the pull as the only source of the post.
   await page.routeWebSocket(/\/ws\//, () => undefined);
   await page.goto('/mural', { waitUntil: 'networkidle' });

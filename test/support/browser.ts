@@ -31,8 +31,8 @@ export function findChromium() {
   return executablePath;
 }
 
-function buildStorageState(origin, { id: userId, token, revocationToken }) {
-  const credentials = { userId, token, revocationToken, issuedAt: new Date().toISOString() };
+function buildStorageState(origin, { id: userId, token, revocationToken, issuedAt = new Date() }) {
+  const credentials = { userId, token, revocationToken, issuedAt };
   const localStorage = [{ name: CREDENTIALS_KEY, value: JSON.stringify(credentials) }];
   return { cookies: [], origins: [{ origin, localStorage }] };
 }
