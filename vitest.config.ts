@@ -14,6 +14,7 @@ export default defineConfig({
     unstubEnvs: true,
     // More workers could exceed PostgreSQL's default limit of 100 connections.
     maxWorkers: Math.min(6, availableParallelism()),
+    expect: { poll: { interval: 10, timeout: 20_000 } },
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

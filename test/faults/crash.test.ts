@@ -54,7 +54,7 @@ test('the cleanup deletes the partial file of an upload that SIGKILL interrupted
     headers: { authorization: `Bearer ${user.token}`, kind: 'video', sizeBytes: video.length },
   });
   request.on('error', () => request.destroy()).write(video.subarray(0, 1_000));
-  await expect.poll(() => listFiles(MEDIA_DIR), { timeout: 20_000 }).toHaveLength(1);
+  await expect.poll(() => listFiles(MEDIA_DIR)).toHaveLength(1);
   await server.stop('SIGKILL');
 
   setupServer.clock.advanceTime(2 * DAY_MS);

@@ -7,7 +7,6 @@ import { sendRequestsDuringFault } from './request-load';
 
 const APPLICATION_NAME = 'server-under-test';
 const UNAVAILABLE_REPLY = { status: 503, body: { code: 'unavailable' } };
-const POLL_OPTIONS = { timeout: 20_000 };
 
 async function startProcessBehindProxy(environment = {}) {
   const deployment = await createDeployment();
@@ -50,12 +49,11 @@ test('writes whose connections are terminated get a 503, and are stored once whe
 
   const retriedIds = failures.map(({ id }) => id);
   for (const id of retriedIds) {
-    await expect
-      .poll(async () => (await client.saveTechnique(id)).status, POLL_OPTIONS)
-      .toBeLessThan(300);
+    await expect.poll(async () => (await client.saveTechnique(id)).status).toBeLessThan(300);
   }
 
-  const storedIds = (await client.listRows('techniques')).map(({ id }) => id);
+  // The server's pool can still hold a terminated connection, so the rows are read directly.
+  const storedIds = (await adminClient.query('select id from techniques')).rows.map(({ id }) => id);
   expect(storedIds.sort()).toEqual([user.techniqueId, ...acknowledgedIds, ...retriedIds].sort());
 });
 
@@ -88,10 +86,7 @@ test("a server that is lost during a transaction does not keep the user's diary 
   await adminClient.query('begin; lock table techniques');
   const lostWrite = client.saveTechnique();
   await expect
-    .poll(
-      async () => (await queryServerBackends(setupServer.services.pool, 'wait_event')).rows,
-      POLL_OPTIONS,
-    )
+    .poll(async () => (await queryServerBackends(setupServer.services.pool, 'wait_event')).rows)
     .toContainEqual({ wait_event: 'relation' });
   proxy.dropPackets();
   await adminClient.query('commit');

@@ -14,10 +14,11 @@ import {
 } from '../support/media-files';
 import { setUpServer } from '../support/server-fixture';
 
-const server = await setUpServer({
-  environment: { MEDIA_QUOTA_MB: '1', UPLOAD_STALL_TIMEOUT_SEC: '2', LOG_LEVEL: 'silent' },
+const server = await setUpServer({ environment: { MEDIA_QUOTA_MB: '1', LOG_LEVEL: 'silent' } });
+const { DATABASE_URL, JWT_SECRET, LOG_LEVEL, MEDIA_DIR } = server.services.settings;
+const shortTimeoutServer = await setUpServer({
+  environment: { DATABASE_URL, JWT_SECRET, LOG_LEVEL, MEDIA_DIR, UPLOAD_STALL_TIMEOUT_SEC: '2' },
 });
-const { MEDIA_DIR } = server.services.settings;
 const temporaryDirectory = join(MEDIA_DIR, 'tmp');
 const photo = await createPortraitPhoto();
 const video = readFixture('video-30s.mp4');
@@ -29,13 +30,13 @@ beforeEach(async () => {
 });
 
 /** Sends the first half of `video`, and resolves once the server is writing it to disk. */
-async function startPartialUpload(id) {
+async function startPartialUpload(id, serverUrl = server.url) {
   const headers = {
     authorization: `Bearer ${owner.token}`,
     kind: 'video',
     sizeBytes: video.length,
   };
-  const upload = request(`${server.url}/media/${owner.techniqueId}/${id}`, {
+  const upload = request(`${serverUrl}/media/${owner.techniqueId}/${id}`, {
     method: 'PUT',
     headers,
   });
@@ -77,7 +78,7 @@ describe('retries', () => {
   });
 
   test('a stalled upload is disconnected and leaves no file', async () => {
-    const { outcome } = await startPartialUpload(crypto.randomUUID());
+    const { outcome } = await startPartialUpload(crypto.randomUUID(), shortTimeoutServer.url);
 
     expect(await outcome).toBe('ECONNRESET');
     await expect.poll(() => listFiles(MEDIA_DIR)).toEqual([]);

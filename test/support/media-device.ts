@@ -7,7 +7,6 @@ import { createMemoryFileStore } from '../../dev/stand-ins/memory-file-store';
 import { createPortraitPhoto, readFixture } from './media-files';
 import { openTestDevice } from './test-device';
 
-const POLL_OPTIONS = { interval: 10, timeout: 10_000 };
 const photo = await createPortraitPhoto();
 const FILES = {
   photo: { bytes: photo, extension: 'jpg', durationSec: null },
@@ -63,13 +62,12 @@ export async function openMediaDevice(server, owner, options = {}) {
         sizeBytes: bytes.length,
       });
     },
-    waitForState: (id, state) => expect.poll(() => getState(id), POLL_OPTIONS).toBe(state),
-    waitForFailureCount: (id, count) =>
-      expect.poll(() => getEntry(id).failure?.count, POLL_OPTIONS).toBe(count),
+    waitForState: (id, state) => expect.poll(() => getState(id)).toBe(state),
+    waitForFailureCount: (id, count) => expect.poll(() => getEntry(id).failure?.count).toBe(count),
     /** Resolves once no upload is running or about to start. */
     async waitUntilIdle() {
       await setImmediate();
-      await expect.poll(() => media.uploads.progress.getValue().size, POLL_OPTIONS).toBe(0);
+      await expect.poll(() => media.uploads.progress.getValue().size).toBe(0);
     },
     /** Opens the same storage again, as the app does after it is killed. */
     restartApp(nextServer = server) {

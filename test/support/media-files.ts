@@ -1,5 +1,5 @@
 import { readdirSync, readFileSync } from 'node:fs';
-import { join, relative } from 'node:path';
+import { join } from 'node:path';
 import sharp from 'sharp';
 
 function getFixturePath(name) {
@@ -30,7 +30,14 @@ export function createPaddedVideo(sizeBytes) {
 
 /** The relative paths of the files under `directory`, at any depth. */
 export function listFiles(directory) {
-  return readdirSync(directory, { recursive: true, withFileTypes: true })
-    .filter((entry) => entry.isFile())
-    .map((entry) => relative(directory, join(entry.parentPath, entry.name)));
+  return readdirSync(directory, { withFileTypes: true }).flatMap((entry) => {
+    if (!entry.isDirectory()) return entry.name;
+    try {
+      return listFiles(join(directory, entry.name)).map((path) => join(entry.name, path));
+    } catch (error) {
+      // A running server can remove a temporary directory during the listing.
+      if (error.code === 'ENOENT') return [];
+      throw error;
+    }
+  });
 }

@@ -48,7 +48,7 @@ test('a file that a restored server has lost is uploaded again', async () => {
   }
 
   await device.synchronize();
-  await expect.poll(owner.listMedia, { timeout: 10_000 }).toMatchObject([{ id }]);
+  await expect.poll(owner.listMedia).toMatchObject([{ id }]);
 });
 
 describe('a draft', () => {

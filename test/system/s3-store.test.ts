@@ -96,7 +96,7 @@ describe('through the routes', () => {
     const uploadCount = Number(environment.DATABASE_POOL_SIZE);
     proxy.dropPackets();
     const uploads = Array.from({ length: uploadCount }, () => client.uploadFile('photo', photo));
-    await expect.poll(() => proxy.sockets.length, { timeout: 20_000 }).toBe(uploadCount);
+    await expect.poll(() => proxy.sockets.length).toBe(uploadCount);
 
     expect((await client.saveTechnique()).status).toBe(201);
 

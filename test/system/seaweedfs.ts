@@ -8,6 +8,8 @@ import { vi } from 'vitest';
 import { findFreePort } from '../../dev/ports';
 import { buildS3Environment } from '../support/s3-environment';
 
+// Below the ephemeral range, where another test's server could take a port before `weed` binds it.
+const PREFERRED_S3_PORT = 18_333;
 const PORT_FLAGS = [
   'master.port',
   'master.port.grpc',
@@ -19,6 +21,9 @@ const PORT_FLAGS = [
 ];
 
 async function buildArguments(directory, s3Port) {
+  const portArguments = PORT_FLAGS.map(
+    async (flag, index) => `-${flag}=${await findFreePort(PREFERRED_S3_PORT + index + 1)}`,
+  );
   return [
     'server',
     '-ip=127.0.0.1',
@@ -34,14 +39,14 @@ async function buildArguments(directory, s3Port) {
     `-s3.localSocket=${directory}/s3.sock`,
     `-s3.port=${s3Port}`,
     '-s3.port.iceberg=0',
-    ...(await Promise.all(PORT_FLAGS.map(async (flag) => `-${flag}=${await findFreePort(0)}`))),
+    ...(await Promise.all(portArguments)),
   ];
 }
 
 /** Runs the `weed` on `PATH`, on loopback and with one empty bucket. */
 export async function startSeaweedFs() {
   const directory = await mkdtemp(join(tmpdir(), 'diario-seaweedfs-'));
-  const port = await findFreePort(0);
+  const port = await findFreePort(PREFERRED_S3_PORT);
   const environment = buildS3Environment(port);
   const { S3_ACCESS_KEY_ID: accessKey, S3_SECRET_ACCESS_KEY: secretKey } = environment;
   const identity = { name: 'test', credentials: [{ accessKey, secretKey }], actions: ['Admin'] };

@@ -26,9 +26,9 @@ test("a write that waits behind its sender's removal is refused", async () => {
   await client.query('select from diaries where "userId" = $1 for update', [instructor.id]);
 
   const removal = removeMember(academy, instructor);
-  await expect.poll(countLockWaiters, { timeout: 10_000 }).toBe(1);
+  await expect.poll(countLockWaiters).toBe(1);
   const announcement = instructor.post('/posts', buildPostInput(academy));
-  await expect.poll(countLockWaiters, { timeout: 10_000 }).toBe(2);
+  await expect.poll(countLockWaiters).toBe(2);
   await client.query('commit');
 
   expect([(await removal).status, (await announcement).status]).toEqual([200, 403]);
