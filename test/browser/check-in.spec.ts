@@ -128,7 +128,7 @@ test('Home left open from Sunday night resets the ring and dates a check-in Mond
   const page = await openApp(user, { time: '2026-03-08T23:50:00-03:00' });
   await expect(getRing(page)).toHaveText('1/3');
 
-  server.clock.setTime(mondayMorning);
+  server.clock.startAt(mondayMorning);
   await page.clock.fastForward('07:10:00');
   await expect(getRing(page)).toHaveText('0/3');
 

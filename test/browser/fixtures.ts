@@ -14,7 +14,7 @@ export const test = base.extend({
   /** Options of `startTestServer`, set with `test.use`. */
   serverOptions: [{}, { option: true }],
 
-  /** The real server with an empty database and its clock at `NOW`, serving the web build. */
+  /** The real server and the web build, with an empty database and a clock that starts at `NOW`. */
   async server({ serverOptions }, use) {
     workerDatabaseUrl ??= await cloneTemplateDatabase();
     await truncateTables(workerDatabaseUrl);
@@ -23,7 +23,7 @@ export const test = base.extend({
       webDirectory: WEB_BUILD_DIRECTORY,
       ...serverOptions,
     });
-    server.clock.setTime(NOW);
+    server.clock.startAt(NOW);
     await use(server);
     await server.close();
   },
@@ -38,7 +38,7 @@ export const test = base.extend({
     const pageErrors = [];
 
     await use(async (user, { path = '/', time, ...contextOptions } = {}) => {
-      if (time) server.clock.setTime(time);
+      if (time) server.clock.startAt(time);
       const now = server.clock.now();
       const account = user && { ...user, issuedAt: now };
       const context = await createAppContext(browser, server.url, account, {

@@ -1,9 +1,14 @@
-/** Follows the system clock until `setTime` or `advanceTime` freezes it. */
+/** `setTime` and `advanceTime` freeze it. Until then, and after `startAt`, it runs. */
 export function createTestClock(initialTime?) {
   let frozenTime = initialTime;
-  const now = () => new Date(frozenTime ?? Date.now());
+  let offsetMs = 0;
+  const now = () => new Date(frozenTime ?? Date.now() + offsetMs);
   return {
     now,
+    startAt(time) {
+      frozenTime = undefined;
+      offsetMs = new Date(time).getTime() - Date.now();
+    },
     setTime(time) {
       frozenTime = time;
     },
