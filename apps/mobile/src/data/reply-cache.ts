@@ -15,6 +15,10 @@ export interface CachedReply<Reply> {
 
 /** The last reply to each query, kept on the device for offline use. */
 export class ReplyCache {
+  private requestCount = 0;
+  /** By query key, the index of the request whose reply is stored. */
+  private readonly requestIndexes = new Map<string, number>();
+
   static async open(store: DeviceStore): Promise<ReplyCache> {
     return new ReplyCache(store, await store.load(REPLY_PREFIX));
   }
@@ -23,6 +27,21 @@ export class ReplyCache {
     private readonly store: DeviceStore,
     private readonly entries: Map<string, string>,
   ) {}
+
+  /** Stores the reply to `sendRequest`. If a later request was answered first, returns that reply. */
+  async fetchReply<Reply>(
+    queryKey: string,
+    sendRequest: () => Promise<CachedReply<Reply>>,
+  ): Promise<CachedReply<Reply>> {
+    const requestIndex = this.requestCount++;
+    const cached = await sendRequest();
+    if (requestIndex < (this.requestIndexes.get(queryKey) ?? 0)) {
+      return this.readReply<Reply>(queryKey) ?? cached;
+    }
+    this.requestIndexes.set(queryKey, requestIndex);
+    this.writeReply(queryKey, cached);
+    return cached;
+  }
 
   readReply<Reply>(queryKey: string): CachedReply<Reply> | undefined {
     const json = this.entries.get(REPLY_PREFIX + queryKey);

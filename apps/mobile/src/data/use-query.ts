@@ -56,10 +56,9 @@ function useReplyFetcher<Input extends object, Reply>(
   return async function fetchReply(input: Input): Promise<CachedReply<Reply>> {
     const queryKey = buildRequest(route, input).path;
     const requestedAt = clock.now().toISOString();
+    const sendRequest = async () => ({ requestedAt, reply: await client.call(route, input) });
     try {
-      const cached = { requestedAt, reply: await client.call(route, input) };
-      if (!isTransient) replyCache.writeReply(queryKey, cached);
-      return cached;
+      return await (isTransient ? sendRequest() : replyCache.fetchReply(queryKey, sendRequest));
     } catch (error) {
       if (isAccessLost(error)) replyCache.deleteReply(queryKey);
       throw error;
