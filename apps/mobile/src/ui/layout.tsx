@@ -1,10 +1,10 @@
-import { View, type ViewProps, type ViewStyle } from 'react-native';
-import { spacing, useTheme, type Spacing } from './theme';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { mapToStyles, spacing, useTheme, type Spacing } from './theme';
 
 export interface LayoutProps extends ViewProps {
   gap?: Spacing;
-  align?: ViewStyle['alignItems'];
-  justify?: ViewStyle['justifyContent'];
+  align?: keyof typeof alignStyles;
+  justify?: keyof typeof justifyStyles;
   /** Takes the remaining space of the parent. */
   fill?: boolean;
 }
@@ -14,8 +14,10 @@ export function Column({ gap = 'none', align, justify, fill, style, ...props }: 
     <View
       {...props}
       style={[
-        { gap: spacing[gap], alignItems: align, justifyContent: justify },
-        fill && { flex: 1 },
+        gapStyles[gap],
+        align && alignStyles[align],
+        justify && justifyStyles[justify],
+        fill && styles.fill,
         style,
       ]}
     />
@@ -30,15 +32,35 @@ export function Row({
   ...props
 }: LayoutProps & { wrap?: boolean }) {
   return (
-    <Column
-      {...props}
-      gap={gap}
-      align={align}
-      style={[{ flexDirection: 'row' }, wrap && { flexWrap: 'wrap' }, style]}
-    />
+    <Column {...props} gap={gap} align={align} style={[styles.row, wrap && styles.wrap, style]} />
   );
 }
 
 export function Divider() {
   return <View style={{ height: 1, backgroundColor: useTheme().colors.line }} />;
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row' },
+  wrap: { flexWrap: 'wrap' },
+});
+
+// Not `gap`, whose CSS class could override the `rowGap` of a caller's style.
+const gapStyles = StyleSheet.create(
+  mapToStyles(spacing, (gap) => ({ rowGap: gap, columnGap: gap })),
+);
+
+const alignStyles = StyleSheet.create({
+  baseline: { alignItems: 'baseline' },
+  center: { alignItems: 'center' },
+  'flex-end': { alignItems: 'flex-end' },
+  'flex-start': { alignItems: 'flex-start' },
+  stretch: { alignItems: 'stretch' },
+});
+
+const justifyStyles = StyleSheet.create({
+  center: { justifyContent: 'center' },
+  'flex-end': { justifyContent: 'flex-end' },
+  'space-between': { justifyContent: 'space-between' },
+});

@@ -1,5 +1,5 @@
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { typography, useTheme, type ColorName } from './theme';
+import { createThemedStyles, mapToStyles, typography, type ColorName } from './theme';
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
@@ -17,14 +17,24 @@ export function Text({
   style,
   ...props
 }: TextProps) {
-  const { colors } = useTheme();
+  const toneStyles = useToneStyles();
   return (
     <NativeText
       {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
       {...props}
-      style={[styles.base, styles[variant], { color: colors[tone], textAlign: align }, style]}
+      style={[styles.base, styles[variant], toneStyles[tone], align && styles[align], style]}
     />
   );
 }
 
-const styles = StyleSheet.create({ base: { flexShrink: 1 }, ...typography });
+const styles = StyleSheet.create({
+  base: { flexShrink: 1 },
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+  ...typography,
+});
+
+const useToneStyles = createThemedStyles(({ colors }) =>
+  mapToStyles(colors, (color) => ({ color })),
+);

@@ -108,6 +108,15 @@ export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>
   };
 }
 
+/** One style for each of `tokens`, so that a prop selects a precompiled style by name. */
+export function mapToStyles<Name extends string, Value, Style>(
+  tokens: Record<Name, Value>,
+  buildStyle: (value: Value) => Style,
+): Record<Name, Style> {
+  const entries = Object.entries<Value>(tokens).map(([name, value]) => [name, buildStyle(value)]);
+  return Object.fromEntries(entries) as Record<Name, Style>;
+}
+
 export function useIsWide(): boolean {
   return useWindowDimensions().width >= sizes.wideBreakpoint;
 }
