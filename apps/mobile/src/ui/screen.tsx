@@ -34,11 +34,9 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
-  const isFocused = useIsFocused();
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined && !isWide;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
   const column = [styles.column, wide && styles.wideColumn];
-  useDocumentTitle(header.title);
 
   return (
     <View
@@ -53,9 +51,10 @@ export function Screen({
         },
       ]}
     >
+      <DocumentTitle title={header.title} />
       {/* Edge-to-edge Android does not resize the window, so it needs the padding too. */}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <BannerSlot isFocused={isFocused} />
+        <BannerSlot />
         <View style={column}>
           <ScreenHeader {...header} />
         </View>
@@ -66,15 +65,27 @@ export function Screen({
         ) : (
           <View style={[column, styles.fixedBody]}>{children}</View>
         )}
-        {isFocused && <ToastAnchor />}
+        <ToastSlot />
         {!!footer && <View style={[column, styles.footer]}>{footer}</View>}
       </KeyboardAvoidingView>
     </View>
   );
 }
 
+// These components read the focus themselves, so that navigation does not render all of `Screen`.
+
+function DocumentTitle({ title }: { title: string }) {
+  useDocumentTitle(title);
+  return null;
+}
+
+function ToastSlot() {
+  return useIsFocused() && <ToastAnchor />;
+}
+
 /** Keeps the banner's height on blur, so that the screen does not shift behind a sheet. */
-function BannerSlot({ isFocused }: { isFocused: boolean }) {
+function BannerSlot() {
+  const isFocused = useIsFocused();
   const banner = use(ScreenBannerContext);
   const [height, setHeight] = useState(0);
   return (
