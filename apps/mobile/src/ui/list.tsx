@@ -7,7 +7,12 @@ import { spacing, useTheme, type Spacing } from './theme';
 
 export interface ListProps<Item> extends Omit<
   FlashListProps<Item>,
-  'onRefresh' | 'refreshing' | 'ListHeaderComponent' | 'ListFooterComponent' | 'ListEmptyComponent'
+  | 'onScroll'
+  | 'onRefresh'
+  | 'refreshing'
+  | 'ListHeaderComponent'
+  | 'ListFooterComponent'
+  | 'ListEmptyComponent'
 > {
   ref?: Ref<FlashListRef<Item>>;
   header?: ReactNode;
@@ -24,6 +29,8 @@ export interface ListProps<Item> extends Omit<
 const FIRST_FRAME_ITEM_COUNT = 100;
 /** FlashList's default on phones. Its default in a browser is twice as many points. */
 const DRAW_DISTANCE = 250;
+/** Until the first scroll. At the top of a list, FlashList draws twice this far ahead. */
+const INITIAL_DRAW_DISTANCE = 80;
 
 /** FlashList measures its rows on every render, which would delay the screen that covers it. */
 const RenderWhileFocused = memo(
@@ -46,6 +53,7 @@ export function List<Item>({
   const { colors } = useTheme();
   const isFocused = useIsFocused();
   const [isRefreshing, setIsRefreshing] = useState(false);
+  const [hasScrolled, setHasScrolled] = useState(false);
   const Separator = useCallback(() => <View style={{ height: spacing[gap] }} />, [gap]);
   // FlashList lays out every item on mount, so a long list gets the rest after its first frame.
   const hasAllItems = useDeferredValue(true, (data?.length ?? 0) <= FIRST_FRAME_ITEM_COUNT);
@@ -64,7 +72,8 @@ export function List<Item>({
       <RenderWhileFocused isFocused={isFocused}>
         <FlashList
           data={hasAllItems ? data : data?.slice(0, FIRST_FRAME_ITEM_COUNT)}
-          drawDistance={DRAW_DISTANCE}
+          drawDistance={hasScrolled ? DRAW_DISTANCE : INITIAL_DRAW_DISTANCE}
+          onScroll={() => setHasScrolled(true)}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           onEndReachedThreshold={0.5}
