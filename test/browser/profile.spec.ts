@@ -1,5 +1,5 @@
 import { requireSuccess } from '../support/api-client';
-import { buildDisciplineInput } from '../support/inputs';
+import { buildDisciplineInput, buildPastCheckInInput } from '../support/inputs';
 import { createPortraitPhoto } from '../support/media-files';
 import { expect, test } from './fixtures';
 
@@ -32,4 +32,18 @@ test('the weekly goal stays on one line at 320 points wide', async ({ server, op
   const lastBox = await page.getByRole('radio', { name: '7' }).boundingBox();
 
   expect(lastBox.y).toBe(firstBox.y);
+});
+
+test('the history scrolls to the oldest of twenty months', async ({ server, openApp }) => {
+  const user = await server.createUser();
+  for (let year = 2006; year <= 2025; year++) {
+    await requireSuccess(user.post('/checkins', buildPastCheckInInput(`${year}-05-10`)));
+  }
+  const page = await openApp(user, { path: '/perfil' });
+  await page.getByText('Maio de 2025').hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 5_000);
+    expect(await page.getByText('Maio de 2006').count()).toBe(1);
+  }).toPass();
 });

@@ -1,5 +1,5 @@
 import { addDays } from '@diario/core/rules/dates';
-import { buildHistoryItems, searchCheckIns } from '@diario/core/rules/history';
+import { buildHistoryItems, groupByMonth, searchHistory } from '@diario/core/rules/history';
 import { formatTotals, sumByDiscipline, sumByYear, sumCheckIns } from '@diario/core/rules/totals';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
@@ -7,12 +7,12 @@ import { buildCheckInRow } from '../support/diary-rows';
 import { TODAY } from '../support/inputs';
 
 test('the history lists each month and its check-ins, newest first', () => {
-  const items = buildHistoryItems([
+  const months = groupByMonth([
     buildCheckInRow('2026-01-05', { note: 'morning' }),
     buildCheckInRow('2025-12-31', { note: 'december' }),
     buildCheckInRow('2026-01-05', { note: 'evening', occurredAt: '2026-01-05T22:00:00.000Z' }),
   ]);
-  expect(items.map((item) => item.checkIn?.note ?? item.key)).toEqual([
+  expect(buildHistoryItems(months).map((item) => item.checkIn?.note ?? item.key)).toEqual([
     '2026-01',
     'evening',
     'morning',
@@ -33,7 +33,9 @@ test('totals by month, by year and by discipline each add up to the overall tota
     );
   fc.assert(
     fc.property(fc.array(checkInArbitrary), (checkIns) => {
-      const byMonth = buildHistoryItems(checkIns).flatMap((item) => item.totals ?? []);
+      const byMonth = buildHistoryItems(groupByMonth(checkIns)).flatMap(
+        (item) => item.totals ?? [],
+      );
       for (const groups of [byMonth, sumByYear(checkIns), sumByDiscipline(checkIns)]) {
         const sumField = (name) => groups.reduce((sum, group) => sum + group[name], 0);
         expect({
@@ -64,7 +66,7 @@ test.each([
   expect(formatTotals({ classCount, durationMin })).toBe(expected);
 });
 
-describe('searchCheckIns', () => {
+describe('searchHistory', () => {
   const techniques = new Map([['kimura', { name: 'Kimura da guarda' }]]);
   const checkIns = [
     buildCheckInRow(TODAY, { id: 'note', note: 'Encaixei o Mata-leão', attire: 'nogi' }),
@@ -79,8 +81,18 @@ describe('searchCheckIns', () => {
     ['judo', ['judo']],
     ['kimura jiu', ['technique']],
     ['judo kimura', []],
+    ['kimonoencaixei', []],
     [' ', ['note', 'judo', 'technique']],
   ])('"%s" finds %j', (query, expectedIds) => {
-    expect(searchCheckIns(checkIns, techniques, query).map(({ id }) => id)).toEqual(expectedIds);
+    const months = searchHistory(groupByMonth(checkIns), techniques, query);
+    expect(months.flatMap((month) => month.checkIns).map(({ id }) => id)).toEqual(expectedIds);
+  });
+
+  test('omits a month without a match', () => {
+    const months = groupByMonth([
+      buildCheckInRow('2026-01-05'),
+      buildCheckInRow('2025-12-31', { note: 'Raspagem' }),
+    ]);
+    expect(searchHistory(months, techniques, 'raspagem')).toEqual([months[1]]);
   });
 });

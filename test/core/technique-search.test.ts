@@ -1,5 +1,6 @@
 import {
-  buildSearchEntries,
+  compareNewestFirst,
+  createSearchIndex,
   matchesFilters,
   searchTechniques,
 } from '@diario/core/rules/technique-search';
@@ -17,7 +18,8 @@ const choke = buildTechniqueRow({
 const sweep = buildTechniqueRow({ name: 'Raspagem tesoura', position: 'Guarda fechada' });
 
 function searchNames(query, techniques = [choke, sweep], notes = []) {
-  return searchTechniques(buildSearchEntries(techniques, notes), query).map(({ name }) => name);
+  const sorted = techniques.toSorted(compareNewestFirst);
+  return searchTechniques(sorted, createSearchIndex(notes), query).map(({ name }) => name);
 }
 
 describe('search', () => {
@@ -66,6 +68,20 @@ describe('search', () => {
   test('stops matching the old text of an edited technique', () => {
     searchNames('tesoura');
     expect(searchNames('tesoura', [{ ...sweep, name: 'Pêndulo' }])).toEqual([]);
+  });
+
+  test.each([
+    ['edited', (note) => [{ ...note, text: 'Joelho' }]],
+    ['deleted', () => []],
+  ])('stops matching the text of a note that was %s', (_change, listChangedNotes) => {
+    const note = buildNoteRow(sweep.id, { text: 'Cotovelo' });
+    searchNames('cotovelo', [sweep], [note]);
+    expect(searchNames('cotovelo', [sweep], listChangedNotes(note))).toEqual([]);
+  });
+
+  test('reuses the texts of a technique when another one gains a note', () => {
+    const previousTexts = createSearchIndex([])(sweep);
+    expect(createSearchIndex([buildNoteRow(choke.id)])(sweep)).toBe(previousTexts);
   });
 
   test('finds a note by any excerpt of it, in upper case', () => {

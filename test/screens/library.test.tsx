@@ -32,6 +32,17 @@ test('an empty library invites the first technique', async () => {
   expect(screen.getByRole('button', { name: 'Adicionar técnica' })).toBeVisible();
 });
 
+test('the library lists the newest technique first', async () => {
+  const datedWrites = [2024, 2025, 2023].map((year) => [
+    techniqueRoutes.create,
+    buildTechniqueInput({ name: `Queda ${year}`, createdAt: `${year}-05-10T12:00:00.000Z` }),
+  ]);
+  await renderApp({ path: '/biblioteca', writes: datedWrites });
+
+  const names = (await screen.findAllByText(/^Queda \d+$/)).map((text) => text.props.children);
+  expect(names).toEqual(['Queda 2025', 'Queda 2024', 'Queda 2023']);
+});
+
 describe('the library', () => {
   beforeEach(() => renderApp({ path: '/biblioteca', writes }));
 

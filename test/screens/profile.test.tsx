@@ -41,6 +41,13 @@ test('the history is searched by note', async () => {
   expect(screen.queryByText('Judô · 1h')).toBeNull();
 });
 
+test('a search of the history counts its matches across months', async () => {
+  await renderApp({ path: '/historico', writes });
+  await fillField('Buscar treinos e anotações', 'd');
+
+  expect(await screen.findByText('2 treinos')).toBeVisible();
+});
+
 test('Evolução totals by year and discipline, and describes the calendar', async () => {
   await renderApp({ path: '/evolucao', writes });
 

@@ -29,7 +29,13 @@ export function filterByDiscipline<Row extends { discipline: string }>(
   rows: readonly Row[],
   discipline: string,
 ): Row[] {
-  const spellings = [...new Set(rows.map((row) => row.discipline))];
-  const matchingSpellings = new Set(spellings.filter((name) => isSameName(name, discipline)));
-  return rows.filter((row) => matchingSpellings.has(row.discipline));
+  const matchesBySpelling = new Map<string, boolean>();
+  return rows.filter(({ discipline: spelling }) => {
+    let isMatch = matchesBySpelling.get(spelling);
+    if (isMatch === undefined) {
+      isMatch = isSameName(spelling, discipline);
+      matchesBySpelling.set(spelling, isMatch);
+    }
+    return isMatch;
+  });
 }

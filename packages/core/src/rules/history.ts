@@ -1,8 +1,15 @@
 import { ATTIRE_LABELS, type CheckIn } from '../api/check-ins';
 import type { LocalDate } from './dates';
 import { groupBy } from './group-by';
-import { matchesSearchTerms, normalizeForSearch, parseSearchTerms } from './search';
+import { memoizeByIdentity } from './memoize';
+import { buildSearchText, normalizeForSearch, parseSearchTerms } from './search';
 import { sumCheckIns, type Totals } from './totals';
+
+export interface HistoryMonth {
+  /** `YYYY-MM` */
+  month: string;
+  checkIns: readonly CheckIn[];
+}
 
 export type HistoryItem =
   | { type: 'month'; key: string; firstDate: LocalDate; totals: Totals }
@@ -15,56 +22,58 @@ export function compareCheckIns(first: CheckIn, second: CheckIn): number {
   return first.id < second.id ? 1 : -1;
 }
 
+/** Newest month first. The check-ins of each month keep their order. */
+export function groupByMonth(checkIns: readonly CheckIn[]): HistoryMonth[] {
+  return [...groupBy(checkIns, ({ localDate }) => localDate.slice(0, 7))]
+    .map(([month, group]) => ({ month, checkIns: group }))
+    .sort((first, second) => (first.month < second.month ? 1 : -1));
+}
+
 /** A flat list for virtualization: each month's heading, then its check-ins, newest first. */
-export function buildHistoryItems(checkIns: readonly CheckIn[]): HistoryItem[] {
-  const sorted = [...checkIns].sort(compareCheckIns);
+export function buildHistoryItems(months: readonly HistoryMonth[]): HistoryItem[] {
   const items: HistoryItem[] = [];
-  for (const [month, group] of groupBy(sorted, ({ localDate }) => localDate.slice(0, 7))) {
-    items.push({ type: 'month', key: month, firstDate: `${month}-01`, totals: sumCheckIns(group) });
-    group.forEach((checkIn, index) => {
-      const isLast = index === group.length - 1;
+  for (const { month, checkIns } of months) {
+    const totals = sumCheckIns(checkIns);
+    items.push({ type: 'month', key: month, firstDate: `${month}-01`, totals });
+    [...checkIns].sort(compareCheckIns).forEach((checkIn, index) => {
+      const isLast = index === checkIns.length - 1;
       items.push({ type: 'checkIn', key: checkIn.id, checkIn, isFirst: index === 0, isLast });
     });
   }
   return items;
 }
 
-// Rows are immutable, so each is normalized once.
-const searchTextsByRow = new WeakMap<object, string>();
-
-function getSearchText<Row extends object>(row: Row, readText: (row: Row) => string): string {
-  let text = searchTextsByRow.get(row);
-  if (text === undefined) {
-    text = normalizeForSearch(readText(row));
-    searchTextsByRow.set(row, text);
-  }
-  return text;
-}
-
-// NUL separates fields: stored text never contains it, so no term matches across two of them.
-function readCheckInText({ discipline, attire, note }: CheckIn): string {
-  return `${discipline}\0${attire ? ATTIRE_LABELS[attire] : ''}\0${note ?? ''}`;
-}
-
 /** Call it ahead of a search to take the cost of normalization off the first keystroke. */
-export function getCheckInSearchText(checkIn: CheckIn): string {
-  return getSearchText(checkIn, readCheckInText);
-}
+export const getCheckInSearchText = memoizeByIdentity(({ discipline, attire, note }: CheckIn) =>
+  buildSearchText([discipline, attire && ATTIRE_LABELS[attire], note]),
+);
 
-/** Searches the discipline, the attire, the note and the names of the techniques trained. */
-export function searchCheckIns(
-  checkIns: readonly CheckIn[],
+const getNormalizedName = memoizeByIdentity(({ name }: { name: string }) =>
+  normalizeForSearch(name),
+);
+
+/**
+ * Searches the discipline, the attire, the note and the names of the techniques trained. A month
+ * without a match is omitted.
+ */
+export function searchHistory(
+  months: readonly HistoryMonth[],
   techniques: ReadonlyMap<string, { name: string }>,
   query: string,
-): readonly CheckIn[] {
+): readonly HistoryMonth[] {
   const terms = parseSearchTerms(query);
-  if (terms.length === 0) return checkIns;
-  return checkIns.filter((checkIn) => {
-    let text = getCheckInSearchText(checkIn);
-    for (const id of checkIn.techniqueIds) {
+  if (terms.length === 0) return months;
+
+  function matchesTerm(checkIn: CheckIn, term: string): boolean {
+    if (getCheckInSearchText(checkIn).includes(term)) return true;
+    return checkIn.techniqueIds.some((id) => {
       const technique = techniques.get(id);
-      if (technique) text += `\0${getSearchText(technique, ({ name }) => name)}`;
-    }
-    return matchesSearchTerms(text, terms);
-  });
+      return technique && getNormalizedName(technique).includes(term);
+    });
+  }
+
+  const isMatch = (checkIn: CheckIn) => terms.every((term) => matchesTerm(checkIn, term));
+  return months
+    .map(({ month, checkIns }) => ({ month, checkIns: checkIns.filter(isMatch) }))
+    .filter(({ checkIns }) => checkIns.length > 0);
 }

@@ -6,6 +6,11 @@ export function normalizeForSearch(text: string): string {
     .toLowerCase();
 }
 
+/** Joins `fields` with NUL, which stored text never contains, so no term matches across two. */
+export function buildSearchText(fields: readonly (string | null)[]): string {
+  return normalizeForSearch(fields.join('\0'));
+}
+
 export function isSameName(first: string, second: string): boolean {
   return first === second || normalizeForSearch(first) === normalizeForSearch(second);
 }

@@ -1,19 +1,23 @@
 import type { TechniqueNote } from '../api/notes';
 import type { Technique } from '../api/techniques';
-import { isSameName, matchesSearchTerms, normalizeForSearch, parseSearchTerms } from './search';
+import { groupBy } from './group-by';
+import { memoizeByIdentity } from './memoize';
+import {
+  buildSearchText,
+  isSameName,
+  matchesSearchTerms,
+  normalizeForSearch,
+  parseSearchTerms,
+} from './search';
 
 interface SearchTexts {
   name: string;
-  /** The technique's own fields, then each of its notes. */
-  all: string[];
+  /** The technique's own fields and its notes. */
+  all: string;
 }
 
-export interface SearchEntry {
-  technique: Technique;
-  notes: TechniqueNote[];
-  /** Filled on first use, since normalizing a large library takes longer than a frame. */
-  texts?: SearchTexts;
-}
+/** Normalizes a technique on first use, since a large library would take longer than a frame. */
+export type SearchIndex = (technique: Technique) => SearchTexts;
 
 export interface TechniqueFilters {
   discipline?: string;
@@ -22,48 +26,35 @@ export interface TechniqueFilters {
   isFavorite?: boolean;
 }
 
-// Rows are immutable, so after an edit only the changed row is normalized again.
-const normalizedTextByRow = new WeakMap<Technique | TechniqueNote, string>();
+const textsByTechnique = new WeakMap<Technique, SearchTexts & { notes: TechniqueNote[] }>();
 
-function listSearchedFields(row: Technique | TechniqueNote): string[] {
-  if ('techniqueId' in row) return [row.text];
-  return [row.name, row.position ?? '', ...row.tags, row.description ?? ''];
+/** Rows are immutable, so after an edit only the changed technique is normalized again. */
+function getSearchTexts(technique: Technique, notes: TechniqueNote[]): SearchTexts {
+  const cachedTexts = textsByTechnique.get(technique);
+  const hasSameNotes =
+    cachedTexts?.notes.length === notes.length &&
+    cachedTexts.notes.every((note, index) => note === notes[index]);
+  if (hasSameNotes) return cachedTexts;
+
+  const { name, position, tags, description } = technique;
+  const fields = [name, position, ...tags, description, ...notes.map(({ text }) => text)];
+  const texts = { name: normalizeForSearch(name), all: buildSearchText(fields), notes };
+  textsByTechnique.set(technique, texts);
+  return texts;
 }
 
-function getNormalizedText(row: Technique | TechniqueNote): string {
-  let text = normalizedTextByRow.get(row);
-  if (text === undefined) {
-    // A term never contains a line break, so it cannot match across two fields.
-    text = listSearchedFields(row).map(normalizeForSearch).join('\n');
-    normalizedTextByRow.set(row, text);
-  }
-  return text;
-}
-
-/** Call it ahead of a search to take the cost of normalization off the first keystroke. */
-export function prepareSearchTexts(entry: SearchEntry): SearchTexts {
-  return (entry.texts ??= {
-    name: normalizeForSearch(entry.technique.name),
-    all: [entry.technique, ...entry.notes].map(getNormalizedText),
+/** `notes` is not read until the index is first called. */
+export function createSearchIndex(notes: Iterable<TechniqueNote>): SearchIndex {
+  let notesByTechniqueId: Map<string, TechniqueNote[]> | undefined;
+  return memoizeByIdentity((technique) => {
+    notesByTechniqueId ??= groupBy(notes, ({ techniqueId }) => techniqueId);
+    return getSearchTexts(technique, notesByTechniqueId.get(technique.id) ?? []);
   });
 }
 
 export function compareNewestFirst(first: { createdAt: string }, second: { createdAt: string }) {
   if (first.createdAt === second.createdAt) return 0;
   return first.createdAt < second.createdAt ? 1 : -1;
-}
-
-/** One entry for each technique, newest first. */
-export function buildSearchEntries(
-  techniques: Iterable<Technique>,
-  notes: Iterable<TechniqueNote>,
-): SearchEntry[] {
-  const entriesById = new Map<string, SearchEntry>();
-  for (const technique of [...techniques].sort(compareNewestFirst)) {
-    entriesById.set(technique.id, { technique, notes: [] });
-  }
-  for (const note of notes) entriesById.get(note.techniqueId)?.notes.push(note);
-  return [...entriesById.values()];
 }
 
 export function matchesFilters(technique: Technique, filters: TechniqueFilters): boolean {
@@ -77,22 +68,26 @@ export function matchesFilters(technique: Technique, filters: TechniqueFilters):
 }
 
 /** The techniques that contain every word of `query`, an exact name first and then matches by name. */
-export function searchTechniques(entries: readonly SearchEntry[], query: string): Technique[] {
+export function searchTechniques(
+  techniques: readonly Technique[],
+  index: SearchIndex,
+  query: string,
+): readonly Technique[] {
   const terms = parseSearchTerms(query);
-  if (terms.length === 0) return entries.map((entry) => entry.technique);
+  if (terms.length === 0) return techniques;
 
   const exactName = terms.join('');
   const exactMatches: Technique[] = [];
   const nameMatches: Technique[] = [];
   const otherMatches: Technique[] = [];
-  for (const entry of entries) {
-    const { name, all } = prepareSearchTexts(entry);
+  for (const technique of techniques) {
+    const { name, all } = index(technique);
     if (name === exactName) {
-      exactMatches.push(entry.technique);
+      exactMatches.push(technique);
     } else if (matchesSearchTerms(name, terms)) {
-      nameMatches.push(entry.technique);
-    } else if (terms.every((term) => all.some((text) => text.includes(term)))) {
-      otherMatches.push(entry.technique);
+      nameMatches.push(technique);
+    } else if (matchesSearchTerms(all, terms)) {
+      otherMatches.push(technique);
     }
   }
   return exactMatches.concat(nameMatches, otherMatches);

@@ -1,8 +1,7 @@
-import type { CheckIn } from '@diario/core/api/check-ins';
 import { formatMonth } from '@diario/core/rules/format';
-import { buildHistoryItems, type HistoryItem } from '@diario/core/rules/history';
+import { buildHistoryItems, type HistoryItem, type HistoryMonth } from '@diario/core/rules/history';
 import { formatTotals } from '@diario/core/rules/totals';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useDeferredValue, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRequestSync } from '../../data/use-sync';
 import { useToday } from '../../data/use-today';
@@ -12,14 +11,21 @@ import { spacing } from '../../ui/theme';
 import { HistoryRow } from './history-row';
 
 interface HistoryListProps extends Pick<ListProps<HistoryItem>, 'header' | 'empty' | 'ref'> {
-  checkIns: readonly CheckIn[];
+  months: readonly HistoryMonth[];
 }
 
+/** Fills a screen even with one check-in a month. Older months are sorted after the first frame. */
+const FIRST_FRAME_MONTH_COUNT = 8;
+
 /** Check-ins by month, newest first. */
-export function HistoryList({ checkIns, ...listProps }: HistoryListProps) {
+export function HistoryList({ months, ...listProps }: HistoryListProps) {
   const today = useToday();
   const requestSync = useRequestSync();
-  const items = useMemo(() => buildHistoryItems(checkIns), [checkIns]);
+  const hasAllMonths = useDeferredValue(true, months.length <= FIRST_FRAME_MONTH_COUNT);
+  const items = useMemo(
+    () => buildHistoryItems(hasAllMonths ? months : months.slice(0, FIRST_FRAME_MONTH_COUNT)),
+    [months, hasAllMonths],
+  );
 
   const renderItem = useCallback(
     ({ item, index }: { item: HistoryItem; index: number }) =>

@@ -1,8 +1,8 @@
 import { formatCount } from '@diario/core/rules/format';
 import {
-  compareCheckIns,
   getCheckInSearchText,
-  searchCheckIns,
+  groupByMonth,
+  searchHistory,
   type HistoryItem,
 } from '@diario/core/rules/history';
 import type { FlashListRef } from '@shopify/flash-list';
@@ -25,12 +25,12 @@ export function HistorySearchScreen() {
   const checkIns = useCheckInsWhileFocused();
   const techniques = useTable('techniques');
   useBatchedPreparation(checkIns, getCheckInSearchText, BATCH_SIZE);
-  // Sorted once here, the list's own sort takes linear time on each keystroke.
-  const sorted = useMemo(() => [...checkIns].sort(compareCheckIns), [checkIns]);
+  const months = useMemo(() => groupByMonth(checkIns), [checkIns]);
   const matches = useMemo(
-    () => searchCheckIns(sorted, techniques, query),
-    [sorted, techniques, query],
+    () => searchHistory(months, techniques, query),
+    [months, techniques, query],
   );
+  const matchCount = matches.reduce((count, month) => count + month.checkIns.length, 0);
 
   function changeQuery(text: string) {
     setQuery(text);
@@ -38,7 +38,7 @@ export function HistorySearchScreen() {
   }
 
   return (
-    <Screen title="Histórico" subtitle={formatCount(matches.length, 'treino')} back scroll={false}>
+    <Screen title="Histórico" subtitle={formatCount(matchCount, 'treino')} back scroll={false}>
       <SearchField
         label="Buscar treinos e anotações"
         autoFocus
@@ -47,7 +47,7 @@ export function HistorySearchScreen() {
       />
       <HistoryList
         ref={listRef}
-        checkIns={matches}
+        months={matches}
         empty={
           <EmptyState
             icon={SearchX}

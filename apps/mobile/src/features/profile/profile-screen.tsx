@@ -1,7 +1,9 @@
+import { groupByMonth } from '@diario/core/rules/history';
 import { formatTotals, sumCheckIns } from '@diario/core/rules/totals';
 import { router } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
+import { useMemo } from 'react';
 import { useProfile } from '../../data/use-diary';
 import { EmptyState } from '../../ui/empty-state';
 import { IconButton } from '../../ui/icon-button';
@@ -17,6 +19,7 @@ import { WeeklyChart } from './weekly-chart';
 export function ProfileScreen() {
   const profile = useProfile();
   const checkIns = useCheckInsWhileFocused();
+  const months = useMemo(() => groupByMonth(checkIns), [checkIns]);
   if (!profile) return null;
   const hasTrained = checkIns.length > 0;
 
@@ -39,7 +42,7 @@ export function ProfileScreen() {
       scroll={false}
     >
       <HistoryList
-        checkIns={checkIns}
+        months={months}
         header={
           <>
             <BeltsCard checkIns={checkIns} />

@@ -1,7 +1,7 @@
 import {
-  buildSearchEntries,
+  compareNewestFirst,
+  createSearchIndex,
   matchesFilters,
-  prepareSearchTexts,
   searchTechniques,
   type TechniqueFilters,
 } from '@diario/core/rules/technique-search';
@@ -16,15 +16,13 @@ const BATCH_SIZE = 200;
 export function useTechniqueSearch(query: string, filters?: TechniqueFilters) {
   const techniques = useTable('techniques');
   const notes = useTable('notes');
-  const entries = useMemo(
-    () => buildSearchEntries(techniques.values(), notes.values()),
-    [techniques, notes],
-  );
-  useBatchedPreparation(entries, prepareSearchTexts, BATCH_SIZE);
+  const sorted = useMemo(() => [...techniques.values()].sort(compareNewestFirst), [techniques]);
+  const index = useMemo(() => createSearchIndex(notes.values()), [notes]);
+  useBatchedPreparation(sorted, index, BATCH_SIZE);
 
-  const filteredEntries = useMemo(
-    () => (filters ? entries.filter((entry) => matchesFilters(entry.technique, filters)) : entries),
-    [entries, filters],
+  const filtered = useMemo(
+    () => (filters ? sorted.filter((technique) => matchesFilters(technique, filters)) : sorted),
+    [sorted, filters],
   );
-  return useMemo(() => searchTechniques(filteredEntries, query), [filteredEntries, query]);
+  return useMemo(() => searchTechniques(filtered, index, query), [filtered, index, query]);
 }
