@@ -1,9 +1,15 @@
 import { MAX_MEDIA_BYTES } from '@diario/core/rules/media-limits';
-import { ALL_FORMATS, BufferSource, Input } from 'mediabunny';
+import { Mp4OutputFormat, WebMOutputFormat } from 'mediabunny';
 import sharp from 'sharp';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { createTechniqueOwner } from '../support/media-api';
-import { createPaddedVideo, createPortraitPhoto, readFixture } from '../support/media-files';
+import {
+  createPaddedVideo,
+  createPortraitPhoto,
+  openClip,
+  readFixture,
+  remuxFixture,
+} from '../support/media-files';
 import { setUpServer } from '../support/server-fixture';
 
 const server = await setUpServer();
@@ -16,10 +22,6 @@ beforeEach(async () => {
 async function uploadAndDownload(kind, bytes) {
   const { body } = await owner.upload(kind, bytes);
   return Buffer.from(await (await owner.download(body.path)).arrayBuffer());
-}
-
-function openClip(bytes) {
-  return new Input({ formats: ALL_FORMATS, source: new BufferSource(bytes) });
 }
 
 function truncateBytes(bytes) {
@@ -77,6 +79,35 @@ describe('accepted files', async () => {
     const [{ thumbnailPath }] = await owner.listMedia();
     const thumbnail = await (await owner.download(thumbnailPath)).arrayBuffer();
     expect(await sharp(thumbnail).metadata()).toMatchObject({ width: 360, height: 480 });
+  });
+});
+
+describe('a clip with no duration in its header', async () => {
+  const webm = await remuxFixture('video.webm', new WebMOutputFormat({ appendOnly: true }));
+  const mp4 = await remuxFixture('video-30s.mp4', new Mp4OutputFormat({ fastStart: 'fragmented' }));
+
+  describe.each([
+    ['Ogg', 'audio', readFixture('audio.ogg')],
+    ['WebM', 'video', webm],
+    ['fragmented MP4', 'video', mp4],
+  ])('in %s', (_name, kind, bytes) => {
+    test('passes when it is complete', async () => {
+      expect((await owner.upload(kind, bytes)).status).toBe(200);
+    });
+
+    test('passes with a trailing tag', async () => {
+      const tagged = Buffer.concat([bytes, Buffer.from('TAG'.padEnd(128))]);
+      expect((await owner.upload(kind, tagged)).status).toBe(200);
+    });
+
+    test('is refused when it is truncated', async () => {
+      expect((await owner.upload(kind, truncateBytes(bytes))).body.code).toBe('incomplete_file');
+    });
+  });
+
+  test("passes when it ends with a block's id, as some of Chrome's recordings do", async () => {
+    const recording = Buffer.concat([webm, Buffer.from([0xa3])]);
+    expect((await owner.upload('video', recording)).status).toBe(200);
   });
 });
 

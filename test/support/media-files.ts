@@ -1,5 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { ALL_FORMATS, BufferSource, BufferTarget, Conversion, Input, Output } from 'mediabunny';
 import sharp from 'sharp';
 
 function getFixturePath(name) {
@@ -26,6 +27,18 @@ export function createPaddedVideo(sizeBytes) {
   padded.writeUInt32BE(sizeBytes - video.length, video.length);
   padded.write('free', video.length + 4);
   return padded;
+}
+
+export function openClip(bytes) {
+  return new Input({ formats: ALL_FORMATS, source: new BufferSource(bytes) });
+}
+
+/** The fixture's packets in a container of `format`. */
+export async function remuxFixture(name, format) {
+  const output = new Output({ format, target: new BufferTarget() });
+  const conversion = await Conversion.init({ input: openClip(readFixture(name)), output });
+  await conversion.execute();
+  return Buffer.from(output.target.buffer);
 }
 
 /** The relative paths of the files under `directory`, at any depth. */

@@ -16,6 +16,7 @@ import {
   createUnsupportedMediaError,
   validateMediaDuration,
 } from './media-limits';
+import { endsInsideRecord, type ClipFile } from './media-truncation';
 
 /** Chrome's recorder labels some of its WebM files as Matroska. */
 export const CLIP_FORMATS = [MP4, QTFF, WEBM, MATROSKA, OGG, MP3];
@@ -43,7 +44,7 @@ function isTruncated(packetDurationSec: number, headerDurationSec: number): bool
   return packetDurationSec <= 0 || packetDurationSec < headerDurationSec - toleranceSec;
 }
 
-async function readClipInfo(input: Input): Promise<ClipInfo> {
+async function readClipInfo(input: Input, file: ClipFile): Promise<ClipInfo> {
   const videoTrack = await input.getPrimaryVideoTrack();
   const tracks = [videoTrack, await input.getPrimaryAudioTrack()].filter((track) => track !== null);
   if (tracks.length === 0) throw createUnsupportedMediaError();
@@ -56,16 +57,17 @@ async function readClipInfo(input: Input): Promise<ClipInfo> {
   if (isTruncated(packetDurationSec, headerDurationSec)) throw createIncompleteFileError();
 
   const kind = videoTrack ? 'video' : 'audio';
-  return {
-    kind,
-    extension: getClipExtension(await input.getFormat(), kind),
-    durationSec: validateMediaDuration(kind, packetDurationSec),
-  };
+  const extension = getClipExtension(await input.getFormat(), kind);
+  if (await endsInsideRecord(file, extension)) throw createIncompleteFileError();
+  return { kind, extension, durationSec: validateMediaDuration(kind, packetDurationSec) };
 }
 
-/** Reads the kind from the tracks and the duration from the packets. Throws only `ApiError`. */
-export function inspectClip(input: Input): Promise<ClipInfo> {
-  return readClipInfo(input).catch((error: unknown) => {
+/**
+ * Reads the kind from the tracks and the duration from the packets. `input` reads `file`.
+ * Throws only `ApiError`.
+ */
+export function inspectClip(input: Input, file: ClipFile): Promise<ClipInfo> {
+  return readClipInfo(input, file).catch((error: unknown) => {
     if (error instanceof ApiError) throw error;
     if (error instanceof UnsupportedInputFormatError) throw createUnsupportedMediaError();
     throw createIncompleteFileError();

@@ -57,7 +57,7 @@ async function createPosterUri(input: Input): Promise<string | undefined> {
 async function prepareClip(file: Blob): Promise<PreparedMedia> {
   const input = new Input({ formats: CLIP_FORMATS, source: new BlobSource(file) });
   try {
-    const clip = await inspectClip(input);
+    const clip = await inspectClip(input, file);
     // A video that this browser cannot decode still plays on other devices.
     const thumbnailUri = await createPosterUri(input).catch(() => undefined);
     return { ...clip, uri: URL.createObjectURL(file), thumbnailUri, sizeBytes: file.size };

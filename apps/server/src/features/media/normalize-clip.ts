@@ -1,4 +1,4 @@
-import { createWriteStream } from 'node:fs';
+import { createWriteStream, openAsBlob } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 import {
@@ -57,7 +57,7 @@ function rethrowRemuxError(error: unknown): never {
 export async function normalizeClip(inputFile: string, outputFile: string): Promise<ClipInfo> {
   const input = new Input({ formats: CLIP_FORMATS, source: new FilePathSource(inputFile) });
   try {
-    const clip = await inspectClip(input);
+    const clip = await inspectClip(input, await openAsBlob(inputFile));
     const format = await createOutputFormat(input, clip.extension);
     await remuxClip(input, new Output({ format, target: createFileTarget(outputFile) }));
     return clip;
