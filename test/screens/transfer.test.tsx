@@ -17,8 +17,16 @@ const PREVIEW = {
   layout: {
     sheetNames: [''],
     selectedSheetNames: [''],
-    columns: [{ title: 'Dia', example: '06/01/2026', values: null }],
-    settings: { dateColumn: 0, dateOrder: 'dayFirst', filterColumn: -1, filterValues: [] },
+    columns: ['Dia', 'Boxe', 'Aikidô'].map((title) => ({ title, example: '', values: null })),
+    settings: {
+      dateColumn: 0,
+      monthColumn: -1,
+      dateOrder: 'dayFirst',
+      filterColumn: -1,
+      filterValues: [],
+      tickColumns: [1],
+    },
+    ignoredTickColumns: [2],
     excludedRowCount: 0,
   },
 };
@@ -63,6 +71,18 @@ describe('import', () => {
     expect(previewed).toMatchObject({ uploadId: UPLOAD_ID, dateOrder: 'monthFirst' });
     expect(saved).toEqual({ ...previewed, id: expect.any(String) });
     expect(await screen.findByText('Importação concluída')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Aikidô', [1, 2]],
+    ['Boxe', [-1]],
+  ])('toggling the tick column %s requests the columns %j', async (title, tickColumns) => {
+    const { client } = await pickFile();
+    await pressControl(/^Colunas/);
+
+    await pressControl(title, 'checkbox');
+
+    expect(await waitForSentInputs(client, importRoutes.create)).toMatchObject([{ tickColumns }]);
   });
 
   test("a refused file shows the server's reason", async () => {

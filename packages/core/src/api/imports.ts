@@ -1,6 +1,10 @@
 import { array, object, string } from 'yup';
 import type { Timestamp } from '../rules/dates';
-import { MAX_COLUMN_COUNT, MAX_FILTER_VALUE_COUNT } from '../rules/import/limits';
+import {
+  MAX_COLUMN_COUNT,
+  MAX_FILTER_VALUE_COUNT,
+  MAX_TICK_COLUMN_COUNT,
+} from '../rules/import/limits';
 import type { CheckIn } from './check-ins';
 import {
   booleanField,
@@ -17,6 +21,8 @@ import { defineReply, defineRoute, type InputOf, type Page } from './route';
 
 export const COLUMN_FIELDS = [
   'dateColumn',
+  'monthColumn',
+  'yearColumn',
   'disciplineColumn',
   'durationColumn',
   'startTimeColumn',
@@ -31,7 +37,7 @@ export type ColumnField = (typeof COLUMN_FIELDS)[number];
 /** The column index that means "none". */
 export const NO_COLUMN = -1;
 
-/** Zero-based column indexes. */
+/** Zero-based column indexes. Beside a month or a year column, `dateColumn` has the rest of the date. */
 export type ColumnMapping = Record<ColumnField, number>;
 
 export type DateOrder = 'dayFirst' | 'monthFirst';
@@ -44,6 +50,10 @@ export interface SheetSettings extends ColumnMapping {
   durationUnit: DurationUnit;
   /** Whether times without an offset are in UTC instead of `timeZone`. */
   isUtc: boolean;
+  /** Columns that have a discipline as their title. Each mark in them is a check-in. */
+  tickColumns: number[];
+  /** Whether a row's duration is divided among its marks, instead of applying to each. */
+  isDurationTotal: boolean;
   filterColumn: number;
   /** Only rows with one of these values in `filterColumn` are read. */
   filterValues: string[];
@@ -65,6 +75,10 @@ export interface SheetLayout {
   /** A date that reads differently in each order, when no cell of the column proves one. */
   ambiguousDate?: string;
   hasTimes: boolean;
+  /** Some row has several marks and one duration. */
+  hasSharedDurations: boolean;
+  /** Columns of marks that are not read, in a sheet with no `disciplineColumn`. */
+  ignoredTickColumns: number[];
   excludedRowCount: number;
 }
 
@@ -118,6 +132,11 @@ export interface PastImport {
 
 const columnField = defineInteger(NO_COLUMN, MAX_COLUMN_COUNT - 1);
 
+/** A query parameter that appears once arrives as a string. */
+function wrapSingleValue(value: unknown): unknown {
+  return typeof value === 'string' ? [value] : value;
+}
+
 const importSchema = object({
   id: idField,
   uploadId: idField,
@@ -127,6 +146,8 @@ const importSchema = object({
   discipline: disciplineField,
   sheetName: string(),
   dateColumn: columnField.min(0),
+  monthColumn: columnField,
+  yearColumn: columnField,
   disciplineColumn: columnField,
   durationColumn: columnField,
   startTimeColumn: columnField,
@@ -137,11 +158,10 @@ const importSchema = object({
   dateOrder: defineEnum<DateOrder>(['dayFirst', 'monthFirst']),
   durationUnit: defineEnum<DurationUnit>(['minutes', 'hours', 'seconds']),
   isUtc: booleanField,
+  tickColumns: array(columnField.required()).transform(wrapSingleValue).max(MAX_TICK_COLUMN_COUNT),
+  isDurationTotal: booleanField,
   filterColumn: columnField,
-  // A query parameter that appears once arrives as a string.
-  filterValues: array(string().defined())
-    .transform((value: unknown) => (typeof value === 'string' ? [value] : value))
-    .max(MAX_FILTER_VALUE_COUNT),
+  filterValues: array(string().defined()).transform(wrapSingleValue).max(MAX_FILTER_VALUE_COUNT),
 });
 
 export const importRoutes = {

@@ -6,7 +6,7 @@ import {
   type DurationUnit,
 } from '@diario/core/api/imports';
 import { StyleSheet, View } from 'react-native';
-import { ChipGroup } from '../../ui/chip-group';
+import { ChipGroup, MultiChipGroup } from '../../ui/chip-group';
 import { ListRow } from '../../ui/list-row';
 import { listNameOptions, type Option } from '../../ui/option';
 import { RowGroup } from '../../ui/row-frame';
@@ -16,6 +16,8 @@ import type { SettingsProps } from './use-preview';
 
 const FIELD_LABELS: Record<ColumnField, string> = {
   dateColumn: 'Data',
+  monthColumn: 'Mês, se à parte',
+  yearColumn: 'Ano, se à parte',
   disciplineColumn: 'Modalidade',
   durationColumn: 'Duração',
   startTimeColumn: 'Início',
@@ -41,6 +43,15 @@ export function ColumnFields({ state, layout }: SettingsProps) {
   const settings = { ...layout.settings, ...options };
   const columnOptions = layout.columns.map(({ title }, value) => ({ value, label: title }));
   const optionalColumnOptions = [{ value: NO_COLUMN, label: 'Nenhuma' }, ...columnOptions];
+  const tickColumns = settings.tickColumns.filter((index) => index !== NO_COLUMN);
+  const hasTickColumns = tickColumns.length > 0;
+  const fields = COLUMN_FIELDS.filter((field) => field !== 'disciplineColumn' || !hasTickColumns);
+  const tickOptions = columnOptions.filter(
+    ({ value }) =>
+      tickColumns.includes(value) || fields.every((field) => settings[field] !== value),
+  );
+  const offersTickColumns =
+    hasTickColumns || (settings.disciplineColumn === NO_COLUMN && tickOptions.length > 0);
 
   return (
     <>
@@ -54,8 +65,20 @@ export function ColumnFields({ state, layout }: SettingsProps) {
           onClear={() => selectSheet(undefined)}
         />
       )}
+      {offersTickColumns && (
+        <MultiChipGroup
+          label="Uma coluna por modalidade"
+          hint="Cada marcação nessas colunas vira um treino, com o título como modalidade."
+          options={tickOptions}
+          values={tickColumns}
+          // A query cannot carry an empty list.
+          onChange={(values) =>
+            correctOptions({ tickColumns: values.length > 0 ? values : [NO_COLUMN] })
+          }
+        />
+      )}
       <RowGroup>
-        {COLUMN_FIELDS.map((field) => (
+        {fields.map((field) => (
           <ListRow
             key={field}
             title={FIELD_LABELS[field]}
@@ -74,18 +97,28 @@ export function ColumnFields({ state, layout }: SettingsProps) {
           />
         ))}
       </RowGroup>
-      <ChipGroup
-        label="Ordem das datas"
-        options={DATE_ORDERS}
-        value={settings.dateOrder}
-        onChange={(dateOrder) => correctOptions({ dateOrder })}
-      />
-      {settings.durationColumn !== NO_COLUMN && (
+      {settings.monthColumn === NO_COLUMN && (
+        <ChipGroup
+          label="Ordem das datas"
+          options={DATE_ORDERS}
+          value={settings.dateOrder}
+          onChange={(dateOrder) => correctOptions({ dateOrder })}
+        />
+      )}
+      {(settings.durationColumn !== NO_COLUMN || hasTickColumns) && (
         <ChipGroup
           label="Durações sem unidade estão em"
           options={DURATION_UNITS}
           value={settings.durationUnit}
           onChange={(durationUnit) => correctOptions({ durationUnit })}
+        />
+      )}
+      {layout.hasSharedDurations && (
+        <SwitchRow
+          label="A duração é o total do dia"
+          subtitle="Ligue para dividi-la entre os treinos da mesma linha."
+          checked={settings.isDurationTotal}
+          onChange={(isDurationTotal) => correctOptions({ isDurationTotal })}
         />
       )}
       {layout.hasTimes && (

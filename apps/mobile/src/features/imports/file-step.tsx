@@ -45,7 +45,7 @@ export function FileStep({ onUploaded }: { onUploaded: (upload: Upload) => void 
           <ListRow
             icon={FileSpreadsheet}
             title="Sua planilha"
-            subtitle="Em .xlsx ou .csv, com uma linha por treino. Só a data é obrigatória."
+            subtitle="Em .xlsx ou .csv, com uma linha por treino ou por dia. Só a data é obrigatória."
           />
           <ListRow
             icon={Watch}

@@ -11,15 +11,24 @@ import { DefaultDisciplineField } from './default-discipline-field';
 import { FilterFields, formatCellValue } from './filter-fields';
 import type { SettingsProps } from './use-preview';
 
+function formatTitles(columns: SheetLayout['columns'], indexes: number[]): string {
+  return indexes.flatMap((index) => columns[index]?.title ?? []).join(', ');
+}
+
 function describeColumns({ columns, settings }: SheetLayout): string {
-  return COLUMN_FIELDS.flatMap((field) => columns[settings[field]]?.title ?? []).join(', ');
+  return formatTitles(columns, [
+    ...COLUMN_FIELDS.map((field) => settings[field]),
+    ...settings.tickColumns,
+  ]);
 }
 
 function describeFilter({ columns, settings, excludedRowCount }: SheetLayout): string {
   const column = columns[settings.filterColumn];
-  if (!column) return 'Todas as linhas entram';
+  const exclusions = `${formatCount(excludedRowCount, 'linha')} de fora`;
+  if (!column)
+    return excludedRowCount > 0 ? `Sem marcação: ${exclusions}` : 'Todas as linhas entram';
   const values = settings.filterValues.map(formatCellValue).join(', ') || 'nenhum valor';
-  return `${column.title}: ${values} · ${formatCount(excludedRowCount, 'linha')} de fora`;
+  return `${column.title}: ${values} · ${exclusions}`;
 }
 
 /** How the spreadsheet was read. Each row opens a sheet that corrects it. */
@@ -55,6 +64,14 @@ export function ReadingSettings({ state, layout }: SettingsProps) {
         <Notice
           message={`Lemos datas como “${layout.ambiguousDate}” com o dia primeiro. Se o mês vem antes, mude em Colunas.`}
         />
+      )}
+      {layout.ignoredTickColumns.length > 0 && !state.options.tickColumns && (
+        <Notice
+          message={`Não lemos as marcações de ${formatTitles(layout.columns, layout.ignoredTickColumns)}. Se for uma modalidade, inclua em Colunas.`}
+        />
+      )}
+      {layout.hasSharedDurations && !layout.settings.isDurationTotal && (
+        <Notice message="Nas linhas com mais de um treino, a duração vale para cada um. Se for o total do dia, mude em Colunas." />
       )}
       {openTopic && (
         <Sheet

@@ -11,23 +11,29 @@ import { buildRowContext, planCheckIns, type CheckInCandidate, type ImportPlanne
 import { readValidRows } from './problems';
 import { analyzeSheets } from './sheet-layout';
 
+async function listOwnDisciplines({ db, caller }: CallerContext): Promise<string[]> {
+  const rows = await db
+    .selectFrom('disciplines')
+    .select('discipline')
+    .where('userId', '=', caller.userId)
+    .execute();
+  return rows.map((row) => row.discipline);
+}
+
 async function planWithOwnSpellings(
   { db, caller }: CallerContext,
   candidates: readonly CheckInCandidate[],
+  ownDisciplines: readonly string[],
 ) {
   const stored = await db
     .selectFrom('checkins')
     .select(['id', 'localDate', 'discipline', 'durationMin', 'note'])
     .where('userId', '=', caller.userId)
     .execute();
-  const disciplines = await db
-    .selectFrom('disciplines')
-    .select('discipline')
-    .where('userId', '=', caller.userId)
-    .execute();
-  const resolveDiscipline = createDisciplineResolver(
-    [...stored, ...disciplines].map((row) => row.discipline),
-  );
+  const resolveDiscipline = createDisciplineResolver([
+    ...stored.map((row) => row.discipline),
+    ...ownDisciplines,
+  ]);
   const respelled = await mapInBatches(candidates, (candidate) => ({
     ...candidate,
     discipline: resolveDiscipline(candidate.discipline),
@@ -40,13 +46,14 @@ export async function createSpreadsheetPlanner(
   sheets: readonly Sheet[],
   options: ImportOptions,
 ): Promise<ImportPlanner> {
-  const { rows, format, layout, problems } = await analyzeSheets(sheets, options);
+  const ownDisciplines = await listOwnDisciplines(context);
+  const { rows, format, layout, problems } = await analyzeSheets(sheets, options, ownDisciplines);
   const timeZone = options.timeZone ?? DEFAULT_TIME_ZONE;
   const resolveTimes = createTimeResolver(timeZone, format.settings.isUtc, context.now);
   const rowContext = buildRowContext(context);
 
   const candidates = await readValidRows(rows, problems, (row): CheckInCandidate => {
-    const { startTime, ...values } = readRowValues(row, row.dateCell, format);
+    const { startTime, ...values } = readRowValues(row, format);
     const input = {
       ...values,
       ...resolveTimes(values.localDate, startTime),
@@ -59,7 +66,11 @@ export async function createSpreadsheetPlanner(
   });
 
   return async (planContext) => {
-    const { rows: checkins, report } = await planWithOwnSpellings(planContext, candidates);
+    const { rows: checkins, report } = await planWithOwnSpellings(
+      planContext,
+      candidates,
+      ownDisciplines,
+    );
     const allProblems = [...problems, ...report.problems].sort(
       (first, second) =>
         (first.section ?? '').localeCompare(second.section ?? '') || first.line - second.line,

@@ -35,7 +35,9 @@ function detectDelimiter(text: string): string | undefined {
     const { data } = Papa.parse<string[]>(readChunk(text, 0), options);
     const rows = data.map((cells) => cells.slice(0, MAX_COLUMN_COUNT).map((cell) => cell.trim()));
     const titleCount = Math.max(0, ...rows.map((cells) => countKnownTitles(cells)));
-    return titleCount + rows.filter(hasDateCell).length;
+    // An unsplit header can match a title too, so a tie goes to the delimiter that splits it.
+    const splitsHeader = rows.some((cells) => cells.length > 1 && countKnownTitles(cells) > 0);
+    return titleCount + (splitsHeader ? 0.5 : 0) + rows.filter(hasDateCell).length;
   });
   return DELIMITERS[scores.indexOf(Math.max(...scores))];
 }

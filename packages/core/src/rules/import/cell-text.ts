@@ -19,6 +19,11 @@ export function isBlankCell(cell: string): boolean {
   return /^([-–—]{0,3}|#?n\/[ad]|null)$/i.test(cell);
 }
 
+/** Rewrites a whole number that a spreadsheet formatted, as "5.0" or "2.026", as bare digits. */
+export function stripNumberFormat(cell: string): string {
+  return cell.replace(/^(\d)[.,\s](\d{3})$/, '$1$2').replace(/^(\d+)[.,]0+$/, '$1');
+}
+
 export function quoteCell(cell: string): string {
   return cell.length > MAX_QUOTED_LENGTH ? `“${cell.slice(0, MAX_QUOTED_LENGTH)}…”` : `“${cell}”`;
 }

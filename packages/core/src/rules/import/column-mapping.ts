@@ -1,14 +1,19 @@
-import { COLUMN_FIELDS, NO_COLUMN, type ColumnField, type ColumnMapping } from '../../api/imports';
+import {
+  COLUMN_FIELDS,
+  NO_COLUMN,
+  type ColumnField,
+  type ColumnMapping,
+  type ImportOptions,
+  type SheetSettings,
+} from '../../api/imports';
 import { MAX_DURATION_MIN, MIN_DURATION_MIN } from '../limits';
 import { AMBIGUOUS_TIME_TITLE, normalizeTitle, TITLE_PATTERNS } from './column-titles';
-import { isDateCell } from './date-cells';
+import { isDateCell, isDayCell, isMonthOrYear, parseDateCell } from './date-cells';
 import { findDurationMin } from './duration-cells';
-import { findAttire, findKnownDiscipline, isAttireName } from './name-cells';
+import { findAttire, findKnownDiscipline, isAttireName, isBareAttire } from './name-cells';
 import { listColumnIndexes, sampleCells, type Table } from './table';
-import { findTimeOfDay } from './time-cells';
-
-/** "1:30" is a duration sooner than a class at half past one in the morning. */
-const EARLIEST_CLASS_MINUTE = 5 * 60;
+import { findTickColumns } from './tick-columns';
+import { findTimeOfDay, isClassTime } from './time-cells';
 
 interface Column {
   index: number;
@@ -25,11 +30,25 @@ function hasDates(column: Column): boolean {
   return hasMajority(column, isDateCell);
 }
 
+function hasDays(column?: Column): boolean {
+  return !!column && hasMajority(column, isDayCell);
+}
+
+function lacksYears(column?: Column): boolean {
+  return (
+    !!column && hasMajority(column, (cell) => isDayCell(cell) || parseDateCell(cell).lacksYear)
+  );
+}
+
+function hasMonthNames(column: Column): boolean {
+  return hasMajority(column, (cell) => /^\D/.test(cell) && isMonthOrYear(cell));
+}
+
 function hasClassTimes(column: Column): boolean {
-  return hasMajority(column, (cell) => {
-    const time = findTimeOfDay(cell);
-    return time && (time.minuteOfDay >= EARLIEST_CLASS_MINUTE || isDateCell(cell));
-  });
+  return hasMajority(
+    column,
+    (cell) => isClassTime(cell) || (findTimeOfDay(cell) && isDateCell(cell)),
+  );
 }
 
 /** Under an unknown title, a bare number may be a weight or a count of rounds. */
@@ -46,15 +65,39 @@ function mayHoldNotes(column: Column): boolean {
   return !hasMajority(column, (cell) => /^[\d.,]+$/.test(cell));
 }
 
+function listTitled(columns: Column[], field: ColumnField): Column[] {
+  return TITLE_PATTERNS[field].flatMap((pattern) =>
+    columns.filter(({ title }) => pattern.test(title)),
+  );
+}
+
+function findDayColumn(titled: Column[], unassigned: Column[]): Column | undefined {
+  const hasPeriodColumn = (['monthColumn', 'yearColumn'] as const).some(
+    (field) => listTitled(unassigned, field).length > 0,
+  );
+  // A column of weekdays may hold the numbers 1 to 7.
+  return titled.find(
+    (column) => hasPeriodColumn && lacksYears(column) && !/semana|week/.test(column.title),
+  );
+}
+
 /** `titled` has those of `unassigned` whose title names the field, best match first. */
-type ColumnFinder = (titled: Column[], unassigned: Column[]) => Column | undefined;
+type ColumnFinder = (
+  titled: Column[],
+  unassigned: Column[],
+  dateColumn?: Column,
+) => Column | undefined;
 
 const COLUMN_FINDERS: Record<ColumnField, ColumnFinder> = {
   dateColumn: (titled, unassigned) =>
     titled.find(hasDates) ??
+    findDayColumn(titled, unassigned) ??
     unassigned.find(hasDates) ??
     titled[0] ??
     unassigned.find(({ sample }) => sample.some(isDateCell)),
+  monthColumn: (titled, unassigned, dateColumn) =>
+    hasDays(dateColumn) ? (titled[0] ?? unassigned.find(hasMonthNames)) : undefined,
+  yearColumn: (titled, _unassigned, dateColumn) => (lacksYears(dateColumn) ? titled[0] : undefined),
   disciplineColumn: (titled, unassigned) =>
     titled[0] ?? unassigned.find((column) => hasMajority(column, findKnownDiscipline)),
   durationColumn: (titled, unassigned) =>
@@ -72,11 +115,15 @@ const COLUMN_FINDERS: Record<ColumnField, ColumnFinder> = {
   extraNoteColumn: (titled) => titled.find(mayHoldNotes),
 };
 
-/** Completes `corrections` by the columns' titles and contents. No column is proposed twice. */
-export function proposeColumns(table: Table, corrections: Partial<ColumnMapping>): ColumnMapping {
+function mapColumns(
+  table: Table,
+  corrections: Partial<ColumnMapping>,
+  tickColumns: readonly number[] = [],
+): ColumnMapping {
   // A column that the user took out of the note must not return as its second part.
   const chosen = { ...corrections };
   if (chosen.noteColumn !== undefined) chosen.extraNoteColumn ??= NO_COLUMN;
+  if (tickColumns.length > 0) chosen.disciplineColumn = NO_COLUMN;
   // Cells past the header usually come from an unquoted delimiter, and form no column.
   const indexes = listColumnIndexes(table).slice(0, table.titles.length || undefined);
   const columns = indexes.map((index) => ({
@@ -84,16 +131,46 @@ export function proposeColumns(table: Table, corrections: Partial<ColumnMapping>
     title: normalizeTitle(table.titles[index] ?? ''),
     sample: sampleCells(table, index),
   }));
-  const usedIndexes = new Set(COLUMN_FIELDS.map((field) => chosen[field]));
+  const usedIndexes = new Set([...COLUMN_FIELDS.map((field) => chosen[field]), ...tickColumns]);
 
-  const entries = COLUMN_FIELDS.map((field) => {
+  const mapping = {} as ColumnMapping;
+  for (const field of COLUMN_FIELDS) {
     const unassigned = columns.filter(({ index }) => !usedIndexes.has(index));
-    const titled = TITLE_PATTERNS[field].flatMap((pattern) =>
-      unassigned.filter(({ title }) => pattern.test(title)),
-    );
-    const index = chosen[field] ?? COLUMN_FINDERS[field](titled, unassigned)?.index ?? NO_COLUMN;
-    usedIndexes.add(index);
-    return [field, index];
-  });
-  return Object.fromEntries(entries) as ColumnMapping;
+    mapping[field] =
+      chosen[field] ??
+      COLUMN_FINDERS[field](listTitled(unassigned, field), unassigned, columns[mapping.dateColumn])
+        ?.index ??
+      NO_COLUMN;
+    usedIndexes.add(mapping[field]);
+  }
+  return mapping;
+}
+
+/** Where a column names each row's discipline, a title such as "Wrestling" marks only a topic. */
+function proposeTickColumns(
+  table: Table,
+  corrections: Partial<ColumnMapping>,
+  ownDisciplines: readonly string[],
+): number[] {
+  const tickColumns = findTickColumns(table, ownDisciplines);
+  if (tickColumns.length === 0 || (corrections.disciplineColumn ?? NO_COLUMN) !== NO_COLUMN)
+    return [];
+  const { disciplineColumn } = mapColumns(table, corrections);
+  const namesDisciplines = sampleCells(table, disciplineColumn).some(
+    (cell) => findKnownDiscipline(cell) && !isBareAttire(cell),
+  );
+  const correctedIndexes = COLUMN_FIELDS.map((field) => corrections[field]);
+  return namesDisciplines ? [] : tickColumns.filter((index) => !correctedIndexes.includes(index));
+}
+
+/** Completes `corrections` by the columns' titles and contents. No column is proposed twice. */
+export function proposeColumns(
+  table: Table,
+  corrections: ImportOptions,
+  ownDisciplines: readonly string[],
+): ColumnMapping & Pick<SheetSettings, 'tickColumns'> {
+  const requested =
+    corrections.tickColumns ?? proposeTickColumns(table, corrections, ownDisciplines);
+  const tickColumns = [...table.titles.keys()].filter((index) => requested.includes(index));
+  return { ...mapColumns(table, corrections, tickColumns), tickColumns };
 }

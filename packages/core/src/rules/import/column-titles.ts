@@ -15,10 +15,12 @@ const NOTE_TITLES = [
 export const TITLE_PATTERNS: Record<ColumnField, RegExp[]> = {
   dateColumn: [
     /^(datas?|dates?|dt)\b/,
-    /^(dias?|day|quando|when)\b/,
+    /^(dias?|day|dd|quando|when)\b/,
     /^(start|inicio)\b/,
     /\b(data|date|datetime|timestamp)\b/,
   ],
+  monthColumn: [/^(mes|month|mm)\b/],
+  yearColumn: [/^(ano|year|aaaa|yyyy)$/],
   disciplineColumn: [
     /\b(modalidades?|disciplinas?|discipline|modality)\b/,
     /^(artes?( marcia(l|is))?|(martial )?arts?|lutas?|esportes?|sports?|estilo|style)$/,

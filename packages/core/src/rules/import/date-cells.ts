@@ -2,7 +2,7 @@ import { UserFacingError } from '../../api/errors';
 import type { DateOrder } from '../../api/imports';
 import { DAY_MS } from '../clock';
 import { isLocalDate, type LocalDate } from '../dates';
-import { isBlankCell, normalizeCell, quoteCell } from './cell-text';
+import { isBlankCell, normalizeCell, quoteCell, stripNumberFormat } from './cell-text';
 import { splitTrailingTime, type TimeOfDay } from './time-cells';
 
 const EARLIEST_DATE = '1940-01-01';
@@ -90,6 +90,12 @@ export function isDateCell(cell: string): boolean {
   if (/^\d*([.,]\d+)?$/.test(cell)) return false;
   const { dayFirst, monthFirst } = parseDateCell(cell);
   return Boolean(dayFirst ?? monthFirst);
+}
+
+/** True for "5" and "seg 05". */
+export function isDayCell(cell: string): boolean {
+  const tokens = splitTokens(normalizeCell(stripNumberFormat(cell)));
+  return /^(0?[1-9]|[12]\d|3[01])$/.test(tokens.join(' '));
 }
 
 /** True for "Janeiro", "Março de 2026" and "2026". */

@@ -6,6 +6,7 @@ import { formatFileSize, MEGABYTE } from '../media-text';
 const MAX_SPREADSHEET_BYTES = 20 * MEGABYTE;
 const MAX_ROW_COUNT = 50_000;
 export const MAX_COLUMN_COUNT = 500;
+export const MAX_TICK_COLUMN_COUNT = 20;
 export const MAX_FILTER_VALUE_COUNT = 50;
 
 export function validateSpreadsheetSize(sizeBytes: number): void {

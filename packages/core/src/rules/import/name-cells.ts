@@ -7,6 +7,8 @@ const JIU_JITSU = '(bjj|jj|jiu|(brazilian)?jiujitsu(brasileiro)?)';
 const GI = '(gi|(com)?(k|qu)imono)';
 const NO_GI = '(nogi|sem(k|qu)imono)';
 
+const BARE_ATTIRE = new RegExp(`^(${GI}|${NO_GI})$`);
+
 const DISCIPLINE_ALIASES: [PresetDiscipline, RegExp][] = [
   ['Jiu-Jitsu', new RegExp(`^${JIU_JITSU}$`)],
   ['Jiu-Jitsu', new RegExp(`^${JIU_JITSU}?(${GI}|${NO_GI})$`)],
@@ -22,8 +24,12 @@ const ATTIRE_NAMES: [Attire, RegExp][] = [
   ['nogi', new RegExp(`^(${JIU_JITSU}?${NO_GI}|sem|nao|no)$`)],
 ];
 
+function buildNameKey(cell: string): string {
+  return normalizeForSearch(normalizeCell(cell)).replace(/[()]/g, '');
+}
+
 function matchName<Value>(patterns: [Value, RegExp][], cell: string): Value | undefined {
-  const key = normalizeForSearch(normalizeCell(cell)).replace(/[()]/g, '');
+  const key = buildNameKey(cell);
   return patterns.find(([, pattern]) => pattern.test(key))?.[0];
 }
 
@@ -38,6 +44,11 @@ export function findAttire(cell: string): Attire | undefined {
 /** True for "No-Gi" and "Com kimono", and false for a bare "Sim", which needs its column's title. */
 export function isAttireName(cell: string): boolean {
   return Boolean(findAttire(cell) && findKnownDiscipline(cell));
+}
+
+/** True for "No-Gi", and false for "Jiu-Jitsu No-Gi". */
+export function isBareAttire(cell: string): boolean {
+  return BARE_ATTIRE.test(buildNameKey(cell));
 }
 
 /** The returned function spells a name as in `ownNames`, else as a preset, else as first seen. */

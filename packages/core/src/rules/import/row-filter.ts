@@ -1,8 +1,9 @@
 import { NO_COLUMN, type SheetColumn, type SheetSettings } from '../../api/imports';
-import { MAX_VALUE_LENGTH, normalizeCell } from './cell-text';
+import { MAX_VALUE_LENGTH } from './cell-text';
 import { countKnownTitles, normalizeTitle } from './column-titles';
 import { MAX_FILTER_VALUE_COUNT } from './limits';
 import { getCell, type SheetRow, type Table } from './table';
+import { countTicks, isAffirmativeCell, isRestCell } from './tick-cells';
 
 type RowFilter = Pick<SheetSettings, 'filterColumn' | 'filterValues'>;
 
@@ -10,10 +11,6 @@ const ATTENDANCE_TITLE =
   /^(value|valor|status|(treinei|treinou)( hoje)?|fui|(fui|foi) (ao treino|a aula|treinar)|presenca|presente|feito|concluido|done|completed|attended|trained)$/;
 /** Under these titles, people write either a tick or what they trained. */
 const ACTIVITY_TITLE = /^(treino|aula|training|class|workout)$/;
-const AFFIRMATIVE_VALUE =
-  /^(s|sim|y|yes|yes_manual|x|ok|true|verdadeiro|p|presente|fui|feito|concluido|done|completed|[✓✔✅]\ufe0f?)$/;
-const NEGATIVE_VALUE = /^(n|nao|no|false|falso|0|-|)$/;
-const REST_VALUE = /^(descanso|folga|faltei|nao treinei|rest( day)?)$/;
 
 function countValues({ rows }: Table, columnIndex: number): SheetColumn['values'] {
   const counts = new Map<string, number>();
@@ -40,19 +37,16 @@ export function describeColumn(table: Table, columnIndex: number): SheetColumn {
 function listTrainedValues(column: SheetColumn): string[] {
   const title = normalizeTitle(column.title);
   const values = (column.values ?? []).map(({ value }) => value);
-  const listMatches = (...patterns: RegExp[]) =>
-    values.filter((value) => patterns.some((pattern) => pattern.test(normalizeCell(value))));
 
   const isAttendance = ATTENDANCE_TITLE.test(title);
   const isActivity =
     ACTIVITY_TITLE.test(title) || countKnownTitles([title], ['disciplineColumn']) > 0;
   if (!isAttendance && !isActivity) return [];
 
-  const trueValues = listMatches(AFFIRMATIVE_VALUE, /^1$/);
-  const isBoolean = trueValues.length + listMatches(NEGATIVE_VALUE).length === values.length;
-  if (isBoolean) return trueValues;
-  if (isAttendance) return listMatches(AFFIRMATIVE_VALUE);
-  const restValues = listMatches(REST_VALUE);
+  const isBoolean = values.every((value) => countTicks(value) !== undefined);
+  if (isBoolean && values.some(countTicks)) return values.filter(countTicks);
+  if (isAttendance) return values.filter(isAffirmativeCell);
+  const restValues = values.filter(isRestCell);
   return restValues.length > 0 ? values.filter((value) => !restValues.includes(value)) : [];
 }
 

@@ -5,6 +5,7 @@ import { isBlankCell, quoteCell } from './cell-text';
 import { countKnownTitles, normalizeTitle } from './column-titles';
 import { isDateCell, isMonthOrYear } from './date-cells';
 import { validateRowCount } from './limits';
+import { findKnownDiscipline } from './name-cells';
 
 export const HEADER_SEARCH_ROW_COUNT = 50;
 /** A title block may state a period and the date of the export. */
@@ -14,6 +15,8 @@ const SAMPLE_SIZE = 200;
 export interface SheetRow extends Pick<ImportProblem, 'line' | 'section'> {
   /** Trimmed, without trailing empty cells. */
   cells: string[];
+  /** The month and year headings between this data row and the one before it. */
+  headings?: SheetRow[];
 }
 
 /** A CSV file or one sheet of a workbook, without its empty rows. */
@@ -68,9 +71,31 @@ function isRepeatedHeader({ cells }: SheetRow, titles: readonly string[]): boole
   return cells.length === titles.length && cells.every((cell, index) => cell === titles[index]);
 }
 
-function isDataRow(row: SheetRow, titles: readonly string[]): boolean {
-  const isBlank = row.cells.every(isBlankCell);
-  return !(isBlank || isRepeatedHeader(row, titles) || isTotalRow(row) || isPeriodHeading(row));
+function listDataRows(rows: readonly SheetRow[], headerRows: readonly SheetRow[]): SheetRow[] {
+  const dataRows: SheetRow[] = [];
+  let headings: SheetRow[] = [];
+  for (const row of rows) {
+    const isHeader = headerRows.some(({ cells }) => isRepeatedHeader(row, cells));
+    if (isHeader || row.cells.every(isBlankCell) || isTotalRow(row)) continue;
+    if (isPeriodHeading(row)) {
+      headings.push(row);
+    } else {
+      dataRows.push(headings.length > 0 ? { ...row, headings } : row);
+      headings = [];
+    }
+  }
+  return dataRows;
+}
+
+/** Under a merged title such as "Modalidade", a second header row names each column's discipline. */
+function isDisciplineHeader(row?: SheetRow): boolean {
+  const cells = row?.cells ?? [];
+  return cells.filter(findKnownDiscipline).length > 1 && !cells.some((cell) => /\d/.test(cell));
+}
+
+function mergeTitles([first, second]: readonly SheetRow[]): string[] {
+  const length = Math.max(first?.cells.length ?? 0, second?.cells.length ?? 0);
+  return Array.from({ length }, (_, index) => second?.cells[index] || first?.cells[index] || '');
 }
 
 /** Finds the header and the data rows. Undefined for a sheet with no dates or no data. */
@@ -78,14 +103,16 @@ export function findTable({ name, rows }: Sheet): SheetTable | undefined {
   const topRows = rows.slice(0, HEADER_SEARCH_ROW_COUNT);
   const datedIndexes = topRows.flatMap(({ cells }, index) => (hasDateCell(cells) ? index : []));
   const headerIndex = findHeaderIndex(topRows, datedIndexes);
-  const titles = rows[headerIndex]?.cells ?? [];
+  const dataIndex = headerIndex + (isDisciplineHeader(rows[headerIndex + 1]) ? 2 : 1);
+  const headerRows = rows.slice(Math.max(headerIndex, 0), dataIndex);
+  const titles = mergeTitles(headerRows);
   if (datedIndexes.length === 0 && !hasDateTitle(titles)) return;
 
   const message = 'A linha fica acima do cabeçalho. Se for um treino, mova-a para baixo dele.';
   const problems = topRows
     .filter(({ cells }, index) => index < headerIndex && isDateCell(cells.find(Boolean) ?? ''))
     .map(({ line, section }) => ({ line, section, message }));
-  const dataRows = rows.slice(headerIndex + 1).filter((row) => isDataRow(row, titles));
+  const dataRows = listDataRows(rows.slice(dataIndex), headerRows);
   return dataRows.length > 0 ? { name, titles, rows: dataRows, problems } : undefined;
 }
 

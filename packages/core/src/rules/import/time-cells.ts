@@ -6,6 +6,9 @@ export interface TimeOfDay {
   offsetMin?: number;
 }
 
+/** "1:30" is a duration sooner than a class at half past one in the morning. */
+const EARLIEST_CLASS_MINUTE = 5 * 60;
+
 const CLOCK = String.raw`(\d{1,2})(?:[:h](\d\d)(?::\d\d(?:[.,]\d+)?| ?h|min)?|h(?:r?s)?|(?= ?[ap]\.?m))`;
 const MERIDIEM = String.raw`(?: ?([ap])\.?m\.?)?`;
 const OFFSET = String.raw` ?(z|utc|gmt)?(?:([+-])(\d\d?):?(\d\d)?)?`;
@@ -43,4 +46,8 @@ export function findTimeRange(cell: string): { start: TimeOfDay; end: TimeOfDay 
 /** Reads "19:30", "19h30", "7:30 PM", the start of a range and the time of a date-time. */
 export function findTimeOfDay(cell: string): TimeOfDay | undefined {
   return findTimeRange(cell)?.start ?? splitTrailingTime(normalizeCell(cell)).time;
+}
+
+export function isClassTime(cell: string): boolean {
+  return (findTimeOfDay(cell)?.minuteOfDay ?? 0) >= EARLIEST_CLASS_MINUTE;
 }

@@ -1,0 +1,104 @@
+import { UserFacingError } from '../../api/errors';
+import { MIN_DURATION_MIN } from '../limits';
+import { isSameName } from '../search';
+import { MAX_VALUE_LENGTH, quoteCell } from './cell-text';
+import { normalizeTitle } from './column-titles';
+import { detectDurationFormat, findDurationMin, type DurationFormat } from './duration-cells';
+import { MAX_TICK_COLUMN_COUNT } from './limits';
+import { findKnownDiscipline, isBareAttire } from './name-cells';
+import { getCell, sampleCells, type SheetRow, type Table } from './table';
+import { countTicks, isCheckMark } from './tick-cells';
+import { isClassTime } from './time-cells';
+
+// A tick column has a discipline as its title, and a mark in the rows where it was trained.
+
+/** The words around the discipline in "Treino de Judô" and "Boxe (min)". */
+const TITLE_AFFIXES =
+  /^(treinos?|aulas?|treinei|fui|horas|minutos)( (de|ao|no))? |[ (]+(min(utos|utes)?|h|horas|hours)\)?$|[?:]$/gi;
+/** Such a number may count classes, so it is no evidence of a column of hours. */
+const SMALL_INTEGER = /^[0-4]([.,]0+)?$/;
+
+export interface TickFormat {
+  titles: readonly string[];
+  durationFormat: DurationFormat;
+  /** Beside check marks, an "x" may mean an absence. */
+  hasCheckMarks: boolean;
+}
+
+/** One of the classes that a row marks. */
+export interface Tick {
+  column: number;
+  /** Of the whole row. */
+  classCount: number;
+}
+
+export function getTitleDiscipline(title = ''): string {
+  return title.slice(0, MAX_VALUE_LENGTH).replace(/\s+/g, ' ').replace(TITLE_AFFIXES, '');
+}
+
+export function hasTicks(table: Table, column: number): boolean {
+  const counts = sampleCells(table, column).map(countTicks);
+  const unreadableCount = counts.filter((count) => count === undefined).length;
+  return counts.some(Boolean) && unreadableCount < counts.length / 4;
+}
+
+/** The columns whose title is a preset, an alias of one, or among `ownDisciplines`. */
+export function findTickColumns(table: Table, ownDisciplines: readonly string[]): number[] {
+  const columns = table.titles
+    .map(getTitleDiscipline)
+    .map((name, index) => ({ index, name, discipline: findKnownDiscipline(name) }))
+    .filter(
+      ({ name, discipline }) => discipline ?? ownDisciplines.some((own) => isSameName(own, name)),
+    )
+    .slice(0, MAX_TICK_COLUMN_COUNT);
+  const jiuJitsuColumns = columns.filter(({ discipline }) => discipline === 'Jiu-Jitsu');
+
+  // "Kimono" describes another column's class, unless some row marks it as its only Jiu-Jitsu.
+  const isMarkedAlone = (column: number) =>
+    table.rows.some((row) =>
+      jiuJitsuColumns.every(
+        ({ index }) => (countTicks(getCell(row, index)) !== 0) === (index === column),
+      ),
+    );
+  return columns
+    .filter(
+      ({ index, name }) => !isBareAttire(name) || (columns.length > 1 && isMarkedAlone(index)),
+    )
+    .map(({ index }) => index);
+}
+
+export function detectTickFormat(table: Table, tickColumns: readonly number[]): TickFormat {
+  const { titles } = table;
+  const cells = new Set<string>();
+  for (const column of tickColumns) for (const row of table.rows) cells.add(getCell(row, column));
+  const durationFormat = detectDurationFormat(
+    tickColumns.map((column) => normalizeTitle(titles[column] ?? '')).join(' '),
+    [...cells].filter((cell) => !SMALL_INTEGER.test(cell)),
+  );
+  return { titles, durationFormat, hasCheckMarks: [...cells].some(isCheckMark) };
+}
+
+/** A cell with any other text counts as one class, which `classifyTick` then reads or refuses. */
+export function listTicks(row: SheetRow, tickColumns: readonly number[]): Tick[] {
+  const columns = tickColumns.flatMap((column) =>
+    Array<number>(countTicks(getCell(row, column)) ?? 1).fill(column),
+  );
+  return columns.map((column) => ({ column, classCount: columns.length }));
+}
+
+/** What a marked cell holds. Throws a `UserFacingError` when that is unclear. */
+export function classifyTick(row: SheetRow, column: number, format: TickFormat) {
+  const cell = getCell(row, column);
+  const subject = `A marcação ${quoteCell(cell)} em ${quoteCell(format.titles[column] ?? '')}`;
+  if (format.hasCheckMarks && /^[x×]$/i.test(cell)) {
+    throw new UserFacingError(
+      `${subject} pode ser uma falta, pois a planilha também usa ✓. Se foi um treino, troque por ✓.`,
+    );
+  }
+  if (isClassTime(cell)) return 'startTime';
+  if ((findDurationMin(cell, format.durationFormat) ?? 0) >= MIN_DURATION_MIN) return 'duration';
+  if (countTicks(cell)) return 'mark';
+  throw new UserFacingError(
+    `${subject} não está clara. Escreva x para um treino, 2x para dois, ou a duração, como 1h30.`,
+  );
+}
