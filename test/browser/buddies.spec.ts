@@ -1,15 +1,12 @@
 import { MINUTE_MS } from '@diario/core/rules/clock';
 import { pullRows, requireSuccess } from '../support/api-client';
+import { holdRequests } from '../support/held-requests';
 import { buildTechniqueInput } from '../support/inputs';
 import { uploadMedia } from '../support/media-api';
 import { createPortraitPhoto, readFixture } from '../support/media-files';
 import { clickButtons, getButton } from '../support/page-controls';
 import { connectBuddies, postTechnique } from '../support/wall';
 import { expect, test } from './wall-fixtures';
-
-async function listMedia(user) {
-  return (await pullRows(user)).media;
-}
 
 test('two members become buddies', async ({ openPath, ana, bruno }) => {
   const anaPage = await openPath(ana, '/perfil');
@@ -58,29 +55,30 @@ test('a shared technique opens with its photo and is saved', async ({
   await expect(page.getByText('Recebida de Ana Costa')).toBeVisible();
 });
 
-test('a technique can be sent only once its media has uploaded', async ({
+test('a technique sent before its video is uploaded reaches the buddy with it', async ({
   openPath,
   ana,
   bruno,
 }) => {
   await connectBuddies(ana, bruno);
   const page = await openPath(ana, '/tecnica/nova');
-  const heldUpload = new Promise((resolve) => void page.route('/media/**', resolve, { times: 1 }));
+  const releaseUploads = await holdRequests(page, '/media/**');
   const pendingChooser = page.waitForEvent('filechooser');
   await clickButtons(page, 'Galeria');
-  const photo = { name: 'foto.jpg', mimeType: 'image/jpeg', buffer: await createPortraitPhoto() };
-  await (await pendingChooser).setFiles(photo);
-  await expect(getButton(page, 'Remover Foto 1')).toBeVisible();
+  const video = { name: 'kimura.webm', mimeType: 'video/webm', buffer: readFixture('video.webm') };
+  await (await pendingChooser).setFiles(video);
+  await expect(getButton(page, 'Remover Vídeo 1')).toBeVisible();
   await page.getByRole('textbox', { name: 'Nome' }).fill('Kimura');
-  await clickButtons(page, 'Salvar', 'Enviar a parceiro');
-  await expect(getButton(page, 'Enviar para Bruno Nunes')).toBeDisabled();
+  await clickButtons(page, 'Salvar', 'Enviar a parceiro', 'Enviar para Bruno Nunes');
+  await expect(page.getByText('Aguardando o envio das mídias')).toBeVisible();
 
-  await (await heldUpload).continue();
-  await clickButtons(page, 'Enviar para Bruno Nunes');
-  await expect.poll(() => listMedia(bruno)).toMatchObject([{ kind: 'photo' }]);
+  releaseUploads();
+  await expect(page.getByText('Enviada', { exact: true })).toBeVisible();
+  const media = [{ kind: 'video', thumbnailPath: expect.any(String) }];
+  await expect.poll(() => pullRows(bruno)).toMatchObject({ techniques: [{}], media });
 });
 
-test('a technique saved before its video arrives can be saved with it', async ({
+test('a video attached after the save can be added to the same copy', async ({
   openPath,
   server,
   academy,
@@ -93,8 +91,8 @@ test('a technique saved before its video arrives can be saved with it', async ({
   await expect(getButton(page, 'Na sua biblioteca')).toBeVisible();
 
   server.clock.advanceTime(MINUTE_MS);
-  await uploadMedia(server.url, ana, refId, 'video', readFixture('video-30s.mp4'));
-  await clickButtons(page, 'Salvar com as mídias novas');
-  await expect.poll(() => listMedia(bruno)).toMatchObject([{ kind: 'video' }]);
+  await uploadMedia(server.url, ana, refId, 'video', readFixture('video.webm'));
+  await clickButtons(page, 'Salvar as mídias novas');
   await expect(getButton(page, 'Na sua biblioteca')).toBeVisible();
+  expect(await pullRows(bruno)).toMatchObject({ techniques: [{}], media: [{ kind: 'video' }] });
 });

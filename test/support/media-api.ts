@@ -3,8 +3,9 @@ import { buildTechniqueInput } from './inputs';
 
 /** `PUT /media` as an outside client sends it. */
 export async function uploadMedia(serverUrl, user, techniqueId, kind, bytes, options = {}) {
-  const { id = crypto.randomUUID(), headers } = options;
-  const response = await fetch(`${serverUrl}/media/${techniqueId}/${id}`, {
+  const { id = crypto.randomUUID(), createdAt, headers } = options;
+  const query = createdAt ? `?createdAt=${createdAt}` : '';
+  const response = await fetch(`${serverUrl}/media/${techniqueId}/${id}${query}`, {
     method: 'PUT',
     headers: { authorization: `Bearer ${user.token}`, kind, sizeBytes: bytes.length, ...headers },
     body: bytes,

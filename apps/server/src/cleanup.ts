@@ -4,6 +4,7 @@ import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
 import { deleteExpiredCodes } from './features/accounts/codes';
 import { deleteExpiredSignIns } from './features/accounts/sign-ins';
 import { cleanUpMedia } from './features/media/cleanup';
+import { deliverPendingCopies } from './features/media/pending-copies';
 import { describeError } from './http/errors';
 import { deleteExpiredRateLimits } from './http/rate-limits';
 import type { Services } from './services';
@@ -16,6 +17,7 @@ const CLEANUP_TASKS: ((services: Services) => Promise<unknown>)[] = [
   deleteExpiredRateLimits,
   deleteExpiredSignIns,
   cleanUpMedia,
+  deliverPendingCopies,
 ];
 
 /** A failed task is logged, and does not stop the others. */

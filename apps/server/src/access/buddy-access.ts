@@ -1,7 +1,10 @@
 import type { Buddy, copyRoutes } from '@diario/core/api/buddies';
 import { createForbiddenError, createNotFoundError } from '@diario/core/api/errors';
+import type { Media } from '@diario/core/api/media';
 import type { InputOf } from '@diario/core/api/route';
-import { isPair } from '../features/buddies/pairs';
+import type { Timestamp } from '@diario/core/rules/dates';
+import { sql } from 'kysely';
+import { isPair, selectBuddyIds } from '../features/buddies/pairs';
 import { isAccountMember } from '../features/memberships/queries';
 import { definePolicy, type PolicyContext } from './define-policy';
 
@@ -64,3 +67,22 @@ export const allowTechniqueCopy = definePolicy(
     return technique;
   },
 );
+
+/**
+ * Selects the copies that may receive a file uploaded after they were made: those made once it was
+ * attached, by a connection or a wall that still holds. Only the copy route sets the two times, so a
+ * forged `copiedFromId` matches nothing. The lock skips a copy that is being deleted.
+ */
+export function selectEntitledCopyIds(
+  { techniqueId, userId }: Pick<Media, 'techniqueId' | 'userId'>,
+  attachedAt: Timestamp = '-infinity',
+) {
+  return sql`
+    select id from techniques
+    where "copiedFromId" = ${techniqueId} and (
+      ("sentAt" >= ${attachedAt} and "ownerId" in (${selectBuddyIds(userId)}))
+      or ("savedFromWallAt" >= ${attachedAt} and "ownerId" in (
+        select memberships."userId" from techniques source join memberships using ("academyId")
+        where source.id = ${techniqueId} and memberships.status = 'active')))
+    for key share`;
+}

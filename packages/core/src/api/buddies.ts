@@ -1,5 +1,5 @@
 import type { Timestamp } from '../rules/dates';
-import { defineEnum, emptySchema, idField, idSchema } from './fields';
+import { defineEnum, emptySchema, idField, idSchema, timestampField } from './fields';
 import type { Person } from './profile';
 import { defineQueuedRoute, defineReply, defineRoute, type Page } from './route';
 
@@ -43,7 +43,11 @@ export const copyRoutes = {
   create: defineQueuedRoute({
     id: 'POST /techniques/:techniqueId/copies',
     label: 'Cópia de técnica',
-    schema: idSchema.shape({ techniqueId: idField.required(), toUserId: idField.required() }),
+    schema: idSchema.shape({
+      techniqueId: idField.required(),
+      toUserId: idField.required(),
+      sentAt: timestampField,
+    }),
     reply: defineReply<{ id: string; techniqueId: string; toUserId: string }>(201),
   }),
 };

@@ -13,7 +13,6 @@ import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
 import { List } from '../../ui/list';
 import { ListRow } from '../../ui/list-row';
-import { Notice } from '../../ui/notice';
 import { getRowPosition, type RowPosition } from '../../ui/row-frame';
 import { Sheet } from '../../ui/sheet';
 import { useTechniqueMedia } from '../media/use-technique-media';
@@ -26,12 +25,18 @@ interface RecipientRowProps extends RowPosition {
   techniqueId: string;
   /** A send completed before this instant can be repeated. */
   openedAt: string;
-  disabled: boolean;
+  hasUnsentMedia: boolean;
 }
 
-function RecipientRow({ person, techniqueId, openedAt, disabled, ...position }: RecipientRowProps) {
+function RecipientRow({
+  person,
+  techniqueId,
+  openedAt,
+  hasUnsentMedia,
+  ...position
+}: RecipientRowProps) {
   const { diary } = useAccount();
-  const { createId } = useServices();
+  const { clock, createId } = useServices();
   const reportOutcome = useOutcomeToast();
   const copyWrite = useDiary(({ queue }) =>
     queue
@@ -40,8 +45,12 @@ function RecipientRow({ person, techniqueId, openedAt, disabled, ...position }: 
       .find(({ appliedAt }) => !appliedAt || appliedAt >= openedAt),
   );
 
+  const isApplied = !!copyWrite?.appliedAt;
+  const syncBadge = copyWrite && <SyncBadge rowId={copyWrite.input.id} />;
+
   function sendTechnique() {
-    const input = { id: createId(), techniqueId, toUserId: person.userId };
+    const sentAt = clock.now().toISOString();
+    const input = { id: createId(), techniqueId, toUserId: person.userId, sentAt };
     return reportOutcome(
       diary.saveWrite(copyRoutes.create, input, { subject: person.displayName }),
     );
@@ -52,8 +61,8 @@ function RecipientRow({ person, techniqueId, openedAt, disabled, ...position }: 
       {...position}
       title={person.displayName}
       leading={<PersonAvatar person={person} />}
-      subtitle={copyWrite && <SyncBadge rowId={copyWrite.input.id} />}
-      trailing={!!copyWrite?.appliedAt && <Badge label="Enviada" tone="done" icon={Check} />}
+      subtitle={isApplied && hasUnsentMedia ? 'Aguardando o envio das mídias' : syncBadge}
+      trailing={isApplied && !hasUnsentMedia && <Badge label="Enviada" tone="done" icon={Check} />}
       actions={
         !copyWrite && (
           <Button
@@ -61,7 +70,6 @@ function RecipientRow({ person, techniqueId, openedAt, disabled, ...position }: 
             accessibilityLabel={`Enviar para ${person.displayName}`}
             variant="tinted"
             compact
-            disabled={disabled}
             onPress={sendTechnique}
           />
         )
@@ -79,7 +87,6 @@ export function SendTechniqueSheet({ technique, onClose }: SendTechniqueSheetPro
   const { buddies, query } = useBuddies();
   const { clock } = useServices();
   const [openedAt] = useState(() => clock.now().toISOString());
-  // The server copies only the files that it has.
   const hasUnsentMedia = useTechniqueMedia(technique.id).some((item) => !item.row);
 
   function openBuddies() {
@@ -102,9 +109,6 @@ export function SendTechniqueSheet({ technique, onClose }: SendTechniqueSheetPro
       scroll={false}
       onClose={onClose}
     >
-      {hasUnsentMedia && (
-        <Notice message="Há mídias desta técnica aguardando envio. Assim que terminarem, você pode enviar a cópia completa." />
-      )}
       <List
         data={buddies}
         keyExtractor={(buddy) => buddy.id}
@@ -114,7 +118,7 @@ export function SendTechniqueSheet({ technique, onClose }: SendTechniqueSheetPro
             person={item.person}
             techniqueId={technique.id}
             openedAt={openedAt}
-            disabled={hasUnsentMedia}
+            hasUnsentMedia={hasUnsentMedia}
           />
         )}
         empty={emptyState}

@@ -27,10 +27,13 @@ export function SaveTechniqueButton({ technique, variant }: SaveTechniqueButtonP
       library.filter(({ id, copiedFromId }) => id === techniqueId || copiedFromId === techniqueId),
     [library, techniqueId],
   );
-  // A video can finish uploading after its technique was saved.
+  // Media attached before the save reach the copy by themselves, however late they are uploaded.
   const saved = copies.find(
-    ({ id, createdAt }) =>
-      id === techniqueId || technique.media.every(({ updatedAt }) => updatedAt <= createdAt),
+    (copy) =>
+      copy.id === techniqueId ||
+      technique.media.every(
+        ({ createdAt }) => createdAt <= (copy.savedFromWallAt ?? copy.createdAt),
+      ),
   );
   const pendingCopy = useDiary(({ pendingWrites }) =>
     pendingWrites
@@ -56,6 +59,6 @@ export function SaveTechniqueButton({ technique, variant }: SaveTechniqueButtonP
     );
   }
   if (pendingCopy) return <SyncBadge rowId={pendingCopy.input.id} />;
-  const label = copies.length > 0 ? 'Salvar com as mídias novas' : 'Salvar na minha biblioteca';
+  const label = copies.length > 0 ? 'Salvar as mídias novas' : 'Salvar na minha biblioteca';
   return <Button label={label} variant={variant} compact onPress={saveCopy} />;
 }

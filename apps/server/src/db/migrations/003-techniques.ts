@@ -15,6 +15,8 @@ create table techniques (
   "counterIds" uuid[] not null,
   "receivedFromName" text,
   "copiedFromId" uuid,
+  "sentAt" timestamptz,
+  "savedFromWallAt" timestamptz,
   "isUnread" boolean not null,
   "createdAt" timestamptz not null,
   "updatedAt" timestamptz not null,
@@ -22,6 +24,7 @@ create table techniques (
   version integer not null
 );
 create index on techniques ("ownerId", version);
+create index on techniques ("copiedFromId", "ownerId") where "copiedFromId" is not null;
 
 create table notes (
   id uuid primary key,

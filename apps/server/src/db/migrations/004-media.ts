@@ -17,6 +17,13 @@ create table media (
 create index on media ("userId", version);
 create index on media ("techniqueId");
 
+create table pending_media_copies (
+  "sourceMediaId" uuid not null references media on delete cascade,
+  "techniqueId" uuid not null references techniques on delete cascade,
+  primary key ("sourceMediaId", "techniqueId")
+);
+create index on pending_media_copies ("techniqueId");
+
 -- Filled in the transaction that deletes the row, cascades included, so a crash loses no deletion.
 create table pending_file_deletions (path text primary key);
 

@@ -11,6 +11,8 @@ const INTERNAL_COLUMNS = new Set([
   'version',
   'editTimes',
   'isFileMissing',
+  'sentAt',
+  'savedFromWallAt',
   'userId',
   'ownerId',
   'recordedBy',

@@ -1,17 +1,14 @@
 import { createConflictError } from '@diario/core/api/errors';
 import type { Media, MediaKind } from '@diario/core/api/media';
 import { clampToNow, type Timestamp } from '@diario/core/rules/dates';
-import {
-  createUnsupportedMediaError,
-  validateMediaCount,
-  validateMediaSize,
-} from '@diario/core/rules/media-limits';
+import { createUnsupportedMediaError, validateMediaSize } from '@diario/core/rules/media-limits';
 import { MEDIA_KIND_LABELS } from '@diario/core/rules/media-text';
 import type { Database } from '../../db/schema';
 import type { Services } from '../../services';
 import { runDiaryTransaction, type DiaryTransaction } from '../sync/diary-transaction';
 import { normalizeFile } from './normalize-file';
-import { validateQuota } from './quota';
+import { queueMediaCopies, queuePosterCopies } from './pending-copies';
+import { validateCapacity, validateQuota } from './quota';
 import { receiveFile, type IncomingFile } from './receive-file';
 import { stageFile, type StagedFile } from './stage-file';
 import { buildStoragePath, buildThumbnailPath, type MediaKey } from './storage-paths';
@@ -57,16 +54,6 @@ async function findStoredMedia(db: Database, key: MediaKey): Promise<Media | und
   return media;
 }
 
-async function validateCapacity(services: Services, key: MediaKey, sizeBytes: number) {
-  const siblings = await services.db
-    .selectFrom('media')
-    .select('id')
-    .where('techniqueId', '=', key.techniqueId)
-    .execute();
-  validateMediaCount(siblings.length + 1);
-  await validateQuota(services, key.userId, sizeBytes);
-}
-
 async function commitFiles({ mediaStore }: Services, media: Media, file: StagedFile) {
   await mediaStore.commitFile(media.storagePath, file.stagedPath);
   if (file.stagedThumbnailPath)
@@ -94,6 +81,7 @@ async function insertMedia(
     createdAt: clampToNow(upload.createdAt, diary.savedAt),
     updatedAt: diary.savedAt,
   });
+  await queueMediaCopies(context.db, media, upload.createdAt ?? diary.savedAt);
   // Files are stored after every rule and before the commit, so no row ever lacks its file.
   await commitFiles(context, media, file);
   return media;
@@ -144,6 +132,7 @@ export function addPoster(services: Services, upload: MediaUpload): Promise<void
     const media = await context.diary.getRow('media', upload.id);
     if (media.kind !== 'video' || media.thumbnailPath || !file.stagedThumbnailPath) return;
     const thumbnailPath = buildThumbnailPath(media);
+    await queuePosterCopies(context.db, media);
     await context.diary.updateRow('media', media.id, { thumbnailPath });
     await context.mediaStore.commitFile(thumbnailPath, file.stagedThumbnailPath);
   });

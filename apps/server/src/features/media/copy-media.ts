@@ -1,36 +1,85 @@
+import type { Media } from '@diario/core/api/media';
 import { sumSizeBytes } from '@diario/core/rules/media-limits';
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
+import type { Database } from '../../db/schema';
 import type { Services } from '../../services';
 import type { LockedDiary } from '../sync/locked-diary';
-import { validateQuota } from './quota';
+import { validateCapacity } from './quota';
 import { rethrowStorageError } from './storage-error';
 import { buildStoragePath, buildThumbnailPath, getExtension } from './storage-paths';
 
 interface MediaCopy {
   sourceTechniqueId: string;
-  /** The new technique, which is already in `diary` and has no media. */
+  /** Restricts the copy to this one of the source's media. */
+  sourceMediaId?: string;
+  /** The recipient's technique, which is in `diary`. */
   techniqueId: string;
   diary: LockedDiary;
 }
 
-/** Gives the recipient rows and files of their own. `context.db` is the transaction of `diary`. */
-export async function copyTechniqueMedia(
-  context: Pick<Services, 'db' | 'settings' | 'mediaStore'>,
-  { sourceTechniqueId, techniqueId, diary }: MediaCopy,
+type IdExpression = string | Expression<unknown>;
+
+/** Deterministic, so that a file is copied once, and keeps its id when a restore repeats the copy. */
+export function buildCopyId(mediaId: IdExpression, techniqueId: IdExpression) {
+  return sql<string>`md5(${mediaId}::text || ${techniqueId}::text)::uuid`;
+}
+
+/**
+ * Copying takes the shared lock and uploading the exclusive one, until the transaction ends. So
+ * either the copy sees the new file, or the upload sees the new copy.
+ */
+export async function lockTechniqueMedia(
+  db: Database,
+  techniqueId: string,
+  mode: 'shared' | 'exclusive',
 ): Promise<void> {
-  const { db, mediaStore } = context;
+  const lock = mode === 'shared' ? sql`pg_advisory_xact_lock_shared` : sql`pg_advisory_xact_lock`;
+  await sql`select ${lock}(hashtextextended(${techniqueId}, 0))`.execute(db);
+}
+
+/** Leaves out the media whose copy the recipient has deleted. */
+async function lockSources(db: Database, copy: MediaCopy) {
+  const { sourceTechniqueId, sourceMediaId, techniqueId, diary } = copy;
+  const copyId = buildCopyId(sql.ref('media.id'), techniqueId);
+  await lockTechniqueMedia(db, sourceTechniqueId, 'shared');
   // The row lock keeps the owner from deleting a file while it is being copied.
   const sources = await db
     .selectFrom('media')
     .selectAll()
-    // A copy that is made again after a restore gets the ids that the recipient's devices hold.
-    .select(sql<string>`md5(id::text || ${techniqueId})::uuid`.as('copyId'))
+    .select(copyId.as('copyId'))
     .where('techniqueId', '=', sourceTechniqueId)
     .where('isFileMissing', 'is not', true)
+    .where(
+      sql<boolean>`not exists (
+        select from tombstones t where t."userId" = ${diary.userId} and t.id = ${copyId})`,
+    )
     .forKeyShare()
     .execute();
+  return sources.filter(({ id }) => !sourceMediaId || id === sourceMediaId);
+}
+
+/**
+ * Gives the recipient rows and files of their own, for the media and posters that their technique
+ * lacks. `context.db` is the transaction of `copy.diary`.
+ */
+export async function copyTechniqueMedia(
+  context: Pick<Services, 'db' | 'settings' | 'mediaStore'>,
+  copy: MediaCopy,
+): Promise<void> {
+  const { db, mediaStore } = context;
+  const { techniqueId, diary } = copy;
+  const sources = await lockSources(db, copy);
   if (sources.length === 0) return;
-  await validateQuota(context, diary.userId, sumSizeBytes(sources));
+
+  const target = { userId: diary.userId, techniqueId };
+  const storedRows = await db
+    .selectFrom('media')
+    .select(['id', 'thumbnailPath'])
+    .where('techniqueId', '=', techniqueId)
+    .execute();
+  const storedById = new Map(storedRows.map((row) => [row.id, row]));
+  const added = sources.filter(({ copyId }) => !storedById.has(copyId));
+  if (added.length > 0) await validateCapacity(context, target, sumSizeBytes(added), added.length);
 
   const copiedPaths: string[] = [];
   async function copyFile(path: string, sourcePath: string): Promise<string> {
@@ -39,17 +88,27 @@ export async function copyTechniqueMedia(
     return path;
   }
 
-  try {
-    for (const { copyId, storagePath, thumbnailPath, ...source } of sources) {
-      const key = { id: copyId, userId: diary.userId, techniqueId };
-      await diary.insertRow('media', {
-        ...source,
-        ...key,
-        storagePath: await copyFile(buildStoragePath(key, getExtension(storagePath)), storagePath),
-        thumbnailPath: thumbnailPath && (await copyFile(buildThumbnailPath(key), thumbnailPath)),
-        updatedAt: diary.savedAt,
-      });
+  async function copyMedia(id: string, { storagePath, ...source }: Media): Promise<void> {
+    const key = { ...target, id };
+    const stored = storedById.get(id);
+    if (stored?.thumbnailPath) return;
+    const thumbnailPath =
+      source.thumbnailPath && (await copyFile(buildThumbnailPath(key), source.thumbnailPath));
+    if (stored) {
+      if (thumbnailPath) await diary.updateRow('media', id, { thumbnailPath });
+      return;
     }
+    await diary.insertRow('media', {
+      ...source,
+      ...key,
+      storagePath: await copyFile(buildStoragePath(key, getExtension(storagePath)), storagePath),
+      thumbnailPath,
+      updatedAt: diary.savedAt,
+    });
+  }
+
+  try {
+    for (const { copyId, ...source } of sources) await copyMedia(copyId, source);
   } catch (error) {
     await Promise.allSettled(copiedPaths.map((path) => mediaStore.deleteFile(path)));
     rethrowStorageError(error);

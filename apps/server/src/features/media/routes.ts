@@ -7,12 +7,19 @@ import {
   requireMediaViewer,
 } from '../../access/media-access';
 import { readBearerToken, readIdempotencyKey } from '../../http/request-input';
-import type { Router } from '../../http/router';
+import type { CallerContext, Router } from '../../http/router';
 import { authenticateToken } from '../accounts/sign-ins';
 import { addMedia, addPoster } from './add-media';
 import { registerFileDeletionHook } from './deletion-hook';
+import { waitForFollowUp } from './follow-up';
+import { deliverPendingCopies } from './pending-copies';
 import { sendFile } from './send-file';
 import { authenticateSignature, createSignedAddress } from './signed-address';
+
+function deliverToCopies(context: CallerContext, mediaId: string): Promise<void> {
+  const delivery = deliverPendingCopies(context, mediaId);
+  return waitForFollowUp(context.request, delivery, 'media copy failed');
+}
 
 export function registerMediaRoutes(router: Router): void {
   registerFileDeletionHook(router);
@@ -27,12 +34,14 @@ export function registerMediaRoutes(router: Router): void {
       body: request.raw,
       idempotencyKey: readIdempotencyKey(request),
     });
+    await deliverToCopies(context, media.id);
     return { path: media.storagePath, sizeBytes: media.sizeBytes };
   });
 
   router.addRoute(mediaRoutes.uploadPoster, allowTechniqueOwner, async (input, context) => {
     const { request, caller } = context;
     await addPoster(context, { ...input, userId: caller.userId, body: request.raw });
+    await deliverToCopies(context, input.id);
     return {};
   });
 

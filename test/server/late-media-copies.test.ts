@@ -1,0 +1,199 @@
+import { HOUR_MS, MINUTE_MS } from '@diario/core/rules/clock';
+import { MAX_MEDIA_PER_TECHNIQUE } from '@diario/core/rules/media-limits';
+import { MEGABYTE } from '@diario/core/rules/media-text';
+import { deliverPendingCopies } from '@diario/server/features/media/pending-copies';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { createAcademy } from '../support/academies';
+import { pullRows, requireSuccess } from '../support/api-client';
+import { buildTechniqueInput } from '../support/inputs';
+import { createTechniqueOwner, downloadMedia, uploadMedia } from '../support/media-api';
+import { createPortraitPhoto, listFiles, readFixture } from '../support/media-files';
+import { setUpServer } from '../support/server-fixture';
+import { blockUser, connectBuddies } from '../support/wall';
+
+const server = await setUpServer({ environment: { MEDIA_QUOTA_MB: '1', LOG_LEVEL: 'silent' } });
+const photo = await createPortraitPhoto();
+const video = readFixture('video-30s.mp4');
+let academy, owner, recipient, attachedAt;
+
+beforeEach(async () => {
+  academy = await createAcademy(server);
+  owner = await academy.addUser(await createTechniqueOwner(server));
+  recipient = await academy.addMember('Bruno Nunes');
+  await connectBuddies(owner, recipient);
+  attachedAt = getTimestamp(-MINUTE_MS);
+});
+
+function getTimestamp(offsetMs) {
+  return new Date(server.clock.now().getTime() + offsetMs).toISOString();
+}
+
+function createCopy(caller, fields = {}) {
+  const input = { id: crypto.randomUUID(), toUserId: recipient.id, ...fields };
+  return requireSuccess(caller.post(`/techniques/${owner.techniqueId}/copies`, input));
+}
+
+function setVisibility(visibility) {
+  const changes = { visibility, academyId: academy.id };
+  return requireSuccess(owner.patch(`/techniques/${owner.techniqueId}`, changes));
+}
+
+async function saveFromWall() {
+  await setVisibility('academy');
+  return createCopy(recipient);
+}
+
+async function uploadVideo(createdAt = attachedAt) {
+  const id = crypto.randomUUID();
+  await requireSuccess(owner.upload('video', video, { id, createdAt }));
+  return id;
+}
+
+function uploadPoster(videoId) {
+  return requireSuccess(owner.upload('photo', photo, { id: `${videoId}/poster` }));
+}
+
+function addRecipientPhoto(copy) {
+  return uploadMedia(server.url, recipient, copy.id, 'photo', photo);
+}
+
+async function listRecipientVideos() {
+  return (await pullRows(recipient)).media.filter(({ kind }) => kind === 'video');
+}
+
+function listRecipientFiles() {
+  return listFiles(server.services.settings.MEDIA_DIR).filter((path) =>
+    path.includes(recipient.id),
+  );
+}
+
+describe.each([
+  ['sent to a buddy', () => createCopy(owner)],
+  ['saved from the wall', saveFromWall],
+])('a copy %s before the upload', (_name, makeCopy) => {
+  it('gets its own file of the video', async () => {
+    const copy = await makeCopy();
+    await uploadVideo();
+    await requireSuccess(owner.delete(`/techniques/${owner.techniqueId}`));
+    const [{ techniqueId, storagePath }] = await listRecipientVideos();
+    expect(techniqueId).toBe(copy.id);
+    expect((await downloadMedia(server.url, recipient, storagePath)).status).toBe(200);
+  });
+
+  it("gets the video's poster", async () => {
+    const videoId = await uploadVideo();
+    await makeCopy();
+    await uploadPoster(videoId);
+    const [{ thumbnailPath }] = await listRecipientVideos();
+    expect((await downloadMedia(server.url, recipient, thumbnailPath)).status).toBe(200);
+  });
+
+  it('gets the videos that are uploaded while it is made', async () => {
+    await Promise.all([uploadVideo(), uploadVideo(), uploadVideo(), makeCopy()]);
+    expect(await listRecipientVideos()).toHaveLength(3);
+  });
+
+  it('gets nothing of a video that was attached afterwards', async () => {
+    await makeCopy();
+    await uploadPoster(await uploadVideo(getTimestamp(MINUTE_MS)));
+    expect(listRecipientFiles()).toEqual([]);
+  });
+});
+
+it('delivers the video of a sender whose clock is two hours fast', async () => {
+  await createCopy(owner, { sentAt: getTimestamp(2 * HOUR_MS) });
+  await uploadVideo(getTimestamp(2 * HOUR_MS - MINUTE_MS));
+  expect(await listRecipientVideos()).toHaveLength(1);
+});
+
+it.each([
+  ['the technique left the wall', () => setVisibility('private')],
+  [
+    'the recipient left the academy',
+    () => recipient.patch(`/memberships/${recipient.membershipId}`, { status: 'removed' }),
+  ],
+  ['the copy was deleted', (copy) => recipient.delete(`/techniques/${copy.id}`)],
+])('delivers nothing to a saved copy once %s', async (_name, revokeAccess) => {
+  await revokeAccess(await saveFromWall());
+  await uploadVideo();
+  expect(listRecipientFiles()).toEqual([]);
+});
+
+it('delivers nothing to a recipient who has blocked the sender', async () => {
+  await createCopy(owner);
+  await blockUser(recipient, owner);
+  await uploadVideo();
+  expect(listRecipientFiles()).toEqual([]);
+});
+
+it.each([
+  ['created', (input) => recipient.post('/techniques', input)],
+  ['recovered', (input) => recipient.put(`/sync/techniques/${input.id}`, input)],
+])('delivers nothing to a technique that was %s with a forged origin', async (_name, save) => {
+  const origin = { copiedFromId: owner.techniqueId, sentAt: getTimestamp(HOUR_MS) };
+  await requireSuccess(save(buildTechniqueInput(origin)));
+  await uploadVideo();
+  expect(listRecipientFiles()).toEqual([]);
+});
+
+describe('a delivery that cannot be made yet', () => {
+  async function failDelivery() {
+    await createCopy(owner);
+    vi.spyOn(server.services.mediaStore, 'copyFile').mockRejectedValueOnce(new Error('EIO'));
+    return uploadVideo();
+  }
+
+  it('is retried after a storage failure', async () => {
+    await failDelivery();
+    expect(await listRecipientVideos()).toEqual([]);
+    await deliverPendingCopies(server.services);
+    expect(await listRecipientVideos()).toHaveLength(1);
+  });
+
+  it('is cancelled when the owner deletes the video', async () => {
+    await requireSuccess(owner.delete(`/media/${owner.techniqueId}/${await failDelivery()}`));
+    await deliverPendingCopies(server.services);
+    expect(listRecipientFiles()).toEqual([]);
+  });
+
+  it('waits until the copy is below the media limit', async () => {
+    const copy = await createCopy(owner);
+    const [{ id }] = await Promise.all(
+      Array.from({ length: MAX_MEDIA_PER_TECHNIQUE }, () => addRecipientPhoto(copy)),
+    );
+    await uploadVideo();
+    expect(await listRecipientVideos()).toEqual([]);
+    await requireSuccess(recipient.delete(`/media/${copy.id}/${id}`));
+    await deliverPendingCopies(server.services);
+    expect(await listRecipientVideos()).toHaveLength(1);
+  });
+
+  it("does not exceed the recipient's quota", async () => {
+    const { id } = await addRecipientPhoto(await createCopy(owner));
+    const { db } = server.services;
+    await db.updateTable('media').set({ sizeBytes: MEGABYTE }).where('id', '=', id).execute();
+    await uploadVideo();
+    expect(await listRecipientVideos()).toEqual([]);
+  });
+});
+
+describe('saving a wall technique again', () => {
+  it('adds the newer media to the same copy', async () => {
+    const { id } = await saveFromWall();
+    await uploadVideo(getTimestamp(MINUTE_MS));
+    expect(await saveFromWall()).toMatchObject({ id });
+    expect(await pullRows(recipient)).toMatchObject({
+      techniques: [{ id }],
+      media: [{ techniqueId: id }],
+    });
+  });
+
+  it('does not bring back media that the recipient deleted', async () => {
+    await uploadVideo();
+    const copy = await saveFromWall();
+    const [{ id }] = await listRecipientVideos();
+    await requireSuccess(recipient.delete(`/media/${copy.id}/${id}`));
+    await saveFromWall();
+    expect(listRecipientFiles()).toEqual([]);
+  });
+});
