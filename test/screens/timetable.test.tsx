@@ -1,7 +1,8 @@
 import { checkInRoutes } from '@diario/core/api/check-ins';
+import { disciplineRoutes } from '@diario/core/api/disciplines';
 import { OfflineError } from '@diario/core/api/errors';
 import { screen, userEvent } from '@testing-library/react-native';
-import { buildCheckInInput, TODAY } from '../support/inputs';
+import { buildCheckInInput, buildDisciplineInput, TODAY } from '../support/inputs';
 import { ACADEMY, buildAcademyReplies, buildSession } from './support/academy-replies';
 import { pressControl } from './support/actions';
 import { renderApp } from './support/render-app';
@@ -37,6 +38,19 @@ test('a cancelled class offers no check-in', async () => {
 
   expect(await screen.findByText('Cancelada')).toBeVisible();
   expect(screen.queryByRole('button', { name: /19:30/ })).toBeNull();
+});
+
+test.each([
+  ['a student only the cancellations in their disciplines', 'student', 2],
+  ['staff every cancellation', 'instructor', 4],
+])('Home shows %s', async (_name, role, expectedCount) => {
+  const sessions = ['Jiu-Jitsu', 'Muay Thai'].map((discipline) =>
+    buildSession({ discipline, cancelledDates: [TODAY, '2026-03-19'] }),
+  );
+  const writes = [[disciplineRoutes.create, buildDisciplineInput({ discipline: 'Jiu-Jitsu' })]];
+  await renderApp({ replies: buildAcademyReplies({ role, sessions }), writes });
+
+  expect(await screen.findAllByText('Cancelada')).toHaveLength(expectedCount);
 });
 
 test("staff share tomorrow's cancellation from Home", async () => {

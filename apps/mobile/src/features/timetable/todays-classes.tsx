@@ -1,5 +1,7 @@
+import { isStaffRole } from '@diario/core/api/memberships';
 import { addDays, type LocalDate } from '@diario/core/rules/dates';
 import { formatRelativeDate } from '@diario/core/rules/format';
+import { isSameName } from '@diario/core/rules/search';
 import { isInProgress, listClassesOn } from '@diario/core/rules/timetable';
 import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -58,8 +60,15 @@ export function TodaysClasses() {
   const today = useToday();
   const { academies } = useMyAcademies();
   const { sessions } = useSessions(useFocusedInterval(TIMETABLE_POLL_INTERVAL_MS));
-  const classes = listClassesOn(sessions, today);
-  const cancellations = listUpcomingCancellations(sessions, today);
+  const disciplines = useRows('disciplines');
+  // Staff see every cancellation, since they pass it on to the class.
+  const isListed = ({ isCancelled, academy, discipline }: AcademyClass) =>
+    !isCancelled ||
+    isStaffRole(academy.role) ||
+    disciplines.length === 0 ||
+    disciplines.some((row) => isSameName(row.discipline, discipline));
+  const classes = listClassesOn(sessions, today).filter(isListed);
+  const cancellations = listUpcomingCancellations(sessions, today).filter(isListed);
   const soleAcademy = academies.length === 1 ? academies[0] : undefined;
   const openWeek = () => (soleAcademy ? openTimetable(soleAcademy.id) : router.push('/academias'));
 
