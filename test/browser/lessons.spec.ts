@@ -46,3 +46,24 @@ test('roll call brings the technique to a check-in that names no class', async (
   const page = await openPath(ana, `/check-in?id=${id}`);
   await expect(getButton(page, 'Abrir Kimura da guarda')).toBeVisible();
 });
+
+test('a lesson recorded offline is pending on the wall, and then one post', async ({
+  openPath,
+  academy,
+}) => {
+  await academy.addSession();
+  await requireSuccess(academy.owner.post('/techniques', buildTechniqueInput()));
+  const page = await openPath(academy.owner, '/painel');
+  await clickButtons(page, /^Chamada/, 'Técnica da aula', 'Escolher da biblioteca');
+  await page.context().setOffline(true);
+  await clickButtons(page, /Kimura da guarda/);
+  await expect(getButton(page, 'Tirar Kimura da guarda')).toBeVisible();
+  await clickButtons(page, 'Voltar');
+  await expect(getButton(page, 'Técnica da aula')).toBeVisible();
+  await clickButtons(page, 'Voltar');
+  await page.getByRole('tab', { name: 'Mural' }).click();
+  await expect(page.getByRole('article')).toHaveText([/Técnica da aula · 19:30.*Aguardando envio/]);
+
+  await page.context().setOffline(false);
+  await expect(page.getByRole('article')).toHaveText([/Helena Prado.*Kimura da guarda/]);
+});

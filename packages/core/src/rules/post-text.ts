@@ -43,15 +43,21 @@ export function getPostSubject(post: Post): Person {
   return person && others.length === 0 ? person : post.author;
 }
 
+export function formatTechniqueKind(lesson?: Post['lesson']): string {
+  return lesson ? `Técnica da aula · ${lesson.startTime}` : 'Técnica';
+}
+
+export function formatGradingKind(personCount: number): string {
+  return personCount > 1 ? `Graduou ${formatCount(personCount, 'aluno')}` : 'Nova graduação';
+}
+
 function formatPostKind(post: Post): string {
   const { kind, author, checkIn, lesson } = post;
   if (checkIn) return formatPostCheckIn(checkIn);
-  if (lesson) return `Técnica da aula · ${lesson.startTime}`;
-  if (kind === 'technique') return 'Técnica';
+  if (kind === 'technique') return formatTechniqueKind(lesson);
   if (kind === 'praise') return `Elogio de ${author.displayName}`;
   if (kind === 'announcement') return 'Aviso';
-  const personCount = listMentionedPeople(post).length;
-  return personCount > 1 ? `Graduou ${formatCount(personCount, 'aluno')}` : 'Nova graduação';
+  return formatGradingKind(listMentionedPeople(post).length);
 }
 
 /** The line under the subject's name. */

@@ -1,35 +1,82 @@
+import type { PostGrading } from '@diario/core/api/posts';
 import type { PendingPost } from '@diario/core/rules/pending-posts';
-import { formatPostCheckIn } from '@diario/core/rules/post-text';
+import {
+  formatGradingKind,
+  formatPostCheckIn,
+  formatTechniqueKind,
+} from '@diario/core/rules/post-text';
+import type { ReactNode } from 'react';
+import { useAccount } from '../../data/contexts';
+import { useProfile } from '../../data/use-diary';
 import { Card } from '../../ui/card';
 import { Text } from '../../ui/text';
 import { useMembers } from '../memberships/use-members';
-import { SyncBadge } from '../sync-status/sync-badge';
-import { TechniquePreview } from './post-body';
+import { WriteSyncBadge } from '../sync-status/sync-badge';
+import { GradingList, TechniquePreview } from './post-body';
 
-function useCaption(post: PendingPost): string {
-  const { members } = useMembers(post.kind === 'praise' ? post.academyId : undefined);
-  if (post.kind === 'checkin') return `Check-in · ${formatPostCheckIn(post)}`;
-  if (post.kind === 'technique') return 'Técnica';
-  if (post.kind === 'announcement') return 'Aviso';
-  const target = members.find(({ userId }) => userId === post.targetUserId);
-  return `Elogio para ${target?.displayName ?? 'um aluno'}`;
+interface PendingCardProps {
+  post: PendingPost;
+  caption: string;
+  children: ReactNode;
 }
 
-function PendingPostBody({ post }: { post: PendingPost }) {
-  if (post.kind === 'technique') return <TechniquePreview technique={{ ...post, media: [] }} />;
-  const text = post.kind === 'checkin' ? post.note : post.text;
-  return !!text && <Text>{text}</Text>;
-}
-
-export function PendingPostCard({ post }: { post: PendingPost }) {
-  const caption = useCaption(post);
+function PendingCard({ post, caption, children }: PendingCardProps) {
   return (
     <Card role="article" gap="sm">
       <Text variant="caption" tone="muted">
         {caption}
       </Text>
-      <PendingPostBody post={post} />
-      <SyncBadge rowId={post.id} />
+      {children}
+      <WriteSyncBadge writeKey={post.writeKey} />
     </Card>
+  );
+}
+
+/** Like the server, it leaves out the students who have no account. */
+function PendingGradingCard({ post }: { post: Extract<PendingPost, { kind: 'grading' }> }) {
+  const { userId: authorId } = useAccount();
+  const authorName = useProfile()?.displayName;
+  const { members } = useMembers(post.academyId);
+  const gradings = post.gradings.flatMap(({ userId = authorId, ...grading }): PostGrading[] => {
+    const member = members.find((candidate) => candidate.userId === userId);
+    const displayName = (userId === authorId ? authorName : member?.displayName) ?? 'Aluno';
+    const person = { userId, displayName, avatarHash: null };
+    return member?.isRoster ? [] : [{ ...grading, person }];
+  });
+  const [first, second] = gradings;
+  if (!first) return null;
+
+  const kind = formatGradingKind(gradings.length);
+  return (
+    <PendingCard post={post} caption={second ? kind : `${kind} · ${first.person.displayName}`}>
+      <GradingList gradings={gradings} isPreview />
+    </PendingCard>
+  );
+}
+
+export function PendingPostCard({ post }: { post: PendingPost }) {
+  const { members } = useMembers(post.kind === 'praise' ? post.academyId : undefined);
+  if (post.kind === 'grading') return <PendingGradingCard post={post} />;
+  if (post.kind === 'technique') {
+    return (
+      <PendingCard post={post} caption={formatTechniqueKind(post.lesson)}>
+        <TechniquePreview technique={{ ...post, media: [] }} />
+      </PendingCard>
+    );
+  }
+  if (post.kind === 'checkin') {
+    return (
+      <PendingCard post={post} caption={`Check-in · ${formatPostCheckIn(post)}`}>
+        {!!post.note && <Text>{post.note}</Text>}
+      </PendingCard>
+    );
+  }
+
+  const target = members.find(({ userId }) => userId === post.targetUserId);
+  const praiseCaption = `Elogio para ${target?.displayName ?? 'um aluno'}`;
+  return (
+    <PendingCard post={post} caption={post.kind === 'praise' ? praiseCaption : 'Aviso'}>
+      <Text>{post.text}</Text>
+    </PendingCard>
   );
 }

@@ -49,7 +49,13 @@ function TechniqueDetails({ technique }: { technique: SharedTechnique }) {
   );
 }
 
-function GradingList({ gradings, limit }: { gradings: PostGrading[]; limit: number }) {
+interface GradingListProps {
+  gradings: PostGrading[];
+  isPreview?: boolean;
+}
+
+export function GradingList({ gradings, isPreview }: GradingListProps) {
+  const limit = isPreview ? PREVIEW_GRADING_COUNT : Infinity;
   const [first] = gradings;
   if (first && gradings.length === 1) {
     return (
@@ -91,9 +97,7 @@ export function PostBody({ post, isPreview }: { post: Post; isPreview?: boolean 
       <TechniqueDetails technique={technique} />
     );
   }
-  if (gradings) {
-    return <GradingList gradings={gradings} limit={isPreview ? PREVIEW_GRADING_COUNT : Infinity} />;
-  }
+  if (gradings) return <GradingList gradings={gradings} isPreview={isPreview} />;
   const text = post.text ?? post.checkIn?.note;
   if (!text) return null;
   return isPreview ? (

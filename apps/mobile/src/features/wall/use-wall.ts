@@ -1,22 +1,19 @@
 import { postRoutes, type Post, type WallEntry, type WallFilter } from '@diario/core/api/posts';
 import type { WallChange } from '@diario/core/api/wall-socket';
-import { listPendingPosts, type PendingPost } from '@diario/core/rules/pending-posts';
+import { isPublishedAs, listPendingPosts } from '@diario/core/rules/pending-posts';
 import { listMentionedPeople } from '@diario/core/rules/post-text';
 import { updateEntries } from '@diario/core/rules/wall-updates';
 import { useEffect, useMemo } from 'react';
 import { useDiary } from '../../data/use-diary';
 import { usePagedQuery } from '../../data/use-paged-query';
 import { useBuddies } from '../buddies/use-buddies';
+import { useSessions } from '../timetable/use-classes';
 import { useWallUpdates } from './use-wall-updates';
 
 const RECOUNT_DELAY_MS = 1_000;
 
 function isPinned(entry: WallEntry): boolean {
   return entry.kind !== 'day' && entry.pinned;
-}
-
-function isEntryOf(entry: WallEntry, { id }: PendingPost): boolean {
-  return entry.kind !== 'day' && (entry.id === id || entry.refId === id);
 }
 
 /** A day's count depends on the viewer's blocks and buddies, so only the server can redo it. */
@@ -36,6 +33,7 @@ export function useWall(academyId: string, filter: WallFilter) {
   const query = usePagedQuery(postRoutes.listWall, { academyId, filter });
   const updates = useWallUpdates(academyId, query);
   const { buddies } = useBuddies();
+  const { sessions } = useSessions();
   const tables = useDiary((view) => view.tables);
   useDayRecount(updates.changes, query.refresh);
 
@@ -50,8 +48,8 @@ export function useWall(academyId: string, filter: WallFilter) {
     return [...sorted.filter(isPinned), ...sorted.filter((entry) => !isPinned(entry))];
   }, [query.data, updates, filter, buddies]);
 
-  const pendingPosts = listPendingPosts(academyId, updates.writes, tables)
+  const pendingPosts = listPendingPosts(academyId, updates.writes, tables, sessions)
     .filter(({ kind }) => filter === 'all' || (filter === 'techniques' && kind === 'technique'))
-    .filter((post) => !entries.some((entry) => isEntryOf(entry, post)));
+    .filter((post) => !entries.some((entry) => entry.kind !== 'day' && isPublishedAs(post, entry)));
   return { query, entries, pendingPosts };
 }

@@ -3,7 +3,7 @@ import type { InputOf, Page } from '../../api/route';
 import { compareGradings } from '../../rules/belts';
 import { isWriteTo, type QueuedWrite } from '../queued-write';
 
-function listGradingInputs(write: QueuedWrite): InputOf<typeof gradingRoutes.create>[] {
+export function listGradingInputs(write: QueuedWrite): InputOf<typeof gradingRoutes.create>[] {
   if (isWriteTo(gradingRoutes.createBatch, write)) {
     const { items, ...sharedFields } = write.input;
     return items.map((item) => ({ ...sharedFields, ...item }));
