@@ -1,5 +1,5 @@
 import { addConfirmedGrading, addRosterEntry, getProgress } from '../support/attendance';
-import { clickButton, selectOption } from '../support/page-controls';
+import { clickButton, clickButtons, selectOption } from '../support/page-controls';
 import { expect, test } from './panel-fixtures';
 
 test("acceptance check 9: an instructor's blue belt grading is current and confirmed", async ({
@@ -70,4 +70,33 @@ test('grading day asks which ladder a white belt with no account takes', async (
   await page.getByRole('checkbox', { name: 'Davi Rocha' }).click();
   await clickButton(page, 'Azul Adulto');
   await expect(page.getByRole('checkbox', { checked: true })).toHaveText(/Próxima: Azul$/);
+});
+
+test("one student's form starts on the adults' ladder, and has the children's proposal", async ({
+  academy,
+  openPath,
+}) => {
+  await addRosterEntry(academy, 'Davi Rocha', { belt: 'Branca', degree: 4 });
+  const page = await openPath('/painel/membros');
+  await clickButtons(page, /Davi Rocha/, 'Registrar graduação');
+  await expect(page.getByRole('radio', { name: 'Azul', exact: true })).toBeChecked();
+  await selectOption(page, 'Infantil');
+  await expect(page.getByRole('radio', { name: 'Cinza e branca' })).toBeChecked();
+});
+
+test('a grading day that is still queued shows on the wall, and then as one post', async ({
+  openPath,
+}) => {
+  const page = await openPath('/painel');
+  await clickButton(page, 'Dia de graduação');
+  await page.getByRole('checkbox', { name: 'Ana Costa' }).click();
+  await clickButton(page, 'Continuar com 1 aluno');
+  await page.getByRole('checkbox', { name: 'Publicar no mural' }).click();
+  await page.context().setOffline(true);
+  await clickButton(page, 'Registrar 1 graduação');
+  await page.getByRole('tab', { name: 'Mural' }).click();
+  await expect(page.getByRole('article')).toHaveText([/Ana Costa.*Aguardando envio/]);
+
+  await page.context().setOffline(false);
+  await expect(page.getByRole('article')).toHaveText([/Ana Costa.*Nova graduação · hoje/]);
 });

@@ -4,6 +4,7 @@ import { expect, test } from 'vitest';
 test.each([
   ['Jiu-Jitsu', 'Azul', 2, 'Azul', 3],
   ['Jiu-Jitsu', 'Branca', 4, 'Azul', 0],
+  ['Jiu-Jitsu', 'Branca', 6, 'Branca', 7],
   ['Jiu-Jitsu', 'Preta', 6, 'Vermelha e preta', 7],
   ['Jiu-Jitsu', 'Vermelha', 10, 'Vermelha', 10],
   ['Jiu-Jitsu', 'Cinza', 4, 'Cinza e preta', 0],

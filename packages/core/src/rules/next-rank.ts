@@ -23,7 +23,10 @@ export function proposeNextRank({ discipline, rank }: Candidate, { isChild = fal
   if (!preset) return nextDegree;
 
   const isSharedBelt = discipline === 'Jiu-Jitsu' && preset === adultBelts[0];
-  const isChildLadder = isSharedBelt ? isChild : JIU_JITSU_CHILD_LADDER.belts.includes(preset);
+  // Only a child's white belt holds more degrees than the adult preset.
+  const isChildLadder = isSharedBelt
+    ? isChild || degree > preset.maxDegree
+    : JIU_JITSU_CHILD_LADDER.belts.includes(preset);
   const isLastDegree = isChildLadder
     ? [DEFAULT_CHILD_MAX_DEGREE, MAX_DEGREE].includes(degree)
     : degree >= preset.maxDegree;
@@ -34,8 +37,16 @@ export function proposeNextRank({ discipline, rank }: Candidate, { isChild = fal
   return nextBelt ? { belt: nextBelt.name, degree: nextBelt.minDegree } : { belt, degree };
 }
 
+/** The next rank on each of Jiu-Jitsu's ladders. */
+export interface LadderProposals {
+  adult: Rank;
+  child: Rank;
+}
+
 /** Both proposals for a roster entry, whose age is unknown. Undefined when there is no ambiguity. */
-export function findAmbiguousProposals(candidate: Candidate & { isRoster: boolean }) {
+export function findAmbiguousProposals(
+  candidate: Candidate & { isRoster: boolean },
+): LadderProposals | undefined {
   if (!candidate.isRoster) return undefined;
   const adult = proposeNextRank(candidate);
   const child = proposeNextRank(candidate, { isChild: true });

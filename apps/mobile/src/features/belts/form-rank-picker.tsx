@@ -1,9 +1,9 @@
 import type { Rank } from '@diario/core/rules/belts';
 import { useController } from 'react-hook-form';
-import { RankPicker } from './rank-picker';
+import { RankPicker, type RankPickerProps } from './rank-picker';
 
 /** A `RankPicker` bound to the `belt` and `degree` fields of the enclosing `FormProvider`. */
-export function FormRankPicker({ discipline }: { discipline: string }) {
+export function FormRankPicker(props: Pick<RankPickerProps, 'discipline' | 'proposals'>) {
   const { field: belt, fieldState } = useController<Rank, 'belt'>({ name: 'belt' });
   const { field: degree } = useController<Rank, 'degree'>({ name: 'degree' });
 
@@ -14,7 +14,7 @@ export function FormRankPicker({ discipline }: { discipline: string }) {
 
   return (
     <RankPicker
-      discipline={discipline}
+      {...props}
       value={{ belt: belt.value, degree: degree.value }}
       onChange={changeRank}
       error={fieldState.error?.message}

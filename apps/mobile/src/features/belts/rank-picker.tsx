@@ -8,6 +8,7 @@ import {
 import { getInitialRank, type Rank } from '@diario/core/rules/belts';
 import { capitalizeText } from '@diario/core/rules/format';
 import { MAX_LENGTH } from '@diario/core/rules/limits';
+import type { LadderProposals } from '@diario/core/rules/next-rank';
 import { useState } from 'react';
 import { Chip } from '../../ui/chip';
 import { ChipGroup } from '../../ui/chip-group';
@@ -22,11 +23,13 @@ const AGE_GROUP_OPTIONS = [
   { value: true, label: 'Infantil' },
 ];
 
-interface RankPickerProps {
+export interface RankPickerProps {
   discipline: string;
   value: Rank;
   onChange: (rank: Rank) => void;
   error?: string;
+  /** The rank that choosing each ladder selects. The default is its first belt. */
+  proposals?: LadderProposals;
 }
 
 function findPreset(ladder: BeltLadder | null, belt: string): BeltPreset | undefined {
@@ -38,7 +41,7 @@ export function RankPicker(props: RankPickerProps) {
   return <RankFields key={props.discipline} {...props} />;
 }
 
-function RankFields({ discipline, value, onChange, error }: RankPickerProps) {
+function RankFields({ discipline, value, onChange, error, proposals }: RankPickerProps) {
   const adultLadder = getBeltLadder(discipline);
   const childLadder = discipline === 'Jiu-Jitsu' ? JIU_JITSU_CHILD_LADDER : null;
   const fitsAdultLadder = value.degree <= (findPreset(adultLadder, value.belt)?.maxDegree ?? -1);
@@ -67,7 +70,8 @@ function RankFields({ discipline, value, onChange, error }: RankPickerProps) {
   function selectAgeGroup(isChildSelected: boolean) {
     if (isChildSelected === isChild) return;
     setIsChild(isChildSelected);
-    selectBelt(getInitialRank(discipline).belt);
+    setIsTyping(false);
+    onChange(proposals?.[isChildSelected ? 'child' : 'adult'] ?? getInitialRank(discipline));
   }
 
   return (

@@ -4,7 +4,7 @@ import type { Member } from '@diario/core/api/memberships';
 import { getBeltLadder } from '@diario/core/rules/belt-ladders';
 import { assertNotInFuture } from '@diario/core/rules/dates';
 import { filterByDiscipline } from '@diario/core/rules/disciplines';
-import { proposeNextRank } from '@diario/core/rules/next-rank';
+import { findAmbiguousProposals, proposeNextRank } from '@diario/core/rules/next-rank';
 import type { InferType } from 'yup';
 import { pickChangedFields } from '../../data/changed-fields';
 import { useAccount, useServices } from '../../data/contexts';
@@ -27,10 +27,13 @@ interface StaffGradingSheetProps {
   onClose: () => void;
 }
 
-/** Most roster entries are children, and the form has a switch for the adults' ladder. */
-function proposeGrading({ belts, isRoster }: Member, discipline: string) {
+function buildCandidate({ belts, isRoster }: Member, discipline: string) {
   const [rank = null] = filterByDiscipline(belts, discipline);
-  return { discipline, ...proposeNextRank({ discipline, rank }, { isChild: isRoster }) };
+  return { discipline, rank, isRoster };
+}
+
+function proposeGrading(member: Member, discipline: string) {
+  return { discipline, ...proposeNextRank(buildCandidate(member, discipline)) };
 }
 
 export function StaffGradingSheet({ academy, member, original, onClose }: StaffGradingSheetProps) {
@@ -93,7 +96,12 @@ export function StaffGradingSheet({ academy, member, original, onClose }: StaffG
         value={selectedDiscipline}
         onChange={changeDiscipline}
       />
-      <FormRankPicker discipline={selectedDiscipline} />
+      <FormRankPicker
+        discipline={selectedDiscipline}
+        proposals={
+          original ? undefined : findAmbiguousProposals(buildCandidate(member, selectedDiscipline))
+        }
+      />
       <GradingDateField today={today} />
       {!original && !member.isRoster && <PostToWallRow />}
     </FormSheet>

@@ -2,6 +2,7 @@ import { gradingRoutes } from '@diario/core/api/gradings';
 import type { InputOf } from '@diario/core/api/route';
 import type { Rank } from '@diario/core/rules/belts';
 import type { Standing } from '@diario/core/rules/class-progress';
+import type { LadderProposals } from '@diario/core/rules/next-rank';
 import { isWriteTo } from '@diario/core/sync/queued-write';
 import { useState } from 'react';
 import { useAccount, useServices } from '../../data/contexts';
@@ -17,10 +18,8 @@ export interface Promotion {
 }
 
 /** The next rank on each ladder, for a student whose age is unknown. */
-export interface LadderChoice {
+export interface LadderChoice extends LadderProposals {
   standing: Standing;
-  adult: Rank;
-  child: Rank;
 }
 
 /** The state of a grading day. It starts from a batch that the server refused, if there is one. */
