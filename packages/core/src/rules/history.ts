@@ -29,13 +29,18 @@ export function groupByMonth(checkIns: readonly CheckIn[]): HistoryMonth[] {
     .sort((first, second) => (first.month < second.month ? 1 : -1));
 }
 
+/** Memoized, so that each search filters sorted rows and its matches sort in linear time. */
+const listSortedCheckIns = memoizeByIdentity((checkIns: readonly CheckIn[]) =>
+  [...checkIns].sort(compareCheckIns),
+);
+
 /** A flat list for virtualization: each month's heading, then its check-ins, newest first. */
 export function buildHistoryItems(months: readonly HistoryMonth[]): HistoryItem[] {
   const items: HistoryItem[] = [];
   for (const { month, checkIns } of months) {
     const totals = sumCheckIns(checkIns);
     items.push({ type: 'month', key: month, firstDate: `${month}-01`, totals });
-    [...checkIns].sort(compareCheckIns).forEach((checkIn, index) => {
+    listSortedCheckIns(checkIns).forEach((checkIn, index) => {
       const isLast = index === checkIns.length - 1;
       items.push({ type: 'checkIn', key: checkIn.id, checkIn, isFirst: index === 0, isLast });
     });
@@ -74,6 +79,9 @@ export function searchHistory(
 
   const isMatch = (checkIn: CheckIn) => terms.every((term) => matchesTerm(checkIn, term));
   return months
-    .map(({ month, checkIns }) => ({ month, checkIns: checkIns.filter(isMatch) }))
+    .map(({ month, checkIns }) => ({
+      month,
+      checkIns: listSortedCheckIns(checkIns).filter(isMatch),
+    }))
     .filter(({ checkIns }) => checkIns.length > 0);
 }

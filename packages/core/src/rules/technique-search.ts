@@ -80,7 +80,8 @@ export function searchTechniques(
   const exactMatches: Technique[] = [];
   const nameMatches: Technique[] = [];
   const otherMatches: Technique[] = [];
-  for (const technique of techniques) {
+  // On the first key, before the code is optimized, `for...of` takes nearly twice as long.
+  techniques.forEach((technique) => {
     const { name, all } = index(technique);
     if (name === exactName) {
       exactMatches.push(technique);
@@ -89,6 +90,6 @@ export function searchTechniques(
     } else if (matchesSearchTerms(all, terms)) {
       otherMatches.push(technique);
     }
-  }
+  });
   return exactMatches.concat(nameMatches, otherMatches);
 }
