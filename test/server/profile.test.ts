@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, expect, onTestFinished, test } from 'vitest';
 import { pullRows } from '../support/api-client';
 import { buildDisciplineInput } from '../support/inputs';
 import { setUpServer } from '../support/server-fixture';
@@ -40,6 +40,17 @@ test('the photo is stored small and without metadata', async () => {
 test('an unreadable photo is refused', async () => {
   const response = await user.patch('/profile', { avatarUrl: 'data:image/png;base64,AAAA' });
   expect(response).toMatchObject({ status: 422, body: { code: 'invalid_photo' } });
+});
+
+test('a photo is checked without waiting for the lock of the diary', async () => {
+  const client = await server.services.pool.connect();
+  onTestFinished(() => client.release(true));
+  await client.query('begin');
+  await client.query('select from diaries where "userId" = $1 for update', [user.id]);
+
+  const response = await user.patch('/profile', { avatarUrl: 'data:image/png;base64,AAAA' });
+
+  expect(response.body.code).toBe('invalid_photo');
 });
 
 test('two spellings of a discipline leave one row', async () => {

@@ -1,12 +1,14 @@
 import { buildProfile, profileRoutes } from '@diario/core/api/profile';
 import type { InputOf } from '@diario/core/api/route';
 import { allowOwnData } from '../../access/diary-access';
-import type { Router, WriteContext } from '../../http/router';
+import { runWrite, type CallerContext, type Router } from '../../http/router';
+import type { LockedDiary } from '../sync/locked-diary';
 import { normalizeAvatarField } from './avatar';
 
-/** Creates a missing profile when `input` has its required fields, and otherwise throws a 404. */
-async function saveProfile(input: InputOf<typeof profileRoutes.update>, { diary }: WriteContext) {
-  const fields = await normalizeAvatarField(input);
+type ProfileFields = InputOf<typeof profileRoutes.update>;
+
+/** Creates a missing profile when `fields` has the required ones, and otherwise throws a 404. */
+async function storeProfile(diary: LockedDiary, fields: ProfileFields) {
   const { displayName, weeklyGoal } = fields;
   if (displayName && weeklyGoal && !(await diary.findRow('profiles', diary.userId))) {
     return diary.insertRow('profiles', buildProfile({ ...fields, displayName, weeklyGoal }, diary));
@@ -14,7 +16,13 @@ async function saveProfile(input: InputOf<typeof profileRoutes.update>, { diary 
   return diary.updateRow('profiles', diary.userId, fields);
 }
 
+/** Re-encodes the photo before it takes the diary's lock. */
+async function saveProfile(input: ProfileFields, context: CallerContext) {
+  const fields = await normalizeAvatarField(input);
+  return runWrite(context, ({ diary }) => storeProfile(diary, fields));
+}
+
 export function registerProfileRoutes(router: Router): void {
-  router.addWriteRoute(profileRoutes.save, allowOwnData, saveProfile);
-  router.addWriteRoute(profileRoutes.update, allowOwnData, saveProfile);
+  router.addRoute(profileRoutes.save, allowOwnData, saveProfile);
+  router.addRoute(profileRoutes.update, allowOwnData, saveProfile);
 }

@@ -9,7 +9,7 @@ import { buildTechnique, type Technique } from '@diario/core/api/techniques';
 import { clampToNow } from '@diario/core/rules/dates';
 import { allowOwnData } from '../../access/diary-access';
 import { isActiveMember } from '../../access/roles';
-import type { Router, WriteContext } from '../../http/router';
+import { runWrite, type Router, type WriteContext } from '../../http/router';
 import { findDisciplineByName, recomputeCurrentBelts } from '../belts/current-belts';
 import { resolveAcademyLink } from '../check-ins/academy-link';
 import { validateCheckInDate } from '../check-ins/date-rules';
@@ -41,10 +41,14 @@ export function registerRecoveryRoutes(router: Router): void {
     });
   }
 
-  addRecoveryRoute(recoveryRoutes.profiles, async ({ id, ...input }, { diary }) => {
-    const profile = buildProfile(await normalizeAvatarField(input), diary);
-    const createdAt = clampToNow(input.createdAt, diary.savedAt);
-    await mergeRow(diary, 'profiles', { ...profile, createdAt });
+  // Re-encodes the photo before it takes the diary's lock.
+  router.addRoute(recoveryRoutes.profiles, allowOwnData, async ({ id, ...input }, context) => {
+    const fields = await normalizeAvatarField(input);
+    await runWrite(context, ({ diary }) => {
+      const createdAt = clampToNow(fields.createdAt, diary.savedAt);
+      return mergeRow(diary, 'profiles', { ...buildProfile(fields, diary), createdAt });
+    });
+    return {};
   });
 
   addRecoveryRoute(recoveryRoutes.disciplines, async (input, { diary }) => {
