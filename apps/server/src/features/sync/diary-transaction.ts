@@ -53,11 +53,13 @@ async function lockDiaries(
     );
   }
 
+  // PostgreSQL would plan the statement again for each array of one id.
+  const isLocked = userIds.length > 1 ? sql`"userId" = any(${userIds})` : sql`"userId" = ${userId}`;
   // Unlike a subquery, "on conflict" also sees a key committed while this statement waited.
   const { rows } = await sql<{ userId: string; version: number; isRecorded: boolean }>`
     with locked as (
       update diaries set version = version + 1, stamp = ${crypto.randomUUID().slice(-12)}
-      where "userId" = any(${userIds})
+      where ${isLocked}
       returning "userId", version, stamp
     ), recorded as (
       insert into diary_writes ("userId", version, stamp, "idempotencyKey")
