@@ -3,13 +3,16 @@ import { sql, type Expression, type RawBuilder } from 'kysely';
 import { JsonText } from '../http/json-text';
 import type { Database } from './schema';
 
+export function selectJsonText(db: Database, json: Expression<unknown>) {
+  return db.selectNoFrom(sql<string>`(${json})::text`.as('text'));
+}
+
 /** `json` is an SQL expression that yields the whole reply. */
 export async function queryJson<Reply>(
   db: Database,
   json: Expression<unknown>,
 ): Promise<JsonText<Reply>> {
-  const query = db.selectNoFrom(sql<string>`(${json})::text`.as('text'));
-  return new JsonText((await query.executeTakeFirstOrThrow()).text);
+  return new JsonText((await selectJsonText(db, json).executeTakeFirstOrThrow()).text);
 }
 
 /** The rows of `query` as a JSON array, with the columns as fields. */

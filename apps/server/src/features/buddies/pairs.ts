@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import type { Parameter } from '../../db/precompile-json-query';
 
 /** Matches the row of `buddies` for two users, whichever of them asked. */
 export function isPair(firstUserId: string, secondUserId: string) {
@@ -7,7 +8,7 @@ export function isPair(firstUserId: string, secondUserId: string) {
 }
 
 /** Selects the ids of the users connected to `userId`. */
-export function selectBuddyIds(userId: string) {
+export function selectBuddyIds(userId: Parameter<string>) {
   return sql`
     select "addresseeId" from buddies where "requesterId" = ${userId} and status = 'accepted'
     union all

@@ -3,6 +3,7 @@ import type { Post, postRoutes } from '@diario/core/api/posts';
 import type { InputOf, Page } from '@diario/core/api/route';
 import { sql, type Expression } from 'kysely';
 import { queryJson } from '../../db/json-queries';
+import { precompileJsonQuery, type Parameter } from '../../db/precompile-json-query';
 import type { CallerContext } from '../../http/router';
 import { selectBuddyIds } from '../buddies/pairs';
 import { buildPostJson, COMMENT_JSON, isNotBlocked, isPostVisible } from './post-sql';
@@ -10,7 +11,7 @@ import { buildPostJson, COMMENT_JSON, isNotBlocked, isPostVisible } from './post
 export const POST_PAGE_SIZE = 20;
 const COMMENT_PAGE_SIZE = 100;
 
-export const MAX_SEQUENCE = Number.MAX_SAFE_INTEGER;
+export const MAX_SEQUENCE = String(Number.MAX_SAFE_INTEGER);
 
 /**
  * Selects `items` and `next`. `rowQuery` selects `item` and `cursor`, in order. It is given a limit
@@ -24,50 +25,53 @@ export function selectPage(rowQuery: Expression<unknown>, pageSize: number) {
     from (${rowQuery} limit ${size} + 1) page_rows`;
 }
 
-function queryPage<Item>({ db }: CallerContext, rowQuery: Expression<unknown>, pageSize: number) {
-  return queryJson<Page<Item>>(
-    db,
-    sql`select to_json(page) from (${selectPage(rowQuery, pageSize)}) page`,
-  );
+function buildPageJson<Item>(rowQuery: Expression<unknown>, pageSize: number) {
+  return sql<Page<Item>>`select to_json(page) from (${selectPage(rowQuery, pageSize)}) page`;
 }
 
-function queryPostPage(context: CallerContext, condition: Expression<unknown>, after?: string) {
-  const { userId } = context.caller;
+function buildPostPageJson(
+  viewerId: Parameter<string>,
+  condition: Expression<unknown>,
+  after: Parameter<string>,
+) {
   const rowQuery = sql`
-    select ${buildPostJson(userId)} as item, p.sequence as cursor from posts p
-    where ${condition} and p.sequence < ${after ?? MAX_SEQUENCE} and ${isPostVisible(userId)}
+    select ${buildPostJson(viewerId)} as item, p.sequence as cursor from posts p
+    where ${condition} and p.sequence < ${after} and ${isPostVisible(viewerId)}
     order by p.sequence desc`;
-  return queryPage<Post>(context, rowQuery, POST_PAGE_SIZE);
+  return buildPageJson<Post>(rowQuery, POST_PAGE_SIZE);
 }
+
+const queryAcademyPosts = precompileJsonQuery(
+  (viewerId: Expression<string>, academyId: Expression<string>, after: Expression<string>) =>
+    buildPostPageJson(viewerId, sql`p."academyId" = ${academyId}`, after),
+);
 
 export function listPosts(
-  { academyId, after }: InputOf<typeof postRoutes.list>,
-  context: CallerContext,
+  { academyId, after = MAX_SEQUENCE }: InputOf<typeof postRoutes.list>,
+  { db, caller }: CallerContext,
 ) {
-  return queryPostPage(context, sql`p."academyId" = ${academyId}`, after);
+  return queryAcademyPosts(db, caller.userId, academyId, after);
 }
 
 export function listCheckInPosts(
-  { academyId, localDate, filter, after }: InputOf<typeof postRoutes.listCheckIns>,
-  context: CallerContext,
+  { academyId, localDate, filter, after = MAX_SEQUENCE }: InputOf<typeof postRoutes.listCheckIns>,
+  { db, caller }: CallerContext,
 ) {
   const matchesFilter =
-    filter === 'buddies'
-      ? sql`p."authorId" in (${selectBuddyIds(context.caller.userId)})`
-      : sql`true`;
+    filter === 'buddies' ? sql`p."authorId" in (${selectBuddyIds(caller.userId)})` : sql`true`;
   const condition = sql`p."academyId" = ${academyId} and p.kind = 'checkin'
     and p."localDate" = ${localDate} and ${matchesFilter}`;
-  return queryPostPage(context, condition, after);
+  return queryJson<Page<Post>>(db, buildPostPageJson(caller.userId, condition, after));
 }
 
 export function listComments(
   { postId, after }: InputOf<typeof commentRoutes.list>,
-  context: CallerContext,
+  { db, caller }: CallerContext,
 ) {
   const rowQuery = sql`
     select ${COMMENT_JSON} as item, c.sequence as cursor from comments c
     where c."postId" = ${postId} and c.sequence > ${after ?? 0}
-      and ${isNotBlocked('c.authorId', context.caller.userId)}
+      and ${isNotBlocked('c.authorId', caller.userId)}
     order by c.sequence`;
-  return queryPage<Comment>(context, rowQuery, COMMENT_PAGE_SIZE);
+  return queryJson<Page<Comment>>(db, buildPageJson(rowQuery, COMMENT_PAGE_SIZE));
 }

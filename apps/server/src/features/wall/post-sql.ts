@@ -1,15 +1,16 @@
 import { sql, type Expression } from 'kysely';
 import { formatTimestamp } from '../../db/json-queries';
+import type { Parameter } from '../../db/precompile-json-query';
 import { buildPersonJson } from '../profile/person-sql';
 
 /** Whether `viewerId` has not blocked the user in `column`. A null viewer blocks nobody. */
-export function isNotBlocked(column: string, viewerId: string | null) {
+export function isNotBlocked(column: string, viewerId: Parameter<string> | null) {
   return sql<boolean>`${sql.ref(column)} <> all (
     array(select "blockedUserId" from blocks where "userId" = ${viewerId}))`;
 }
 
 /** For the post aliased `p`. Announcements speak for the academy, so a block does not hide them. */
-export function isPostVisible(viewerId: string) {
+export function isPostVisible(viewerId: Parameter<string>) {
   return sql<boolean>`(p.kind = 'announcement' or ${isNotBlocked('p.authorId', viewerId)})`;
 }
 
@@ -48,7 +49,7 @@ const GRADINGS_JSON = sql`(select json_agg(shown order by person->>'displayName'
 ) shown)`;
 
 /** The `Post` for the row aliased `p`. Every reply and socket message builds its posts here. */
-export function buildPostJson(viewerId: string | null) {
+export function buildPostJson(viewerId: Parameter<string> | null) {
   return sql`(select to_json(post) from (
     select p.id, p."academyId", p."authorId", p.kind, p."refId", p."targetUserId", p.text, p.pinned,
       ${formatTimestamp('p.createdAt')} as "createdAt", p."localDate", p.sequence,
@@ -70,7 +71,10 @@ export const COMMENT_JSON = sql`(select to_json(comment) from (
     ${formatTimestamp('c.createdAt')} as "createdAt"
 ) comment)`;
 
-export function selectPostJson(id: string | Expression<unknown>, viewerId: string | null) {
+export function selectPostJson(
+  id: string | Expression<unknown>,
+  viewerId: Parameter<string> | null,
+) {
   return sql`(select ${buildPostJson(viewerId)} from posts p where p.id = ${id})`;
 }
 

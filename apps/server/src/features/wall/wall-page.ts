@@ -1,7 +1,7 @@
 import type { postRoutes, WallFilter, WallPage } from '@diario/core/api/posts';
 import type { InputOf } from '@diario/core/api/route';
 import { sql, type Expression } from 'kysely';
-import { queryJson } from '../../db/json-queries';
+import { precompileJsonQuery } from '../../db/precompile-json-query';
 import type { CallerContext } from '../../http/router';
 import { selectBuddyIds } from '../buddies/pairs';
 import { buildPersonJson } from '../profile/person-sql';
@@ -10,12 +10,13 @@ import { buildPostJson, isNotBlocked, isPostVisible, selectPostJson } from './po
 
 const PEOPLE_PER_DAY = sql.lit(3);
 const KEY_LIMIT = sql.lit(POST_PAGE_SIZE + 1);
+const FIRST_PAGE_DATE = 'infinity';
 
 interface WallQuery {
-  academyId: string;
-  viewerId: string;
-  cursorDate: string;
-  cursorSequence: string;
+  academyId: Expression<string>;
+  viewerId: Expression<string>;
+  cursorDate: Expression<string>;
+  cursorSequence: Expression<string>;
 }
 
 // A key is ("localDate", sequence, id). A day of check-ins has the key (date, 0, null).
@@ -36,10 +37,10 @@ function selectDayKeys(query: WallQuery, isCheckIn: Expression<unknown>) {
     where p."academyId" = ${query.academyId} and ${isCheckIn} and p."localDate" < ${date}
     order by p."localDate" desc limit 1)`;
   // After a post, that post's own date is still to be listed.
-  const dayOffset = Number(query.cursorSequence) > 0 ? 1 : 0;
+  const dayOffset = sql`(${query.cursorSequence} > 0)::int`;
   return sql`(
     with recursive days (date) as (
-      select ${selectPreviousDate(sql`${query.cursorDate}::date + ${dayOffset}::int`)}
+      select ${selectPreviousDate(sql`${query.cursorDate} + ${dayOffset}`)}
       union all
       select ${selectPreviousDate(sql`days.date`)} from days where date is not null
     )
@@ -89,25 +90,44 @@ function buildDayJson({ academyId, viewerId }: WallQuery, filter: WallFilter) {
     ) authors)`;
 }
 
+function buildWallPageJson(query: WallQuery, filter: WallFilter) {
+  const { academyId, viewerId, cursorDate } = query;
+  const rowQuery = sql`
+    select to_char(entry.date, 'YYYY-MM-DD_') || entry.sequence as cursor,
+      case when entry.id is null then ${buildDayJson(query, filter)}
+        else ${selectPostJson(sql`entry.id`, viewerId)} end as item
+    from (${KEY_QUERIES[filter](query)}) entry (date, sequence, id)
+    order by entry.date desc, entry.sequence desc`;
+  const pinnedQuery = sql`
+    select ${buildPostJson(viewerId)} from posts p
+    where p."academyId" = ${academyId} and p.pinned
+      and ${sql.lit(filter === 'all')} and ${cursorDate} = ${sql.lit(FIRST_PAGE_DATE)}
+    order by p.sequence desc`;
+  return sql<WallPage>`
+    select json_build_object('items', items, 'next', next, 'pinned', array(${pinnedQuery}))
+    from (${selectPage(rowQuery, POST_PAGE_SIZE)}) page`;
+}
+
+function precompileWallQuery(filter: WallFilter) {
+  return precompileJsonQuery<[string, string, string, string], WallPage>(
+    (academyId, viewerId, date, sequence) => {
+      const cursorDate = sql<string>`${date}::date`;
+      const cursorSequence = sql<string>`${sequence}::bigint`;
+      return buildWallPageJson({ academyId, viewerId, cursorDate, cursorSequence }, filter);
+    },
+  );
+}
+
+const WALL_QUERIES = {
+  all: precompileWallQuery('all'),
+  techniques: precompileWallQuery('techniques'),
+  buddies: precompileWallQuery('buddies'),
+};
+
 export function listWallEntries(
   { academyId, filter = 'all', after }: InputOf<typeof postRoutes.listWall>,
   { db, caller }: CallerContext,
 ) {
-  const [cursorDate = 'infinity', cursorSequence = String(MAX_SEQUENCE)] = after?.split('_') ?? [];
-  const query = { academyId, viewerId: caller.userId, cursorDate, cursorSequence };
-  const rowQuery = sql`
-    select to_char(entry.date, 'YYYY-MM-DD_') || entry.sequence as cursor,
-      case when entry.id is null then ${buildDayJson(query, filter)}
-        else ${selectPostJson(sql`entry.id`, caller.userId)} end as item
-    from (${KEY_QUERIES[filter](query)}) entry (date, sequence, id)
-    order by entry.date desc, entry.sequence desc`;
-  const pinnedQuery = sql`
-    select ${buildPostJson(caller.userId)} from posts p
-    where p."academyId" = ${academyId} and p.pinned and ${sql.lit(filter === 'all' && !after)}
-    order by p.sequence desc`;
-  return queryJson<WallPage>(
-    db,
-    sql`select json_build_object('items', items, 'next', next, 'pinned', array(${pinnedQuery}))
-      from (${selectPage(rowQuery, POST_PAGE_SIZE)}) page`,
-  );
+  const [date = FIRST_PAGE_DATE, sequence = MAX_SEQUENCE] = after?.split('_') ?? [];
+  return WALL_QUERIES[filter](db, academyId, caller.userId, date, sequence);
 }
