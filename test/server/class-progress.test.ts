@@ -51,6 +51,20 @@ describe('counts', () => {
     expect(progress).toMatchObject({ rank: { belt: 'Branca' }, classCount: 1 });
   });
 
+  test("a class counts once when the student uses the academy's spelling", async () => {
+    await student.post('/disciplines', buildDisciplineInput({ discipline: 'Aikidô' }));
+    await addLinkedCheckIn(academy, student, TODAY, { discipline: 'Aikidô' });
+    expect((await getProgress(academy, student, 'Aikidô')).classCount).toBe(1);
+  });
+
+  test('a mark pairs with a check-in that has another spelling', async () => {
+    await student.post('/disciplines', buildDisciplineInput({ discipline: 'aikido' }));
+    await addMark(academy, await academy.addSession({ discipline: 'Aikidô' }), student);
+    await addLinkedCheckIn(academy, student, TODAY, { discipline: 'aikido' });
+    const progress = await getProgress(academy, student, 'Aikidô');
+    expect(progress).toMatchObject({ classCount: 1, markCount: 1 });
+  });
+
   test("changing a class's discipline does not move its past marks", async () => {
     await addMark(academy, session, student);
     await academy.owner.patch(`/sessions/${session.id}`, { discipline: 'Muay Thai' });

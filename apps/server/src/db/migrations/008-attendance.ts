@@ -9,11 +9,14 @@ create table marks (
   discipline text not null,
   unique ("sessionId", "localDate", "userId")
 );
-create index on marks ("userId", "academyId", "localDate", "sessionId") include (discipline);
+create index on marks ("userId", "academyId", "localDate", "sessionId");
+create index on marks ("userId", "academyId", discipline, "localDate") include ("sessionId");
 create index on marks ("academyId", "localDate") include ("userId", "sessionId");
 
 create index on checkins ("userId", "academyId", "localDate", "sessionId")
-  include (discipline, visibility) where "academyId" is not null;
+  include (visibility) where "academyId" is not null;
+create index on checkins ("userId", "academyId", discipline, "localDate")
+  include ("sessionId") where "academyId" is not null;
 create index on checkins ("academyId", "localDate")
   include ("userId", "sessionId") where "academyId" is not null;
 

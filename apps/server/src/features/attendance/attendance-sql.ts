@@ -10,40 +10,45 @@ export function buildRangeFilter({ from, to }: DateRange) {
   return sql`"localDate" between ${from} and ${to}`;
 }
 
-/**
- * Yields `count`, `markCount` and `checkInCount` for each `userId`, `localDate` and `sessionId`,
- * over the marks and check-ins matching `filter`. A mark and one check-in count once together.
- */
-export function selectClassAttendances(filter: RawBuilder<unknown>) {
+/** Two queries, each of `userId`, `localDate` and `sessionId`. */
+interface AttendanceRecords {
+  marks: RawBuilder<unknown>;
+  checkIns: RawBuilder<unknown>;
+}
+
+export function selectRecords(filter: RawBuilder<unknown>): AttendanceRecords {
+  return {
+    marks: sql`select "userId", "localDate", "sessionId" from marks where ${filter}`,
+    checkIns: sql`select "userId", "localDate", "sessionId" from checkins where ${filter}`,
+  };
+}
+
+/** A mark and the student's check-in to the same class count once together, as the check-in. */
+function selectUnpairedMarks({ marks, checkIns }: AttendanceRecords) {
+  return sql`(${marks} except ${checkIns})`;
+}
+
+/** One row of `userId`, `localDate` and `sessionId` for each attendance of a class. */
+export function selectClassAttendances(records: AttendanceRecords) {
   return sql`
-    select *, greatest("markCount", "checkInCount") as count
-    from (
-      select "userId", "localDate", "sessionId",
-        sum("markCount")::int as "markCount", sum("checkInCount")::int as "checkInCount"
-      from (
-        select "userId", "localDate", "sessionId", 1 as "markCount", 0 as "checkInCount"
-        from marks where ${filter}
-        union all
-        select "userId", "localDate", "sessionId", 0, 1
-        from checkins where ${filter}
-      ) records
-      group by "localDate", "userId", "sessionId"
-    ) counts`;
+    select * from (${records.checkIns}) checkin where "sessionId" is not null
+    union all ${selectUnpairedMarks(records)}`;
 }
 
 /**
- * The definition of an attendance, which every total sums. It yields `count` and `markCount` for
- * each `userId` and `localDate`. A mark with no check-in for its class pairs with one on the same
- * date that names no class.
+ * The definition of an attendance: rows of `userId`, `localDate` and `count`, which every total
+ * sums. A mark with no check-in for its class pairs with one on the same date that names no class.
  */
-export function selectAttendances(filter: RawBuilder<unknown>) {
+export function selectAttendances(records: AttendanceRecords) {
   return sql`
-    select "userId", "localDate", sum("markCount")::int as "markCount",
-      (sum(count) - least(
-        count(*) filter (where "checkInCount" = 0),
-        coalesce(sum(count) filter (where "sessionId" is null), 0)
-      ))::int as count
-    from (${selectClassAttendances(filter)}) classes
+    select "userId", "localDate", 1 as count from (${records.checkIns}) checkin
+    union all
+    select "userId", "localDate", greatest(0, sum(count))::int
+    from (
+      select "userId", "localDate", 1 as count from ${selectUnpairedMarks(records)} mark
+      union all
+      select "userId", "localDate", -1 from (${records.checkIns}) checkin where "sessionId" is null
+    ) unpaired
     group by "localDate", "userId"`;
 }
 

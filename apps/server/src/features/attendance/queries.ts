@@ -16,10 +16,11 @@ import {
   selectAbsence,
   selectAttendances,
   selectClassAttendances,
+  selectRecords,
 } from './attendance-sql';
 
-function buildAcademyFilter(query: AttendanceQuery) {
-  return sql`"academyId" = ${query.academyId} and ${buildRangeFilter(query)}`;
+function selectAcademyRecords(query: AttendanceQuery) {
+  return selectRecords(sql`"academyId" = ${query.academyId} and ${buildRangeFilter(query)}`);
 }
 
 /** Every active student, and the staff who attended in the range. */
@@ -34,7 +35,7 @@ export function selectAttendanceRows(calendar: AcademyCalendar, query: Attendanc
     left join profiles profile on profile.id = member."userId"
     left join (
       select "userId", sum(count) as count, max("localDate") as "lastDate"
-      from (${selectAttendances(buildAcademyFilter(query))}) attendance group by "userId"
+      from (${selectAttendances(selectAcademyRecords(query))}) attendance group by "userId"
     ) total on total."userId" = member."userId"
     left join lateral (
       select * from (${selectAbsence(calendar)}) absence where (${isRecent}) is not true offset 0
@@ -51,14 +52,14 @@ export async function getAttendanceSummary(
   const { rows } = await sql<AttendanceSummary>`
     with totals as (
       select "localDate", sum(count) as count
-      from (${selectAttendances(buildAcademyFilter(query))}) attendance
+      from (${selectAttendances(selectAcademyRecords(query))}) attendance
       group by "localDate"
     ), classes as (
       select s.id as "sessionId", s.weekday, s.date, s."startTime", s.discipline, s.level,
         sum(count) as count, count(*) as "dateCount"
       from (
-        select "sessionId", sum(count) as count
-        from (${selectClassAttendances(buildAcademyFilter(query))}) attendance
+        select "sessionId", count(*) as count
+        from (${selectClassAttendances(selectAcademyRecords(query))}) attendance
         group by "localDate", "sessionId"
       ) held
       join sessions s on s.id = held."sessionId"

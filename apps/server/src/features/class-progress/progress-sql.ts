@@ -9,11 +9,30 @@ import {
   buildRangeFilter,
   selectAbsence,
   selectAttendances,
-  selectClassAttendances,
+  selectRecords,
 } from '../attendance/attendance-sql';
 import { PERSON_PROFILE_COLUMNS } from '../profile/person-sql';
 
 const REGULAR_WINDOW_DAYS = 42;
+
+/** Yields `count` and `markCount` in the outer query's `taught` discipline, since its `grading`. */
+function selectClassTotals() {
+  const records = selectRecords(sql`${BELONGS_TO_MEMBER} and discipline = spelling
+    and "localDate" > coalesce(grading.date, '-infinity')`);
+  // Reads one index range for each spelling. With "= any", or without "offset 0", the planner scans
+  // the student's whole history instead.
+  const selectForEachSpelling = (query: RawBuilder<unknown>) =>
+    sql`select record.* from unnest(taught.spellings) spelling, lateral (${query} offset 0) record`;
+  const attendances = selectAttendances({
+    marks: sql`table counted_marks`,
+    checkIns: sql`table counted_checkins`,
+  });
+  return sql`
+    with counted_marks as (${selectForEachSpelling(records.marks)}),
+      counted_checkins as (${selectForEachSpelling(records.checkIns)})
+    select coalesce(sum(count), 0) as count, (select count(*) from counted_marks) as "markCount"
+    from (${attendances}) attendance`;
+}
 
 /**
  * One `Progress` row for each of the academy's disciplines that `member` holds a belt in or attends.
@@ -26,8 +45,6 @@ export function selectProgress(calendar: AcademyCalendar, spellings: string[]) {
     calendar.disciplines.find((name) => isSameName(name, spelling)),
   );
   const isInDiscipline = sql`discipline = any(taught.spellings)`;
-  const isCounted = sql`${BELONGS_TO_MEMBER} and ${isInDiscipline}
-    and "localDate" > coalesce(grading.date, '-infinity')`;
   return sql<Progress>`
     select taught.name as discipline, to_json(rank) as rank,
       grading.id is not null as "hasGrading",
@@ -35,7 +52,7 @@ export function selectProgress(calendar: AcademyCalendar, spellings: string[]) {
       greatest(0, 12 * extract(year from elapsed) + extract(month from elapsed))::int
         as "monthCount"
     from (
-      select name, array_agg(spelling) as spellings
+      select name, array_agg(distinct spelling) as spellings
       from unnest(${names}::text[], ${spellings}::text[]) pair (name, spelling) group by name
     ) taught
     left join lateral (
@@ -49,10 +66,7 @@ export function selectProgress(calendar: AcademyCalendar, spellings: string[]) {
       order by date desc limit 1
     ) grading on true,
     age(${calendar.today}::timestamp, coalesce(grading.date, ${buildApprovalDate(calendar)})) elapsed,
-    lateral (
-      select coalesce(sum(count), 0) as count, coalesce(sum("markCount"), 0) as "markCount"
-      from (${selectAttendances(isCounted)}) attendance
-    ) total,
+    lateral (${selectClassTotals()}) total,
     lateral (
       select coalesce(sum("classCount"), 0) as count from starting_ranks
       where ${BELONGS_TO_MEMBER} and ${isInDiscipline} and (
@@ -63,12 +77,13 @@ export function selectProgress(calendar: AcademyCalendar, spellings: string[]) {
 
 /** A regular was marked in the class recently, or checked in to it on at least two dates. */
 function selectRegularSessionIds({ today }: AcademyCalendar) {
-  const isRecent = buildRangeFilter(getRecentRange(today, REGULAR_WINDOW_DAYS));
+  const filter = sql`${BELONGS_TO_MEMBER}
+    and ${buildRangeFilter(getRecentRange(today, REGULAR_WINDOW_DAYS))}`;
   return sql`
-    select "sessionId"
-    from (${selectClassAttendances(sql`${BELONGS_TO_MEMBER} and ${isRecent}`)}) attendance
-    where "sessionId" is not null
-    group by "sessionId" having sum("markCount") > 0 or count(*) > 1`;
+    select "sessionId" from marks where ${filter}
+    union
+    select "sessionId" from checkins where ${filter} and "sessionId" is not null
+    group by "sessionId" having min("localDate") < max("localDate")`;
 }
 
 export function selectStudents(calendar: AcademyCalendar, progress: RawBuilder<Progress>) {
