@@ -2,7 +2,8 @@ import { Readable } from 'node:stream';
 import { parseRouteId, type Route, type RouteId } from '@diario/core/api/route';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Policy } from '../access/policy';
-import { authenticateToken, type Caller } from '../features/accounts/sign-ins';
+import { batchReads } from '../db/batch-reads';
+import { authenticateToken, listCallers, type Caller } from '../features/accounts/sign-ins';
 import {
   ReplayedWriteError,
   runDiaryTransaction,
@@ -79,11 +80,15 @@ async function assertNotReplayed({ db, caller, request }: CallerContext): Promis
 export class Router {
   readonly routes = new Map<RouteId, Route>();
   private readonly runUpload = createUploadLimiter();
+  /** Requests that arrive together share the statement that checks their tokens. */
+  private readonly readCallers: (signInId: string) => Promise<Caller[]>;
 
   constructor(
     readonly app: FastifyInstance,
     readonly services: Services,
-  ) {}
+  ) {
+    this.readCallers = batchReads(services.db, listCallers);
+  }
 
   addPublicRoute<Input extends object, Reply>(
     route: Route<Input, Reply>,
@@ -124,7 +129,8 @@ export class Router {
     handle: (input: Input, context: CallerContext) => Promise<unknown>,
   ): void {
     this.registerHandler(route, async (context) => {
-      const caller = await authenticateToken(context, readBearerToken(context.request));
+      const token = readBearerToken(context.request);
+      const caller = await authenticateToken(context, token, this.readCallers);
       const input = readInput(route, context.request);
       const runHandler = () => handle(input, { ...context, caller });
       try {

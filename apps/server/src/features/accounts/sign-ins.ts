@@ -3,6 +3,7 @@ import { createUnauthorizedError } from '@diario/core/api/errors';
 import type { Role } from '@diario/core/api/memberships';
 import { DAY_MS } from '@diario/core/rules/clock';
 import { sql } from 'kysely';
+import type { Database } from '../../db/schema';
 import type { Services } from '../../services';
 import type { SignIn, TokenCodec } from './tokens';
 
@@ -61,18 +62,29 @@ export async function deleteExpiredSignIns({ db, clock }: Services): Promise<voi
   await db.deleteFrom('sign_ins').where('expiresAt', '<=', clock.now().toISOString()).execute();
 }
 
+/** One caller for each of `signInIds` that is not revoked. */
+export async function listCallers(db: Database, signInIds: string[]): Promise<Caller[]> {
+  // The subquery hides the array's length, or PostgreSQL would plan each execution again.
+  // "limit 1" keeps the plan at one index lookup for each id.
+  const { rows } = await sql<Caller>`
+    select caller.* from unnest((select ${signInIds}::uuid[])) requested (id), lateral (
+      select s."userId", s.id as "signInId", d.version as "diaryVersion", d.stamp as "diaryStamp",
+        (select coalesce(json_object_agg(m."academyId", m.role), '{}') from memberships m
+          where m."userId" = s."userId" and m.status = 'active') as roles
+      from sign_ins s join diaries d using ("userId")
+      where s.id = requested.id limit 1
+    ) caller`.execute(db);
+  return rows;
+}
+
 /** Throws a 401 unless `token` names a sign-in that is neither expired nor revoked. */
 export async function authenticateToken(
   { db, clock, tokens }: Services,
   token: string,
+  readCallers = (signInId: string) => listCallers(db, [signInId]),
 ): Promise<Caller> {
   const signInId = tokens.verifyToken(token, clock.now());
-  const { rows } = await sql<Caller>`
-    select s."userId", s.id as "signInId", d.version as "diaryVersion", d.stamp as "diaryStamp",
-      (select coalesce(json_object_agg(m."academyId", m.role), '{}') from memberships m
-        where m."userId" = s."userId" and m.status = 'active') as roles
-    from sign_ins s join diaries d using ("userId")
-    where s.id = ${signInId}`.execute(db);
-  if (!rows[0]) throw createUnauthorizedError();
-  return rows[0];
+  const caller = (await readCallers(signInId)).find((row) => row.signInId === signInId);
+  if (!caller) throw createUnauthorizedError();
+  return caller;
 }

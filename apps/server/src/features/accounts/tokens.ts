@@ -1,6 +1,8 @@
 import { createUnauthorizedError } from '@diario/core/api/errors';
 import { createSigner, createVerifier } from 'fast-jwt';
 
+const VERIFIED_TOKEN_CACHE_SIZE = 5_000;
+
 interface TokenClaims {
   /** The user's id. */
   sub: string;
@@ -46,6 +48,8 @@ export function createTokenCodec(secret: string): TokenCodec {
     algorithms: ['HS256'],
     requiredClaims: ['sid', 'exp'],
     ignoreExpiration: true,
+    // Only the signature check is cached. Revocation is read from the database on each request.
+    cache: VERIFIED_TOKEN_CACHE_SIZE,
   });
   const verifyRevocation = createVerifier({
     key: secret,
