@@ -1,6 +1,7 @@
+import { checkInRoutes } from '@diario/core/api/check-ins';
 import { classProgressRoutes } from '@diario/core/api/class-progress';
 import { markRoutes } from '@diario/core/api/marks';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { TODAY } from '../support/inputs';
 import { buildAcademyReplies } from './support/academy-replies';
 import { fillField, listSentInputs, pressControl, waitForSentInputs } from './support/actions';
@@ -31,6 +32,17 @@ describe('roll call', () => {
     expect(await waitForSentInputs(client, markRoutes.create)).toMatchObject([
       { userId: bruno.userId, sessionId: TODAYS_SESSION.id, localDate: TODAY },
     ]);
+  });
+
+  it("does not refetch the student list after the instructor's own check-in", async () => {
+    const { client } = await renderPanel('/', [bruno]);
+    await pressControl(/Fundamentos/);
+    await waitForSentInputs(client, classProgressRoutes.list);
+    client.call.mockClear();
+    await pressControl('Salvar');
+    await waitForSentInputs(client, checkInRoutes.create);
+    await waitFor(() => expect(listSentInputs(client, markRoutes.list)).not.toEqual([]));
+    expect(listSentInputs(client, classProgressRoutes.list)).toEqual([]);
   });
 
   it('marks and unmarks offline', async () => {
