@@ -32,8 +32,8 @@ export function useSelectedAcademy(): AcademySelection {
 }
 
 /** The academy that the panel shows: the same choice, among those where the user is staff. */
-export function useStaffAcademy(refreshIntervalMs?: number): AcademySelection {
-  const { academies, query } = useMyAcademies(refreshIntervalMs);
+export function useStaffAcademy(): AcademySelection {
+  const { academies, query } = useMyAcademies();
   const staffAcademies = academies.filter((academy) => isStaffRole(academy.role));
   return useSelection(staffAcademies, query);
 }

@@ -23,6 +23,7 @@ import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { useIsWide } from '../../ui/theme';
 import { AcademySelector } from '../academies/academy-selector';
+import { useMyAcademies } from '../academies/use-my-academies';
 import { useStaffAcademy } from '../academies/use-selected-academy';
 import { REQUEST_POLL_INTERVAL_MS } from '../memberships/use-members';
 import { ReportCountBadge } from '../moderation/report-count-badge';
@@ -51,8 +52,14 @@ function SectionColumns({ children }: { children: ReactNode }) {
   );
 }
 
-export function PanelScreen() {
-  const selection = useStaffAcademy(useFocusedInterval(REQUEST_POLL_INTERVAL_MS));
+/** A component of its own, so that opening a link does not render the panel again. */
+function JoinRequestPoller() {
+  useMyAcademies(useFocusedInterval(REQUEST_POLL_INTERVAL_MS));
+  return null;
+}
+
+function Panel() {
+  const selection = useStaffAcademy();
   return (
     <StaffGuard title="Painel" back={false}>
       {({ id, role, pendingCount = 0 }) => (
@@ -107,5 +114,14 @@ export function PanelScreen() {
         </Screen>
       )}
     </StaffGuard>
+  );
+}
+
+export function PanelScreen() {
+  return (
+    <>
+      <JoinRequestPoller />
+      <Panel />
+    </>
   );
 }

@@ -55,11 +55,17 @@ function TodaysClassRow(props: { academyClass: AcademyClass; showsAcademy: boole
   );
 }
 
+/** A component of its own, so that a change of focus does not render the classes again. */
+function TimetablePoller() {
+  useSessions(useFocusedInterval(TIMETABLE_POLL_INTERVAL_MS));
+  return null;
+}
+
 /** Home's sections for today's classes and the coming days' cancellations. */
 export function TodaysClasses() {
   const today = useToday();
   const { academies } = useMyAcademies();
-  const { sessions } = useSessions(useFocusedInterval(TIMETABLE_POLL_INTERVAL_MS));
+  const { sessions } = useSessions();
   const disciplines = useRows('disciplines');
   // Staff see every cancellation, since they pass it on to the class.
   const isListed = ({ isCancelled, academy, discipline }: AcademyClass) =>
@@ -74,6 +80,7 @@ export function TodaysClasses() {
 
   return (
     <>
+      <TimetablePoller />
       {sessions.length > 0 && (
         <Section title="Aulas de hoje" action={{ label: 'Ver semana', onPress: openWeek }}>
           {classes.length === 0 ? (
