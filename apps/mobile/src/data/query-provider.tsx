@@ -1,10 +1,12 @@
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { SWRConfig } from 'swr';
-import { useServices } from './contexts';
+import { MountedQueriesContext, useServices } from './contexts';
+import { MountedQueries } from './mounted-queries';
 
 /** A new SWR cache, fed by the platform's focus and network events. */
 export function QueryProvider({ children }: { children: ReactNode }) {
   const { network, subscribeToFocus } = useServices();
+  const [mountedQueries] = useState(() => new MountedQueries());
   const swrConfig = useMemo(() => {
     const isOnline = () => network.getValue() !== 'offline';
     return {
@@ -18,5 +20,9 @@ export function QueryProvider({ children }: { children: ReactNode }) {
     };
   }, [network, subscribeToFocus]);
 
-  return <SWRConfig value={swrConfig}>{children}</SWRConfig>;
+  return (
+    <SWRConfig value={swrConfig}>
+      <MountedQueriesContext value={mountedQueries}>{children}</MountedQueriesContext>
+    </SWRConfig>
+  );
 }

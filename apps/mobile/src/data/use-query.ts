@@ -3,12 +3,14 @@ import { buildRequest } from '@diario/core/api/http-client';
 import type { Route } from '@diario/core/api/route';
 import type { Timestamp } from '@diario/core/rules/dates';
 import type { QueuedWrite } from '@diario/core/sync/queued-write';
-import { useCallback, useMemo } from 'react';
+import { useNavigation } from 'expo-router';
+import { useCallback, useEffect, useMemo } from 'react';
 import useSWR, { useSWRConfig } from 'swr';
-import { useAccount, useServices } from './contexts';
+import { useAccount, useMountedQueries, useServices } from './contexts';
 import type { CachedReply } from './reply-cache';
 import { useDiary } from './use-diary';
 
+const QUERY_KEY_PREFIX = '/';
 const PRELOAD_KEY_PREFIX = 'preload';
 const PRELOAD_FOCUS_THROTTLE_MS = 15 * 60_000;
 
@@ -66,6 +68,27 @@ function useReplyFetcher<Input extends object, Reply>(
   };
 }
 
+/** Makes the refetch that `useRefreshActiveQueries` skipped, once the query is active again. */
+function useDeferredRefresh(key: string | null, isPaused: boolean, refresh: () => unknown): void {
+  const mountedQueries = useMountedQueries();
+  // Not `useIsFocused`, which would render every component with a query on each navigation.
+  const navigation = useNavigation();
+  useEffect(() => {
+    if (!key) return;
+    const isActive = () => !isPaused && navigation.isFocused();
+    const refreshIfStale = () => {
+      if (isActive() && mountedQueries.takeStaleKey(key)) refresh();
+    };
+    refreshIfStale();
+    const removeQuery = mountedQueries.addQuery({ key, isActive });
+    const removeListener = navigation.addListener('focus', refreshIfStale);
+    return () => {
+      removeQuery();
+      removeListener();
+    };
+  }, [key, isPaused, refresh, mountedQueries, navigation]);
+}
+
 /** Reads academy data. A null `input` skips the request. */
 export function useQuery<Input extends object, Reply>(
   route: Route<Input, Reply>,
@@ -105,6 +128,7 @@ export function useQuery<Input extends object, Reply>(
     return listNewerWrites(queue, cached.requestedAt).reduce(applyWrite, cached.reply);
   }, [cached, error, applyWrite, queue]);
   const refresh = useCallback(() => mutate(), [mutate]);
+  useDeferredRefresh(queryKey, isPaused, refresh);
   return { data, requestedAt: cached?.requestedAt, error, refresh };
 }
 
@@ -125,17 +149,28 @@ export function usePreload<Input extends object>(route: Route<Input>, input: NoI
   });
 }
 
-function useRevalidateByPrefix(prefix: string): () => Promise<unknown> {
-  const { mutate } = useSWRConfig();
-  return useCallback(
-    () => mutate((key) => typeof key === 'string' && key.startsWith(prefix)),
-    [mutate, prefix],
-  );
+function hasPrefix(key: unknown, prefix: string): key is string {
+  return typeof key === 'string' && key.startsWith(prefix);
 }
 
-/** Returns a function that refetches every query on screen. */
+function useRevalidateByPrefix(prefix: string): () => Promise<unknown> {
+  const { mutate } = useSWRConfig();
+  return useCallback(() => mutate((key) => hasPrefix(key, prefix)), [mutate, prefix]);
+}
+
+/** Returns a function that refetches every mounted query, those of covered screens included. */
 export function useRefreshQueries(): () => Promise<unknown> {
-  return useRevalidateByPrefix('/');
+  return useRevalidateByPrefix(QUERY_KEY_PREFIX);
+}
+
+/** Like `useRefreshQueries`, but a covered screen refetches only when it regains focus. */
+export function useRefreshActiveQueries(): () => Promise<unknown> {
+  const { mutate } = useSWRConfig();
+  const mountedQueries = useMountedQueries();
+  return () => {
+    const staleKeys = mountedQueries.markInactiveKeysStale();
+    return mutate((key) => hasPrefix(key, QUERY_KEY_PREFIX) && !staleKeys.has(key));
+  };
 }
 
 export function useRefreshPreloads(): () => Promise<unknown> {

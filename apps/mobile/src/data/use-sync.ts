@@ -1,22 +1,16 @@
 import { ApiError } from '@diario/core/api/errors';
-import { markRoutes } from '@diario/core/api/marks';
-import { getRemainingUndoMs, type QueuedWrite } from '@diario/core/sync/queued-write';
+import { getRemainingUndoMs } from '@diario/core/sync/queued-write';
 import { useCallback, useEffect, useRef } from 'react';
 import useSWR, { useSWRConfig } from 'swr';
 import { useAccount, useAccountManager, useServices } from './contexts';
 import { useDiary } from './use-diary';
-import { useRefreshQueries } from './use-query';
+import { useRefreshActiveQueries } from './use-query';
 
 const SYNC_KEY = 'sync';
 const PULL_INTERVAL_MS = 30_000;
 const MAX_RETRY_DELAY_SEC = 15;
 // Timers can fire slightly early, which would find the undo window still open.
 const TIMER_MARGIN_MS = 50;
-
-function hasOnlyMarks(writes: readonly QueuedWrite[]): boolean {
-  const markRouteIds: string[] = [markRoutes.create.id, markRoutes.remove.id];
-  return writes.length > 0 && writes.every(({ routeId }) => markRouteIds.includes(routeId));
-}
 
 /** Returns a function that sends the queue and pulls now. It never rejects. */
 export function useRequestSync(): () => Promise<unknown> {
@@ -30,21 +24,15 @@ export function useSyncScheduler(): void {
   const accountManager = useAccountManager();
   const { clock } = useServices();
   const requestSync = useRequestSync();
-  const refreshQueries = useRefreshQueries();
+  const refreshActiveQueries = useRefreshActiveQueries();
   const retryTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
-  const areQueriesStale = useRef(false);
 
   async function runSync(): Promise<null> {
-    const previousView = account.diary.view.getValue();
+    const previousCursor = account.diary.view.getValue().replica.cursor;
     const wasReachable = account.isServerReachable.getValue();
     await account.synchronizer.synchronize();
     const { cursor } = account.diary.view.getValue().replica;
-    if (cursor !== previousView.replica.cursor || !wasReachable) areQueriesStale.current = true;
-    // A roll call syncs once a tap, so its refetch waits for the next sync of another kind.
-    if (areQueriesStale.current && !hasOnlyMarks(previousView.pendingWrites)) {
-      areQueriesStale.current = false;
-      void refreshQueries();
-    }
+    if (cursor !== previousCursor || !wasReachable) void refreshActiveQueries();
     await accountManager.renewToken(account);
     return null;
   }
