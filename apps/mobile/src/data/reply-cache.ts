@@ -50,6 +50,7 @@ export class ReplyCache {
 
   writeReply(queryKey: string, { requestedAt, reply }: CachedReply<unknown>): void {
     this.setEntry(REPLY_PREFIX + queryKey, JSON.stringify({ requestedAt, reply }));
+    if (this.entries.size <= MAX_REPLY_COUNT) return;
     const newestFirst = [...this.entries].sort(([, first], [, second]) =>
       first < second ? 1 : -1,
     );
