@@ -5,7 +5,7 @@ import { mapTables, syncRoutes, TABLE_NAMES, type PullPage } from '@diario/core/
 import type { Clock } from '@diario/core/rules/clock';
 import { applyWrites } from '@diario/core/sync/effects';
 import { getTargetId } from '@diario/core/sync/queued-write';
-import { createEmptyTables, type DiaryTables } from '@diario/core/sync/tables';
+import { createTables, type DiaryTables } from '@diario/core/sync/tables';
 
 /** Sample replies for the routes outside the diary. */
 export type SampleReplies = Partial<Record<RouteId, (input: never) => unknown>>;
@@ -18,7 +18,7 @@ export function createMemoryClient(
 ): DataClient {
   // A cursor is an index into this list.
   const history: { before: DiaryTables; idempotencyKey?: string }[] = [];
-  let tables = createEmptyTables();
+  let tables = createTables();
 
   function pullChanges(cursor: number): PullPage {
     const writes = history.slice(cursor);

@@ -1,6 +1,7 @@
 import { addDays } from '@diario/core/rules/dates';
 import {
-  findTechniqueToReview,
+  chooseTechniqueToReview,
+  findReviewCandidates,
   formatTimeSince,
   summarizePractice,
 } from '@diario/core/rules/technique-review';
@@ -15,8 +16,9 @@ function buildCheckIn(localDate, ...techniques) {
   return { localDate, techniqueIds: techniques.map(({ id }) => id) };
 }
 
-function findSuggestion(checkIns) {
-  return findTechniqueToReview([february, january], summarizePractice(checkIns), TODAY);
+function findSuggestion(checkIns, techniques = [february, january]) {
+  const candidates = findReviewCandidates(techniques, summarizePractice(checkIns));
+  return chooseTechniqueToReview(candidates, TODAY);
 }
 
 test('practice counts the check-ins and keeps the latest date', () => {
@@ -43,6 +45,20 @@ describe('the technique to review', () => {
 
   test('is one last trained before the untrained ones were created', () => {
     expect(findSuggestion([buildCheckIn('2026-01-15', january)]).technique).toBe(january);
+  });
+
+  test('does not depend on the order of techniques trained on one date', () => {
+    const checkIns = [buildCheckIn('2026-03-01', january, february)];
+    expect(findSuggestion(checkIns, [january, february])).toEqual(
+      findSuggestion(checkIns, [february, january]),
+    );
+  });
+
+  test('does not depend on the order of techniques created at one instant', () => {
+    const duplicate = buildTechniqueRow({ createdAt: january.createdAt });
+    expect(findSuggestion([], [january, duplicate])).toEqual(
+      findSuggestion([], [duplicate, january]),
+    );
   });
 
   test('is absent when everything was trained today', () => {

@@ -1,12 +1,71 @@
+import { checkInRoutes } from '@diario/core/api/check-ins';
 import { profileRoutes } from '@diario/core/api/profile';
+import { techniqueRoutes } from '@diario/core/api/techniques';
 import { Observable } from '@diario/core/sync/observable';
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { createMemoryStore } from '../../dev/stand-ins/memory-store';
-import { NOW } from '../support/inputs';
+import { buildCheckInInput, buildTechniqueInput, NOW } from '../support/inputs';
 import { renderApp } from './support/render-app';
 
 const findHomeTab = () => screen.findByRole('tab', { name: 'Treino' });
 const findRetryButton = () => screen.findByRole('button', { name: 'Tentar de novo' });
+
+/** Renders a diary of one check-in and one technique. Each read of a table awaits `beforeRead`. */
+function renderWithTableReadHook(path, beforeRead) {
+  const store = createMemoryStore();
+  async function load(prefix) {
+    if (prefix.includes('/rows/')) await beforeRead();
+    return store.load(prefix);
+  }
+  return renderApp({
+    path,
+    store,
+    writes: [
+      [checkInRoutes.create, buildCheckInInput()],
+      [techniqueRoutes.create, buildTechniqueInput({ name: 'Kimura' })],
+    ],
+    services: { openStore: async () => ({ ...store, load }) },
+  });
+}
+
+describe('while the tables are loading', () => {
+  let finishReads;
+  function renderLoadingApp(path) {
+    const readsFinished = new Promise((resolve) => (finishReads = resolve));
+    return renderWithTableReadHook(path, () => readsFinished);
+  }
+
+  test('Home is complete', async () => {
+    await renderLoadingApp('/');
+
+    expect(await screen.findByLabelText('1 dia seguido')).toBeVisible();
+    expect(screen.getByText('Registrado hoje')).toBeVisible();
+    expect(screen.getByText('Kimura')).toBeVisible();
+  });
+
+  test.each([
+    ['/biblioteca', 'Biblioteca'],
+    ['/check-in', 'Check-in'],
+  ])('%s waits for them', async (path, title) => {
+    await renderLoadingApp(path);
+    expect(screen.queryByRole('heading', { name: title })).toBeNull();
+
+    await act(async () => finishReads());
+
+    expect(await screen.findByRole('heading', { name: title })).toBeVisible();
+  });
+});
+
+test('tables that fail to load can be retried', async () => {
+  const beforeRead = jest.fn().mockRejectedValue(new Error('I/O error'));
+  await renderWithTableReadHook('/', beforeRead);
+  const retryButton = await findRetryButton();
+
+  beforeRead.mockResolvedValue(undefined);
+  await userEvent.press(retryButton);
+
+  expect(await findHomeTab()).toBeVisible();
+});
 
 test('a new device shows progress, not onboarding, until its first pull ends', async () => {
   await renderApp({

@@ -33,8 +33,9 @@ export class AuditLog {
     this.model.applyWrite(commit);
   }
 
-  observeView(device, { replica, queue, refusedWrites }) {
-    if (replica.cursor && device.user.id === this.model.userId) this.replicas.add(replica.tables);
+  observeView(device, { replica, queue, refusedWrites, isPreview }) {
+    const hasReplica = replica.cursor && !isPreview;
+    if (hasReplica && device.user.id === this.model.userId) this.replicas.add(replica.tables);
     for (const { key, routeId, input, savedAt, sequence } of queue) {
       // A write keeps its identity when its key is replaced.
       const identity = [device.name, routeId, input.id, savedAt, sequence].join();

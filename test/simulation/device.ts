@@ -43,6 +43,8 @@ class AppInstance {
     observeView();
     this.diary = diary;
     this.synchronizer = new Synchronizer({ diary, client, clock, tabs });
+    // As in the app, the user can act on the preview while the rest loads.
+    await diary.reload();
   }
 
   kill() {

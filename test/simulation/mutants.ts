@@ -51,7 +51,7 @@ export const MUTANTS = [
     name: 'atomic-local-commit',
     path: DIARY,
     replacements: {
-      'await this.options.store.commit(changes)':
+      'await this.options.store.commit(new Map(changes))':
         'for (const change of changes) await this.options.store.commit(new Map([change]))',
     },
   },
@@ -85,9 +85,8 @@ export const MUTANTS = [
     name: 'tab-lock',
     path: DIARY,
     replacements: {
-      'if (!tabs) return': 'return',
-      'this.runExclusive(() => undefined)': `this.mutex.runExclusive(async () =>
-        this.publishState(await reloadDiaryState(this.options.store, this.state)))`,
+      'const { tabs } = this.options;': 'const tabs = undefined;',
+      'this.runExclusive(() => undefined)': 'this.mutex.runExclusive(() => this.refreshView())',
     },
   },
   {

@@ -19,10 +19,16 @@ function createBlobUri(bytes) {
 
 /** A synced device of `owner` with the real media engine. It is closed when the test ends. */
 export async function openMediaDevice(server, owner, options = {}) {
-  const { files = createMemoryFileStore(), networkState = 'unmetered', store, tabs } = options;
+  const {
+    files = createMemoryFileStore(),
+    networkState = 'unmetered',
+    store,
+    tabs,
+    keepsPreview,
+  } = options;
   const client = createHttpClient({ serverUrl: server.url, getToken: () => owner.token, fetch });
-  const device = await openTestDevice(server, owner, { store, client });
-  await device.synchronize();
+  const device = await openTestDevice(server, owner, { store, client, keepsPreview });
+  if (!keepsPreview) await device.synchronize();
   const network = new Observable(networkState);
   const uploadFile = vi.fn(files.uploadFile);
   const media = new DeviceMedia({

@@ -19,6 +19,7 @@ export async function openTestDevice(server, user, options = {}) {
   const {
     store = createMemoryStore(),
     tabs,
+    keepsPreview = false,
     clock = server.clock,
     fetch = globalThis.fetch,
     client = createHttpClient({ serverUrl: server.url, getToken: () => user.token, fetch }),
@@ -30,6 +31,7 @@ export async function openTestDevice(server, user, options = {}) {
     tabs,
     createId: () => crypto.randomUUID(),
   });
+  if (!keepsPreview) await diary.reload();
   const synchronizer = new Synchronizer({ diary, client, clock, tabs });
   return {
     store,

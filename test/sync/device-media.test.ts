@@ -1,4 +1,6 @@
 import { techniqueRoutes } from '@diario/core/api/techniques';
+import { MINUTE_MS } from '@diario/core/rules/clock';
+import { getThumbnailName } from '@diario/core/sync/media/local-media';
 import { deletePendingFiles } from '@diario/server/features/media/cleanup';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { buildTechniqueInput } from '../support/inputs';
@@ -28,6 +30,22 @@ function attachUnsentPhoto() {
 function waitForNoFiles({ files }) {
   return expect.poll(() => files.listFileNames()).toEqual([]);
 }
+
+test('a restart keeps the thumbnails of the rows that the preview lacks', async () => {
+  // Only the oldest technique, which Home suggests, has its media in the preview.
+  server.clock.advanceTime(MINUTE_MS);
+  const newerTechnique = buildTechniqueInput({ name: 'Omoplata' });
+  await device.diary.saveWrite(techniqueRoutes.create, newerTechnique);
+  await device.synchronize();
+  const id = await device.attachFile('photo', { techniqueId: newerTechnique.id });
+  await device.waitForState(id, 'uploaded');
+  await device.media.freeUploadedFiles();
+
+  const { store, files } = device;
+  await openMediaDevice(server, owner, { store, files, keepsPreview: true });
+
+  expect(await files.listFileNames()).toEqual([getThumbnailName(id)]);
+});
 
 test('an eleventh file is refused on the device', async () => {
   for (let count = 0; count < 10; count += 1) await attachUnsentPhoto();

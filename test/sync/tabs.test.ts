@@ -64,9 +64,19 @@ test('an edit is applied when its tab still shows the create as refused', async 
   expect((await findServerCheckIn(id)).note).toBe('Nova');
 });
 
+test('a save does not read the queue again while no other tab has changed it', async () => {
+  await firstTab.diary.saveWrite(checkInRoutes.create, buildCheckInInput());
+  const load = vi.spyOn(firstTab.store, 'load');
+  await firstTab.diary.saveWrite(checkInRoutes.create, buildCheckInInput());
+  expect(load.mock.calls).toEqual([['diary/1/head/revision']]);
+});
+
 test("signing out in a stale tab leaves only the other tab's unsent write", async () => {
   await firstTab.synchronize();
   const key = await firstTab.diary.saveWrite(checkInRoutes.create, buildCheckInInput());
   await secondTab.diary.clearSyncedData();
-  expect([...(await firstTab.store.load('')).keys()]).toEqual([`diary/1/head/queue/${key}`]);
+  expect([...(await firstTab.store.load('')).keys()].sort()).toEqual([
+    `diary/1/head/queue/${key}`,
+    'diary/1/head/revision',
+  ]);
 });

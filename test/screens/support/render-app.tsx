@@ -38,10 +38,10 @@ export async function renderApp({
   profile = {},
   writes = [],
   replies = {},
+  store = createMemoryStore(),
   services: serviceOverrides = {},
 } = {}) {
   const clock = createTestClock(NOW);
-  const store = createMemoryStore();
   const memoryClient = createMemoryClient(USER_ID, clock, replies);
   if (profile) {
     await memoryClient.call(profileRoutes.save, {

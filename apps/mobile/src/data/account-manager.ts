@@ -39,6 +39,17 @@ export class AccountManager {
     }
   }
 
+  /** Replaces the preview that `account` opened with by the whole diary. */
+  async loadDiary(account: Account): Promise<void> {
+    try {
+      await account.diary.reload();
+    } catch {
+      if (account !== this.getAccount()) return;
+      this.closeAccount();
+      this.state.setValue({ status: 'storageFailed' });
+    }
+  }
+
   async signIn(credentials: Credentials): Promise<void> {
     await this.services.credentials.save({
       ...credentials,

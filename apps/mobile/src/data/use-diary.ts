@@ -11,6 +11,11 @@ export function useDiary<Selected>(select: (view: DiaryView) => Selected): Selec
   return useSyncExternalStore(view.subscribe, () => select(view.getValue()));
 }
 
+/** False just after startup, while the view holds only Home's rows. Other screens must wait. */
+export function useIsDiaryLoaded(): boolean {
+  return useDiary((view) => !view.isPreview);
+}
+
 export function useTable<Table extends TableName>(table: Table): DiaryTables[Table] {
   return useDiary((view) => view.tables[table]);
 }

@@ -1,6 +1,5 @@
 import { createHttpClient } from '@diario/core/api/http-client';
 import { systemClock } from '@diario/core/rules/clock';
-import { randomUUID } from 'expo-crypto';
 import type { Services } from './services';
 import { applyAppearance } from './web/appearance';
 import { credentialStore } from './web/credential-store';
@@ -19,7 +18,7 @@ export function createServices(serverUrl: string): Services {
   return {
     serverUrl,
     clock: systemClock,
-    createId: randomUUID,
+    createId: () => crypto.randomUUID(),
     createClient: (getToken) => createHttpClient({ serverUrl, getToken, fetch }),
     createSocket: (url) => new WebSocket(url),
     openStore: (userId) => openIndexedDbStore(`diario-${userId}`),

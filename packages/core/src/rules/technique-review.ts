@@ -14,6 +14,13 @@ export interface ReviewSuggestion {
   lastDate?: LocalDate;
 }
 
+export interface ReviewCandidates {
+  /** The technique trained longest ago. */
+  trained?: Required<ReviewSuggestion>;
+  /** The oldest technique that no check-in names. */
+  untrained?: Technique;
+}
+
 /** By technique id. A technique that no check-in names is absent. */
 export function summarizePractice(checkIns: Iterable<CheckIn>): Map<string, Practice> {
   const practiceById = new Map<string, Practice>();
@@ -28,28 +35,41 @@ export function summarizePractice(checkIns: Iterable<CheckIn>): Map<string, Prac
   return practiceById;
 }
 
+/** Ties go to the lower id, so that the result does not depend on the order of `techniques`. */
+export function findReviewCandidates(
+  techniques: Iterable<Technique>,
+  practiceById: ReadonlyMap<string, Practice>,
+): ReviewCandidates {
+  let trained: ReviewCandidates['trained'];
+  let untrained: ReviewCandidates['untrained'];
+  for (const technique of techniques) {
+    const { id, createdAt } = technique;
+    const lastDate = practiceById.get(id)?.lastDate;
+    if (lastDate) {
+      const winsTie = lastDate === trained?.lastDate && id < trained.technique.id;
+      if (!trained || lastDate < trained.lastDate || winsTie) trained = { technique, lastDate };
+    } else {
+      const winsTie = createdAt === untrained?.createdAt && id < untrained.id;
+      if (!untrained || createdAt < untrained.createdAt || winsTie) untrained = technique;
+    }
+  }
+  return { trained, untrained };
+}
+
 /**
  * The technique with the longest time since it was trained or, if it never was, since it was
  * created. One trained `today` is never suggested.
  */
-export function findTechniqueToReview(
-  techniques: Iterable<Technique>,
-  practiceById: ReadonlyMap<string, Practice>,
+export function chooseTechniqueToReview(
+  { trained, untrained }: ReviewCandidates,
   today: LocalDate,
 ): ReviewSuggestion | undefined {
-  let trained: Required<ReviewSuggestion> | undefined;
-  let untrained: Technique | undefined;
-  for (const technique of techniques) {
-    const lastDate = practiceById.get(technique.id)?.lastDate;
-    if (lastDate) {
-      if (lastDate < (trained?.lastDate ?? today)) trained = { technique, lastDate };
-    } else if (!untrained || technique.createdAt < untrained.createdAt) {
-      untrained = technique;
-    }
-  }
-  if (!untrained) return trained;
+  const trainedEarlier = trained && trained.lastDate < today ? trained : undefined;
+  if (!untrained) return trainedEarlier;
   const creationDate = toLocalDate(new Date(untrained.createdAt));
-  return trained && trained.lastDate < creationDate ? trained : { technique: untrained };
+  return trainedEarlier && trainedEarlier.lastDate < creationDate
+    ? trainedEarlier
+    : { technique: untrained };
 }
 
 /** "hoje", "ontem", "há 5 dias", "há 5 semanas", "há 3 meses", "há 1 ano" */

@@ -1,18 +1,32 @@
-import { TABLE_NAMES, type RowByTable, type TableName } from '../api/sync';
-import type { DeviceStore, StoreChanges } from './device-store';
+import { TABLE_NAMES, type TableName } from '../api/sync';
+import type { DeviceStore } from './device-store';
+import type { DiaryPreview } from './diary-preview';
 import type { QueuedWrite } from './queued-write';
 import type { Replica, Tombstone } from './replica';
-import { createEmptyTables, TableEditor } from './tables';
+import { indexById, type DiaryTables } from './tables';
 
-export interface DiaryState {
+export interface DiaryContent {
   replica: Replica;
   queue: readonly QueuedWrite[];
 }
 
-// The number is the format version. "head" is the small part that tells whether the rows changed.
+export interface DiaryState extends DiaryContent {
+  /** Unique to the commit that stored this content. Null when the store holds none. */
+  revision: string | null;
+}
+
+/** Everything but the replica's rows. */
+export interface DiaryHead extends Omit<DiaryState, 'replica'> {
+  cursor: string | null;
+  preview?: DiaryPreview;
+}
+
+// The number is the format version.
 const DIARY_PREFIX = 'diary/1/';
 const HEAD_PREFIX = `${DIARY_PREFIX}head/`;
+const REVISION_KEY = `${HEAD_PREFIX}revision`;
 const CURSOR_KEY = `${HEAD_PREFIX}cursor`;
+const PREVIEW_KEY = `${HEAD_PREFIX}preview`;
 const QUEUE_PREFIX = `${HEAD_PREFIX}queue/`;
 const TOMBSTONE_PREFIX = `${DIARY_PREFIX}tombstones/`;
 
@@ -31,37 +45,43 @@ function parseEntries<Value>(entries: ReadonlyMap<string, string>, prefix: strin
     .map(([, json]) => JSON.parse(json) as Value);
 }
 
-function parseQueue(entries: ReadonlyMap<string, string>): QueuedWrite[] {
-  return parseEntries<QueuedWrite>(entries, QUEUE_PREFIX).sort(
-    (first, second) => first.sequence - second.sequence,
-  );
-}
-
-export async function loadDiaryState(store: DeviceStore): Promise<DiaryState> {
-  const entries = await store.load(DIARY_PREFIX);
-  const editor = new TableEditor(createEmptyTables());
-  for (const table of TABLE_NAMES) {
-    for (const rows of parseEntries<RowByTable[TableName][]>(entries, getTablePrefix(table))) {
-      for (const row of rows) editor.putRow(table, row);
-    }
-  }
-  const tombstones = parseEntries<Tombstone[]>(entries, TOMBSTONE_PREFIX).flat();
+export async function loadDiaryHead(store: DeviceStore): Promise<DiaryHead> {
+  const entries = await store.load(HEAD_PREFIX);
+  const writes = parseEntries<QueuedWrite>(entries, QUEUE_PREFIX);
   return {
-    queue: parseQueue(entries),
-    replica: {
-      cursor: entries.get(CURSOR_KEY) ?? null,
-      tables: editor.tables,
-      tombstones: new Map(tombstones.map((tombstone) => [tombstone.id, tombstone])),
-    },
+    revision: entries.get(REVISION_KEY) ?? null,
+    cursor: entries.get(CURSOR_KEY) ?? null,
+    queue: writes.sort((first, second) => first.sequence - second.sequence),
+    preview: parseEntries<DiaryPreview>(entries, PREVIEW_KEY)[0],
   };
 }
 
-/** Reads what another tab stored. The rows are read only if their cursor differs from `state`. */
-export async function reloadDiaryState(store: DeviceStore, state: DiaryState): Promise<DiaryState> {
-  const entries = await store.load(HEAD_PREFIX);
-  if ((entries.get(CURSOR_KEY) ?? null) !== state.replica.cursor) return loadDiaryState(store);
-  const queue = parseQueue(entries);
-  return JSON.stringify(queue) === JSON.stringify(state.queue) ? state : { ...state, queue };
+async function loadRows<Row extends { id: string }>(store: DeviceStore, prefix: string) {
+  return indexById(parseEntries<Row[]>(await store.load(prefix), prefix).flat());
+}
+
+/** Each table is a separate read, so that the app handles input between their parses. */
+async function loadReplica(store: DeviceStore, cursor: string | null): Promise<Replica> {
+  const [tombstones, ...tableEntries] = await Promise.all([
+    loadRows<Tombstone>(store, TOMBSTONE_PREFIX),
+    ...TABLE_NAMES.map(async (table) => [table, await loadRows(store, getTablePrefix(table))]),
+  ]);
+  return { cursor, tombstones, tables: Object.fromEntries(tableEntries) as DiaryTables };
+}
+
+/**
+ * Reads only what differs from `known`, and returns `known` itself when nothing does. It makes
+ * several reads, so the caller must prevent concurrent commits.
+ */
+export async function loadDiaryState(store: DeviceStore, known?: DiaryState): Promise<DiaryState> {
+  if (known) {
+    const storedRevision = (await store.load(REVISION_KEY)).get(REVISION_KEY) ?? null;
+    if (storedRevision === known.revision) return known;
+  }
+  const { revision, cursor, queue } = await loadDiaryHead(store);
+  const replica =
+    known?.replica.cursor === cursor ? known.replica : await loadReplica(store, cursor);
+  return { revision, replica, queue };
 }
 
 type Change = [key: string, value: string | null];
@@ -97,14 +117,23 @@ function diffQueue(before: readonly QueuedWrite[], after: readonly QueuedWrite[]
 }
 
 /** The store changes that turn `before` into `after`. Rows and writes are compared by identity. */
-export function diffDiaryStates(before: DiaryState, after: DiaryState): StoreChanges {
-  const changes = new Map([
+export function diffDiaryContents(before: DiaryContent, after: DiaryContent): Change[] {
+  const changes = [
     ...diffQueue(before.queue, after.queue),
     ...diffRows(TOMBSTONE_PREFIX, before.replica.tombstones, after.replica.tombstones),
     ...TABLE_NAMES.flatMap((table) =>
       diffRows(getTablePrefix(table), before.replica.tables[table], after.replica.tables[table]),
     ),
-  ]);
-  if (after.replica.cursor !== before.replica.cursor) changes.set(CURSOR_KEY, after.replica.cursor);
+  ];
+  const { cursor } = after.replica;
+  if (cursor !== before.replica.cursor) changes.push([CURSOR_KEY, cursor]);
   return changes;
+}
+
+export function buildRevisionChange(revision: string | null): Change {
+  return [REVISION_KEY, revision];
+}
+
+export function buildPreviewChange(preview: DiaryPreview | null): Change {
+  return [PREVIEW_KEY, preview && JSON.stringify(preview)];
 }

@@ -5,13 +5,16 @@ import type { QueuedRoute } from '../api/route';
 import type { PullPage } from '../api/sync';
 import type { Clock } from '../rules/clock';
 import { StorageError, type DeviceStore, type TabCoordinator } from './device-store';
+import { buildDiaryPreview } from './diary-preview';
 import {
-  diffDiaryStates,
+  buildPreviewChange,
+  buildRevisionChange,
+  diffDiaryContents,
+  loadDiaryHead,
   loadDiaryState,
-  reloadDiaryState,
-  type DiaryState,
+  type DiaryContent,
 } from './diary-storage';
-import { buildDiaryView, type DiaryView } from './diary-view';
+import { buildDiaryView, buildPreviewView, type DiaryView } from './diary-view';
 import { Observable } from './observable';
 import type { PreparedWrite } from './prepared-write';
 import {
@@ -26,6 +29,7 @@ import { listRecoveryWrites, requeueLostWrites } from './recovery';
 import { applyPullPages, createEmptyReplica } from './replica';
 
 const CHANGE_TOPIC = 'diary';
+const LOCK_NAME = 'diary';
 
 export interface DiaryOptions {
   userId: string;
@@ -45,15 +49,21 @@ export class Diary {
   private readonly mutex = new Mutex();
   private readonly unsubscribeFromTabs?: () => void;
 
+  /** Reads only the stored preview, if there is one. `reload` or the first change loads the rest. */
   static async open(options: DiaryOptions): Promise<Diary> {
-    return new Diary(options, await loadDiaryState(options.store));
+    const head = await loadDiaryHead(options.store);
+    if (head.preview) return new Diary(options, buildPreviewView(head, head.preview));
+
+    const loadState = () => loadDiaryState(options.store);
+    const state = await (options.tabs?.runExclusive(LOCK_NAME, loadState) ?? loadState());
+    return new Diary(options, buildDiaryView(state, options.userId));
   }
 
   private constructor(
     private readonly options: DiaryOptions,
-    private state: DiaryState,
+    view: DiaryView,
   ) {
-    this.view = new Observable(buildDiaryView(state, options.userId));
+    this.view = new Observable(view);
     this.unsubscribeFromTabs = options.tabs?.subscribe(CHANGE_TOPIC, () => void this.reload());
   }
 
@@ -153,19 +163,27 @@ export class Diary {
     }));
   }
 
-  /** Takes in what other tabs have stored. */
+  /** Reads what the view lacks: the rest of a preview, or what other tabs have stored. */
   reload(): Promise<void> {
     return this.runExclusive(() => undefined);
   }
 
   /** Runs `task` on the stored state, which no tab can change meanwhile. */
   private runExclusive<Result>(task: () => Result | Promise<Result>): Promise<Result> {
-    const { tabs, store } = this.options;
-    if (!tabs) return this.mutex.runExclusive(task);
-    return tabs.runExclusive('diary', async () => {
-      this.publishState(await reloadDiaryState(store, this.state).catch(throwStorageError));
+    const { tabs } = this.options;
+    const runTask = async () => {
+      if (tabs || this.view.getValue().isPreview) await this.refreshView();
       return task();
-    });
+    };
+    return tabs ? tabs.runExclusive(LOCK_NAME, runTask) : this.mutex.runExclusive(runTask);
+  }
+
+  private async refreshView(): Promise<void> {
+    const { store, userId } = this.options;
+    const view = this.view.getValue();
+    const loadedView = view.isPreview ? undefined : view;
+    const state = await loadDiaryState(store, loadedView).catch(throwStorageError);
+    if (state !== view) this.view.setValue(buildDiaryView(state, userId, loadedView));
   }
 
   private buildWrite(route: QueuedRoute, input: object): Omit<QueuedWrite, 'sequence'> {
@@ -183,24 +201,30 @@ export class Diary {
     );
   }
 
-  private updateQueue(update: (queue: DiaryState['queue']) => DiaryState['queue']): Promise<void> {
-    return this.updateState((state) => ({ ...state, queue: update(state.queue) }));
+  private updateQueue(
+    update: (queue: DiaryContent['queue']) => DiaryContent['queue'],
+  ): Promise<void> {
+    return this.updateState(({ replica, queue }) => ({ replica, queue: update(queue) }));
   }
 
-  private updateState(update: (state: DiaryState) => DiaryState): Promise<void> {
+  private updateState(update: (content: DiaryContent) => DiaryContent): Promise<void> {
+    const { userId, clock, createId } = this.options;
     return this.runExclusive(async () => {
-      const nextState = update(this.state);
-      const changes = diffDiaryStates(this.state, nextState);
-      if (changes.size === 0) return;
-      await this.options.store.commit(changes).catch(throwStorageError);
-      this.publishState(nextState);
+      const view = this.view.getValue();
+      const content = update(view);
+      const changes = diffDiaryContents(view, content);
+      if (changes.length === 0) return;
+
+      const isEmpty = content.replica.cursor === null && content.queue.length === 0;
+      const revision = isEmpty ? null : createId();
+      const nextView = buildDiaryView({ ...content, revision }, userId, view);
+      changes.push(buildRevisionChange(revision));
+      if (nextView.tables !== view.tables) {
+        changes.push(buildPreviewChange(buildDiaryPreview(nextView, clock.now())));
+      }
+      await this.options.store.commit(new Map(changes)).catch(throwStorageError);
+      this.view.setValue(nextView);
       this.options.tabs?.broadcast(CHANGE_TOPIC);
     });
-  }
-
-  private publishState(state: DiaryState): void {
-    if (state === this.state) return;
-    this.state = state;
-    this.view.setValue(buildDiaryView(state, this.options.userId));
   }
 }

@@ -1,5 +1,5 @@
 import { TABLE_NAMES, type PullPage, type TableName } from '../api/sync';
-import { createEmptyTables, TableEditor, type DiaryTables } from './tables';
+import { createTables, TableEditor, type DiaryTables } from './tables';
 
 export interface Tombstone {
   id: string;
@@ -15,7 +15,7 @@ export interface Replica {
 }
 
 export function createEmptyReplica(): Replica {
-  return { cursor: null, tables: createEmptyTables(), tombstones: new Map() };
+  return { cursor: null, tables: createTables(), tombstones: new Map() };
 }
 
 export function hasMediaFile({ tables }: Replica, mediaId: string): boolean {

@@ -3,8 +3,19 @@ import { mapTables, type RowByTable, type TableName } from '../api/sync';
 /** Rows by id. A table keeps its identity until it changes, so derived values can be memoized. */
 export type DiaryTables = { readonly [Table in TableName]: ReadonlyMap<string, RowByTable[Table]> };
 
-export function createEmptyTables(): DiaryTables {
-  return mapTables(() => new Map<string, never>());
+export type RowLists = { [Table in TableName]: readonly RowByTable[Table][] };
+
+/** A table that `rowLists` omits is empty. */
+export function createTables(rowLists: Partial<RowLists> = {}): DiaryTables {
+  return mapTables((table) =>
+    indexById<RowByTable[TableName]>(rowLists[table] ?? []),
+  ) as DiaryTables;
+}
+
+export function indexById<Row extends { id: string }>(rows: readonly Row[]): Map<string, Row> {
+  const rowsById = new Map<string, Row>();
+  for (const row of rows) rowsById.set(row.id, row);
+  return rowsById;
 }
 
 /** Edits a copy of `DiaryTables`, copying each table on its first change. */

@@ -1,9 +1,9 @@
 import { checkInRoutes, type CheckIn } from '@diario/core/api/check-ins';
 import { MAX_LENGTH } from '@diario/core/rules/limits';
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { pickChangedFields } from '../../data/changed-fields';
-import { useRow } from '../../data/use-diary';
+import { useIsDiaryLoaded, useRow } from '../../data/use-diary';
 import { useSchemaForm } from '../../data/use-schema-form';
 import { Button } from '../../ui/button';
 import { FormTextField } from '../../ui/form-text-field';
@@ -19,12 +19,14 @@ import { useUndoableDelete } from '../sync-status/use-undoable-delete';
 import { AudienceFields, AudienceLine } from './audience-fields';
 import { checkInFormSchema, useCheckInContext, useDefaultValues } from './check-in-values';
 import { CheckInDateField, ClassField } from './schedule-fields';
-import { TrainingFields } from './training-fields';
+import { TrainingFields, type TrainingFieldsProps } from './training-fields';
 import { useSaveCheckIn } from './use-save-check-in';
 
 /** The `id` parameter edits a check-in, and `sessionId` preselects one of today's classes. */
 export function CheckInSheet() {
   const { id, sessionId } = useLocalSearchParams<{ id?: string; sessionId?: string }>();
+  const isDiaryLoaded = useIsDiaryLoaded();
+  if (!isDiaryLoaded) return null;
   return id ? <CheckInEditor key={id} id={id} /> : <CheckInForm sessionId={sessionId} />;
 }
 
@@ -38,6 +40,28 @@ function CheckInEditor({ id }: { id: string }) {
     </RouteSheet>
   );
 }
+
+/** Memoized, since each submit replaces the form's `errors` and would render the fields first. */
+const CheckInFields = memo(function CheckInFields(props: TrainingFieldsProps) {
+  const { form, context } = props;
+  return (
+    <>
+      <ClassField form={form} context={context} />
+      <CheckInLessons form={form} />
+      <TrainingFields {...props} />
+      <FormTextField
+        control={form.control}
+        name="note"
+        label="Anotação"
+        hideLabel
+        placeholder="Como foi o treino?"
+        multiline
+        maxLength={MAX_LENGTH.checkInNote}
+      />
+      <AudienceFields form={form} />
+    </>
+  );
+});
 
 function CheckInForm({ original, sessionId }: { original?: CheckIn; sessionId?: string }) {
   const showToast = useToast();
@@ -54,7 +78,7 @@ function CheckInForm({ original, sessionId }: { original?: CheckIn; sessionId?: 
       showToast('Check-in salvo.');
     },
   );
-  const { isDirty } = form.formState;
+  const { isDirty, errors } = form.formState;
   const { allowLeave } = useDiscardGuard(isDirty);
 
   // The defaults change at midnight, and when the timetable arrives after the sheet has opened.
@@ -92,19 +116,13 @@ function CheckInForm({ original, sessionId }: { original?: CheckIn; sessionId?: 
         </>
       }
     >
-      <ClassField form={form} context={context} />
-      <CheckInLessons form={form} />
-      <TrainingFields form={form} context={context} />
-      <FormTextField
-        control={form.control}
-        name="note"
-        label="Anotação"
-        hideLabel
-        placeholder="Como foi o treino?"
-        multiline
-        maxLength={MAX_LENGTH.checkInNote}
+      <CheckInFields
+        form={form}
+        context={context}
+        disciplineError={errors.discipline?.message}
+        durationError={errors.durationMin?.message}
+        techniquesError={errors.techniqueIds?.message}
       />
-      <AudienceFields form={form} />
     </RouteSheet>
   );
 }

@@ -4,7 +4,7 @@ import {
   hasAttire,
   type CheckInContext,
 } from '@diario/core/rules/check-in-defaults';
-import { useFormState, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { ChipGroup } from '../../ui/chip-group';
 import { Column } from '../../ui/layout';
 import { DisciplinePicker } from '../belts/discipline-picker';
@@ -17,12 +17,23 @@ const ATTIRE_OPTIONS = (['gi', 'nogi'] as const).map((value) => ({
   label: ATTIRE_LABELS[value],
 }));
 
+export interface TrainingFieldsProps extends CheckInFieldProps {
+  context: CheckInContext;
+  disciplineError?: string;
+  durationError?: string;
+  techniquesError?: string;
+}
+
 /** What was trained, and for how long. */
-export function TrainingFields({ form, context }: CheckInFieldProps & { context: CheckInContext }) {
-  const { control } = form;
-  const { errors } = useFormState({ control });
+export function TrainingFields({
+  form,
+  context,
+  disciplineError,
+  durationError,
+  techniquesError,
+}: TrainingFieldsProps) {
   const [discipline, attire, durationMin, techniqueIds = []] = useWatch({
-    control,
+    control: form.control,
     name: ['discipline', 'attire', 'durationMin', 'techniqueIds'],
   });
 
@@ -41,7 +52,7 @@ export function TrainingFields({ form, context }: CheckInFieldProps & { context:
           value={discipline}
           suggestions={context.disciplines}
           onChange={selectDiscipline}
-          error={errors.discipline?.message}
+          error={disciplineError}
         />
         {hasAttire(discipline) && (
           <ChipGroup
@@ -57,14 +68,14 @@ export function TrainingFields({ form, context }: CheckInFieldProps & { context:
       <DurationField
         value={durationMin}
         onChange={(value) => setCheckInValues(form, { durationMin: value })}
-        error={errors.durationMin?.message}
+        error={durationError}
       />
       <TechniquePicker
         label="Técnicas treinadas"
         discipline={discipline}
         value={techniqueIds}
         onChange={(value) => setCheckInValues(form, { techniqueIds: value })}
-        error={errors.techniqueIds?.message}
+        error={techniquesError}
       />
     </>
   );

@@ -14,8 +14,8 @@ const MAX_CHECK_IN_COUNT = 2;
 
 /** What a new user has not tried yet. */
 export function FirstSteps() {
-  const checkInCount = useDiary((view) => view.tables.checkins.size);
-  const techniqueCount = useDiary((view) => view.tables.techniques.size);
+  const checkInCount = useDiary((view) => view.summary.checkInCount);
+  const techniqueCount = useDiary((view) => view.summary.techniqueCount);
   const membershipCount = useMyAcademies().query.data?.items.length;
   const hasStepLeft = [checkInCount, techniqueCount, membershipCount].includes(0);
   if (!hasStepLeft || checkInCount > MAX_CHECK_IN_COUNT) return null;

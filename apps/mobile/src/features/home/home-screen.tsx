@@ -4,6 +4,7 @@ import Check from 'lucide-react-native/icons/check';
 import { useToday } from '../../data/use-today';
 import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
+import { useMyAcademies } from '../academies/use-my-academies';
 import { MarkOffer } from '../roll-call/mark-offer';
 import { RollCallShortcuts } from '../roll-call/roll-call-shortcuts';
 import { ReviewSection } from '../techniques/review-section';
@@ -13,6 +14,19 @@ import { FirstSteps } from './first-steps';
 import { TodaysCheckIns } from './todays-check-ins';
 import { WeekCard } from './week-card';
 
+function AcademySections() {
+  if (useMyAcademies().academies.length === 0) return null;
+  return (
+    <>
+      <RollCallShortcuts />
+      <MarkOffer />
+      <UnreadAnnouncement />
+      <TodaysClasses />
+    </>
+  );
+}
+
+/** Renders before the diary is loaded, so each row that it shows must be in the `DiaryPreview`. */
 export function HomeScreen() {
   const today = useToday();
   return (
@@ -22,10 +36,7 @@ export function HomeScreen() {
       footer={<Button label="Check-in" icon={Check} onPress={() => router.navigate('/check-in')} />}
     >
       <WeekCard />
-      <RollCallShortcuts />
-      <MarkOffer />
-      <UnreadAnnouncement />
-      <TodaysClasses />
+      <AcademySections />
       <TodaysCheckIns />
       <ReviewSection />
       <FirstSteps />

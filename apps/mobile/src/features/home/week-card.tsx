@@ -6,6 +6,7 @@ import {
   countWeeksAtGoal,
 } from '@diario/core/rules/streak';
 import Flame from 'lucide-react-native/icons/flame';
+import { memo } from 'react';
 import { useProfile } from '../../data/use-diary';
 import { useToday } from '../../data/use-today';
 import { Card } from '../../ui/card';
@@ -83,7 +84,7 @@ interface WeekdayMarkProps {
   isTrained: boolean;
 }
 
-function WeekdayMark({ date, isToday, isTrained }: WeekdayMarkProps) {
+const WeekdayMark = memo(function WeekdayMark({ date, isToday, isTrained }: WeekdayMarkProps) {
   const weekday = getWeekday(date);
   const label = `${formatWeekday(weekday)}${isToday ? ', hoje' : ''}: ${isTrained ? 'com' : 'sem'} treino`;
   return (
@@ -94,4 +95,4 @@ function WeekdayMark({ date, isToday, isTrained }: WeekdayMarkProps) {
       </Text>
     </Column>
   );
-}
+});

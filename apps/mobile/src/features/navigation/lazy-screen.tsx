@@ -1,6 +1,7 @@
 import { Observable } from '@diario/core/sync/observable';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useEffect } from 'react';
+import { useIsDiaryLoaded } from '../../data/use-diary';
 import { useIsOffline } from '../../data/use-is-offline';
 import { useObservable } from '../../data/use-observable';
 import { EmptyState } from '../../ui/empty-state';
@@ -21,7 +22,8 @@ export async function loadSecondaryScreens(): Promise<void> {
 export function createLazyScreen(name: keyof SecondaryScreens) {
   return function LazyScreen() {
     const screens = useObservable(chunk);
-    if (screens === 'loading') return null;
+    const isDiaryLoaded = useIsDiaryLoaded();
+    if (screens === 'loading' || !isDiaryLoaded) return null;
     if (screens === 'failed') return <DownloadFailedScreen />;
     const LoadedScreen = screens[name];
     return <LoadedScreen />;

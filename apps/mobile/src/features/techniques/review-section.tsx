@@ -1,24 +1,23 @@
-import { findTechniqueToReview, formatTimeSince } from '@diario/core/rules/technique-review';
-import { useMemo } from 'react';
-import { useTable } from '../../data/use-diary';
+import type { LocalDate } from '@diario/core/rules/dates';
+import {
+  chooseTechniqueToReview,
+  formatTimeSince,
+  type ReviewSuggestion,
+} from '@diario/core/rules/technique-review';
+import { memo } from 'react';
+import { useDiary } from '../../data/use-diary';
 import { useToday } from '../../data/use-today';
 import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
 import { TechniqueThumbnail } from '../media/technique-thumbnail';
 import { openTechnique } from './navigation';
-import { usePracticeById } from './use-practice';
 
-export function ReviewSection() {
-  const techniques = useTable('techniques');
-  const practiceById = usePracticeById();
-  const today = useToday();
-  const suggestion = useMemo(
-    () => findTechniqueToReview(techniques.values(), practiceById, today),
-    [techniques, practiceById, today],
-  );
-  if (!suggestion) return null;
-
-  const { technique, lastDate } = suggestion;
+/** Memoized, since most saves leave the suggestion as it is. */
+const Suggestion = memo(function Suggestion({
+  technique,
+  lastDate,
+  today,
+}: ReviewSuggestion & { today: LocalDate }) {
   return (
     <Section title="Para revisar">
       <ListRow
@@ -30,4 +29,11 @@ export function ReviewSection() {
       />
     </Section>
   );
+});
+
+export function ReviewSection() {
+  const candidates = useDiary((view) => view.summary.reviewCandidates);
+  const today = useToday();
+  const suggestion = chooseTechniqueToReview(candidates, today);
+  return suggestion && <Suggestion {...suggestion} today={today} />;
 }

@@ -126,7 +126,9 @@ export class DeviceMedia {
 
   /** Deletes the files of whatever was deleted or discarded since `previousView`. */
   private async deleteObsoleteEntries(previousView?: DiaryView): Promise<void> {
-    const { replica, tables } = this.getView();
+    const { replica, tables, isPreview } = this.getView();
+    // A preview lacks most rows, so their files would seem obsolete.
+    if (isPreview) return;
     // A technique whose create was refused and then discarded leaves no tombstone.
     for (const { write } of previousView?.refusedWrites ?? []) {
       const isDiscarded =
