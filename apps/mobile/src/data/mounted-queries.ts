@@ -1,6 +1,6 @@
 export interface MountedQuery {
   key: string;
-  /** False while the query is paused or another screen is on top. */
+  /** False if the query is paused or ignores syncs, and while another screen is on top. */
   isActive: () => boolean;
 }
 

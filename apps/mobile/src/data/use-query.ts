@@ -23,6 +23,8 @@ interface QueryOptions<Reply> {
   refreshIntervalMs?: number;
   /** Keeps the current reply, and makes no request. */
   isPaused?: boolean;
+  /** For a reply that no diary change affects, which a sync therefore does not refetch. */
+  ignoresSync?: boolean;
   /** Stands in until there is a reply, so that queued writes show. It needs a stable identity. */
   initialReply?: Reply;
 }
@@ -69,13 +71,13 @@ function useReplyFetcher<Input extends object, Reply>(
 }
 
 /** Makes the refetch that `useRefreshActiveQueries` skipped, once the query is active again. */
-function useDeferredRefresh(key: string | null, isPaused: boolean, refresh: () => unknown): void {
+function useDeferredRefresh(key: string | null, isEnabled: boolean, refresh: () => unknown): void {
   const mountedQueries = useMountedQueries();
   // Not `useIsFocused`, which would render every component with a query on each navigation.
   const navigation = useNavigation();
   useEffect(() => {
     if (!key) return;
-    const isActive = () => !isPaused && navigation.isFocused();
+    const isActive = () => isEnabled && navigation.isFocused();
     const refreshIfStale = () => {
       if (isActive() && mountedQueries.takeStaleKey(key)) refresh();
     };
@@ -86,7 +88,7 @@ function useDeferredRefresh(key: string | null, isPaused: boolean, refresh: () =
       removeQuery();
       removeListener();
     };
-  }, [key, isPaused, refresh, mountedQueries, navigation]);
+  }, [key, isEnabled, refresh, mountedQueries, navigation]);
 }
 
 /** Reads academy data. A null `input` skips the request. */
@@ -98,6 +100,7 @@ export function useQuery<Input extends object, Reply>(
     isTransient,
     refreshIntervalMs,
     isPaused = false,
+    ignoresSync = false,
     initialReply,
   }: QueryOptions<NoInfer<Reply>> = {},
 ): Query<Reply> {
@@ -128,7 +131,7 @@ export function useQuery<Input extends object, Reply>(
     return listNewerWrites(queue, cached.requestedAt).reduce(applyWrite, cached.reply);
   }, [cached, error, applyWrite, queue]);
   const refresh = useCallback(() => mutate(), [mutate]);
-  useDeferredRefresh(queryKey, isPaused, refresh);
+  useDeferredRefresh(queryKey, !isPaused && !ignoresSync, refresh);
   return { data, requestedAt: cached?.requestedAt, error, refresh };
 }
 

@@ -4,7 +4,7 @@ import { useCallback, useEffect, useRef } from 'react';
 import useSWR, { useSWRConfig } from 'swr';
 import { useAccount, useAccountManager, useServices } from './contexts';
 import { useDiary } from './use-diary';
-import { useRefreshActiveQueries } from './use-query';
+import { useRefreshActiveQueries, useRefreshQueries } from './use-query';
 
 const SYNC_KEY = 'sync';
 const PULL_INTERVAL_MS = 30_000;
@@ -24,6 +24,7 @@ export function useSyncScheduler(): void {
   const accountManager = useAccountManager();
   const { clock } = useServices();
   const requestSync = useRequestSync();
+  const refreshQueries = useRefreshQueries();
   const refreshActiveQueries = useRefreshActiveQueries();
   const retryTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
@@ -32,7 +33,8 @@ export function useSyncScheduler(): void {
     const wasReachable = account.isServerReachable.getValue();
     await account.synchronizer.synchronize();
     const { cursor } = account.diary.view.getValue().replica;
-    if (cursor !== previousCursor || !wasReachable) void refreshActiveQueries();
+    if (!wasReachable) void refreshQueries();
+    else if (cursor !== previousCursor) void refreshActiveQueries();
     await accountManager.renewToken(account);
     return null;
   }

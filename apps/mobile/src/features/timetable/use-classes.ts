@@ -14,6 +14,7 @@ export function useSessions(refreshIntervalMs?: number) {
   const { academies } = useMyAcademies();
   const query = useQuery(sessionRoutes.list, academies.length > 0 ? {} : null, {
     refreshIntervalMs,
+    ignoresSync: true,
   });
   const items = query.data?.items;
   const sessions = useMemo<AcademySession[]>(
