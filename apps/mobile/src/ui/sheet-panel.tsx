@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Animated, KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FormScrollView } from './form-scroll-view';
@@ -23,7 +23,8 @@ export interface SheetPanelProps {
   children?: ReactNode;
 }
 
-export function SheetPanel({
+/** Memoized, since `Sheet` renders again for each toast and dialog. */
+export const SheetPanel = memo(function SheetPanel({
   title,
   subtitle,
   onClose,
@@ -92,7 +93,7 @@ export function SheetPanel({
       <OverlayOutlet id={outletId} />
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   fill: { flex: 1 },

@@ -26,6 +26,7 @@ const DIARY_PREFIX = 'diary/1/';
 const HEAD_PREFIX = `${DIARY_PREFIX}head/`;
 const REVISION_KEY = `${HEAD_PREFIX}revision`;
 const CURSOR_KEY = `${HEAD_PREFIX}cursor`;
+// Rename it when `DiaryPreview` changes: a device with no preview loads its tables before Home.
 const PREVIEW_KEY = `${HEAD_PREFIX}preview`;
 const QUEUE_PREFIX = `${HEAD_PREFIX}queue/`;
 const TOMBSTONE_PREFIX = `${DIARY_PREFIX}tombstones/`;

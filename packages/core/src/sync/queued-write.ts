@@ -58,6 +58,10 @@ export function partitionQueue(queue: readonly QueuedWrite[]) {
 
   for (const write of queue) {
     if (write.appliedAt) continue;
+    if (!write.refusal && refusedWrites.length === 0) {
+      pendingWrites.push(write);
+      continue;
+    }
     let refused = Object.values(write.input)
       .map((value) => refusedByMissingId.get(value))
       .find(Boolean);
