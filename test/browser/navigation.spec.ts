@@ -1,5 +1,6 @@
 import { signUp } from '../support/accounts';
 import { requireSuccess } from '../support/api-client';
+import { LAPTOP_OPTIONS } from '../support/browser';
 import { clickButton } from '../support/page-controls';
 import { expect, test } from './fixtures';
 
@@ -40,6 +41,31 @@ test('the tabs become a side rail from 900 points wide', async ({ server, openAp
   const contentBox = await page.getByRole('main').boundingBox();
 
   expect(tabsBox.x + tabsBox.width).toBeLessThanOrEqual(contentBox.x);
+});
+
+test('the side rail keeps its tab selected on a screen that the tab opens', async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp(await server.createUser(), LAPTOP_OPTIONS);
+  await page.getByRole('tab', { name: 'Perfil' }).click();
+
+  await clickButton(page, 'Ajustes');
+
+  await expect(page).toHaveURL('/ajustes');
+  await expect(page.getByRole('tab', { selected: true })).toHaveText('Perfil');
+});
+
+test('the side rail asks before it leaves an edited form', async ({ server, openApp }) => {
+  const page = await openApp(await server.createUser(), { path: '/perfil', ...LAPTOP_OPTIONS });
+  await clickButton(page, 'Editar perfil');
+  await clickButton(page, 'Aumentar');
+
+  await page.getByRole('tab', { name: 'Biblioteca' }).click();
+  await clickButton(page, 'Descartar');
+
+  await expect(page.getByRole('heading', { name: 'Biblioteca', exact: true })).toBeVisible();
+  await expect(page).toHaveURL('/biblioteca');
 });
 
 test('a dark profile theme applies before the bundle loads', async ({ server, openApp }) => {

@@ -21,6 +21,8 @@ export const PHONE_OPTIONS = {
   timezoneId: 'America/Sao_Paulo',
 };
 
+export const LAPTOP_OPTIONS = { viewport: { width: 1280, height: 800 } };
+
 export function findChromium() {
   const { CHROMIUM_PATH, PATH = '' } = process.env;
   const pathCandidates = PATH.split(delimiter).flatMap((directory) =>

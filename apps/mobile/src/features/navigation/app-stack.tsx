@@ -5,6 +5,7 @@ import { PendingInviteRedirect } from '../academies/pending-invite';
 import { ReminderScheduler } from '../reminders/reminder-scheduler';
 import { RollCallPreloader } from '../roll-call/roll-call-preloader';
 import { SyncBanner } from '../sync-status/sync-banner';
+import { SideRailLayout } from './side-rail';
 
 /** The routes, by file path under app/, that render a `RouteSheet`. */
 const SHEET_ROUTES = ['check-in', 'graduacao'];
@@ -16,7 +17,10 @@ export function AppStack() {
       <ReminderScheduler />
       <RollCallPreloader />
       <PendingInviteRedirect />
-      <Stack screenOptions={{ headerShown: false }}>
+      <Stack
+        screenOptions={{ headerShown: false }}
+        layout={(props) => <SideRailLayout {...props} />}
+      >
         <Stack.Screen name="(tabs)" />
         {SHEET_ROUTES.map((name) => (
           <Stack.Screen key={name} name={name} options={SHEET_ROUTE_OPTIONS} />

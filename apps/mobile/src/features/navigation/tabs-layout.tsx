@@ -3,15 +3,16 @@ import { useNavigationState } from 'expo-router/react-navigation';
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useIsWide } from '../../ui/theme';
-import { TabBar, TABS } from './tab-bar';
+import { TabBar } from './tab-bar';
+import { TABS } from './tab-list';
 
 export function TabsLayout() {
   const isWide = useIsWide();
   return (
     <Tabs
-      tabBar={(props) => <TabBar {...props} />}
+      tabBar={(props) => !isWide && <TabBar {...props} />}
       screenLayout={({ route, children }) => <TabScene name={route.name}>{children}</TabScene>}
-      screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
+      screenOptions={{ headerShown: false }}
     >
       {TABS.map(({ name }) => (
         <Tabs.Screen key={name} name={name} />
