@@ -27,7 +27,6 @@ async function signInWithPassword(page, { email, password }) {
 async function completeOnboarding(page) {
   await page.getByLabel('Nome', { exact: true }).fill('Ana Costa');
   await page.getByRole('checkbox', { name: 'Jiu-Jitsu' }).click();
-  await page.getByRole('radio', { name: '3' }).click();
   await getButton(page, 'Continuar').click();
   await page.getByRole('radio', { name: 'Branca', exact: true }).click();
   await page.getByRole('radio', { name: '0', exact: true }).click();

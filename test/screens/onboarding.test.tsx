@@ -13,7 +13,7 @@ async function startOnboarding(discipline) {
 
 test('onboarding saves the baseline and opens Home with the goal', async () => {
   const { client } = await startOnboarding('Jiu-Jitsu');
-  await pressControl('4', 'radio');
+  await pressControl('Aumentar');
   await pressControl('Continuar');
   await pressControl('Roxa', 'radio');
   await pressControl('2', 'radio');

@@ -65,10 +65,19 @@ test('Home mentions weeks in a row at goal', async () => {
 
 test('editing the goal sends only the goal', async () => {
   const { client } = await renderApp({ path: '/editar-perfil', writes });
-  await pressControl('5', 'radio');
+  await pressControl('Aumentar');
   await pressControl('Salvar');
 
-  expect(await waitForSentInputs(client, profileRoutes.update)).toEqual([{ weeklyGoal: 5 }]);
+  expect(await waitForSentInputs(client, profileRoutes.update)).toEqual([{ weeklyGoal: 4 }]);
+});
+
+test.each([
+  [1, 'Diminuir'],
+  [7, 'Aumentar'],
+])('a weekly goal of %i disables "%s"', async (weeklyGoal, name) => {
+  await renderApp({ path: '/editar-perfil', profile: { weeklyGoal } });
+
+  expect(await screen.findByRole('button', { name })).toBeDisabled();
 });
 
 test('swapping a discipline removes one and adds the other with its belt', async () => {

@@ -8,19 +8,12 @@ import { Touchable } from './touchable';
 
 const TRACK_PADDING = 2;
 
-interface SegmentedControlProps<Value extends OptionValue>
-  extends FieldProps, SingleChoiceProps<Value> {
-  /** For a scale of digits: the segments share one line equally, however narrow it is. */
-  singleLine?: boolean;
-}
-
 export function SegmentedControl<Value extends OptionValue>({
   options,
   value,
   onChange,
-  singleLine,
   ...field
-}: SegmentedControlProps<Value>) {
+}: FieldProps & SingleChoiceProps<Value>) {
   const styles = useStyles();
   return (
     <Field {...field}>
@@ -35,11 +28,7 @@ export function SegmentedControl<Value extends OptionValue>({
               aria-checked={isSelected}
               disabled={option.disabled}
               onPress={() => onChange(option.value)}
-              style={[
-                styles.segment,
-                singleLine && styles.equalSegment,
-                isSelected && styles.selected,
-              ]}
+              style={[styles.segment, isSelected && styles.selected]}
             >
               {option.icon && <Icon icon={option.icon} size={16} />}
               <Text variant="control" align="center" style={!isSelected && styles.unselectedLabel}>
@@ -72,7 +61,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderWidth: 1,
     borderColor: colors.line,
   },
-  equalSegment: { flexBasis: 0, minWidth: 0, paddingHorizontal: 0 },
   selected: { borderColor: colors.outline, backgroundColor: colors.card },
   unselectedLabel: { fontWeight: '400' },
 }));

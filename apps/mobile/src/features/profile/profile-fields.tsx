@@ -4,13 +4,10 @@ import { MAX_LENGTH } from '@diario/core/rules/limits';
 import { deduplicateNames, includesName } from '@diario/core/rules/search';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { FormTextField } from '../../ui/form-text-field';
-import { listNumberOptions } from '../../ui/option';
-import { SegmentedControl } from '../../ui/segmented-control';
+import { Stepper } from '../../ui/stepper';
 import { buildBaselines } from '../belts/baseline-fields';
 import { MultiDisciplinePicker } from '../belts/discipline-picker';
 import type { ProfileValues } from './profile-form';
-
-const GOAL_OPTIONS = listNumberOptions(1, 7);
 
 interface ProfileFieldsProps {
   form: UseFormReturn<ProfileValues>;
@@ -47,11 +44,11 @@ export function ProfileFields({ form, savedNames = [] }: ProfileFieldsProps) {
         onChange={changeDisciplines}
         error={errors?.message ?? errors?.find?.(Boolean)?.message}
       />
-      <SegmentedControl
+      <Stepper
         label="Meta semanal"
-        hint={`${formatCount(weeklyGoal.value, 'dia')} de treino por semana.`}
-        singleLine
-        options={GOAL_OPTIONS}
+        min={1}
+        max={7}
+        formatValue={(dayCount) => `${formatCount(dayCount, 'dia')} por semana`}
         value={weeklyGoal.value}
         onChange={weeklyGoal.onChange}
       />
