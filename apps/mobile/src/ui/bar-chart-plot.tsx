@@ -1,11 +1,7 @@
 import { View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
+import { BAR_SHAPE, getBarTone, getMaxValue, type Bar } from './bars';
 import { useTheme } from './theme';
-
-export interface Bar {
-  label: string;
-  value: number;
-}
 
 export interface BarChartPlotProps {
   bars: readonly Bar[];
@@ -14,13 +10,10 @@ export interface BarChartPlotProps {
   height: number;
 }
 
-const MAX_BAR_WIDTH = 36;
-const TOP_PADDING = 4;
-
 export default function BarChartPlot({ bars, goal = 0, width, height }: BarChartPlotProps) {
   const { colors } = useTheme();
   const slotWidth = width / bars.length;
-  const barWidth = Math.min(slotWidth * 0.68, MAX_BAR_WIDTH);
+  const barWidth = Math.min(slotWidth * BAR_SHAPE.widthRatio, BAR_SHAPE.maxWidth);
   const gap = slotWidth - barWidth;
   return (
     <View
@@ -29,14 +22,14 @@ export default function BarChartPlot({ bars, goal = 0, width, height }: BarChart
       <BarChart
         data={bars.map(({ value }) => ({
           value,
-          frontColor: value >= goal ? colors.accent : colors.accentMuted,
+          frontColor: colors[getBarTone(value, goal)],
         }))}
         width={width}
-        height={height - TOP_PADDING}
-        yAxisExtraHeight={TOP_PADDING}
-        maxValue={Math.max(1, goal, ...bars.map((bar) => bar.value))}
+        height={height - BAR_SHAPE.topPadding}
+        yAxisExtraHeight={BAR_SHAPE.topPadding}
+        maxValue={getMaxValue(bars, goal)}
         barWidth={barWidth}
-        barBorderRadius={4}
+        barBorderRadius={BAR_SHAPE.radius}
         minHeight={2}
         spacing={gap}
         initialSpacing={0}

@@ -1,12 +1,14 @@
 import { lazy, Suspense, useState, type ComponentType } from 'react';
 import { View } from 'react-native';
-import type { Bar, BarChartPlotProps } from './bar-chart-plot';
+import type { BarChartPlotProps } from './bar-chart-plot';
+import { BAR_SHAPE, getBarTone, getMaxValue, type Bar } from './bars';
 import { Column, Row } from './layout';
 import { Text } from './text';
+import { useTheme } from './theme';
 
 // The chart library is a separate 300 kB chunk, whose download can fail offline.
 const BarChartPlot = lazy<ComponentType<BarChartPlotProps>>(() =>
-  import('./bar-chart-plot').catch(() => ({ default: PlotUnavailable })),
+  import('./bar-chart-plot').catch(() => ({ default: PlotFallback })),
 );
 
 interface BarChartProps {
@@ -35,7 +37,7 @@ export function BarChart({ label, bars, goal, formatValue = String, height = 96 
     <Column accessible role="img" aria-label={`${label}. ${description}`} gap="xs">
       <View style={{ height }} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
         {width > 0 && bars.length > 0 && (
-          <Suspense>
+          <Suspense fallback={<PlotFallback bars={bars} goal={goal} />}>
             <BarChartPlot bars={bars} goal={goal} width={width} height={height} />
           </Suspense>
         )}
@@ -58,6 +60,29 @@ export function BarChart({ label, bars, goal, formatValue = String, height = 96 
   );
 }
 
-function PlotUnavailable() {
-  return <Text tone="muted">Para ver o gráfico, conecte-se e abra o aplicativo de novo.</Text>;
+/** The bars without the goal line, shown until the plot's chunk has loaded. */
+function PlotFallback({ bars, goal }: Pick<BarChartProps, 'bars' | 'goal'>) {
+  const { colors } = useTheme();
+  const maxValue = getMaxValue(bars, goal);
+  return (
+    <Row
+      fill
+      gap="none"
+      align="flex-end"
+      style={{ justifyContent: 'space-around', marginTop: BAR_SHAPE.topPadding }}
+    >
+      {bars.map(({ value }, index) => (
+        <View
+          key={index}
+          style={{
+            width: `${(100 * BAR_SHAPE.widthRatio) / bars.length}%`,
+            maxWidth: BAR_SHAPE.maxWidth,
+            height: `${(100 * value) / maxValue}%`,
+            borderRadius: BAR_SHAPE.radius,
+            backgroundColor: colors[getBarTone(value, goal)],
+          }}
+        />
+      ))}
+    </Row>
+  );
 }
