@@ -2,7 +2,10 @@ import { useImperativeHandle, useRef, type Ref } from 'react';
 import { Platform, ScrollView, type HostInstance, type ScrollViewProps } from 'react-native';
 import { spacing } from './theme';
 
-interface FormScrollViewProps extends Pick<ScrollViewProps, 'contentContainerStyle' | 'children'> {
+interface FormScrollViewProps extends Pick<
+  ScrollViewProps,
+  'style' | 'contentContainerStyle' | 'children'
+> {
   ref?: Ref<ScrollView | null>;
 }
 

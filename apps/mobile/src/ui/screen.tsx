@@ -16,7 +16,7 @@ interface ScreenProps extends ScreenHeaderProps {
   /** Pass `false` when a child, such as `List` or `Table`, scrolls by itself. */
   scroll?: boolean;
   scrollRef?: Ref<ScrollView>;
-  /** Allows the width of a table instead of a reading column. */
+  /** On a wide window, allows the width of a table and moves `footer` into the header. */
   wide?: boolean;
   /** The main action, pinned above the tab bar and the keyboard. */
   footer?: ReactNode;
@@ -37,6 +37,8 @@ export function Screen({
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined && !isWide;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
   const column = [styles.column, wide && styles.wideColumn];
+  const isFooterInHeader = wide && isWide;
+  const hasFooter = !!footer && !isFooterInHeader;
 
   return (
     <View
@@ -56,17 +58,33 @@ export function Screen({
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <BannerSlot />
         <View style={column}>
-          <ScreenHeader {...header} />
+          <ScreenHeader
+            {...header}
+            actions={
+              isFooterInHeader ? (
+                <>
+                  {header.actions}
+                  {footer}
+                </>
+              ) : (
+                header.actions
+              )
+            }
+          />
         </View>
         {scroll ? (
-          <FormScrollView ref={scrollRef} contentContainerStyle={[column, styles.scrollingBody]}>
+          <FormScrollView
+            ref={scrollRef}
+            style={isWide && hasFooter && styles.fitContent}
+            contentContainerStyle={[column, styles.scrollingBody]}
+          >
             {children}
           </FormScrollView>
         ) : (
           <View style={[column, styles.fixedBody]}>{children}</View>
         )}
         <ToastSlot />
-        {!!footer && <View style={[column, styles.footer]}>{footer}</View>}
+        {hasFooter && <View style={[column, styles.footer]}>{footer}</View>}
       </KeyboardAvoidingView>
     </View>
   );
@@ -101,6 +119,7 @@ function BannerSlot() {
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   fill: { flex: 1 },
+  fitContent: { flexGrow: 0 },
   column: {
     width: '100%',
     maxWidth: sizes.contentWidth,
