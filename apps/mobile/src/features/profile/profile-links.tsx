@@ -3,21 +3,23 @@ import Award from 'lucide-react-native/icons/award';
 import School from 'lucide-react-native/icons/school';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import Users from 'lucide-react-native/icons/users';
-import { StyleSheet, View } from 'react-native';
-import { Button } from '../../ui/button';
-import type { IconComponent } from '../../ui/icon';
-import { Row } from '../../ui/layout';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../ui/card';
+import { Icon, type IconComponent } from '../../ui/icon';
+import { Text } from '../../ui/text';
+import { spacing } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
 import { useBuddiesLabel } from '../buddies/use-buddies';
 
 export function ProfileLinks() {
   const buddiesLabel = useBuddiesLabel();
   return (
-    <Row wrap>
+    <Card gap="none" style={styles.card}>
       <ProfileLink label="Faixas" icon={Award} href="/faixas" />
       <ProfileLink label="Evolução" icon={TrendingUp} href="/evolucao" />
       <ProfileLink label="Academias" icon={School} href="/academias" />
       <ProfileLink label={buddiesLabel} icon={Users} href="/parceiros" />
-    </Row>
+    </Card>
   );
 }
 
@@ -27,13 +29,24 @@ interface ProfileLinkProps {
   href: Href;
 }
 
-function ProfileLink({ href, ...button }: ProfileLinkProps) {
+function ProfileLink({ label, icon, href }: ProfileLinkProps) {
   return (
-    <View style={styles.link}>
-      <Button {...button} variant="tinted" compact onPress={() => router.navigate(href)} />
-    </View>
+    <Touchable label={label} onPress={() => router.navigate(href)} style={styles.link}>
+      <Icon icon={icon} tone="accent" />
+      <Text variant="captionStrong" tone="accent">
+        {label}
+      </Text>
+    </Touchable>
   );
 }
 
-// Two links a line, or one when large text needs the width.
-const styles = StyleSheet.create({ link: { flexGrow: 1, minWidth: '48%' } });
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', flexWrap: 'wrap', padding: 0 },
+  link: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: 2,
+    paddingVertical: spacing.md,
+  },
+});

@@ -20,6 +20,7 @@ import { EmptyState } from '../../ui/empty-state';
 import { Row } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { useIsWide } from '../../ui/theme';
 import { useCheckInsWhileFocused } from '../check-ins/use-check-ins-while-focused';
 import { ImportButton } from '../imports/import-button';
 import { TotalsSection } from './totals-section';
@@ -74,13 +75,14 @@ export function ProgressScreen() {
 }
 
 function Statistic({ label, value }: { label: string; value: string }) {
+  const isWide = useIsWide();
   return (
     <Card
       accessible
       role="group"
       aria-label={`${label}: ${value}`}
       gap="none"
-      style={styles.statistic}
+      style={isWide ? styles.quarterWidth : styles.halfWidth}
     >
       <Text variant="caption" tone="muted">
         {label}
@@ -90,4 +92,7 @@ function Statistic({ label, value }: { label: string; value: string }) {
   );
 }
 
-const styles = StyleSheet.create({ statistic: { flexGrow: 1, minWidth: '48%' } });
+const styles = StyleSheet.create({
+  halfWidth: { flexGrow: 1, minWidth: '48%' },
+  quarterWidth: { flexGrow: 1, minWidth: '23%' },
+});

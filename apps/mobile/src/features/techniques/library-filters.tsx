@@ -8,10 +8,13 @@ import {
   listUsedTags,
 } from '@diario/core/rules/technique-names';
 import type { TechniqueFilters } from '@diario/core/rules/technique-search';
+import Star from 'lucide-react-native/icons/star';
 import { memo } from 'react';
-import { ChipRow } from '../../ui/chip-group';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Chip } from '../../ui/chip';
 import { listNameOptions } from '../../ui/option';
 import { SelectChip } from '../../ui/select-chip';
+import { spacing } from '../../ui/theme';
 
 interface FilterChipProps {
   label: string;
@@ -50,11 +53,21 @@ export const LibraryFilters = memo(function LibraryFilters({
   const inDiscipline = filters.discipline
     ? filterByDiscipline(techniques, filters.discipline)
     : techniques;
+  const disciplines = listUsedDisciplines(techniques);
+  const hasFavorites = techniques.some((technique) => technique.isFavorite);
   return (
-    <ChipRow role="group" aria-label="Filtros">
+    <ScrollView
+      horizontal
+      role="group"
+      aria-label="Filtros"
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
+      contentContainerStyle={styles.chips}
+    >
       <FilterChip
         label="Modalidade"
-        names={listUsedDisciplines(techniques)}
+        names={disciplines.length > 1 ? disciplines : []}
         value={filters.discipline}
         onChange={(discipline) => onChange({ ...filters, discipline })}
       />
@@ -70,6 +83,21 @@ export const LibraryFilters = memo(function LibraryFilters({
         value={filters.tag}
         onChange={(tag) => onChange({ ...filters, tag })}
       />
-    </ChipRow>
+      {(hasFavorites || filters.isFavorite) && (
+        <Chip
+          role="checkbox"
+          label="Favoritas"
+          icon={Star}
+          selected={filters.isFavorite}
+          onPress={() => onChange({ ...filters, isFavorite: !filters.isFavorite })}
+        />
+      )}
+    </ScrollView>
   );
+});
+
+const styles = StyleSheet.create({
+  // Extends over the screen's gutters, so that the chips scroll to its edges.
+  scroller: { marginHorizontal: -spacing.xl },
+  chips: { gap: spacing.sm, paddingHorizontal: spacing.xl },
 });

@@ -3,11 +3,9 @@ import { formatCount } from '@diario/core/rules/format';
 import type { TechniqueFilters } from '@diario/core/rules/technique-search';
 import type { FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import Star from 'lucide-react-native/icons/star';
 import { useEffect, useRef, useState } from 'react';
-import { Chip } from '../../ui/chip';
 import { EmptyState } from '../../ui/empty-state';
-import { Column, Row } from '../../ui/layout';
+import { Column } from '../../ui/layout';
 import { List } from '../../ui/list';
 import { getRowPosition } from '../../ui/row-frame';
 import { SearchField } from '../../ui/search-field';
@@ -21,7 +19,6 @@ export function LibraryList({ techniques }: { techniques: readonly Technique[] }
   const [query, setQuery] = useState('');
   const [filters, setFilters] = useState<TechniqueFilters>({});
   const results = useTechniqueSearch(query, filters);
-  const hasFavorites = techniques.some((technique) => technique.isFavorite);
 
   const listRef = useRef<FlashListRef<Technique>>(null);
   useEffect(() => {
@@ -48,22 +45,11 @@ export function LibraryList({ techniques }: { techniques: readonly Technique[] }
           />
         )}
         header={
-          <Column gap="xs">
+          <Column gap="sm">
             <LibraryFilters techniques={techniques} filters={filters} onChange={setFilters} />
-            <Row justify="space-between" wrap>
-              <Text variant="caption" tone="muted" aria-live="polite">
-                {formatCount(results.length, 'técnica')}
-              </Text>
-              {(hasFavorites || filters.isFavorite) && (
-                <Chip
-                  role="checkbox"
-                  label="Favoritas"
-                  icon={Star}
-                  selected={filters.isFavorite}
-                  onPress={() => setFilters({ ...filters, isFavorite: !filters.isFavorite })}
-                />
-              )}
-            </Row>
+            <Text variant="caption" tone="muted" aria-live="polite">
+              {formatCount(results.length, 'técnica')}
+            </Text>
           </Column>
         }
         empty={

@@ -65,7 +65,6 @@ function TechniqueDetail({ technique }: { technique: Technique }) {
             <MediaCarousel techniqueId={id} />
             <TechniqueOverview technique={technique} />
             <TechniqueSharing technique={technique} />
-            <LinksSection technique={technique} />
             <Section
               title="Anotações"
               action={{
@@ -76,6 +75,7 @@ function TechniqueDetail({ technique }: { technique: Technique }) {
             />
           </Column>
         }
+        footer={<LinksSection technique={technique} />}
         empty={
           <Text tone="muted">
             Guarde aqui os detalhes da aula, links e o que funcionou no sparring. Só você vê.
