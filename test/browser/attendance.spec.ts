@@ -1,10 +1,9 @@
 import readExcelFile from 'read-excel-file/node';
 import { addLinkedCheckIn, addMark, addRosterEntry } from '../support/attendance';
+import { LAPTOP_OPTIONS } from '../support/browser';
 import { TODAY } from '../support/inputs';
 import { clickButton, selectOption } from '../support/page-controls';
 import { expect, test } from './panel-fixtures';
-
-const LAPTOP = { viewport: { width: 1280, height: 800 } };
 
 test('acceptance check 10: the last 30 days match the linked check-ins', async ({
   academy,
@@ -37,6 +36,23 @@ test("a student's row lists marks and no private check-in", async ({ academy, op
   ]);
 });
 
+test("a student's entries lead to their member page", async ({ academy, openPath }) => {
+  const page = await openPath('/painel/presenca', LAPTOP_OPTIONS);
+  await clickButton(page, 'Ana Costa');
+  await clickButton(page, 'Ver aluno');
+  await expect(page).toHaveURL(`/painel/membros/${academy.student.membershipId}`);
+});
+
+test("a member's page lists their last 30 days", async ({ academy, openPath }) => {
+  await addMark(academy, academy.session, academy.student, '2026-02-05');
+  await addMark(academy, academy.session, academy.student, '2026-03-05');
+  const page = await openPath(`/painel/membros/${academy.student.membershipId}`);
+  await clickButton(page, /1 presença em 30 dias/);
+  await expect(page.getByRole('dialog').getByText(/^Quinta/)).toHaveText([
+    'Quinta-feira, 5 de março',
+  ]);
+});
+
 test('on a laptop the absent students are a table', async ({ academy, openPath }) => {
   await addMark(
     academy,
@@ -44,7 +60,7 @@ test('on a laptop the absent students are a table', async ({ academy, openPath }
     await addRosterEntry(academy, 'Lia Torres'),
     '2026-02-19',
   );
-  const page = await openPath('/painel/presenca', LAPTOP);
+  const page = await openPath('/painel/presenca', LAPTOP_OPTIONS);
   await selectOption(page, 'Ausentes (1)');
   await expect(page.getByRole('row')).toHaveText([/^Nome/, /Lia Torres.*Ausente há 21 dias/]);
 });

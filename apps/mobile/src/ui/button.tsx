@@ -1,5 +1,8 @@
+import { use, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Icon, type IconComponent } from './icon';
+import { useHasLargeText } from './large-text';
+import { OverlayStateContext } from './overlay-context';
 import { Text } from './text';
 import { radii, spacing, useTheme, type ColorName } from './theme';
 import { Touchable, type Action } from './touchable';
@@ -44,6 +47,10 @@ export function Button({
   const { tone, background } = VARIANTS[variant];
   const isCompact = compact || variant === 'plain';
   const showsSpinner = busy || isBusy;
+  const hasLargeText = useHasLargeText();
+  const leadingIcon = icon && !hasLargeText && (
+    <Icon icon={icon} tone={tone} size={isCompact ? 18 : 20} />
+  );
 
   return (
     <Touchable
@@ -60,13 +67,18 @@ export function Button({
         variant === 'danger' && { borderWidth: 1, borderColor: colors.error },
       ]}
     >
-      {showsSpinner && <ActivityIndicator aria-hidden color={colors[tone]} />}
-      {icon && !showsSpinner && <Icon icon={icon} tone={tone} size={isCompact ? 18 : 20} />}
+      {showsSpinner ? <Spinner color={colors[tone]} fallback={leadingIcon} /> : leadingIcon}
       <Text variant={isCompact ? 'control' : 'heading'} tone={tone} align="center">
         {label}
       </Text>
     </Touchable>
   );
+}
+
+/** Shows `fallback` while the press waits for the user's confirmation and not for work. */
+function Spinner({ color, fallback }: { color: string; fallback: ReactNode }) {
+  const { confirmRequest } = use(OverlayStateContext);
+  return confirmRequest ? fallback : <ActivityIndicator aria-hidden color={color} />;
 }
 
 const styles = StyleSheet.create({

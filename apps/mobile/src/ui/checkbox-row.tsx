@@ -3,7 +3,7 @@ import { ListRow, type ListRowProps } from './list-row';
 
 export interface ToggleRowProps extends Pick<
   ListRowProps,
-  'subtitle' | 'icon' | 'leading' | 'actions' | 'disabled' | 'isFirst' | 'isLast'
+  'subtitle' | 'icon' | 'picture' | 'actions' | 'disabled' | 'isFirst' | 'isLast'
 > {
   label: string;
   checked: boolean;

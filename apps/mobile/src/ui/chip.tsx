@@ -57,7 +57,7 @@ export function ChipSurface({ label, selected, icon, trailingIcon }: ChipSurface
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  target: { maxWidth: '100%', borderRadius: radii.sheet },
+  target: { maxWidth: '100%', paddingVertical: 3, borderRadius: radii.sheet },
   surface: {
     flexDirection: 'row',
     alignItems: 'center',

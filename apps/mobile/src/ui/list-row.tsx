@@ -2,6 +2,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconComponent } from './icon';
+import { useHasLargeText } from './large-text';
+import { Row } from './layout';
 import { RowFrame, type RowPosition } from './row-frame';
 import { Text } from './text';
 import { spacing, type ColorName } from './theme';
@@ -15,6 +17,8 @@ export interface ListRowProps
   subtitle?: ReactNode;
   tone?: ColorName;
   icon?: IconComponent;
+  /** An avatar or a thumbnail. Like `icon`, it is omitted with large text. */
+  picture?: ReactNode;
   leading?: ReactNode;
   /** Non-interactive content at the end of the row. */
   trailing?: ReactNode;
@@ -31,6 +35,7 @@ export function ListRow({
   subtitle,
   tone,
   icon,
+  picture,
   leading,
   trailing,
   actions,
@@ -41,28 +46,43 @@ export function ListRow({
   isLast,
   ...touchableProps
 }: ListRowProps) {
+  const isStacked = useHasLargeText();
+  const isToggle = touchableProps['aria-checked'] !== undefined;
+  const isTrailingStacked = isStacked && !isToggle;
   const content = (
     <>
-      {icon && <Icon icon={icon} tone={tone ?? 'accent'} />}
-      {leading}
+      {!isStacked && (
+        <>
+          {icon && <Icon icon={icon} tone={tone ?? 'accent'} />}
+          {picture}
+          {leading}
+        </>
+      )}
       <View style={styles.texts}>
+        {isStacked && <Row>{leading}</Row>}
         <Text variant="bodyStrong" tone={tone}>
           {title}
         </Text>
         <Detail>{subtitle}</Detail>
+        {isTrailingStacked && (
+          <Row>
+            <Detail>{trailing}</Detail>
+          </Row>
+        )}
       </View>
-      <Detail>{trailing}</Detail>
+      {!isTrailingStacked && <Detail>{trailing}</Detail>}
       {chevron && <Icon icon={ChevronRight} tone="muted" />}
     </>
   );
+  const rowStyle = [styles.row, isStacked && styles.stackedRow];
   return (
-    <RowFrame isFirst={isFirst} isLast={isLast}>
+    <RowFrame isFirst={isFirst} isLast={isLast} wrap={isStacked}>
       {onPress ? (
-        <Touchable {...touchableProps} label={label} onPress={onPress} style={styles.row}>
+        <Touchable {...touchableProps} label={label} onPress={onPress} style={rowStyle}>
           {content}
         </Touchable>
       ) : (
-        <View style={styles.row}>{content}</View>
+        <View style={rowStyle}>{content}</View>
       )}
       {actions}
     </RowFrame>
@@ -88,5 +108,7 @@ const styles = StyleSheet.create({
     minHeight: 54,
     paddingVertical: spacing.md,
   },
+  // Leaves room for one icon button; wider `actions` wrap.
+  stackedRow: { minWidth: '75%' },
   texts: { flex: 1, minWidth: '35%', gap: 2 },
 });

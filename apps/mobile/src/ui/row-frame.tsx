@@ -28,14 +28,26 @@ export function RowGroup({ children }: { children: ReactNode }) {
   );
 }
 
+interface RowFrameProps extends RowPosition {
+  wrap?: boolean;
+  children: ReactNode;
+}
+
 /** One row's slice of a card. With no position and no `RowGroup`, it is a whole card. */
-export function RowFrame({ children, ...position }: RowPosition & { children: ReactNode }) {
+export function RowFrame({ wrap, children, ...position }: RowFrameProps) {
   const styles = useStyles();
   const groupPosition = use(RowPositionContext);
   const { isFirst = groupPosition.isFirst, isLast = groupPosition.isLast } = position;
   return (
     <View style={[styles.frame, isFirst && styles.first, isLast && styles.last]}>
-      <View style={[styles.content, !isFirst && styles.separator, isLast && styles.lastContent]}>
+      <View
+        style={[
+          styles.content,
+          wrap && styles.wrapped,
+          !isFirst && styles.separator,
+          isLast && styles.lastContent,
+        ]}
+      >
         {children}
       </View>
     </View>
@@ -57,6 +69,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomRightRadius: radii.lg,
   },
   content: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  wrapped: { flexWrap: 'wrap', rowGap: 0, paddingBottom: spacing.sm },
   separator: { borderTopWidth: 1, borderColor: colors.line },
   // Keeps every row the same height: FlashList leaves a seam where heights differ by one point.
   lastContent: { marginBottom: -1 },

@@ -20,7 +20,7 @@ export function Section({ title, detail, action, children }: SectionProps) {
           {title}
         </Text>
         {!!detail && (
-          <Text variant="caption" tone="muted">
+          <Text variant="caption" tone="muted" style={{ maxWidth: '100%' }}>
             {detail}
           </Text>
         )}

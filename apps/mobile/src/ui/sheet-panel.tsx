@@ -69,7 +69,7 @@ export const SheetPanel = memo(function SheetPanel({
             {!isWide && <View style={styles.handle} />}
             <Row gap="xs" align="flex-start">
               <Row fill wrap justify="space-between" style={styles.titleLine}>
-                <Text variant="title" headingLevel={1} maxFontSizeMultiplier={1.5}>
+                <Text variant="title" headingLevel={1}>
                   {title}
                 </Text>
                 {headerAction}
@@ -77,7 +77,7 @@ export const SheetPanel = memo(function SheetPanel({
               <IconButton label="Fechar" icon={X} tone="muted" onPress={onClose} />
             </Row>
             {!!subtitle && (
-              <Text variant="caption" tone="muted">
+              <Text variant="caption" tone="muted" style={styles.subtitle}>
                 {subtitle}
               </Text>
             )}
@@ -132,6 +132,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     opacity: 0.5,
   },
   titleLine: { minHeight: sizes.touchTarget, alignContent: 'center' },
+  subtitle: { marginTop: -spacing.xs, marginBottom: spacing.xs },
   body: {
     gap: spacing.md,
     paddingHorizontal: spacing.xl,

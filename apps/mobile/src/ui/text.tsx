@@ -9,6 +9,12 @@ export interface TextProps extends NativeTextProps {
   headingLevel?: 1 | 2 | 3;
 }
 
+// Titles start large, so at full scale a long word would not fit the width of a phone.
+const MAX_FONT_SCALES: Partial<Record<keyof typeof typography, number>> = {
+  largeTitle: 1.3,
+  title: 1.5,
+};
+
 export function Text({
   variant = 'body',
   tone = 'text',
@@ -20,6 +26,7 @@ export function Text({
   const toneStyles = useToneStyles();
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
       {...props}
       style={[styles.base, styles[variant], toneStyles[tone], align && styles[align], style]}

@@ -43,7 +43,7 @@ export function AcademySelector({ selection }: { selection: AcademySelection }) 
         onPress={() => setIsOpen(true)}
         style={styles.selector}
       >
-        <Text variant="control" tone="accent">
+        <Text variant="control" tone="accent" numberOfLines={1}>
           {academy.name}
         </Text>
         <Icon icon={ChevronDown} size={18} tone="accent" />

@@ -9,8 +9,8 @@ import { ProgressBar } from '../../ui/progress-bar';
 import { getRowPosition } from '../../ui/row-frame';
 import { Table, type TableColumn } from '../../ui/table';
 import { Text } from '../../ui/text';
+import { NameCell } from '../memberships/name-cell';
 import { PersonAvatar } from '../memberships/person-avatar';
-import { buildOpenColumn, NAME_COLUMN } from '../memberships/person-columns';
 
 interface AttendanceListProps {
   rows: AttendanceRow[];
@@ -54,12 +54,16 @@ export function AttendanceList({
           {...getRowPosition(index, rows.length)}
           title={row.displayName}
           label={formatRowLabel(row)}
-          leading={<PersonAvatar person={row} />}
-          subtitle={formatAbsence(row)}
-          trailing={
-            <Row style={{ width: 104 }}>
+          picture={<PersonAvatar person={row} />}
+          subtitle={
+            <>
               <CountBar count={row.count} maxCount={maxCount} />
-            </Row>
+              {row.absent && (
+                <Text variant="caption" tone="muted">
+                  {formatAbsence(row)}
+                </Text>
+              )}
+            </>
           }
           onPress={() => onOpen(row)}
         />
@@ -70,14 +74,17 @@ export function AttendanceList({
 
 export function AttendanceTable({ rows, maxCount, empty, onOpen }: AttendanceListProps) {
   const columns: TableColumn<AttendanceRow>[] = [
-    NAME_COLUMN,
+    {
+      title: 'Nome',
+      flex: 3,
+      renderCell: (row) => <NameCell person={row} onOpen={() => onOpen(row)} />,
+    },
     {
       title: 'Presenças',
       flex: 1.8,
       renderCell: ({ count }) => <CountBar count={count} maxCount={maxCount} />,
     },
     { title: 'Situação', flex: 2, renderCell: (row) => capitalizeText(formatAbsence(row) ?? '') },
-    buildOpenColumn(onOpen),
   ];
   return (
     <Table

@@ -11,6 +11,7 @@ import { SegmentedControl } from '../../ui/segmented-control';
 import { useIsWide } from '../../ui/theme';
 import type { MyAcademy } from '../academies/use-my-academies';
 import { NoStudentsState } from '../class-progress/no-students-state';
+import { OpenMemberButton } from '../memberships/open-member-button';
 import { useNameSearch } from '../memberships/use-members';
 import { StaffGuard } from '../panel/staff-guard';
 import { AttendanceList, AttendanceTable } from './attendance-lists';
@@ -20,7 +21,7 @@ import { SpreadsheetButton } from './spreadsheet-button';
 import { WeekdayChart } from './weekday-chart';
 
 const TITLE = 'Presença';
-const SIDE_COLUMN_WIDTH = 320;
+const SIDE_COLUMN_WIDTH = 288;
 
 const NO_ABSENCE_STATE = (
   <EmptyState
@@ -36,6 +37,7 @@ function Attendance({ academy }: { academy: MyAcademy }) {
   const [isAbsentOnly, setIsAbsentOnly] = useState(false);
   const [searchText, setSearchText] = useState('');
   const [openRow, setOpenRow] = useState<AttendanceRow>();
+  const closeSheet = () => setOpenRow(undefined);
 
   const input = { academyId: academy.id, ...selection.range };
   const query = useQuery(attendanceRoutes.list, input);
@@ -93,7 +95,14 @@ function Attendance({ academy }: { academy: MyAcademy }) {
         <AttendanceList {...listProps} header={controls} onRefresh={refreshQueries} />
       )}
       {openRow && (
-        <EntriesSheet student={openRow} input={input} onClose={() => setOpenRow(undefined)} />
+        <EntriesSheet
+          student={openRow}
+          input={input}
+          footer={
+            <OpenMemberButton academyId={academy.id} userId={openRow.userId} onOpen={closeSheet} />
+          }
+          onClose={closeSheet}
+        />
       )}
     </Screen>
   );

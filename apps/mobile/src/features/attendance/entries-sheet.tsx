@@ -5,6 +5,7 @@ import {
 } from '@diario/core/api/attendance';
 import { formatAttendanceCount, formatRange } from '@diario/core/rules/attendance';
 import { formatLongDate } from '@diario/core/rules/format';
+import type { ReactNode } from 'react';
 import { QueryEmptyState } from '../../data/query-empty-state';
 import { useQuery } from '../../data/use-query';
 import { Badge } from '../../ui/badge';
@@ -15,13 +16,14 @@ import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 
 interface EntriesSheetProps {
-  student: AttendanceRow;
+  student: Pick<AttendanceRow, 'userId' | 'displayName' | 'count'>;
   input: AttendanceQuery;
+  footer?: ReactNode;
   onClose: () => void;
 }
 
 /** One student's marks and academy-visible check-ins. */
-export function EntriesSheet({ student, input, onClose }: EntriesSheetProps) {
+export function EntriesSheet({ student, input, ...sheetProps }: EntriesSheetProps) {
   const query = useQuery(attendanceRoutes.listEntries, { ...input, userId: student.userId });
   const entries = query.data?.items ?? [];
   return (
@@ -29,13 +31,15 @@ export function EntriesSheet({ student, input, onClose }: EntriesSheetProps) {
       title={student.displayName}
       subtitle={`${formatAttendanceCount(student.count)} · ${formatRange(input)}`}
       scroll={false}
-      onClose={onClose}
+      {...sheetProps}
     >
-      <Text variant="caption" tone="muted">
-        Check-ins privados entram no total, mas não aparecem aqui. Chamada e check-in da mesma aula
-        contam uma vez só.
-      </Text>
       <List
+        header={
+          <Text variant="caption" tone="muted">
+            Check-ins privados entram no total, mas não aparecem aqui. Chamada e check-in da mesma
+            aula contam uma vez só.
+          </Text>
+        }
         data={entries}
         keyExtractor={(entry) => `${entry.kind}/${entry.id}`}
         renderItem={({ item: { kind, localDate, startTime, discipline, level }, index }) => (

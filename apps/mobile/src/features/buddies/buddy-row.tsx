@@ -9,6 +9,7 @@ import { IconButton } from '../../ui/icon-button';
 import { Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import type { RowPosition } from '../../ui/row-frame';
+import { spacing } from '../../ui/theme';
 import { PersonAvatar } from '../memberships/person-avatar';
 import { useBlockAction } from '../moderation/use-block-action';
 
@@ -51,9 +52,9 @@ export function BuddyRow({ buddy, ...position }: { buddy: BuddyItem } & RowPosit
     <ListRow
       {...position}
       title={person.displayName}
-      leading={<PersonAvatar person={person} />}
+      picture={<PersonAvatar person={person} />}
       actions={
-        <Row key={id} gap="none">
+        <Row key={id} gap="none" style={{ marginRight: -spacing.sm }}>
           {isReceivedRequest && (
             <IconButton
               label={`Aceitar ${person.displayName}`}

@@ -3,6 +3,7 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
 import { Button } from '../../ui/button';
 import { IconButton } from '../../ui/icon-button';
+import { Column, Row } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { SearchField } from '../../ui/search-field';
 import { SegmentedControl } from '../../ui/segmented-control';
@@ -24,22 +25,54 @@ const VIEW_OPTIONS = [
   { value: 'classes', label: 'Por aula' },
 ];
 
-function StudentProgress({ academyId, discipline }: { academyId: string; discipline: string }) {
+interface StudentProgressProps {
+  academy: MyAcademy;
+  discipline: string;
+  onChangeDiscipline: (discipline: string) => void;
+}
+
+function StudentProgress({ academy, discipline, onChangeDiscipline }: StudentProgressProps) {
   const isWide = useIsWide();
   const [searchText, setSearchText] = useState('');
-  const query = useStudents(academyId);
+  const query = useStudents(academy.id);
   const matches = useNameSearch(useStandings(query.data, discipline), searchText);
   const standings = matches.filter((standing) => standing.isInDiscipline);
   const empty = <NoStudentsState query={query} searchText={searchText} />;
-  return (
-    <>
-      <SearchField label="Buscar aluno" value={searchText} onChangeText={setSearchText} />
-      {isWide ? (
+  const disciplineChips = (
+    <DisciplineChips
+      hideLabel
+      disciplines={academy.disciplines}
+      value={discipline}
+      onChange={onChangeDiscipline}
+    />
+  );
+  const searchField = (
+    <SearchField label="Buscar aluno" value={searchText} onChangeText={setSearchText} />
+  );
+
+  if (isWide) {
+    return (
+      <>
+        <Row gap="lg">
+          <Column fill>{searchField}</Column>
+          <Column fill>{disciplineChips}</Column>
+        </Row>
         <StandingTable standings={standings} empty={empty} />
-      ) : (
-        <StandingList standings={standings} empty={empty} onRefresh={query.refresh} />
-      )}
-    </>
+      </>
+    );
+  }
+  return (
+    <StandingList
+      standings={standings}
+      header={
+        <>
+          {searchField}
+          {disciplineChips}
+        </>
+      }
+      empty={empty}
+      onRefresh={query.refresh}
+    />
   );
 }
 
@@ -72,15 +105,11 @@ function ClassProgress({ academy }: { academy: MyAcademy }) {
         onChange={setView}
       />
       {view === 'students' ? (
-        <>
-          <DisciplineChips
-            hideLabel
-            disciplines={academy.disciplines}
-            value={discipline}
-            onChange={setDiscipline}
-          />
-          <StudentProgress academyId={academy.id} discipline={discipline} />
-        </>
+        <StudentProgress
+          academy={academy}
+          discipline={discipline}
+          onChangeDiscipline={setDiscipline}
+        />
       ) : (
         <ClassAttendanceList academy={academy} />
       )}

@@ -12,7 +12,7 @@ interface RankCaptionProps {
 /** A row's subtitle: a small belt, followed by `text`. */
 export function RankCaption({ discipline, rank, text }: RankCaptionProps) {
   return (
-    <Row wrap style={{ rowGap: 2 }}>
+    <Row wrap style={{ flexShrink: 1, rowGap: 2 }}>
       {rank && (
         <RankBelt discipline={discipline} belt={rank.belt} degree={rank.degree} size="mini" />
       )}

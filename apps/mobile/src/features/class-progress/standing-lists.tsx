@@ -12,9 +12,9 @@ import { ListRow } from '../../ui/list-row';
 import { SectionList } from '../../ui/section-list';
 import { Table, type TableColumn } from '../../ui/table';
 import { Text } from '../../ui/text';
+import { NameCell } from '../memberships/name-cell';
 import { openMember } from '../memberships/navigation';
 import { PersonAvatar } from '../memberships/person-avatar';
-import { buildOpenColumn, NAME_COLUMN } from '../memberships/person-columns';
 import { RankCaption } from './rank-caption';
 
 interface StandingListProps {
@@ -40,7 +40,7 @@ export function groupByEligibility(standings: Standing[]) {
 export function StandingList({
   standings,
   ...listProps
-}: StandingListProps & { onRefresh: () => unknown }) {
+}: StandingListProps & { header: ReactNode; onRefresh: () => unknown }) {
   return (
     <SectionList
       {...listProps}
@@ -49,7 +49,7 @@ export function StandingList({
         <ListRow
           {...position}
           title={standing.displayName}
-          leading={<PersonAvatar person={standing} />}
+          picture={<PersonAvatar person={standing} />}
           subtitle={
             <>
               <CurrentRank standing={standing} />
@@ -66,16 +66,21 @@ export function StandingList({
 }
 
 const COLUMNS: TableColumn<Standing>[] = [
-  NAME_COLUMN,
-  { title: 'Graduação', flex: 2.5, renderCell: (standing) => <CurrentRank standing={standing} /> },
+  {
+    title: 'Nome',
+    flex: 2.5,
+    renderCell: (standing) => (
+      <NameCell person={standing} onOpen={() => openMember(standing.membershipId)} />
+    ),
+  },
+  { title: 'Graduação', flex: 2.4, renderCell: (standing) => <CurrentRank standing={standing} /> },
   { title: 'Aulas', flex: 1.6, renderCell: formatClassCount },
-  { title: 'Na chamada', renderCell: ({ markCount }) => formatNumber(markCount) },
+  { title: 'Na chamada', flex: 1.2, renderCell: ({ markCount }) => formatNumber(markCount) },
   { title: 'Tempo', flex: 1.6, renderCell: formatMonthCount },
   {
     title: 'Esperado',
     renderCell: ({ isEligible }) => isEligible && <Badge label="Atingiu" tone="done" />,
   },
-  buildOpenColumn(({ membershipId }) => openMember(membershipId)),
 ];
 
 export function StandingTable({ standings, empty }: StandingListProps) {

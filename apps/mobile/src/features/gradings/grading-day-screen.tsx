@@ -79,18 +79,22 @@ function GradingDay({ academy }: { academy: MyAcademy }) {
         />
       }
     >
-      {refusedBatch && (
-        <Notice message="Esta lista não foi aceita. Confira os alunos e registre de novo." />
-      )}
-      <DisciplineChips
-        hideLabel
-        disciplines={academy.disciplines}
-        value={discipline}
-        onChange={changeDiscipline}
-      />
       <SearchField label="Buscar aluno" value={searchText} onChangeText={setSearchText} />
       <SectionList
         sections={groupByEligibility(candidates)}
+        header={
+          <>
+            {refusedBatch && (
+              <Notice message="Esta lista não foi aceita. Confira os alunos e registre de novo." />
+            )}
+            <DisciplineChips
+              hideLabel
+              disciplines={academy.disciplines}
+              value={discipline}
+              onChange={changeDiscipline}
+            />
+          </>
+        }
         renderRow={(standing, position) => (
           <CandidateRow
             {...position}

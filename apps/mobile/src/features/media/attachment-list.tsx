@@ -32,7 +32,7 @@ export function AttachmentList({ items }: { items: readonly MediaItem[] }) {
         <ListRow
           key={item.id}
           {...getRowPosition(index, items.length)}
-          leading={<MediaThumbnail item={item} />}
+          picture={<MediaThumbnail item={item} />}
           title={formatMediaName(item, index)}
           subtitle={formatMediaDetails(item)}
           actions={

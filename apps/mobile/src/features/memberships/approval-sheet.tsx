@@ -4,9 +4,7 @@ import { useState } from 'react';
 import { getErrorMessage } from '../../data/error-message';
 import { useOnlineWrite } from '../../data/use-online-write';
 import { CheckboxRow } from '../../ui/checkbox-row';
-import { List } from '../../ui/list';
-import { getRowPosition } from '../../ui/row-frame';
-import { Sheet } from '../../ui/sheet';
+import { ListSheet } from '../../ui/list-sheet';
 import { SubmitButton } from '../../ui/submit-button';
 import { useToast } from '../../ui/use-toast';
 import { MemberBelts } from './member-row';
@@ -41,10 +39,9 @@ export function ApprovalSheet({ academyId, requests, onClose }: ApprovalSheetPro
   }
 
   return (
-    <Sheet
+    <ListSheet
       title="Quem entra?"
       subtitle="Quem você desmarcar continua aguardando."
-      scroll={false}
       onClose={onClose}
       footer={
         <SubmitButton
@@ -54,22 +51,17 @@ export function ApprovalSheet({ academyId, requests, onClose }: ApprovalSheetPro
           onPress={approveSelection}
         />
       }
-    >
-      <List
-        data={requests}
-        extraData={selectedIds}
-        keyExtractor={(request) => request.id}
-        renderItem={({ item, index }) => (
-          <CheckboxRow
-            {...getRowPosition(index, requests.length)}
-            label={item.displayName}
-            leading={<PersonAvatar person={item} />}
-            subtitle={<MemberBelts member={item} />}
-            checked={selectedIds.includes(item.id)}
-            onChange={(isChecked) => changeSelection(item.id, isChecked)}
-          />
-        )}
-      />
-    </Sheet>
+      items={requests}
+      renderRow={(item, position) => (
+        <CheckboxRow
+          {...position}
+          label={item.displayName}
+          picture={<PersonAvatar person={item} />}
+          subtitle={<MemberBelts member={item} />}
+          checked={selectedIds.includes(item.id)}
+          onChange={(isChecked) => changeSelection(item.id, isChecked)}
+        />
+      )}
+    />
   );
 }

@@ -3,12 +3,11 @@ import { toLocalDate } from '@diario/core/rules/dates';
 import { formatDate, formatNumber } from '@diario/core/rules/format';
 import type { ReactNode } from 'react';
 import { Badge } from '../../ui/badge';
-import { Button } from '../../ui/button';
 import { SectionList } from '../../ui/section-list';
 import { Table, type TableColumn } from '../../ui/table';
 import { MemberBelts, MemberRow } from './member-row';
+import { NameCell } from './name-cell';
 import { openMember } from './navigation';
-import { NAME_COLUMN } from './person-columns';
 import { RequestActions } from './request-actions';
 import { formatMemberRole } from './role-labels';
 
@@ -46,7 +45,16 @@ export function MemberList({
 }
 
 const COLUMNS: TableColumn<Member>[] = [
-  NAME_COLUMN,
+  {
+    title: 'Nome',
+    flex: 2.5,
+    renderCell: (member) => (
+      <NameCell
+        person={member}
+        onOpen={member.status === 'pending' ? undefined : () => openMember(member.id)}
+      />
+    ),
+  },
   { title: 'Faixas', flex: 1.5, renderCell: (member) => <MemberBelts member={member} /> },
   {
     title: 'Papel',
@@ -55,28 +63,20 @@ const COLUMNS: TableColumn<Member>[] = [
       member.status === 'pending' ? <Badge label="Pedido" /> : formatMemberRole(member),
   },
   { title: 'Desde', renderCell: ({ joinedAt }) => formatDate(toLocalDate(new Date(joinedAt))) },
-  {
-    title: 'Ações',
-    align: 'right',
-    renderCell: (member) =>
-      member.status === 'pending' ? (
-        <RequestActions key={member.id} request={member} />
-      ) : (
-        <Button
-          variant="plain"
-          label="Abrir"
-          accessibilityLabel={`Abrir ${member.displayName}`}
-          onPress={() => openMember(member.id)}
-        />
-      ),
-  },
 ];
+
+const REQUEST_COLUMN: TableColumn<Member> = {
+  title: 'Ações',
+  align: 'right',
+  renderCell: (member) =>
+    member.status === 'pending' && <RequestActions key={member.id} request={member} />,
+};
 
 export function MemberTable({ requests, members, empty }: MemberListProps) {
   return (
     <Table
       label="Membros"
-      columns={COLUMNS}
+      columns={requests.length > 0 ? [...COLUMNS, REQUEST_COLUMN] : COLUMNS}
       data={[...requests, ...members]}
       keyExtractor={(member) => member.id}
       empty={empty}

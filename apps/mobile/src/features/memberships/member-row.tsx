@@ -35,7 +35,7 @@ export function MemberRow({ member, ...rowProps }: { member: Member } & Partial<
   return (
     <ListRow
       title={member.displayName}
-      leading={<PersonAvatar person={member} />}
+      picture={<PersonAvatar person={member} />}
       subtitle={<MemberDetails member={member} />}
       {...rowProps}
     />

@@ -11,10 +11,12 @@ import { Card } from '../../ui/card';
 import { goBack } from '../../ui/go-back';
 import { Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
+import { RowGroup } from '../../ui/row-frame';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useRunIfFocused } from '../../ui/use-run-if-focused';
 import type { MyAcademy } from '../academies/use-my-academies';
+import { MemberAttendance } from '../attendance/member-attendance';
 import { RankBelt } from '../belts/rank-belt';
 import { MemberProgress } from '../class-progress/member-progress';
 import { MemberGradings } from '../gradings/member-gradings';
@@ -86,6 +88,7 @@ function MemberPage({ academy, membershipId }: { academy: MyAcademy; membershipI
   return (
     <Screen
       title={member.displayName}
+      maxTitleLines={2}
       subtitle={`${formatMemberRole(member)} · desde ${joinDate}`}
       leading={<PersonAvatar person={member} size={48} />}
       back
@@ -94,14 +97,17 @@ function MemberPage({ academy, membershipId }: { academy: MyAcademy; membershipI
         <MemberBeltCard key={belt.discipline} member={member} belt={belt} />
       ))}
       <MemberGradings academy={academy} member={member} />
-      {isOtherUser && (
-        <ListRow
-          title="Elogiar no mural"
-          icon={Sparkles}
-          chevron
-          onPress={() => router.push(`/painel/elogio?targetUserId=${member.userId}`)}
-        />
-      )}
+      <RowGroup>
+        <MemberAttendance academy={academy} member={member} />
+        {isOtherUser && (
+          <ListRow
+            title="Elogiar no mural"
+            icon={Sparkles}
+            chevron
+            onPress={() => router.push(`/painel/elogio?targetUserId=${member.userId}`)}
+          />
+        )}
+      </RowGroup>
       <MemberRosterActions academy={academy} member={member} />
       {isOwner && !member.isRoster && <RoleField member={member} />}
       {canRemove && <RemoveMemberRow member={member} />}

@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useOnlineAction } from '../../data/use-online-action';
 import { IconButton } from '../../ui/icon-button';
 import { Row } from '../../ui/layout';
+import { spacing } from '../../ui/theme';
 import { ApproveButton } from '../roster/approve-button';
 
 export function RequestActions({ request }: { request: Member }) {
@@ -25,7 +26,7 @@ export function RequestActions({ request }: { request: Member }) {
   }
 
   return (
-    <Row gap="none">
+    <Row gap="none" style={{ marginRight: -spacing.sm }}>
       <IconButton label={`Recusar ${displayName}`} icon={X} tone="muted" onPress={declineRequest} />
       <ApproveButton request={request} onApprove={approveRequest} />
     </Row>

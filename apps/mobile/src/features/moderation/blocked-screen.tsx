@@ -1,5 +1,6 @@
 import { blockRoutes } from '@diario/core/api/moderation';
 import type { Person } from '@diario/core/api/profile';
+import Ban from 'lucide-react-native/icons/ban';
 import { QueryEmptyState } from '../../data/query-empty-state';
 import { useOnlineAction } from '../../data/use-online-action';
 import { useQuery } from '../../data/use-query';
@@ -30,6 +31,7 @@ export function BlockedScreen() {
   const emptyState = (
     <QueryEmptyState
       query={query}
+      icon={Ban}
       title="Você não bloqueou ninguém"
       message="Para bloquear alguém, abra as opções de uma publicação ou de um comentário."
     />
@@ -43,7 +45,7 @@ export function BlockedScreen() {
           <ListRow
             {...getRowPosition(index, people.length)}
             title={item.displayName}
-            leading={<PersonAvatar person={item} />}
+            picture={<PersonAvatar person={item} />}
             subtitle={
               <Row>
                 <UnblockButton person={item} />

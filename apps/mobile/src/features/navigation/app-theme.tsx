@@ -2,6 +2,7 @@ import { DefaultTheme, ThemeProvider as NavigatorThemeProvider } from 'expo-rout
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { useServices } from '../../data/contexts';
+import { LargeTextProvider } from '../../ui/large-text';
 import { ThemeProvider, useTheme, type ThemePreference } from '../../ui/theme';
 import { UiProvider } from '../../ui/ui-provider';
 
@@ -15,7 +16,9 @@ export function AppTheme({ preference, children }: AppThemeProps) {
   return (
     <ThemeProvider preference={preference}>
       <SystemTheme preference={preference}>
-        <UiProvider>{children}</UiProvider>
+        <LargeTextProvider>
+          <UiProvider>{children}</UiProvider>
+        </LargeTextProvider>
       </SystemTheme>
     </ThemeProvider>
   );

@@ -5,6 +5,7 @@ import { useTodayInZone } from '../../data/use-today';
 import { DateField } from '../../ui/date-time-field';
 import { EmptyState } from '../../ui/empty-state';
 import { RowGroup } from '../../ui/row-frame';
+import type { Action } from '../../ui/touchable';
 import type { MyAcademy } from '../academies/use-my-academies';
 import { ClassRow } from '../timetable/class-row';
 import { useClassesOn, type AcademyClass } from '../timetable/use-classes';
@@ -17,10 +18,12 @@ interface ClassChooserProps {
   academy: MyAcademy;
   initialDate: LocalDate;
   onSelect: (academyClass: AcademyClass) => void;
+  /** Offered when the date has no class. */
+  emptyAction?: Action;
 }
 
 /** Lists the classes of today or of a past date. */
-export function ClassChooser({ academy, initialDate, onSelect }: ClassChooserProps) {
+export function ClassChooser({ academy, initialDate, onSelect, emptyAction }: ClassChooserProps) {
   const today = useTodayInZone(academy.timeZone);
   const [date, setDate] = useState(initialDate);
   const classes = useAcademyClassesOn(academy.id, date);
@@ -37,6 +40,7 @@ export function ClassChooser({ academy, initialDate, onSelect }: ClassChooserPro
         <EmptyState
           title="Nenhuma aula nesse dia"
           message="Escolha outro dia ou cadastre a aula em Horários."
+          action={emptyAction}
         />
       )}
       <RowGroup>

@@ -37,7 +37,7 @@ const StudentRow = memo(function StudentRow({
     <CheckboxRow
       {...position}
       label={displayName}
-      leading={<PersonAvatar person={standing} />}
+      picture={<PersonAvatar person={standing} />}
       subtitle={
         <RankCaption discipline={discipline} rank={rank} text={formatStudentCaption(standing)} />
       }

@@ -8,6 +8,7 @@ import { useTodayInZone } from '../../data/use-today';
 import { Screen } from '../../ui/screen';
 import type { MyAcademy } from '../academies/use-my-academies';
 import { StaffGuard } from '../panel/staff-guard';
+import { openTimetable } from '../timetable/navigation';
 import { useSessions, type AcademyClass } from '../timetable/use-classes';
 import { ClassChooser, useAcademyClassesOn } from './class-chooser';
 import { toClassParams } from './navigation';
@@ -51,7 +52,12 @@ function AcademyRollCall({ academy }: { academy: MyAcademy }) {
   return (
     <Screen title={TITLE} subtitle={academy.name} back>
       {query.data ? (
-        <ClassChooser academy={academy} initialDate={date} onSelect={selectClass} />
+        <ClassChooser
+          academy={academy}
+          initialDate={date}
+          onSelect={selectClass}
+          emptyAction={{ label: 'Ver horários', onPress: () => openTimetable(academy.id) }}
+        />
       ) : (
         <QueryFallback query={query} />
       )}

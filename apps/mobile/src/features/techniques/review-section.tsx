@@ -21,7 +21,7 @@ const Suggestion = memo(function Suggestion({
   return (
     <Section title="Para revisar">
       <ListRow
-        leading={<TechniqueThumbnail techniqueId={technique.id} />}
+        picture={<TechniqueThumbnail techniqueId={technique.id} />}
         title={technique.name}
         subtitle={lastDate ? `Treinada ${formatTimeSince(lastDate, today)}` : 'Ainda não treinada'}
         chevron

@@ -24,7 +24,7 @@ export const TechniqueRow = memo(function TechniqueRow({
   return (
     <ListRow
       {...position}
-      leading={<TechniqueThumbnail techniqueId={technique.id} />}
+      picture={<TechniqueThumbnail techniqueId={technique.id} />}
       title={technique.name}
       subtitle={
         <>

@@ -4,6 +4,7 @@ import { listClassesOn } from '@diario/core/rules/timetable';
 import type { ReactNode } from 'react';
 import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
+import { Row } from '../../ui/layout';
 import { SectionList } from '../../ui/section-list';
 import { Table, type TableColumn } from '../../ui/table';
 import { Text } from '../../ui/text';
@@ -52,15 +53,23 @@ function formatDay({ weekday, localDate }: AcademyClass): string {
 const COLUMNS: TableColumn<AcademyClass>[] = [
   { title: 'Início', flex: 0.7, renderCell: ({ startTime }) => startTime },
   { title: 'Duração', flex: 0.7, renderCell: ({ durationMin }) => formatDuration(durationMin) },
-  { title: 'Modalidade', renderCell: ({ discipline }) => discipline },
-  { title: 'Nível', flex: 1.5, renderCell: ({ level }) => level },
-  { title: 'Situação', renderCell: (item) => <ClassStatusBadge academyClass={item} /> },
+  { title: 'Modalidade', flex: 1.3, renderCell: ({ discipline }) => discipline },
+  {
+    title: 'Nível',
+    flex: 2,
+    renderCell: (item) => (
+      <Row fill wrap>
+        {!!item.level && <Text>{item.level}</Text>}
+        <ClassStatusBadge academyClass={item} />
+      </Row>
+    ),
+  },
 ];
 
 export function WeekTable({ sessions, weekStart, today, empty, onSelect }: WeekViewProps) {
   const dayColumn: TableColumn<AcademyClass> = {
     title: 'Dia',
-    flex: 1.7,
+    flex: 2,
     renderCell: (item) => (
       <>
         <Text>{formatDay(item)}</Text>

@@ -20,7 +20,9 @@ export function Byline({ person, caption, trailing }: BylineProps) {
       <PersonAvatar person={person} />
       <Column fill>
         <Row justify="space-between">
-          <Text variant="bodyStrong">{person.displayName}</Text>
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {person.displayName}
+          </Text>
           {trailing}
         </Row>
         <Text variant="caption" tone="muted">

@@ -25,7 +25,7 @@ export function CheckInDayCard({ day, today, onPress }: CheckInDayCardProps) {
       ))}
     </Row>
   );
-  return <ListRow title={title} label={title} leading={avatars} chevron onPress={onPress} />;
+  return <ListRow title={title} label={title} picture={avatars} chevron onPress={onPress} />;
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({

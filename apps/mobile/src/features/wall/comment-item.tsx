@@ -4,6 +4,7 @@ import { toLocalDate, type LocalDate } from '@diario/core/rules/dates';
 import { formatWallDate } from '@diario/core/rules/post-text';
 import Trash from 'lucide-react-native/icons/trash';
 import { useAccount } from '../../data/contexts';
+import { useHasLargeText } from '../../ui/large-text';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { useMyAcademies } from '../academies/use-my-academies';
@@ -20,6 +21,7 @@ interface CommentItemProps {
 
 export function CommentItem({ comment, academyId, today }: CommentItemProps) {
   const { id, postId, author } = comment;
+  const hasLargeText = useHasLargeText();
   const { userId } = useAccount();
   const role = useMyAcademies().academies.find((academy) => academy.id === academyId)?.role;
   const deleteWithUndo = useUndoableDelete();
@@ -32,7 +34,7 @@ export function CommentItem({ comment, academyId, today }: CommentItemProps) {
 
   return (
     <Row gap="md" align="flex-start">
-      <PersonAvatar person={author} />
+      {!hasLargeText && <PersonAvatar person={author} />}
       <Column fill gap="xs">
         <Text variant="caption" tone="muted">
           <Text variant="captionStrong">{author.displayName}</Text>

@@ -1,0 +1,25 @@
+import { Button } from '../../ui/button';
+import { openMember } from './navigation';
+import { useMembers } from './use-members';
+
+interface OpenMemberButtonProps {
+  academyId: string;
+  userId: string;
+  /** Called before the navigation, to close the sheet that holds the button. */
+  onOpen: () => void;
+}
+
+export function OpenMemberButton({ academyId, userId, onOpen }: OpenMemberButtonProps) {
+  const member = useMembers(academyId).members.find((candidate) => candidate.userId === userId);
+  if (!member) return null;
+  return (
+    <Button
+      variant="tinted"
+      label="Ver aluno"
+      onPress={() => {
+        onOpen();
+        openMember(member.id);
+      }}
+    />
+  );
+}
