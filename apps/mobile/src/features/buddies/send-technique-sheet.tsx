@@ -11,10 +11,9 @@ import { useDiary } from '../../data/use-diary';
 import { useOutcomeToast } from '../../data/use-outcome-toast';
 import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
-import { List } from '../../ui/list';
 import { ListRow } from '../../ui/list-row';
-import { getRowPosition, type RowPosition } from '../../ui/row-frame';
-import { Sheet } from '../../ui/sheet';
+import { ListSheet } from '../../ui/list-sheet';
+import type { RowPosition } from '../../ui/row-frame';
 import { useTechniqueMedia } from '../media/use-technique-media';
 import { PersonAvatar } from '../memberships/person-avatar';
 import { SyncBadge } from '../sync-status/sync-badge';
@@ -60,7 +59,7 @@ function RecipientRow({
     <ListRow
       {...position}
       title={person.displayName}
-      leading={<PersonAvatar person={person} />}
+      picture={<PersonAvatar person={person} />}
       subtitle={isApplied && hasUnsentMedia ? 'Aguardando o envio das mídias' : syncBadge}
       trailing={isApplied && !hasUnsentMedia && <Badge label="Enviada" tone="done" icon={Check} />}
       actions={
@@ -103,26 +102,21 @@ export function SendTechniqueSheet({ technique, onClose }: SendTechniqueSheetPro
     />
   );
   return (
-    <Sheet
+    <ListSheet
       title="Enviar a parceiro"
       subtitle="Vai uma cópia com as mídias, sem as suas anotações."
-      scroll={false}
       onClose={onClose}
-    >
-      <List
-        data={buddies}
-        keyExtractor={(buddy) => buddy.id}
-        renderItem={({ item, index }) => (
-          <RecipientRow
-            {...getRowPosition(index, buddies.length)}
-            person={item.person}
-            techniqueId={technique.id}
-            openedAt={openedAt}
-            hasUnsentMedia={hasUnsentMedia}
-          />
-        )}
-        empty={emptyState}
-      />
-    </Sheet>
+      items={buddies}
+      renderRow={(item, position) => (
+        <RecipientRow
+          {...position}
+          person={item.person}
+          techniqueId={technique.id}
+          openedAt={openedAt}
+          hasUnsentMedia={hasUnsentMedia}
+        />
+      )}
+      empty={emptyState}
+    />
   );
 }
