@@ -1,9 +1,12 @@
-import { requireSuccess } from '../support/api-client';
+import { pullRows, requireSuccess } from '../support/api-client';
 import { addRosterEntry, getProgress } from '../support/attendance';
 import { holdRequests } from '../support/held-requests';
 import { clickButton, clickButtons, getButton } from '../support/page-controls';
 import { waitForStoredRecord } from '../support/stored-records';
 import { expect, test } from './panel-fixtures';
+
+/** A page that does not start the app, so that its first requests can be held. */
+const NON_APP_PATH = '/health';
 
 /** Restarts the app on its stored reply to `path`. The returned function releases the refetch. */
 async function reloadOnCachedReply(page, path) {
@@ -56,7 +59,7 @@ test('a sheet cannot be discarded while its write is in flight', async ({ openPa
 });
 
 test('an action that needs an academy waits for the memberships', async ({ openPath }) => {
-  const page = await openPath('/health');
+  const page = await openPath(NON_APP_PATH);
   const releaseMemberships = await holdRequests(page, '/memberships');
   await page.goto('/parceiros');
   await expect(getButton(page, 'Adicionar parceiro')).toBeDisabled();
@@ -65,6 +68,25 @@ test('an action that needs an academy waits for the memberships', async ({ openP
   await clickButton(page, 'Adicionar parceiro');
 
   await expect(getButton(page, /Ana Costa/)).toBeVisible();
+});
+
+test('a check-in takes its class from a timetable that arrives late', async ({
+  academy,
+  openPath,
+}) => {
+  const page = await openPath(NON_APP_PATH, { user: academy.student });
+  const releaseTimetable = await holdRequests(page, '/sessions');
+  await page.goto('/check-in');
+  await page.getByLabel('Anotação').waitFor();
+
+  releaseTimetable();
+  await expect(page.getByRole('radio', { name: /19:30/ })).toBeChecked();
+  await page.getByLabel('Anotação').fill('Passagem de guarda');
+  await clickButton(page, 'Salvar');
+
+  await expect
+    .poll(async () => (await pullRows(academy.student)).checkins)
+    .toMatchObject([{ sessionId: academy.session.id, note: 'Passagem de guarda' }]);
 });
 
 test.describe('a form opened on a cached reply keeps a newer value', () => {
