@@ -96,3 +96,25 @@ test('a video attached after the save can be added to the same copy', async ({
   await expect(getButton(page, 'Na sua biblioteca')).toBeVisible();
   expect(await pullRows(bruno)).toMatchObject({ techniques: [{}], media: [{ kind: 'video' }] });
 });
+
+test('a video uploaded while the technique was private is offered to an earlier copy', async ({
+  openPath,
+  server,
+  academy,
+  ana,
+  bruno,
+}) => {
+  const createdAt = server.clock.now().toISOString();
+  const { refId } = await postTechnique(ana, academy);
+  const path = `/techniques/${refId}`;
+  await requireSuccess(
+    bruno.post(`${path}/copies`, { id: crypto.randomUUID(), toUserId: bruno.id }),
+  );
+  await requireSuccess(ana.patch(path, { visibility: 'private' }));
+  server.clock.advanceTime(MINUTE_MS);
+  await uploadMedia(server.url, ana, refId, 'video', readFixture('video.webm'), { createdAt });
+  await requireSuccess(ana.patch(path, { visibility: 'academy', academyId: academy.id }));
+
+  const page = await openPath(bruno, '/mural');
+  await expect(getButton(page, 'Salvar as mídias novas')).toBeVisible();
+});

@@ -9,12 +9,13 @@ import { buildTechniqueInput } from '../support/inputs';
 import { createTechniqueOwner, downloadMedia, uploadMedia } from '../support/media-api';
 import { createPortraitPhoto, listFiles, readFixture } from '../support/media-files';
 import { setUpServer } from '../support/server-fixture';
+import { downloadExport, sendImport } from '../support/transfer';
 import { blockUser, connectBuddies } from '../support/wall';
 
 const server = await setUpServer({ environment: { MEDIA_QUOTA_MB: '1', LOG_LEVEL: 'silent' } });
 const photo = await createPortraitPhoto();
 const video = readFixture('video-30s.mp4');
-let academy, owner, recipient, attachedAt;
+let academy, owner, recipient, attachedAt, attachedIds;
 
 beforeEach(async () => {
   academy = await createAcademy(server);
@@ -22,6 +23,7 @@ beforeEach(async () => {
   recipient = await academy.addMember('Bruno Nunes');
   await connectBuddies(owner, recipient);
   attachedAt = getTimestamp(-MINUTE_MS);
+  attachedIds = Array.from({ length: 3 }, () => crypto.randomUUID());
 });
 
 function getTimestamp(offsetMs) {
@@ -33,20 +35,28 @@ function createCopy(caller, fields = {}) {
   return requireSuccess(caller.post(`/techniques/${owner.techniqueId}/copies`, input));
 }
 
+function sendToBuddy(fields = {}) {
+  return createCopy(owner, { mediaIds: attachedIds, ...fields });
+}
+
 function setVisibility(visibility) {
   const changes = { visibility, academyId: academy.id };
   return requireSuccess(owner.patch(`/techniques/${owner.techniqueId}`, changes));
 }
 
-async function saveFromWall() {
+async function saveFromWall(fields = {}) {
   await setVisibility('academy');
-  return createCopy(recipient);
+  return createCopy(recipient, fields);
 }
 
-async function uploadVideo(createdAt = attachedAt) {
-  const id = crypto.randomUUID();
+async function uploadVideo(id = attachedIds[0], createdAt = attachedAt) {
   await requireSuccess(owner.upload('video', video, { id, createdAt }));
   return id;
+}
+
+function uploadLaterVideo(createdAt = getTimestamp(MINUTE_MS)) {
+  server.clock.advanceTime(MINUTE_MS);
+  return uploadVideo(crypto.randomUUID(), createdAt);
 }
 
 function uploadPoster(videoId) {
@@ -68,7 +78,7 @@ function listRecipientFiles() {
 }
 
 describe.each([
-  ['sent to a buddy', () => createCopy(owner)],
+  ['sent to a buddy', sendToBuddy],
   ['saved from the wall', saveFromWall],
 ])('a copy %s before the upload', (_name, makeCopy) => {
   it('gets its own file of the video', async () => {
@@ -89,21 +99,56 @@ describe.each([
   });
 
   it('gets the videos that are uploaded while it is made', async () => {
-    await Promise.all([uploadVideo(), uploadVideo(), uploadVideo(), makeCopy()]);
+    await Promise.all([...attachedIds.map((id) => uploadVideo(id)), makeCopy()]);
     expect(await listRecipientVideos()).toHaveLength(3);
+  });
+
+  it('gets a file that was missing once it is uploaded again', async () => {
+    const id = await uploadVideo();
+    await server.db
+      .updateTable('media')
+      .set({ isFileMissing: true })
+      .where('id', '=', id)
+      .execute();
+    await makeCopy();
+    await uploadVideo();
+    expect(await listRecipientVideos()).toHaveLength(1);
+  });
+
+  it('is completed by the repeated request when a restore recovered only its row', async () => {
+    await uploadVideo();
+    const row = buildTechniqueInput({ copiedFromId: owner.techniqueId });
+    await requireSuccess(recipient.put(`/sync/techniques/${row.id}`, row));
+    await makeCopy({ id: row.id });
+    expect(await listRecipientVideos()).toMatchObject([{ techniqueId: row.id }]);
   });
 
   it('gets nothing of a video that was attached afterwards', async () => {
     await makeCopy();
-    await uploadPoster(await uploadVideo(getTimestamp(MINUTE_MS)));
+    await uploadPoster(await uploadLaterVideo());
     expect(listRecipientFiles()).toEqual([]);
   });
 });
 
-it('delivers the video of a sender whose clock is two hours fast', async () => {
-  await createCopy(owner, { sentAt: getTimestamp(2 * HOUR_MS) });
-  await uploadVideo(getTimestamp(2 * HOUR_MS - MINUTE_MS));
-  expect(await listRecipientVideos()).toHaveLength(1);
+describe('a video that was not sent with the technique', () => {
+  it('stays private when it is uploaded before the queued send arrives', async () => {
+    await uploadLaterVideo();
+    await sendToBuddy();
+    expect(listRecipientFiles()).toEqual([]);
+  });
+
+  it('stays private when the clock of the device that attaches it is slow', async () => {
+    await sendToBuddy();
+    await uploadLaterVideo(getTimestamp(-2 * HOUR_MS));
+    expect(listRecipientFiles()).toEqual([]);
+  });
+
+  it('stays private when a send that names no media is repeated', async () => {
+    const { id } = await createCopy(owner);
+    await uploadVideo();
+    await createCopy(owner, { id });
+    expect(listRecipientFiles()).toEqual([]);
+  });
 });
 
 it.each([
@@ -112,6 +157,7 @@ it.each([
     'the recipient left the academy',
     () => recipient.patch(`/memberships/${recipient.membershipId}`, { status: 'removed' }),
   ],
+  ['the recipient blocked its owner', () => blockUser(recipient, owner)],
   ['the copy was deleted', (copy) => recipient.delete(`/techniques/${copy.id}`)],
 ])('delivers nothing to a saved copy once %s', async (_name, revokeAccess) => {
   await revokeAccess(await saveFromWall());
@@ -120,7 +166,7 @@ it.each([
 });
 
 it('delivers nothing to a recipient who has blocked the sender', async () => {
-  await createCopy(owner);
+  await sendToBuddy();
   await blockUser(recipient, owner);
   await uploadVideo();
   expect(listRecipientFiles()).toEqual([]);
@@ -130,15 +176,15 @@ it.each([
   ['created', (input) => recipient.post('/techniques', input)],
   ['recovered', (input) => recipient.put(`/sync/techniques/${input.id}`, input)],
 ])('delivers nothing to a technique that was %s with a forged origin', async (_name, save) => {
-  const origin = { copiedFromId: owner.techniqueId, sentAt: getTimestamp(HOUR_MS) };
+  const origin = { copiedFromId: owner.techniqueId, sentMediaIds: attachedIds };
   await requireSuccess(save(buildTechniqueInput(origin)));
   await uploadVideo();
   expect(listRecipientFiles()).toEqual([]);
 });
 
 describe('a delivery that cannot be made yet', () => {
-  async function failDelivery() {
-    await createCopy(owner);
+  async function failDelivery(makeCopy = sendToBuddy) {
+    await makeCopy();
     vi.spyOn(server.services.mediaStore, 'copyFile').mockRejectedValueOnce(new Error('EIO'));
     return uploadVideo();
   }
@@ -156,8 +202,27 @@ describe('a delivery that cannot be made yet', () => {
     expect(listRecipientFiles()).toEqual([]);
   });
 
+  it.each([
+    ['blocks the buddy', sendToBuddy, () => blockUser(owner, recipient)],
+    ['makes the technique private', saveFromWall, () => setVisibility('private')],
+  ])('is cancelled when the owner %s', async (_name, makeCopy, revokeAccess) => {
+    await failDelivery(makeCopy);
+    await revokeAccess();
+    await deliverPendingCopies(server.services);
+    expect(listRecipientFiles()).toEqual([]);
+  });
+
+  it('is made once when two servers retry it together', async () => {
+    await failDelivery();
+    await Promise.all([
+      deliverPendingCopies(server.services),
+      deliverPendingCopies(server.services),
+    ]);
+    expect(listRecipientFiles()).toHaveLength(1);
+  });
+
   it('waits until the copy is below the media limit', async () => {
-    const copy = await createCopy(owner);
+    const copy = await sendToBuddy();
     const [{ id }] = await Promise.all(
       Array.from({ length: MAX_MEDIA_PER_TECHNIQUE }, () => addRecipientPhoto(copy)),
     );
@@ -169,7 +234,7 @@ describe('a delivery that cannot be made yet', () => {
   });
 
   it("does not exceed the recipient's quota", async () => {
-    const { id } = await addRecipientPhoto(await createCopy(owner));
+    const { id } = await addRecipientPhoto(await sendToBuddy());
     const { db } = server.services;
     await db.updateTable('media').set({ sizeBytes: MEGABYTE }).where('id', '=', id).execute();
     await uploadVideo();
@@ -180,12 +245,23 @@ describe('a delivery that cannot be made yet', () => {
 describe('saving a wall technique again', () => {
   it('adds the newer media to the same copy', async () => {
     const { id } = await saveFromWall();
-    await uploadVideo(getTimestamp(MINUTE_MS));
+    await uploadLaterVideo();
     expect(await saveFromWall()).toMatchObject({ id });
     expect(await pullRows(recipient)).toMatchObject({
       techniques: [{ id }],
       media: [{ techniqueId: id }],
     });
+  });
+
+  it('repeats no file of a copy that was imported into another account', async () => {
+    await uploadVideo();
+    await saveFromWall();
+    const archive = await downloadExport(server.url, recipient);
+    recipient = await academy.addMember();
+    await requireSuccess(sendImport(server.url, recipient, archive));
+    await uploadLaterVideo();
+    await saveFromWall();
+    expect(await listRecipientVideos()).toHaveLength(2);
   });
 
   it('does not bring back media that the recipient deleted', async () => {

@@ -1,10 +1,9 @@
 import type { Buddy, copyRoutes } from '@diario/core/api/buddies';
 import { createForbiddenError, createNotFoundError } from '@diario/core/api/errors';
-import type { Media } from '@diario/core/api/media';
 import type { InputOf } from '@diario/core/api/route';
-import type { Timestamp } from '@diario/core/rules/dates';
 import { sql } from 'kysely';
 import { isPair, selectBuddyIds } from '../features/buddies/pairs';
+import type { MediaKey } from '../features/media/storage-paths';
 import { isAccountMember } from '../features/memberships/queries';
 import { definePolicy, type PolicyContext } from './define-policy';
 
@@ -69,20 +68,22 @@ export const allowTechniqueCopy = definePolicy(
 );
 
 /**
- * Selects the copies that may receive a file uploaded after they were made: those made once it was
- * attached, by a connection or a wall that still holds. Only the copy route sets the two times, so a
- * forged `copiedFromId` matches nothing. The lock skips a copy that is being deleted.
+ * Selects the copies that may receive a file uploaded after they were made: those it was sent with,
+ * to someone who is still a buddy, and those saved after it was attached, from a wall that still
+ * shows it to the recipient. Only the copy route sets those two columns, so a forged `copiedFromId`
+ * matches nothing. The lock skips a copy that is being deleted.
  */
-export function selectEntitledCopyIds(
-  { techniqueId, userId }: Pick<Media, 'techniqueId' | 'userId'>,
-  attachedAt: Timestamp = '-infinity',
-) {
+export function selectEntitledCopyIds({ id, userId }: MediaKey) {
   return sql`
-    select id from techniques
-    where "copiedFromId" = ${techniqueId} and (
-      ("sentAt" >= ${attachedAt} and "ownerId" in (${selectBuddyIds(userId)}))
-      or ("savedFromWallAt" >= ${attachedAt} and "ownerId" in (
-        select memberships."userId" from techniques source join memberships using ("academyId")
-        where source.id = ${techniqueId} and memberships.status = 'active')))
-    for key share`;
+    select copy.id from media
+    join techniques source on source.id = media."techniqueId"
+    join techniques copy on copy."copiedFromId" = source.id
+    where media.id = ${id} and (
+      (media.id = any(copy."sentMediaIds") and copy."ownerId" in (${selectBuddyIds(userId)}))
+      or (media."createdAt" <= copy."savedFromWallAt"
+        and exists (select from memberships
+          where ("academyId", "userId", status) = (source."academyId", copy."ownerId", 'active'))
+        and not exists (select from blocks
+          where ("userId", "blockedUserId") = (copy."ownerId", source."ownerId"))))
+    for key share of copy`;
 }

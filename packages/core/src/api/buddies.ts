@@ -1,5 +1,7 @@
+import { array } from 'yup';
 import type { Timestamp } from '../rules/dates';
-import { defineEnum, emptySchema, idField, idSchema, timestampField } from './fields';
+import { MAX_MEDIA_PER_TECHNIQUE } from '../rules/media-limits';
+import { defineEnum, emptySchema, idField, idSchema } from './fields';
 import type { Person } from './profile';
 import { defineQueuedRoute, defineReply, defineRoute, type Page } from './route';
 
@@ -46,7 +48,8 @@ export const copyRoutes = {
     schema: idSchema.shape({
       techniqueId: idField.required(),
       toUserId: idField.required(),
-      sentAt: timestampField,
+      // A device can hold a full set of unsent files beside a full set from another device.
+      mediaIds: array(idField.required()).max(2 * MAX_MEDIA_PER_TECHNIQUE),
     }),
     reply: defineReply<{ id: string; techniqueId: string; toUserId: string }>(201),
   }),

@@ -60,8 +60,8 @@ export interface Technique extends DiaryRow {
   receivedFromName: string | null;
   /** The technique that this one is a copy of. */
   copiedFromId: string | null;
-  /** When a buddy sent this copy, by their device's clock. Only the server sets it. */
-  sentAt?: Timestamp | null;
+  /** The source's media that a buddy sent with this copy. Only the server sets it. */
+  sentMediaIds?: string[] | null;
   /** When this copy was last saved from a wall. Only the server sets it. */
   savedFromWallAt?: Timestamp | null;
   /** True for a copy that the recipient has not opened. */

@@ -24,19 +24,13 @@ interface RecipientRowProps extends RowPosition {
   techniqueId: string;
   /** A send completed before this instant can be repeated. */
   openedAt: string;
-  hasUnsentMedia: boolean;
 }
 
-function RecipientRow({
-  person,
-  techniqueId,
-  openedAt,
-  hasUnsentMedia,
-  ...position
-}: RecipientRowProps) {
+function RecipientRow({ person, techniqueId, openedAt, ...position }: RecipientRowProps) {
   const { diary } = useAccount();
-  const { clock, createId } = useServices();
+  const { createId } = useServices();
   const reportOutcome = useOutcomeToast();
+  const mediaItems = useTechniqueMedia(techniqueId);
   const copyWrite = useDiary(({ queue }) =>
     queue
       .filter((write) => isWriteTo(copyRoutes.create, write))
@@ -44,12 +38,13 @@ function RecipientRow({
       .find(({ appliedAt }) => !appliedAt || appliedAt >= openedAt),
   );
 
+  const hasUnsentMedia = mediaItems.some(({ row }) => !row);
   const isApplied = !!copyWrite?.appliedAt;
   const syncBadge = copyWrite && <SyncBadge rowId={copyWrite.input.id} />;
 
   function sendTechnique() {
-    const sentAt = clock.now().toISOString();
-    const input = { id: createId(), techniqueId, toUserId: person.userId, sentAt };
+    const mediaIds = mediaItems.map(({ id }) => id);
+    const input = { id: createId(), techniqueId, toUserId: person.userId, mediaIds };
     return reportOutcome(
       diary.saveWrite(copyRoutes.create, input, { subject: person.displayName }),
     );
@@ -86,7 +81,6 @@ export function SendTechniqueSheet({ technique, onClose }: SendTechniqueSheetPro
   const { buddies, query } = useBuddies();
   const { clock } = useServices();
   const [openedAt] = useState(() => clock.now().toISOString());
-  const hasUnsentMedia = useTechniqueMedia(technique.id).some((item) => !item.row);
 
   function openBuddies() {
     onClose();
@@ -113,7 +107,6 @@ export function SendTechniqueSheet({ technique, onClose }: SendTechniqueSheetPro
           person={item.person}
           techniqueId={technique.id}
           openedAt={openedAt}
-          hasUnsentMedia={hasUnsentMedia}
         />
       )}
       empty={emptyState}

@@ -15,7 +15,7 @@ create table techniques (
   "counterIds" uuid[] not null,
   "receivedFromName" text,
   "copiedFromId" uuid,
-  "sentAt" timestamptz,
+  "sentMediaIds" uuid[],
   "savedFromWallAt" timestamptz,
   "isUnread" boolean not null,
   "createdAt" timestamptz not null,

@@ -16,7 +16,7 @@ interface CopyContext {
 
 async function insertCopy(
   { db, diary, source }: CopyContext,
-  { id, ...times }: Pick<Technique, 'id' | 'sentAt' | 'savedFromWallAt'>,
+  { id, ...origin }: Pick<Technique, 'id' | 'sentMediaIds' | 'savedFromWallAt'>,
 ): Promise<Technique> {
   const owner = await db
     .selectFrom('profiles')
@@ -26,46 +26,58 @@ async function insertCopy(
   const { name, discipline, type, position, tags, description } = source;
   return diary.insertRow('techniques', {
     ...buildTechnique({ id, name, discipline, type, position, tags, description }, diary),
-    ...times,
+    ...origin,
     copiedFromId: source.id,
     receivedFromName: owner?.displayName ?? null,
     isUnread: true,
   });
 }
 
-/** Returns the recipient's latest copy of the source, or a new one with `id`. */
-async function saveFromWall(context: CopyContext, id: string): Promise<Technique> {
-  const { db, diary, source } = context;
-  const savedFromWallAt = diary.savedAt;
-  const stored = await db
+function findLatestCopy({ db, diary, source }: CopyContext) {
+  return db
     .selectFrom('techniques')
     .select('id')
     .where((where) => where.and({ copiedFromId: source.id, ownerId: diary.userId }))
     .orderBy('createdAt', 'desc')
     .executeTakeFirst();
-  return stored
-    ? diary.updateRow('techniques', stored.id, { savedFromWallAt })
-    : insertCopy(context, { id, savedFromWallAt });
+}
+
+async function listSourceMediaIds({ db, source }: CopyContext): Promise<string[]> {
+  const rows = await db
+    .selectFrom('media')
+    .select('id')
+    .where('techniqueId', '=', source.id)
+    .execute();
+  return rows.map(({ id }) => id);
 }
 
 export function registerCopyRoutes(router: Router): void {
   router.addWriteRoute(
     copyRoutes.create,
     allowTechniqueCopy,
-    async ({ sentAt, ...input }, context) => {
+    async ({ mediaIds, ...input }, context) => {
       const { db, caller, getDiary, grant: source } = context;
       const { id, toUserId } = input;
       const diary = getDiary(toUserId);
+      const copyContext = { db, diary, source };
+      // After a restore, the recipient's device may have returned the row without its media.
       const stored = await diary.findRow('techniques', id);
-      if (stored?.copiedFromId === source.id) return input;
-      if (stored) throw createConflictError();
+      if (stored && stored.copiedFromId !== source.id) throw createConflictError();
 
-      const copy =
-        toUserId === caller.userId
-          ? await saveFromWall({ db, diary, source }, id)
-          : await insertCopy({ db, diary, source }, { id, sentAt: sentAt ?? diary.savedAt });
+      const isFromWall = toUserId === caller.userId;
+      const origin = isFromWall
+        ? { savedFromWallAt: diary.savedAt }
+        : {
+            sentMediaIds:
+              stored?.sentMediaIds ?? mediaIds ?? (await listSourceMediaIds(copyContext)),
+          };
+      const existing = stored ?? (isFromWall && (await findLatestCopy(copyContext)));
+      const copy = existing
+        ? await diary.updateRow('techniques', existing.id, origin)
+        : await insertCopy(copyContext, { id, ...origin });
       await copyTechniqueMedia(context, {
         sourceTechniqueId: source.id,
+        sourceMediaIds: origin.sentMediaIds,
         techniqueId: copy.id,
         diary,
       });

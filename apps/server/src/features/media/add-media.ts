@@ -7,7 +7,7 @@ import type { Database } from '../../db/schema';
 import type { Services } from '../../services';
 import { runDiaryTransaction, type DiaryTransaction } from '../sync/diary-transaction';
 import { normalizeFile } from './normalize-file';
-import { queueMediaCopies, queuePosterCopies } from './pending-copies';
+import { queueMediaCopies } from './pending-copies';
 import { validateCapacity, validateQuota } from './quota';
 import { receiveFile, type IncomingFile } from './receive-file';
 import { stageFile, type StagedFile } from './stage-file';
@@ -81,7 +81,7 @@ async function insertMedia(
     createdAt: clampToNow(upload.createdAt, diary.savedAt),
     updatedAt: diary.savedAt,
   });
-  await queueMediaCopies(context.db, media, upload.createdAt ?? diary.savedAt);
+  await queueMediaCopies(context.db, media);
   // Files are stored after every rule and before the commit, so no row ever lacks its file.
   await commitFiles(context, media, file);
   return media;
@@ -97,6 +97,7 @@ async function replaceMissingFile(
     file.kind === media.kind && buildStoragePath(media, file.extension) === media.storagePath;
   if (!isSameType) throw createConflictError();
   await validateQuota(context, media.userId, file.sizeBytes - media.sizeBytes);
+  await queueMediaCopies(context.db, media);
   await commitFiles(context, media, file);
   const thumbnailPath = buildThumbnailPath(media);
   return diary.updateRow('media', media.id, {
@@ -132,7 +133,7 @@ export function addPoster(services: Services, upload: MediaUpload): Promise<void
     const media = await context.diary.getRow('media', upload.id);
     if (media.kind !== 'video' || media.thumbnailPath || !file.stagedThumbnailPath) return;
     const thumbnailPath = buildThumbnailPath(media);
-    await queuePosterCopies(context.db, media);
+    await queueMediaCopies(context.db, media);
     await context.diary.updateRow('media', media.id, { thumbnailPath });
     await context.mediaStore.commitFile(thumbnailPath, file.stagedThumbnailPath);
   });

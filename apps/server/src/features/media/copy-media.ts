@@ -1,6 +1,6 @@
 import type { Media } from '@diario/core/api/media';
 import { sumSizeBytes } from '@diario/core/rules/media-limits';
-import { sql, type Expression } from 'kysely';
+import { sql } from 'kysely';
 import type { Database } from '../../db/schema';
 import type { Services } from '../../services';
 import type { LockedDiary } from '../sync/locked-diary';
@@ -10,18 +10,11 @@ import { buildStoragePath, buildThumbnailPath, getExtension } from './storage-pa
 
 interface MediaCopy {
   sourceTechniqueId: string;
-  /** Restricts the copy to this one of the source's media. */
-  sourceMediaId?: string;
+  /** Restricts the copy to these of the source's media. */
+  sourceMediaIds?: string[];
   /** The recipient's technique, which is in `diary`. */
   techniqueId: string;
   diary: LockedDiary;
-}
-
-type IdExpression = string | Expression<unknown>;
-
-/** Deterministic, so that a file is copied once, and keeps its id when a restore repeats the copy. */
-export function buildCopyId(mediaId: IdExpression, techniqueId: IdExpression) {
-  return sql<string>`md5(${mediaId}::text || ${techniqueId}::text)::uuid`;
 }
 
 /**
@@ -39,15 +32,22 @@ export async function lockTechniqueMedia(
 
 /** Leaves out the media whose copy the recipient has deleted. */
 async function lockSources(db: Database, copy: MediaCopy) {
-  const { sourceTechniqueId, sourceMediaId, techniqueId, diary } = copy;
-  const copyId = buildCopyId(sql.ref('media.id'), techniqueId);
+  const { sourceTechniqueId, sourceMediaIds, techniqueId, diary } = copy;
+  // Deterministic, so that a file is copied once, and keeps its id when a restore repeats the copy.
+  const copyId = sql<string>`md5(media.id::text || ${techniqueId})::uuid`;
+  // In a copy that was imported from an archive, media have new ids and the same `createdAt`.
+  const isRequested = sourceMediaIds
+    ? sql<boolean>`id = any(${sourceMediaIds})`
+    : sql<boolean>`"createdAt" not in (
+        select "createdAt" from media where "techniqueId" = ${techniqueId})`;
   await lockTechniqueMedia(db, sourceTechniqueId, 'shared');
   // The row lock keeps the owner from deleting a file while it is being copied.
-  const sources = await db
+  return db
     .selectFrom('media')
     .selectAll()
     .select(copyId.as('copyId'))
     .where('techniqueId', '=', sourceTechniqueId)
+    .where(isRequested)
     .where('isFileMissing', 'is not', true)
     .where(
       sql<boolean>`not exists (
@@ -55,7 +55,6 @@ async function lockSources(db: Database, copy: MediaCopy) {
     )
     .forKeyShare()
     .execute();
-  return sources.filter(({ id }) => !sourceMediaId || id === sourceMediaId);
 }
 
 /**

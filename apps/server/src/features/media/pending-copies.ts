@@ -1,49 +1,43 @@
 import { hasStatus } from '@diario/core/api/errors';
-import type { Timestamp } from '@diario/core/rules/dates';
 import { sql } from 'kysely';
 import { selectEntitledCopyIds } from '../../access/buddy-access';
 import type { Database } from '../../db/schema';
-import type { PendingMediaCopy } from '../../db/tables/media';
 import type { Services } from '../../services';
 import { runDiaryTransaction } from '../sync/diary-transaction';
-import { buildCopyId, copyTechniqueMedia, lockTechniqueMedia } from './copy-media';
+import { copyTechniqueMedia, lockTechniqueMedia } from './copy-media';
 import type { MediaKey } from './storage-paths';
 
 // A technique can be copied before its files are uploaded. Each upload then owes its file to those
 // copies. It records that in its own transaction, so a crash loses no delivery.
 
-/** `attachedAt` is by the clock of the owner's device. */
-export async function queueMediaCopies(db: Database, media: MediaKey, attachedAt: Timestamp) {
+/** Call it before updating the row of `media`, which a copy in progress may have locked. */
+export async function queueMediaCopies(db: Database, media: MediaKey): Promise<void> {
   await lockTechniqueMedia(db, media.techniqueId, 'exclusive');
   await sql`
     insert into pending_media_copies ("sourceMediaId", "techniqueId")
-    select ${media.id}, id from (${selectEntitledCopyIds(media, attachedAt)}) copy`.execute(db);
-}
-
-/** For the copies that have `video`. Call it before updating that row, which a copy may have locked. */
-export async function queuePosterCopies(db: Database, video: MediaKey) {
-  await lockTechniqueMedia(db, video.techniqueId, 'exclusive');
-  await sql`
-    insert into pending_media_copies ("sourceMediaId", "techniqueId")
-    select ${video.id}, copy.id from (${selectEntitledCopyIds(video)}) copy
-    join media on media.id = ${buildCopyId(video.id, sql.ref('copy.id'))}
+    select ${media.id}, id from (${selectEntitledCopyIds(media)}) copy
     on conflict do nothing`.execute(db);
 }
 
-interface Delivery extends PendingMediaCopy {
-  sourceTechniqueId: string;
-  userId: string;
+/** The source media, and the copy of its technique that it is due to. */
+interface Delivery extends MediaKey {
+  copyId: string;
+  recipientId: string;
 }
 
-function deliverCopy(services: Services, { userId, ...copy }: Delivery): Promise<void> {
-  const { sourceMediaId, techniqueId } = copy;
-  const options = { userId, now: services.clock.now() };
+function deliverCopy(services: Services, { copyId, recipientId, ...media }: Delivery) {
+  const options = { userId: recipientId, now: services.clock.now() };
   return runDiaryTransaction(services.db, options, async ({ db, diary }) => {
-    if (!(await diary.findRow('techniques', techniqueId))) return;
-    await copyTechniqueMedia({ ...services, db }, { ...copy, diary });
+    // Access may have ended since the upload.
+    const { rows } = await sql`
+      select from (${selectEntitledCopyIds(media)}) copy where id = ${copyId}`.execute(db);
+    if (rows.length > 0) {
+      const source = { sourceTechniqueId: media.techniqueId, sourceMediaIds: [media.id] };
+      await copyTechniqueMedia({ ...services, db }, { ...source, techniqueId: copyId, diary });
+    }
     await db
       .deleteFrom('pending_media_copies')
-      .where((where) => where.and({ sourceMediaId, techniqueId }))
+      .where((where) => where.and({ sourceMediaId: media.id, techniqueId: copyId }))
       .execute();
   });
 }
@@ -53,9 +47,9 @@ export async function deliverPendingCopies(services: Services, sourceMediaId?: s
   const query = services.db
     .selectFrom('pending_media_copies as pending')
     .innerJoin('media', 'media.id', 'pending.sourceMediaId')
-    .innerJoin('techniques', 'techniques.id', 'pending.techniqueId')
-    .selectAll('pending')
-    .select(['media.techniqueId as sourceTechniqueId', 'techniques.ownerId as userId']);
+    .innerJoin('techniques as copy', 'copy.id', 'pending.techniqueId')
+    .select(['media.id', 'media.techniqueId', 'media.userId'])
+    .select(['copy.id as copyId', 'copy.ownerId as recipientId']);
   const filteredQuery = sourceMediaId ? query.where('sourceMediaId', '=', sourceMediaId) : query;
 
   const errors: unknown[] = [];
