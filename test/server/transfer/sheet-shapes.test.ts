@@ -25,6 +25,9 @@ describe('a date split over columns', () => {
     ['English titles, month first', 'Month,Day,Year\nDec,2,25\nJan,5,26\nJan,7,26'],
     ['each period written once', 'Ano;Mês;Dia\n2025;Dezembro;2\n2026;Janeiro;5\n;;7'],
     ['periods as headings', 'Ano;Mês;Dia\n2025;Dezembro;2\n2026\n;Janeiro\n;;5\n;;7'],
+    ['headings in another column', 'Dia;Mês;Ano\n2;12;2025\nJaneiro de 2026\n5\n7'],
+    ['years only as headings', 'Mês;Dia\n2025\nDezembro;2\n2026\nJaneiro;5\n;7'],
+    ['a year heading above months with years', 'Dia;Mês\n2;dez/25\n2026\n5;jan/26\n7'],
     ['the year in the month column', 'Dia;Mês\n2;dez/25\n5;jan/26\n7;01/2026'],
     ['only the year apart', 'Data;Ano\n02/12;2025\n05/01;2026\n07/01;2026'],
     ['numbered weekdays', 'Dia da semana;Dia;Mês;Ano\n3;2;12;2025\n2;5;1;2026\n4;7;1;2026'],
@@ -48,6 +51,13 @@ describe('a date split over columns', () => {
     expect((await previewSheet(`Dia;Mês;Ano\n${row}`)).problems).toEqual([
       { line: 2, message: expect.stringContaining(expectedMessage) },
     ]);
+  });
+
+  test.each(['12', '2, 4, 11'])('"%s" under "Dias" is no date', async (cell) => {
+    expect(await previewSheet(`Ano;Mês;Dias\n2026;Jan;${cell}`)).toMatchObject({
+      dates: [],
+      problems: [{ line: 2 }],
+    });
   });
 
   test("takes no year from the workbook's previous sheet", async () => {
@@ -85,6 +95,7 @@ describe('one column for each discipline', () => {
     ['Sim', 'Não'],
     ['1', '0'],
     ['✅', '❌'],
+    ['🥋', '-'],
     ['YES_MANUAL', 'YES_AUTO'],
   ])('"%s" is a check-in and "%s" is none', async (yes, no) => {
     const file = `${HEADER}\n13/01/2026;${no};${yes}\n14/01/2026;${no};${no}\n15/01/2026;${yes};${yes}`;
@@ -109,6 +120,7 @@ describe('one column for each discipline', () => {
     ['Modalidade;;Obs\n;MMA;Boxe', ';x;Leve', ['Boxe 60']],
     ['Boxe;Duração', ';90', ['Judô 90']],
     ['Boxe;Duração', ';0:00', []],
+    ['Boxe;Musculação;Duração', ';x;45', []],
     ['Luta', 'x', ['Judô 60']],
   ])('under %j, "%s" gives %j', async (titles, cells, classes) => {
     expect(await previewSheet(`Data;${titles}\n13/01/2026;${cells}`)).toMatchObject({
@@ -119,6 +131,7 @@ describe('one column for each discipline', () => {
 
   test.each([
     ['x;2', '“2” em “Muay Thai” não está clara'],
+    ['x;6', '“6” em “Muay Thai” não está clara'],
     ['x;lesão', '“lesão” em “Muay Thai” não está clara'],
     ['✓;x', 'pode ser uma falta'],
   ])('in "%s", only the second mark is a problem', async (cells, expectedMessage) => {
@@ -143,6 +156,10 @@ describe('one column for each discipline', () => {
     await requireSuccess(user.post('/disciplines', buildDisciplineInput({ discipline: 'Kendô' })));
 
     expect((await previewSheet('Data;KENDO\n13/01/2026;x')).classes).toEqual(['Kendô 60']);
+  });
+
+  test('a wrong date beside two marks is one problem', async () => {
+    expect((await previewSheet(`${HEADER}\n31/02/2026;x;x`)).problems).toHaveLength(1);
   });
 
   test('commas are found as the delimiter beside serial numbers', async () => {
@@ -172,5 +189,41 @@ describe('one column for each discipline', () => {
       '2026-01-05': 'gi',
       '2026-01-06': 'nogi',
     });
+  });
+});
+
+describe('a sheet with one row for each class', () => {
+  test.each([
+    [
+      'a title block that names the period',
+      'Mês;Janeiro;Ano;2026\nData;Treino\n05/01/2026;a\n13/01/2026;b',
+    ],
+    ['a monthly summary above it', 'Ano;Mês;Horas\n2026;1;12\nData;Obs\n05/01/2026\n13/01/2026'],
+    ['totals beside it', 'Data;;Boxe;MMA\n05/01/2026;;45;20\n13/01/2026'],
+    ['numbered days', 'Dia;Treino em;Mês;Ano\n1;05/01/2026;1;2026\n2;13/01/2026;1;2026'],
+    ['numbered weekdays and serial dates', 'Dia;Data;Mês;Ano\n2;46027;1;2026\n3;46035;1;2026'],
+    [
+      "notes under the discipline's name",
+      'Data;Treino de Judô\n05/01/2026;Quedas\n13/01/2026;Solo',
+    ],
+    ['counts of rounds', 'Data;Gi;No-Gi\n05/01/2026;6;0\n13/01/2026;0;5'],
+  ])('is read as such with %s', async (_name, file) => {
+    expect(await previewSheet(file)).toMatchObject({
+      dates: ['2026-01-05', '2026-01-13'],
+      classes: ['Judô 60', 'Judô 60'],
+      problems: [],
+    });
+  });
+
+  test('keeps disciplines that are no preset beside a column titled with one', async () => {
+    const file = 'Data;Modalidade;Wrestling\n05/01/2026;Grappling;x\n13/01/2026;Sambo';
+
+    expect((await previewSheet(file)).classes).toEqual(['Grappling 60', 'Sambo 60']);
+  });
+
+  test('reports a first row that has no date and resembles a second header', async () => {
+    const file = 'Data;Modalidade;Traje\n;Jiu-Jitsu;No-Gi\n13/01/2026;Boxe';
+
+    expect((await previewSheet(file)).problems).toMatchObject([{ line: 2 }]);
   });
 });

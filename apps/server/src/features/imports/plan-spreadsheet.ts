@@ -1,5 +1,5 @@
 import { buildCheckIn } from '@diario/core/api/check-ins';
-import type { ImportOptions } from '@diario/core/api/imports';
+import type { ImportOptions, ImportProblem } from '@diario/core/api/imports';
 import { DEFAULT_TIME_ZONE } from '@diario/core/rules/dates';
 import { createDisciplineResolver } from '@diario/core/rules/import/name-cells';
 import { readRowValues } from '@diario/core/rules/import/row-reader';
@@ -41,6 +41,15 @@ async function planWithOwnSpellings(
   return planCheckIns(respelled, stored);
 }
 
+/** Each mark of a row repeats a problem of the whole row, such as its date. */
+function sortUniqueProblems(problems: readonly ImportProblem[]): ImportProblem[] {
+  const problemsByKey = new Map(problems.map((problem) => [JSON.stringify(problem), problem]));
+  return [...problemsByKey.values()].sort(
+    (first, second) =>
+      (first.section ?? '').localeCompare(second.section ?? '') || first.line - second.line,
+  );
+}
+
 export async function createSpreadsheetPlanner(
   context: CallerContext,
   sheets: readonly Sheet[],
@@ -71,12 +80,12 @@ export async function createSpreadsheetPlanner(
       candidates,
       ownDisciplines,
     );
-    const allProblems = [...problems, ...report.problems].sort(
-      (first, second) =>
-        (first.section ?? '').localeCompare(second.section ?? '') || first.line - second.line,
-    );
     return {
-      report: { ...report, problems: allProblems, layout },
+      report: {
+        ...report,
+        problems: sortUniqueProblems([...problems, ...report.problems]),
+        layout,
+      },
       rows: { checkins },
       media: [],
       replacements: [],

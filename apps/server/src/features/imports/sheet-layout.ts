@@ -39,12 +39,16 @@ async function findTables(sheets: readonly Sheet[]) {
 async function expandTicks(
   rows: readonly ClassRow[],
   { tickColumns, durationColumn }: SheetSettings,
+  ignoredTickColumns: readonly number[],
 ) {
+  // A duration that belongs to no other activity is a class, which takes the default discipline.
+  const hasUnmarkedClass = (row: ClassRow) =>
+    /[1-9]/.test(getCell(row, durationColumn)) && listTicks(row, ignoredTickColumns).length === 0;
+
   let classCount = 0;
   const groups = await mapInBatches(rows, (row): ClassRow[] => {
     const ticks = listTicks(row, tickColumns);
-    // A duration shows that there was a class, which takes the default discipline.
-    if (ticks.length === 0 && /[1-9]/.test(getCell(row, durationColumn))) return [row];
+    if (ticks.length === 0 && hasUnmarkedClass(row)) return [row];
     classCount += ticks.length;
     validateRowCount(classCount);
     return ticks.map((tick) => ({ ...row, tick }));
@@ -115,12 +119,18 @@ export async function analyzeSheets(
       ? Math.max(table.titles.length, ...Object.values(mapping).map((index) => index + 1))
       : undefined,
   };
+  const usedColumns = [...Object.values(mapping), ...tickColumns, settings.filterColumn];
+  const ignoredTickColumns = [...table.titles.keys()].filter(
+    (index) =>
+      mapping.disciplineColumn === NO_COLUMN &&
+      !usedColumns.includes(index) &&
+      hasTicks(table, index),
+  );
   const filteredRows = datedRows.filter((row) => matchesFilter(row, settings));
   const { rows, keptRowCount } =
     tickColumns.length > 0
-      ? await expandTicks(filteredRows, settings)
+      ? await expandTicks(filteredRows, settings, ignoredTickColumns)
       : { rows: filteredRows, keptRowCount: filteredRows.length };
-  const usedColumns = [...Object.values(mapping), ...tickColumns, settings.filterColumn];
   const layout: SheetLayout = {
     ...sheetNames,
     columns,
@@ -128,12 +138,7 @@ export async function analyzeSheets(
     ambiguousDate: findAmbiguousDate(dateCells),
     hasTimes: hasDateTimes || mapping.startTimeColumn !== NO_COLUMN,
     hasSharedDurations: rows.some((row) => hasSharedDuration(row, mapping)),
-    ignoredTickColumns: [...table.titles.keys()].filter(
-      (index) =>
-        mapping.disciplineColumn === NO_COLUMN &&
-        !usedColumns.includes(index) &&
-        hasTicks(table, index),
-    ),
+    ignoredTickColumns,
     excludedRowCount: datedRows.length - keptRowCount,
   };
   return { rows, format, layout, problems };

@@ -7,11 +7,18 @@ import {
   type SheetSettings,
 } from '../../api/imports';
 import { MAX_DURATION_MIN, MIN_DURATION_MIN } from '../limits';
-import { AMBIGUOUS_TIME_TITLE, normalizeTitle, TITLE_PATTERNS } from './column-titles';
+import {
+  AMBIGUOUS_TIME_TITLE,
+  NON_DAY_TITLE,
+  normalizeTitle,
+  PERIOD_FIELDS,
+  TITLE_PATTERNS,
+} from './column-titles';
 import { isDateCell, isDayCell, isMonthOrYear, parseDateCell } from './date-cells';
 import { findDurationMin } from './duration-cells';
 import { findAttire, findKnownDiscipline, isAttireName, isBareAttire } from './name-cells';
 import { listColumnIndexes, sampleCells, type Table } from './table';
+import { countTicks } from './tick-cells';
 import { findTickColumns } from './tick-columns';
 import { findTimeOfDay, isClassTime } from './time-cells';
 
@@ -31,13 +38,17 @@ function hasDates(column: Column): boolean {
 }
 
 function hasDays(column?: Column): boolean {
-  return !!column && hasMajority(column, isDayCell);
+  return !!column && !NON_DAY_TITLE.test(column.title) && hasMajority(column, isDayCell);
 }
 
 function lacksYears(column?: Column): boolean {
   return (
-    !!column && hasMajority(column, (cell) => isDayCell(cell) || parseDateCell(cell).lacksYear)
+    !!column && (hasDays(column) || hasMajority(column, (cell) => parseDateCell(cell).lacksYear))
   );
+}
+
+function hasRowNumbers({ sample }: Column): boolean {
+  return sample.every((cell, index) => Number(cell) === index + 1);
 }
 
 function hasMonthNames(column: Column): boolean {
@@ -72,13 +83,11 @@ function listTitled(columns: Column[], field: ColumnField): Column[] {
 }
 
 function findDayColumn(titled: Column[], unassigned: Column[]): Column | undefined {
-  const hasPeriodColumn = (['monthColumn', 'yearColumn'] as const).some(
-    (field) => listTitled(unassigned, field).length > 0,
-  );
-  // A column of weekdays may hold the numbers 1 to 7.
-  return titled.find(
-    (column) => hasPeriodColumn && lacksYears(column) && !/semana|week/.test(column.title),
-  );
+  const hasPeriodColumn = PERIOD_FIELDS.some((field) => listTitled(unassigned, field).length > 0);
+  const column = titled.find(({ title }) => !NON_DAY_TITLE.test(title));
+  return column && hasPeriodColumn && lacksYears(column) && !hasRowNumbers(column)
+    ? column
+    : undefined;
 }
 
 /** `titled` has those of `unassigned` whose title names the field, best match first. */
@@ -155,10 +164,12 @@ function proposeTickColumns(
   const tickColumns = findTickColumns(table, ownDisciplines);
   if (tickColumns.length === 0 || (corrections.disciplineColumn ?? NO_COLUMN) !== NO_COLUMN)
     return [];
-  const { disciplineColumn } = mapColumns(table, corrections);
-  const namesDisciplines = sampleCells(table, disciplineColumn).some(
-    (cell) => findKnownDiscipline(cell) && !isBareAttire(cell),
+  const { dateColumn, disciplineColumn } = mapColumns(table, corrections);
+  const names = sampleCells(table, disciplineColumn).filter(
+    (cell) => countTicks(cell) === undefined && !isBareAttire(cell),
   );
+  const namesDisciplines =
+    names.some(findKnownDiscipline) || names.length > sampleCells(table, dateColumn).length / 2;
   const correctedIndexes = COLUMN_FIELDS.map((field) => corrections[field]);
   return namesDisciplines ? [] : tickColumns.filter((index) => !correctedIndexes.includes(index));
 }

@@ -4,6 +4,11 @@ import { normalizeCell } from './cell-text';
 /** Titles that name a duration in some files and a time of day in others. */
 export const AMBIGUOUS_TIME_TITLE = /^(time|horas?|hours?)$/;
 
+/** "Dias" holds a count or a list, and "Dia da semana" may hold the numbers 1 to 7. */
+export const NON_DAY_TITLE = /^dias\b|semana|week/;
+
+export const PERIOD_FIELDS: readonly ColumnField[] = ['monthColumn', 'yearColumn'];
+
 const NOTE_TITLES = [
   /^(observac(ao|oes)|obs|anotac(ao|oes))\b/,
   /^(notas?|notes?|comentarios?|comments?)\b/,

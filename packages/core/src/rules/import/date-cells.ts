@@ -82,7 +82,13 @@ export function parseDateCell(text: string): DateCell {
   const tokens = splitTokens(prefix);
   const lacksYear =
     tokens.length === 2 && Object.values(buildDatesByOrder([...tokens, '2000'])).some(Boolean);
-  return { text, time, lacksYear, ...(tokens.length === 3 && buildDatesByOrder(tokens)) };
+  const isDayList = /^\d+(, ?\d+)+$/.test(prefix);
+  return {
+    text,
+    time,
+    lacksYear,
+    ...(tokens.length === 3 && !isDayList && buildDatesByOrder(tokens)),
+  };
 }
 
 /** False for a bare number, which is a date only in a column that is known to hold dates. */

@@ -1,7 +1,7 @@
 import { NO_COLUMN, type ColumnMapping } from '../../api/imports';
 import { countDaysBetween, type LocalDate } from '../dates';
 import { isBlankCell, stripNumberFormat } from './cell-text';
-import { isDateCell, parseDateCell, type DateCell } from './date-cells';
+import { isDateCell, isMonthOrYear, parseDateCell, type DateCell } from './date-cells';
 import { getCell, type SheetRow } from './table';
 
 /** A longer gap between two rows, as from December to January, suggests another year. */
@@ -15,9 +15,22 @@ interface Period {
   lastDate?: LocalDate;
 }
 
+function joinDateParts(parts: (string | undefined)[]): string {
+  return parts.flatMap((part) => (part ? stripNumberFormat(part) : [])).join('/');
+}
+
+/** A heading such as "Março de 2026" may be in any column. */
+function parseHeading({ cells }: SheetRow): Period {
+  const text = cells.join(' ');
+  return { month: text.split(/[^a-zç]+/i).find(isMonthOrYear), year: /\d{4}/.exec(text)?.[0] };
+}
+
 function parseDateParts(day: string, { month, year }: Period): DateCell {
-  const parts = [day, month, year].flatMap((part) => (part ? stripNumberFormat(part) : []));
-  const cell = parseDateCell(parts.join('/'));
+  const dayAndMonth = joinDateParts([day, month]);
+  // A month such as "jan/26" has its own year.
+  const cell = parseDateCell(
+    isDateCell(dayAndMonth) ? dayAndMonth : joinDateParts([day, month, year]),
+  );
   // With a column for the month, the order of day and month is not in question.
   return month ? { ...cell, monthFirst: cell.dayFirst } : cell;
 }
@@ -39,9 +52,9 @@ export function createDateReader({ dateColumn, monthColumn, yearColumn }: Column
     if (monthColumn === NO_COLUMN && yearColumn === NO_COLUMN) return parseDateCell(day);
 
     if (row.section !== period.section) period = { section: row.section };
-    for (const source of [...(row.headings ?? []), row]) {
-      period.month = getCell(source, monthColumn) || period.month;
-      const year = getCell(source, yearColumn);
+    const rowPeriod = { month: getCell(row, monthColumn), year: getCell(row, yearColumn) };
+    for (const { month, year } of [...(row.headings ?? []).map(parseHeading), rowPeriod]) {
+      if (month && monthColumn !== NO_COLUMN) period.month = month;
       if (year) period = { ...period, year, lastDate: undefined };
     }
     if (isBlankCell(day) || isDateCell(day)) return parseDateCell(day);

@@ -2,7 +2,7 @@ import { createRuleError } from '../../api/errors';
 import type { ImportProblem } from '../../api/imports';
 import { groupBy } from '../group-by';
 import { isBlankCell, quoteCell } from './cell-text';
-import { countKnownTitles, normalizeTitle } from './column-titles';
+import { countKnownTitles, normalizeTitle, PERIOD_FIELDS } from './column-titles';
 import { isDateCell, isMonthOrYear } from './date-cells';
 import { validateRowCount } from './limits';
 import { findKnownDiscipline } from './name-cells';
@@ -53,7 +53,11 @@ function findHeaderIndex(rows: readonly SheetRow[], datedIndexes: readonly numbe
     const isCaption = cells.length === 1 && (rows[firstDatedIndex]?.cells.length ?? 0) > 1;
     const isPlausible = hasDateTitle(cells) || (index < firstDatedIndex && !isCaption);
     if (!isPlausible || datedIndexes.includes(index)) continue;
-    const score = 2 * countKnownTitles(cells) + Number(index + 1 === firstDatedIndex);
+    // Above whole dates, or beside no day, "Mês" and "Ano" belong to a title block or a summary.
+    const hasSplitDates = datedIndexes.length === 0 && hasDateTitle(cells);
+    const titleCount =
+      countKnownTitles(cells) - (hasSplitDates ? 0 : countKnownTitles(cells, PERIOD_FIELDS));
+    const score = 2 * titleCount + Number(index + 1 === firstDatedIndex);
     if (score > best.score) best = { index, score };
   }
   return best.index;
@@ -88,9 +92,11 @@ function listDataRows(rows: readonly SheetRow[], headerRows: readonly SheetRow[]
 }
 
 /** Under a merged title such as "Modalidade", a second header row names each column's discipline. */
-function isDisciplineHeader(row?: SheetRow): boolean {
+function isDisciplineHeader(row?: SheetRow, header?: SheetRow): boolean {
   const cells = row?.cells ?? [];
-  return cells.filter(findKnownDiscipline).length > 1 && !cells.some((cell) => /\d/.test(cell));
+  const indexes = cells.flatMap((cell, index) => (findKnownDiscipline(cell) ? index : []));
+  const isUnderMergedTitle = indexes.length > 1 && indexes.some((index) => !header?.cells[index]);
+  return isUnderMergedTitle && !cells.some((cell) => /\d/.test(cell));
 }
 
 function mergeTitles([first, second]: readonly SheetRow[]): string[] {
@@ -103,7 +109,8 @@ export function findTable({ name, rows }: Sheet): SheetTable | undefined {
   const topRows = rows.slice(0, HEADER_SEARCH_ROW_COUNT);
   const datedIndexes = topRows.flatMap(({ cells }, index) => (hasDateCell(cells) ? index : []));
   const headerIndex = findHeaderIndex(topRows, datedIndexes);
-  const dataIndex = headerIndex + (isDisciplineHeader(rows[headerIndex + 1]) ? 2 : 1);
+  const dataIndex =
+    headerIndex + (isDisciplineHeader(rows[headerIndex + 1], rows[headerIndex]) ? 2 : 1);
   const headerRows = rows.slice(Math.max(headerIndex, 0), dataIndex);
   const titles = mergeTitles(headerRows);
   if (datedIndexes.length === 0 && !hasDateTitle(titles)) return;

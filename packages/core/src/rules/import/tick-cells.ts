@@ -2,7 +2,7 @@ import { isBlankCell, normalizeCell } from './cell-text';
 
 const CHECK_MARK = /^[✓✔✅☑]\ufe0f?$/;
 const AFFIRMATIVE_VALUE =
-  /^(s|sim|y|yes|yes_manual|[x×]|ok|true|verdadeiro|p|presente|fui|feito|concluido|done|completed)$/;
+  /^(s|sim|y|yes|yes_manual|[x×]|ok|true|verdadeiro|p|presente|fui|feito|concluido|done|completed|🥋|🥊)$/;
 const NEGATIVE_VALUE =
   /^(n|nao|no|false|falso|0([.,]0+)?|f|falta|ausente|skip|unknown|yes_auto|[✗✘❌☐]\ufe0f?)$/;
 const REST_VALUE = /^(descanso|folga|faltei|nao (treinei|fui)|rest( day)?)$/;

@@ -1,5 +1,4 @@
 import { UserFacingError } from '../../api/errors';
-import { MIN_DURATION_MIN } from '../limits';
 import { isSameName } from '../search';
 import { MAX_VALUE_LENGTH, quoteCell } from './cell-text';
 import { normalizeTitle } from './column-titles';
@@ -17,6 +16,8 @@ const TITLE_AFFIXES =
   /^(treinos?|aulas?|treinei|fui|horas|minutos)( (de|ao|no))? |[ (]+(min(utos|utes)?|h|horas|hours)\)?$|[?:]$/gi;
 /** Such a number may count classes, so it is no evidence of a column of hours. */
 const SMALL_INTEGER = /^[0-4]([.,]0+)?$/;
+/** A smaller number is more likely a count of rounds or classes than of minutes. */
+const MIN_TICK_DURATION_MIN = 15;
 
 export interface TickFormat {
   titles: readonly string[];
@@ -42,6 +43,29 @@ export function hasTicks(table: Table, column: number): boolean {
   return counts.some(Boolean) && unreadableCount < counts.length / 4;
 }
 
+function findTickKind(cell: string, { durationFormat }: TickFormat) {
+  if (isClassTime(cell)) return 'startTime';
+  if ((findDurationMin(cell, durationFormat) ?? 0) >= MIN_TICK_DURATION_MIN) return 'duration';
+  return countTicks(cell) ? 'mark' : undefined;
+}
+
+/** True when nearly every row is filled, and mostly with no mark: notes, or counts of rounds. */
+function describesEveryClass(table: Table, columns: readonly number[]): boolean {
+  const format = detectTickFormat(table, columns);
+  const cells = columns
+    .flatMap((column) => sampleCells(table, column))
+    .filter((cell) => countTicks(cell) !== 0);
+  if (cells.filter((cell) => findTickKind(cell, format)).length > cells.length / 2) return false;
+  const unmarkedRows = table.rows.filter((row) => listTicks(row, columns).length === 0);
+  return unmarkedRows.length < table.rows.length / 4;
+}
+
+/** A total beside the table is past an untitled column, and has one value at most. */
+function isSummaryColumn({ titles, rows }: Table, column: number): boolean {
+  const isDetached = titles.slice(titles.findIndex(Boolean), column).includes('');
+  return isDetached && rows.filter((row) => getCell(row, column)).length <= 1;
+}
+
 /** The columns whose title is a preset, an alias of one, or among `ownDisciplines`. */
 export function findTickColumns(table: Table, ownDisciplines: readonly string[]): number[] {
   const columns = table.titles
@@ -50,6 +74,7 @@ export function findTickColumns(table: Table, ownDisciplines: readonly string[])
     .filter(
       ({ name, discipline }) => discipline ?? ownDisciplines.some((own) => isSameName(own, name)),
     )
+    .filter(({ index }) => !isSummaryColumn(table, index))
     .slice(0, MAX_TICK_COLUMN_COUNT);
   const jiuJitsuColumns = columns.filter(({ discipline }) => discipline === 'Jiu-Jitsu');
 
@@ -60,11 +85,13 @@ export function findTickColumns(table: Table, ownDisciplines: readonly string[])
         ({ index }) => (countTicks(getCell(row, index)) !== 0) === (index === column),
       ),
     );
-  return columns
+  const indexes = columns
     .filter(
       ({ index, name }) => !isBareAttire(name) || (columns.length > 1 && isMarkedAlone(index)),
     )
     .map(({ index }) => index);
+  const disciplineCount = new Set(columns.map(({ name, discipline }) => discipline ?? name)).size;
+  return disciplineCount === 1 && describesEveryClass(table, indexes) ? [] : indexes;
 }
 
 export function detectTickFormat(table: Table, tickColumns: readonly number[]): TickFormat {
@@ -95,9 +122,8 @@ export function classifyTick(row: SheetRow, column: number, format: TickFormat) 
       `${subject} pode ser uma falta, pois a planilha também usa ✓. Se foi um treino, troque por ✓.`,
     );
   }
-  if (isClassTime(cell)) return 'startTime';
-  if ((findDurationMin(cell, format.durationFormat) ?? 0) >= MIN_DURATION_MIN) return 'duration';
-  if (countTicks(cell)) return 'mark';
+  const kind = findTickKind(cell, format);
+  if (kind) return kind;
   throw new UserFacingError(
     `${subject} não está clara. Escreva x para um treino, 2x para dois, ou a duração, como 1h30.`,
   );
