@@ -82,6 +82,20 @@ describe('accepted files', async () => {
   });
 });
 
+describe('a complete clip with padding', () => {
+  test('passes when an MP4 ends inside it', async () => {
+    const video = createPaddedVideo(8192).subarray(0, -100);
+    expect((await owner.upload('video', video)).status).toBe(200);
+  });
+
+  test('passes when an MP3 declares no duration', async () => {
+    const audio = Buffer.concat([readFixture('audio.mp3'), Buffer.alloc(65_536)]);
+    const xingOffset = audio.indexOf('Info');
+    audio.fill(0, xingOffset, xingOffset + 4);
+    expect((await owner.upload('audio', audio)).status).toBe(200);
+  });
+});
+
 describe('a clip with no duration in its header', async () => {
   const webm = await remuxFixture('video.webm', new WebMOutputFormat({ appendOnly: true }));
   const mp4 = await remuxFixture('video-30s.mp4', new Mp4OutputFormat({ fastStart: 'fragmented' }));
@@ -103,6 +117,12 @@ describe('a clip with no duration in its header', async () => {
     test('is refused when it is truncated', async () => {
       expect((await owner.upload(kind, truncateBytes(bytes))).body.code).toBe('incomplete_file');
     });
+  });
+
+  test('is refused when it ends inside a box with a 64-bit size', async () => {
+    const header = Buffer.from('\0\0\0\x01mdat\0\0\0\0\0\0\x10\0');
+    const video = Buffer.concat([readFixture('video-30s.mp4'), header]);
+    expect((await owner.upload('video', video)).body.code).toBe('incomplete_file');
   });
 
   test("passes when it ends with a block's id, as some of Chrome's recordings do", async () => {
@@ -129,6 +149,7 @@ describe('refused files', async () => {
     ['a truncated JPEG', 'photo', truncateBytes(photo), 422, 'incompleto'],
     ['a truncated MP4', 'video', truncateBytes(readFixture('video-30s.mp4')), 422, 'incompleto'],
     ['a truncated WebM', 'video', truncateBytes(readFixture('video.webm')), 422, 'incompleto'],
+    ['a truncated MP3', 'audio', truncateBytes(readFixture('audio.mp3')), 422, 'incompleto'],
     ['a truncated M4A', 'audio', truncateBytes(readFixture('audio.m4a')), 422, 'incompleto'],
   ])('%s gets a message that names the cause', async (_name, kind, bytes, status, cause) => {
     expect(await owner.upload(kind, bytes)).toMatchObject({

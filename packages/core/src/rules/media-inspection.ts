@@ -16,7 +16,7 @@ import {
   createUnsupportedMediaError,
   validateMediaDuration,
 } from './media-limits';
-import { endsInsideRecord, type ClipFile } from './media-truncation';
+import { endsInsideRecord, hasXingFrame, type ClipFile } from './media-truncation';
 
 /** Chrome's recorder labels some of its WebM files as Matroska. */
 export const CLIP_FORMATS = [MP4, QTFF, WEBM, MATROSKA, OGG, MP3];
@@ -53,11 +53,13 @@ async function readClipInfo(input: Input, file: ClipFile): Promise<ClipInfo> {
   }
 
   const packetDurationSec = await input.computeDuration(tracks);
-  const headerDurationSec = (await input.getDurationFromMetadata(tracks)) ?? 0;
+  const format = await input.getFormat();
+  const isEstimated = format === MP3 && !(await hasXingFrame(file));
+  const headerDurationSec = isEstimated ? 0 : ((await input.getDurationFromMetadata(tracks)) ?? 0);
   if (isTruncated(packetDurationSec, headerDurationSec)) throw createIncompleteFileError();
 
   const kind = videoTrack ? 'video' : 'audio';
-  const extension = getClipExtension(await input.getFormat(), kind);
+  const extension = getClipExtension(format, kind);
   if (await endsInsideRecord(file, extension)) throw createIncompleteFileError();
   return { kind, extension, durationSec: validateMediaDuration(kind, packetDurationSec) };
 }

@@ -8,7 +8,11 @@ const OGG_FIXED_HEADER_BYTES = 27;
 const MAX_HEADER_BYTES = OGG_FIXED_HEADER_BYTES + 255;
 /** Timestamp, SimpleBlock, BlockGroup, Void and CRC-32. */
 const CLUSTER_ELEMENT_IDS = [0xe7, 0xa3, 0xa0, 0xec, 0xbf];
-const MP4_BOX_TYPES = ['ftyp', 'moov', 'styp', 'sidx', 'moof', 'mdat', 'free', 'wide'];
+const MP4_BOX_TYPES = ['ftyp', 'moov', 'styp', 'sidx', 'moof', 'mdat'];
+const MP4_PADDING_TYPES = ['free', 'wide'];
+/** The start of the frame that declares an MP3's duration. */
+const XING_MARKERS = ['Xing\0\0\0', 'Info\0\0\0'];
+const XING_SEARCH_BYTES = 16 * 1024;
 
 /** The part of `Blob` that browsers and Node share. */
 export interface ClipFile {
@@ -17,7 +21,7 @@ export interface ClipFile {
 }
 
 /** Returns the offset of the next record, or undefined when `bytes` start with no known header. */
-type RecordMeasurer = (bytes: Uint8Array) => number | undefined;
+type RecordMeasurer = (bytes: Uint8Array, remainingBytes: number) => number | undefined;
 
 function readText(bytes: Uint8Array): string {
   return String.fromCharCode(...bytes);
@@ -55,9 +59,15 @@ function measureEbmlElement(bytes: Uint8Array): number | undefined {
   return headerLength + (isSizeUnknown ? 0 : readBigEndian(lowBytes, sizeByte & mask));
 }
 
-function measureMp4Box(bytes: Uint8Array): number | undefined {
-  const size = readBigEndian(bytes.subarray(0, 4));
-  return size >= 8 && MP4_BOX_TYPES.includes(readText(bytes.subarray(4, 8))) ? size : undefined;
+function measureMp4Box(bytes: Uint8Array, remainingBytes: number): number | undefined {
+  const type = readText(bytes.subarray(4, 8));
+  const compactSize = readBigEndian(bytes.subarray(0, 4));
+  // A size of 1 means that a 64-bit size follows the type.
+  const size = compactSize === 1 ? readBigEndian(bytes.subarray(8, 16)) : compactSize;
+  if (size < 8) return undefined;
+  // A file that ends inside its padding has lost no media.
+  if (MP4_PADDING_TYPES.includes(type)) return Math.min(size, remainingBytes);
+  return MP4_BOX_TYPES.includes(type) ? size : undefined;
 }
 
 /** MP3 is absent, because complete MP3 files often end in a partial frame. */
@@ -78,10 +88,19 @@ export async function endsInsideRecord(file: ClipFile, extension: ClipExtension)
     const windowEnd = Math.min(windowStart + WINDOW_BYTES, file.size);
     const buffer = await file.slice(windowStart, windowEnd + MAX_HEADER_BYTES).arrayBuffer();
     while (offset < windowEnd) {
-      const length = measureRecord(new Uint8Array(buffer, offset - windowStart));
+      const length = measureRecord(
+        new Uint8Array(buffer, offset - windowStart),
+        file.size - offset,
+      );
       if (length === undefined) return false;
       offset += length;
     }
   }
   return offset > file.size;
+}
+
+/** Without a Xing frame, mediabunny estimates an MP3's duration from its size and first bitrate. */
+export async function hasXingFrame(file: ClipFile): Promise<boolean> {
+  const text = readText(new Uint8Array(await file.slice(0, XING_SEARCH_BYTES).arrayBuffer()));
+  return XING_MARKERS.some((marker) => text.includes(marker));
 }
