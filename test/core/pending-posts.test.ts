@@ -46,12 +46,20 @@ it('omits a technique on the wall whose name was edited', () => {
 describe('a queued lesson', () => {
   const localDate = '2026-03-12';
   const techniques = [{ id: SHARED.id, visibility: 'private' }];
-  const write = [lessonRoutes.create, { sessionId: SESSION.id, techniqueId: SHARED.id, localDate }];
+  const write = [
+    lessonRoutes.create,
+    { id: 'lesson', sessionId: SESSION.id, techniqueId: SHARED.id, localDate },
+  ];
 
   it('is listed with its class', () => {
     expect(listPosts([write], { techniques })).toMatchObject([
       { id: SHARED.id, lesson: { localDate, startTime: '19:30' } },
     ]);
+  });
+
+  it('is listed as a plain technique once it is removed from the class', () => {
+    const writes = [write, [lessonRoutes.remove, { id: 'lesson' }]];
+    expect(listPosts(writes, { techniques })).toMatchObject([{ id: SHARED.id, lesson: null }]);
   });
 
   it('is omitted once its technique is made private', () => {

@@ -41,8 +41,10 @@ function findSourcePost(sourceId: string, tables: DiaryTables): PostContent | un
   return technique?.visibility === 'academy' ? { ...technique, kind: 'technique' } : undefined;
 }
 
+/** Like the server, it keeps the technique on the wall when one of `writes` removes the lesson. */
 function findLessonPost(
-  { techniqueId, sessionId, localDate }: InputOf<typeof lessonRoutes.create>,
+  { id: lessonId, techniqueId, sessionId, localDate }: InputOf<typeof lessonRoutes.create>,
+  writes: readonly QueuedWrite[],
   tables: DiaryTables,
   sessions: readonly Session[],
 ): PostContent | undefined {
@@ -50,7 +52,11 @@ function findLessonPost(
   const session = sessions.find(({ id }) => id === sessionId);
   if (!technique || !session) return undefined;
   const { academyId, startTime } = session;
-  return { ...technique, kind: 'technique', academyId, lesson: { localDate, startTime } };
+  const isRemoved = writes.some(
+    (write) => isWriteTo(lessonRoutes.remove, write) && write.input.id === lessonId,
+  );
+  const lesson = isRemoved ? null : { localDate, startTime };
+  return { ...technique, kind: 'technique', academyId, lesson };
 }
 
 /** Undefined when one of `writes` deletes the grading. */
@@ -83,7 +89,8 @@ export function listPendingPosts(
 ): PendingPost[] {
   function findWrittenPost(write: QueuedWrite): PostContent | undefined {
     if (isWriteTo(postRoutes.create, write)) return write.input;
-    if (isWriteTo(lessonRoutes.create, write)) return findLessonPost(write.input, tables, sessions);
+    if (isWriteTo(lessonRoutes.create, write))
+      return findLessonPost(write.input, writes, tables, sessions);
     return findGradingPost(write, writes);
   }
 
