@@ -8,6 +8,7 @@ import { pressControl } from './support/actions';
 import { renderApp } from './support/render-app';
 
 const TIMETABLE_PATH = `/academias/${ACADEMY.id}/horarios`;
+const NEXT_WEEK = '2026-03-19';
 
 async function openNewClassSheet(replies = {}) {
   await renderApp({
@@ -41,13 +42,21 @@ test('a cancelled class offers no check-in', async () => {
 });
 
 test.each([
-  ['a student only the cancellations in their disciplines', 'student', 2],
-  ['staff every cancellation', 'instructor', 4],
-])('Home shows %s', async (_name, role, expectedCount) => {
+  ["a student only their discipline's later cancellations", 'student', 'Jiu-Jitsu', NEXT_WEEK, 1],
+  ["a student all of today's cancellations", 'student', 'Jiu-Jitsu', TODAY, 2],
+  [
+    'every cancellation to a student whose profile matches no class',
+    'student',
+    'Judô',
+    NEXT_WEEK,
+    2,
+  ],
+  ['staff every cancellation', 'instructor', 'Jiu-Jitsu', NEXT_WEEK, 2],
+])('Home shows %s', async (_name, role, ownDiscipline, date, expectedCount) => {
   const sessions = ['Jiu-Jitsu', 'Muay Thai'].map((discipline) =>
-    buildSession({ discipline, cancelledDates: [TODAY, '2026-03-19'] }),
+    buildSession({ discipline, cancelledDates: [date] }),
   );
-  const writes = [[disciplineRoutes.create, buildDisciplineInput({ discipline: 'Jiu-Jitsu' })]];
+  const writes = [[disciplineRoutes.create, buildDisciplineInput({ discipline: ownDiscipline })]];
   await renderApp({ replies: buildAcademyReplies({ role, sessions }), writes });
 
   expect(await screen.findAllByText('Cancelada')).toHaveLength(expectedCount);

@@ -67,14 +67,15 @@ export function TodaysClasses() {
   const { academies } = useMyAcademies();
   const { sessions } = useSessions();
   const disciplines = useRows('disciplines');
+  const isPractised = (name: string) => disciplines.some((row) => isSameName(row.discipline, name));
+  const classes = listClassesOn(sessions, today);
   // Staff see every cancellation, since they pass it on to the class.
-  const isListed = ({ isCancelled, academy, discipline }: AcademyClass) =>
-    !isCancelled ||
-    isStaffRole(academy.role) ||
-    disciplines.length === 0 ||
-    disciplines.some((row) => isSameName(row.discipline, discipline));
-  const classes = listClassesOn(sessions, today).filter(isListed);
-  const cancellations = listUpcomingCancellations(sessions, today).filter(isListed);
+  const cancellations = listUpcomingCancellations(sessions, today).filter(
+    ({ academy, discipline }) =>
+      isStaffRole(academy.role) ||
+      isPractised(discipline) ||
+      !academy.disciplines.some(isPractised),
+  );
   const soleAcademy = academies.length === 1 ? academies[0] : undefined;
   const openWeek = () => (soleAcademy ? openTimetable(soleAcademy.id) : router.push('/academias'));
 
