@@ -46,10 +46,7 @@ const styles = StyleSheet.create({
   wrap: { flexWrap: 'wrap' },
 });
 
-// Not `gap`, whose CSS class could override the `rowGap` of a caller's style.
-const gapStyles = StyleSheet.create(
-  mapToStyles(spacing, (gap) => ({ rowGap: gap, columnGap: gap })),
-);
+const gapStyles = StyleSheet.create(mapToStyles(spacing, (gap) => ({ gap })));
 
 const alignStyles = StyleSheet.create({
   baseline: { alignItems: 'baseline' },
