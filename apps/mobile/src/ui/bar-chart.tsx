@@ -78,6 +78,7 @@ function PlotFallback({ bars, goal }: Pick<BarChartProps, 'bars' | 'goal'>) {
             width: `${(100 * BAR_SHAPE.widthRatio) / bars.length}%`,
             maxWidth: BAR_SHAPE.maxWidth,
             height: `${(100 * value) / maxValue}%`,
+            minHeight: BAR_SHAPE.minHeight,
             borderRadius: BAR_SHAPE.radius,
             backgroundColor: colors[getBarTone(value, goal)],
           }}

@@ -69,7 +69,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomRightRadius: radii.lg,
   },
   content: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  wrapped: { flexWrap: 'wrap', rowGap: 0, paddingBottom: spacing.sm },
+  wrapped: { flexWrap: 'wrap', rowGap: 0, paddingVertical: spacing.xs },
   separator: { borderTopWidth: 1, borderColor: colors.line },
   // Keeps every row the same height: FlashList leaves a seam where heights differ by one point.
   lastContent: { marginBottom: -1 },

@@ -14,7 +14,6 @@ import { Table, type TableColumn } from '../../ui/table';
 import { Text } from '../../ui/text';
 import { NameCell } from '../memberships/name-cell';
 import { openMember } from '../memberships/navigation';
-import { PersonAvatar } from '../memberships/person-avatar';
 import { RankCaption } from './rank-caption';
 
 interface StandingListProps {
@@ -49,7 +48,6 @@ export function StandingList({
         <ListRow
           {...position}
           title={standing.displayName}
-          picture={<PersonAvatar person={standing} />}
           subtitle={
             <>
               <CurrentRank standing={standing} />

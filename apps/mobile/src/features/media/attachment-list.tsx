@@ -32,7 +32,7 @@ export function AttachmentList({ items }: { items: readonly MediaItem[] }) {
         <ListRow
           key={item.id}
           {...getRowPosition(index, items.length)}
-          picture={<MediaThumbnail item={item} />}
+          leading={<MediaThumbnail item={item} />}
           title={formatMediaName(item, index)}
           subtitle={formatMediaDetails(item)}
           actions={
