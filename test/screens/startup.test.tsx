@@ -1,16 +1,56 @@
 import { checkInRoutes } from '@diario/core/api/check-ins';
+import { disciplineRoutes } from '@diario/core/api/disciplines';
 import { profileRoutes } from '@diario/core/api/profile';
 import { techniqueRoutes } from '@diario/core/api/techniques';
+import { addDays } from '@diario/core/rules/dates';
+import { MAX_BACKDATE_DAYS } from '@diario/core/rules/limits';
 import { Observable } from '@diario/core/sync/observable';
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { createMemoryStore } from '../../dev/stand-ins/memory-store';
-import { buildCheckInInput, buildTechniqueInput, NOW } from '../support/inputs';
+import {
+  buildCheckInInput,
+  buildDisciplineInput,
+  buildPastCheckInInput,
+  buildTechniqueInput,
+  NOW,
+  TODAY,
+} from '../support/inputs';
+import { buildAcademyReplies, buildSession, SESSION } from './support/academy-replies';
 import { renderApp } from './support/render-app';
 
 const findHomeTab = () => screen.findByRole('tab', { name: 'Treino' });
 const findRetryButton = () => screen.findByRole('button', { name: 'Tentar de novo' });
 
-/** Renders a diary of one check-in and one technique. Each read of a table awaits `beforeRead`. */
+const TRAINED_TECHNIQUE = buildTechniqueInput({ name: 'Omoplata' });
+const PAST_DATES = Array.from({ length: 20 }, (_, index) => addDays(TODAY, -1 - index));
+
+/** With `HOME_REPLIES`, gives each of Home's sections something to show or to hide. */
+const HOME_WRITES = [
+  [disciplineRoutes.create, buildDisciplineInput()],
+  [techniqueRoutes.create, buildTechniqueInput({ name: 'Kimura' })],
+  [techniqueRoutes.create, TRAINED_TECHNIQUE],
+  [checkInRoutes.create, buildCheckInInput({ techniqueIds: [TRAINED_TECHNIQUE.id] })],
+  ...PAST_DATES.map((date) => [checkInRoutes.create, buildPastCheckInInput(date)]),
+];
+
+const HOME_REPLIES = {
+  ...buildAcademyReplies({
+    sessions: [
+      SESSION,
+      buildSession({ discipline: 'Muay Thai', weekday: 5, cancelledDates: [addDays(TODAY, 1)] }),
+    ],
+  }),
+  'GET /marks/own': () => ({
+    items: [{ ...SESSION, sessionId: SESSION.id, localDate: addDays(TODAY, -MAX_BACKDATE_DAYS) }],
+    next: null,
+  }),
+};
+
+function listTexts() {
+  return screen.getAllByText(/./).map(({ props }) => String(props.children));
+}
+
+/** Each read of a table awaits `beforeRead`. */
 function renderWithTableReadHook(path, beforeRead) {
   const store = createMemoryStore();
   async function load(prefix) {
@@ -20,10 +60,8 @@ function renderWithTableReadHook(path, beforeRead) {
   return renderApp({
     path,
     store,
-    writes: [
-      [checkInRoutes.create, buildCheckInInput()],
-      [techniqueRoutes.create, buildTechniqueInput({ name: 'Kimura' })],
-    ],
+    writes: HOME_WRITES,
+    replies: HOME_REPLIES,
     services: { openStore: async () => ({ ...store, load }) },
   });
 }
@@ -35,12 +73,20 @@ describe('while the tables are loading', () => {
     return renderWithTableReadHook(path, () => readsFinished);
   }
 
-  test('Home is complete', async () => {
+  test('Home shows a streak that is older than the recent check-ins', async () => {
     await renderLoadingApp('/');
 
-    expect(await screen.findByLabelText('1 dia seguido')).toBeVisible();
-    expect(screen.getByText('Registrado hoje')).toBeVisible();
-    expect(screen.getByText('Kimura')).toBeVisible();
+    expect(await screen.findByLabelText('21 dias seguidos')).toBeVisible();
+  });
+
+  test('Home shows the same text as it does afterwards', async () => {
+    await renderLoadingApp('/');
+    await screen.findByText('Aulas de hoje');
+    const previewTexts = listTexts();
+
+    await act(async () => finishReads());
+
+    expect(previewTexts).toEqual(listTexts());
   });
 
   test.each([

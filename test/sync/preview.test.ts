@@ -69,9 +69,20 @@ describe('the preview', () => {
     expect((await openPreview()).getView().summary.trainedDates).toEqual(new Set());
   });
 
+  test('is ignored when it has another version', async () => {
+    await device.store.commit(new Map([['diary/1/head/preview', '{"version":0}']]));
+    expect((await openPreview()).listRows('notes')).toMatchObject([{ id: note.id }]);
+  });
+
   test('is deleted at sign-out', async () => {
     await device.diary.clearSyncedData();
     expect(await device.store.load('')).toEqual(new Map());
+  });
+
+  test('is deleted at a sign-out that keeps an unsent write', async () => {
+    await device.diary.saveWrite(checkInRoutes.create, buildCheckInInput());
+    await device.diary.clearSyncedData();
+    expect(await device.store.load('diary/1/head/preview')).toEqual(new Map());
   });
 });
 

@@ -4,8 +4,12 @@ import type { DiarySummary } from './diary-summary';
 import type { DiaryView } from './diary-view';
 import type { RowLists } from './tables';
 
+/** Increment it when `DiaryPreview` changes. Startup ignores a preview of another version. */
+export const PREVIEW_VERSION = 1;
+
 /** The part of a diary that Home shows, with the queue applied. Startup reads it before any table. */
 export interface DiaryPreview {
+  version: number;
   summary: Omit<DiarySummary, 'trainedDates'> & { trainedDates: LocalDate[] };
   rows: Partial<RowLists>;
 }
@@ -24,9 +28,11 @@ export function buildDiaryPreview(
   const candidateIds = [trained?.technique, untrained].flatMap((technique) => technique?.id ?? []);
   const techniqueIds = new Set([...candidateIds, ...checkins.flatMap((row) => row.techniqueIds)]);
   return {
+    version: PREVIEW_VERSION,
     summary: { ...summary, trainedDates: [...summary.trainedDates] },
     rows: {
       profiles: [...tables.profiles.values()],
+      disciplines: [...tables.disciplines.values()],
       checkins,
       techniques: [...techniqueIds].flatMap((id) => tables.techniques.get(id) ?? []),
       media: [...tables.media.values()].filter((row) => candidateIds.includes(row.techniqueId)),

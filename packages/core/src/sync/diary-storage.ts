@@ -1,6 +1,6 @@
 import { TABLE_NAMES, type TableName } from '../api/sync';
 import type { DeviceStore } from './device-store';
-import type { DiaryPreview } from './diary-preview';
+import { PREVIEW_VERSION, type DiaryPreview } from './diary-preview';
 import type { QueuedWrite } from './queued-write';
 import type { Replica, Tombstone } from './replica';
 import { indexById, type DiaryTables } from './tables';
@@ -26,7 +26,6 @@ const DIARY_PREFIX = 'diary/1/';
 const HEAD_PREFIX = `${DIARY_PREFIX}head/`;
 const REVISION_KEY = `${HEAD_PREFIX}revision`;
 const CURSOR_KEY = `${HEAD_PREFIX}cursor`;
-// Rename it when `DiaryPreview` changes: a device with no preview loads its tables before Home.
 const PREVIEW_KEY = `${HEAD_PREFIX}preview`;
 const QUEUE_PREFIX = `${HEAD_PREFIX}queue/`;
 const TOMBSTONE_PREFIX = `${DIARY_PREFIX}tombstones/`;
@@ -49,11 +48,12 @@ function parseEntries<Value>(entries: ReadonlyMap<string, string>, prefix: strin
 export async function loadDiaryHead(store: DeviceStore): Promise<DiaryHead> {
   const entries = await store.load(HEAD_PREFIX);
   const writes = parseEntries<QueuedWrite>(entries, QUEUE_PREFIX);
+  const [preview] = parseEntries<DiaryPreview>(entries, PREVIEW_KEY);
   return {
     revision: entries.get(REVISION_KEY) ?? null,
     cursor: entries.get(CURSOR_KEY) ?? null,
     queue: writes.sort((first, second) => first.sequence - second.sequence),
-    preview: parseEntries<DiaryPreview>(entries, PREVIEW_KEY)[0],
+    preview: preview?.version === PREVIEW_VERSION ? preview : undefined,
   };
 }
 
