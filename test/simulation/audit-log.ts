@@ -3,6 +3,9 @@ export class AuditLog {
   /** In order. A save has no `write` if the app was killed first or merged it into a create. */
   saves = [];
   replicas = new Set();
+  loadedViews = [];
+  /** Every entry of a device's store, at each start of the app. */
+  storeSnapshots = [];
   /** Leaves out the requests that the user had sent again after a refusal. */
   committedKeys = new Set();
   refusedWritesByKey = new Map();
@@ -33,7 +36,9 @@ export class AuditLog {
     this.model.applyWrite(commit);
   }
 
-  observeView(device, { replica, queue, refusedWrites, isPreview }) {
+  observeView(device, view) {
+    const { replica, queue, refusedWrites, isPreview } = view;
+    if (!isPreview) this.loadedViews.push({ device, view });
     const hasReplica = replica.cursor && !isPreview;
     if (hasReplica && device.user.id === this.model.userId) this.replicas.add(replica.tables);
     for (const { key, routeId, input, savedAt, sequence } of queue) {

@@ -31,6 +31,7 @@ class AppInstance {
       call: (...parameters) => network.call(...parameters).finally(() => this.haltIfKilled()),
     };
     const tabs = device.instances.length > 1 ? this.createTabCoordinator() : undefined;
+    simulation.auditLog.storeSnapshots.push({ device, entries: await device.store.load('') });
     const diary = await Diary.open({
       userId: user.id,
       store,

@@ -101,7 +101,7 @@ export async function runHistory(server, seed) {
     for (let round = 0; round < FINAL_ROUND_COUNT; round += 1) await synchronizeDevices(simulation);
 
     const serverState = await readServerState(simulation);
-    for (const assertInvariant of INVARIANTS) assertInvariant(simulation, serverState);
+    for (const assertInvariant of INVARIANTS) await assertInvariant(simulation, serverState);
     if (scheduler.errors.length > 0) throw scheduler.errors[0];
   } catch (cause) {
     // Lets the open transactions end, so that the server can close.

@@ -1,5 +1,8 @@
 import assert from 'node:assert/strict';
 import { mapTables } from '@diario/core/api/sync';
+import { Diary } from '@diario/core/sync/diary';
+import { buildDiaryView } from '@diario/core/sync/diary-view';
+import { createMemoryStore } from '../../dev/stand-ins/memory-store';
 import { formatTables } from './model';
 
 function describeWrite({ device, routeId, input }) {
@@ -125,6 +128,28 @@ function assertNoCheckInIsInFuture({ student }, serverState) {
   }
 }
 
+function assertViewsWereCurrent({ auditLog }) {
+  for (const { device, view } of auditLog.loadedViews) {
+    assert.deepEqual(view, buildDiaryView(view, device.user.id), `Stale view: ${device.name}`);
+  }
+}
+
+/** As stored: JSON drops undefined fields. Every simulated check-in is recent enough for Home. */
+function pickHomeData({ summary, tables: { profiles, disciplines, checkins } }) {
+  const trainedDates = [...summary.trainedDates].sort();
+  const rowsById = Object.fromEntries([...profiles, ...disciplines, ...checkins]);
+  return JSON.parse(JSON.stringify({ ...summary, trainedDates, rowsById }));
+}
+
+async function assertPreviewsWereCurrent({ auditLog }) {
+  for (const { device, entries } of auditLog.storeSnapshots) {
+    const diary = await Diary.open({ userId: device.user.id, store: createMemoryStore(entries) });
+    const actual = pickHomeData(diary.view.getValue());
+    await diary.reload();
+    assert.deepEqual(actual, pickHomeData(diary.view.getValue()), `Stale preview: ${device.name}`);
+  }
+}
+
 /** Each takes the simulation and the server's final state. */
 export const INVARIANTS = [
   assertAppliedAtMostOnce,
@@ -136,4 +161,6 @@ export const INVARIANTS = [
   assertDevicesEqualServer,
   assertReplicasWereConsistent,
   assertNoCheckInIsInFuture,
+  assertViewsWereCurrent,
+  assertPreviewsWereCurrent,
 ];

@@ -90,6 +90,16 @@ export const MUTANTS = [
     },
   },
   {
+    name: 'rebuild-view',
+    path: 'packages/core/src/sync/diary-view.ts',
+    replacements: { 'write === queue[index]': 'index < queue.length' },
+  },
+  {
+    name: 'preview-on-each-change',
+    path: DIARY,
+    replacements: { 'nextView.tables !== view.tables': 'nextView.replica !== view.replica' },
+  },
+  {
     name: 'clock-correction',
     path: 'packages/core/src/rules/check-in-limits.ts',
     replacements: { 'Math.min(recordedMs, now.getTime())': 'recordedMs' },
