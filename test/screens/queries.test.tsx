@@ -1,6 +1,8 @@
-import { classProgressRoutes } from '@diario/core/api/class-progress';
+import { createForbiddenError } from '@diario/core/api/errors';
 import { markRoutes } from '@diario/core/api/marks';
-import { waitFor } from '@testing-library/react-native';
+import { syncRoutes } from '@diario/core/api/sync';
+import { screen, waitFor } from '@testing-library/react-native';
+import { buildAcademyReplies } from './support/academy-replies';
 import { pressControl, waitForSentInputs } from './support/actions';
 import { buildStudent, renderPanel } from './support/render-panel';
 
@@ -17,19 +19,14 @@ async function syncMarkOverHome() {
     const routeIds = client.call.mock.calls.map(([route]) => route.id);
     return routeIds.slice(routeIds.indexOf(markRoutes.create.id));
   }
-  await waitFor(() => expect(listLaterRouteIds()).toContain(markRoutes.list.id));
+  await waitFor(() => expect(listLaterRouteIds()).toContain(syncRoutes.pull.id));
   return listLaterRouteIds;
 }
 
 describe('after a sync', () => {
-  test('a covered screen does not refetch', async () => {
+  test('neither the roll call nor the screen that it covers refetches', async () => {
     const listLaterRouteIds = await syncMarkOverHome();
-    expect(listLaterRouteIds()).not.toContain(markRoutes.listOwn.id);
-  });
-
-  test('a paused query does not refetch', async () => {
-    const listLaterRouteIds = await syncMarkOverHome();
-    expect(listLaterRouteIds()).not.toContain(classProgressRoutes.list.id);
+    expect(listLaterRouteIds()).toEqual([markRoutes.create.id, syncRoutes.pull.id]);
   });
 
   test('a covered screen refetches when it regains focus', async () => {
@@ -37,4 +34,19 @@ describe('after a sync', () => {
     await pressControl('Voltar');
     await waitFor(() => expect(listLaterRouteIds()).toContain(markRoutes.listOwn.id));
   });
+});
+
+test('a refused mark closes the roll call of an instructor who was demoted', async () => {
+  let role = 'instructor';
+  await renderPanel('/painel/chamada', [buildStudent('Bruno Nunes')], {
+    'GET /memberships': (input) => buildAcademyReplies({ role })['GET /memberships'](input),
+    'POST /marks': () => {
+      role = 'student';
+      throw createForbiddenError();
+    },
+  });
+
+  await pressControl(/Bruno Nunes/, 'checkbox');
+
+  await waitFor(() => expect(screen.queryByRole('checkbox')).toBeNull());
 });

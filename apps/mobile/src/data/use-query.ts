@@ -23,7 +23,7 @@ interface QueryOptions<Reply> {
   refreshIntervalMs?: number;
   /** Keeps the current reply, and makes no request. */
   isPaused?: boolean;
-  /** For a reply that no diary change affects, which a sync therefore does not refetch. */
+  /** Skips the refetch after a sync. Set it if no queued write can leave `data` out of date. */
   ignoresSync?: boolean;
   /** Stands in until there is a reply, so that queued writes show. It needs a stable identity. */
   initialReply?: Reply;

@@ -29,12 +29,14 @@ export function useSyncScheduler(): void {
   const retryTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   async function runSync(): Promise<null> {
-    const previousCursor = account.diary.view.getValue().replica.cursor;
+    const previousView = account.diary.view.getValue();
     const wasReachable = account.isServerReachable.getValue();
     await account.synchronizer.synchronize();
-    const { cursor } = account.diary.view.getValue().replica;
-    if (!wasReachable) void refreshQueries();
-    else if (cursor !== previousCursor) void refreshActiveQueries();
+    const { replica, refusedWrites } = account.diary.view.getValue();
+    // A refusal can come from a lost role or a deleted class that cached replies still show.
+    const hasNewRefusal = refusedWrites.length > previousView.refusedWrites.length;
+    if (!wasReachable || hasNewRefusal) void refreshQueries();
+    else if (replica.cursor !== previousView.replica.cursor) void refreshActiveQueries();
     await accountManager.renewToken(account);
     return null;
   }

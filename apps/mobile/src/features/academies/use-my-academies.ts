@@ -17,7 +17,7 @@ function listAcademies(memberships: OwnMembership[], status: OwnMembership['stat
 
 /** `academies` are the active memberships. Both lists are empty until `query.data` is known. */
 export function useMyAcademies(refreshIntervalMs?: number) {
-  const query = useQuery(membershipRoutes.listOwn, {}, { refreshIntervalMs });
+  const query = useQuery(membershipRoutes.listOwn, {}, { refreshIntervalMs, ignoresSync: true });
   const memberships = query.data?.items;
   const lists = useMemo(
     () => ({

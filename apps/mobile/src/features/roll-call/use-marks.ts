@@ -28,7 +28,7 @@ export function useMarks({ id: sessionId, academyId, localDate }: ScheduledClass
   const { data = NO_MARKS } = useQuery(
     markRoutes.list,
     { academyId, localDate },
-    { applyWrite, refreshIntervalMs, initialReply: NO_MARKS },
+    { applyWrite, refreshIntervalMs, ignoresSync: true, initialReply: NO_MARKS },
   );
 
   const presentUserIds = useMemo(() => {
