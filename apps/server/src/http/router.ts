@@ -2,8 +2,12 @@ import { Readable } from 'node:stream';
 import { parseRouteId, type Route, type RouteId } from '@diario/core/api/route';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Policy } from '../access/policy';
-import { batchReads } from '../db/batch-reads';
-import { authenticateToken, listCallers, type Caller } from '../features/accounts/sign-ins';
+import {
+  authenticateToken,
+  createCallerLoader,
+  type Caller,
+  type CallerLoader,
+} from '../features/accounts/sign-ins';
 import {
   ReplayedWriteError,
   runDiaryTransaction,
@@ -81,13 +85,13 @@ export class Router {
   readonly routes = new Map<RouteId, Route>();
   private readonly runUpload = createUploadLimiter();
   /** Requests that arrive together share the statement that checks their tokens. */
-  private readonly readCallers: (signInId: string) => Promise<Caller[]>;
+  private readonly callerLoader: CallerLoader;
 
   constructor(
     readonly app: FastifyInstance,
     readonly services: Services,
   ) {
-    this.readCallers = batchReads(services.db, listCallers);
+    this.callerLoader = createCallerLoader(services.db);
   }
 
   addPublicRoute<Input extends object, Reply>(
@@ -130,7 +134,7 @@ export class Router {
   ): void {
     this.registerHandler(route, async (context) => {
       const token = readBearerToken(context.request);
-      const caller = await authenticateToken(context, token, this.readCallers);
+      const caller = await authenticateToken(context, token, this.callerLoader);
       const input = readInput(route, context.request);
       const runHandler = () => handle(input, { ...context, caller });
       try {

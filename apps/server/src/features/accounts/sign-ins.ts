@@ -2,6 +2,7 @@ import type { Credentials } from '@diario/core/api/accounts';
 import { createUnauthorizedError } from '@diario/core/api/errors';
 import type { Role } from '@diario/core/api/memberships';
 import { DAY_MS } from '@diario/core/rules/clock';
+import DataLoader from 'dataloader';
 import { sql } from 'kysely';
 import type { Database } from '../../db/schema';
 import type { Services } from '../../services';
@@ -62,8 +63,8 @@ export async function deleteExpiredSignIns({ db, clock }: Services): Promise<voi
   await db.deleteFrom('sign_ins').where('expiresAt', '<=', clock.now().toISOString()).execute();
 }
 
-/** One caller for each of `signInIds` that is not revoked. */
-export async function listCallers(db: Database, signInIds: string[]): Promise<Caller[]> {
+/** The caller of each of `signInIds`, in order, or undefined for one that is revoked. */
+async function findCallers(db: Database, signInIds: readonly string[]) {
   // The subquery hides the array's length, or PostgreSQL would plan each execution again.
   // "limit 1" keeps the plan at one index lookup for each id.
   const { rows } = await sql<Caller>`
@@ -74,17 +75,27 @@ export async function listCallers(db: Database, signInIds: string[]): Promise<Ca
       from sign_ins s join diaries d using ("userId")
       where s.id = requested.id limit 1
     ) caller`.execute(db);
-  return rows;
+  const callersBySignInId = new Map(rows.map((caller) => [caller.signInId, caller]));
+  return signInIds.map((signInId) => callersBySignInId.get(signInId));
+}
+
+export type CallerLoader = DataLoader<string, Caller | undefined>;
+
+/** The loads of one event loop iteration share a statement. With no cache, none can be stale. */
+export function createCallerLoader(db: Database): CallerLoader {
+  return new DataLoader((signInIds) => findCallers(db, signInIds), {
+    cache: false,
+    batchScheduleFn: setImmediate,
+  });
 }
 
 /** Throws a 401 unless `token` names a sign-in that is neither expired nor revoked. */
 export async function authenticateToken(
   { db, clock, tokens }: Services,
   token: string,
-  readCallers = (signInId: string) => listCallers(db, [signInId]),
+  callerLoader = createCallerLoader(db),
 ): Promise<Caller> {
-  const signInId = tokens.verifyToken(token, clock.now());
-  const caller = (await readCallers(signInId)).find((row) => row.signInId === signInId);
+  const caller = await callerLoader.load(tokens.verifyToken(token, clock.now()));
   if (!caller) throw createUnauthorizedError();
   return caller;
 }
