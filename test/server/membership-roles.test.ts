@@ -1,3 +1,4 @@
+import { findMembership } from '@diario/server/features/memberships/queries';
 import { describe, expect, test } from 'vitest';
 import { createAcademy } from '../support/academies';
 import { addRosterEntry } from '../support/attendance';
@@ -98,4 +99,21 @@ describe.each([{ role: 'student' }, { status: 'removed' }])('owners given %j', (
       expect(remaining[0].ownerId).toBe(remaining[0].userId);
     },
   );
+});
+
+test.each([
+  ['a pending request', 'pending', 200, 'removed'],
+  ['a request that other staff have approved', 'student', 409, 'active'],
+  ['a request twice', 'removed', 200, 'removed'],
+])('declining %s', async (_name, state, expectedCode, expectedStatus) => {
+  const academy = await createAcademy(server);
+  const member = await academy.addMember('Ana Costa', state);
+
+  const decline = { status: 'removed', expectedStatus: 'pending' };
+  const response = await updateMembership(academy.owner, member, decline);
+
+  expect(response.status).toBe(expectedCode);
+  expect(await findMembership(server.db, { id: member.membershipId })).toMatchObject({
+    status: expectedStatus,
+  });
 });

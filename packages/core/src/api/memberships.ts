@@ -77,6 +77,8 @@ export const membershipRoutes = {
     schema: idSchema.shape({
       status: defineEnum<'active' | 'removed'>(['active', 'removed']),
       role: defineEnum(ROLES),
+      /** Keeps a decline from removing someone whom other staff have just approved. */
+      expectedStatus: defineEnum<'pending'>(['pending']),
     }),
     reply: defineReply<Membership>(),
   }),

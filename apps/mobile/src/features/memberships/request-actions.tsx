@@ -22,7 +22,11 @@ export function RequestActions({ request }: { request: Member }) {
       confirmLabel: 'Recusar',
       destructive: true,
     };
-    return runAction(membershipRoutes.update, { id, status: 'removed' }, { confirmation });
+    return runAction(
+      membershipRoutes.update,
+      { id, status: 'removed', expectedStatus: 'pending' },
+      { confirmation },
+    );
   }
 
   return (

@@ -52,7 +52,11 @@ export async function approveMemberships(
   return Number(numAffectedRows);
 }
 
-function validateChanges(stored: Membership, { status, role }: MembershipChanges): void {
+function validateChanges(stored: Membership, changes: MembershipChanges): void {
+  const { status, role, expectedStatus } = changes;
+  if (expectedStatus && stored.status !== expectedStatus && stored.status !== status) {
+    throw createConflictError('not_pending', 'Esse pedido já foi respondido.');
+  }
   // Only a roster entry can be restored: an account holder must consent by asking again.
   if (status === 'active' && stored.status === 'removed' && !stored.isRoster) {
     throw createConflictError('not_pending', 'Essa pessoa precisa pedir para entrar de novo.');
