@@ -98,3 +98,9 @@ test('class progress shows who has reached what the academy expects', async ({
   await expect(page.getByRole('heading', { name: 'Atingiram o esperado' })).toBeVisible();
   await expect(page.getByText('40 de 40 aulas (1 na chamada) · 6 de 6 meses')).toBeVisible();
 });
+
+test('the search field fits a phone in landscape', async ({ openPath }) => {
+  const page = await openPath('/painel/presenca', { viewport: { width: 915, height: 360 } });
+
+  await expect(page.getByRole('searchbox')).toBeInViewport({ ratio: 1 });
+});

@@ -56,6 +56,23 @@ test('the side rail keeps its tab selected on a screen that the tab opens', asyn
   await expect(page.getByRole('tab', { selected: true })).toHaveText('Perfil');
 });
 
+test('the side rail scrolls in a window that is shorter than its tabs', async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp(await server.createUser(), { viewport: { width: 915, height: 280 } });
+  await page.getByRole('tab', { name: 'Treino' }).hover();
+
+  // Retried, since `mouse.wheel` does not wait until the rail can scroll.
+  await expect(async () => {
+    await page.mouse.wheel(0, 200);
+    await expect(page.getByRole('tab', { name: 'Perfil' })).toBeInViewport({
+      ratio: 1,
+      timeout: 1000,
+    });
+  }).toPass();
+});
+
 test('the side rail asks before it leaves an edited form', async ({ server, openApp }) => {
   const page = await openApp(await server.createUser(), { path: '/perfil', ...LAPTOP_OPTIONS });
   await clickButton(page, 'Editar perfil');

@@ -1,14 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 import { renderApp } from './support/render-app';
-
-function setFontScale(fontScale) {
-  const dimensions = { width: 390, height: 844, scale: 3, fontScale };
-  Dimensions.set({ window: dimensions, screen: dimensions });
-}
+import { setWindow } from './support/window';
 
 test('at 100% the repertoire has column headings', async () => {
-  setFontScale(1);
+  setWindow({ fontScale: 1 });
 
   await renderApp({ path: '/repertorio' });
 
@@ -16,7 +11,7 @@ test('at 100% the repertoire has column headings', async () => {
 });
 
 test('at 200% each cell of the repertoire names its type', async () => {
-  setFontScale(2);
+  setWindow({ fontScale: 2 });
 
   await renderApp({ path: '/repertorio' });
 

@@ -48,7 +48,8 @@ export function Screen({
         {
           paddingTop: insets.top,
           paddingBottom: bottomInset,
-          paddingLeft: insets.left,
+          // On a wide window, the side rail covers this inset.
+          paddingLeft: isWide ? 0 : insets.left,
           paddingRight: insets.right,
         },
       ]}

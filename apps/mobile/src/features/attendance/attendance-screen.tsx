@@ -2,13 +2,14 @@ import { attendanceRoutes, type AttendanceRow } from '@diario/core/api/attendanc
 import { ABSENCE_DAY_COUNT, formatRange } from '@diario/core/rules/attendance';
 import { sortByDisplayName } from '@diario/core/rules/people';
 import { useMemo, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useQuery, useRefreshQueries } from '../../data/use-query';
 import { EmptyState } from '../../ui/empty-state';
 import { Column, Row } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { SearchField } from '../../ui/search-field';
 import { SegmentedControl } from '../../ui/segmented-control';
-import { useIsWide } from '../../ui/theme';
+import { spacing, useIsWide } from '../../ui/theme';
 import type { MyAcademy } from '../academies/use-my-academies';
 import { NoStudentsState } from '../class-progress/no-students-state';
 import { OpenMemberButton } from '../memberships/open-member-button';
@@ -21,7 +22,6 @@ import { SpreadsheetButton } from './spreadsheet-button';
 import { WeekdayChart } from './weekday-chart';
 
 const TITLE = 'Presença';
-const SIDE_COLUMN_WIDTH = 288;
 
 const NO_ABSENCE_STATE = (
   <EmptyState
@@ -69,8 +69,10 @@ function Attendance({ academy }: { academy: MyAcademy }) {
         value={isAbsentOnly}
         onChange={setIsAbsentOnly}
       />
-      <SearchField label="Buscar aluno" value={searchText} onChangeText={setSearchText} />
     </>
+  );
+  const searchField = (
+    <SearchField label="Buscar aluno" value={searchText} onChangeText={setSearchText} />
   );
 
   return (
@@ -84,15 +86,29 @@ function Attendance({ academy }: { academy: MyAcademy }) {
     >
       {isWide ? (
         <Row fill gap="xl" align="stretch">
-          <Column gap="md" style={{ width: SIDE_COLUMN_WIDTH }}>
+          <ScrollView
+            style={styles.sideColumn}
+            contentContainerStyle={styles.controls}
+            keyboardShouldPersistTaps="handled"
+          >
             {controls}
-          </Column>
-          <Column fill>
+          </ScrollView>
+          <Column fill gap="md">
+            {searchField}
             <AttendanceTable {...listProps} />
           </Column>
         </Row>
       ) : (
-        <AttendanceList {...listProps} header={controls} onRefresh={refreshQueries} />
+        <AttendanceList
+          {...listProps}
+          header={
+            <>
+              {controls}
+              {searchField}
+            </>
+          }
+          onRefresh={refreshQueries}
+        />
       )}
       {openRow && (
         <EntriesSheet
@@ -111,3 +127,8 @@ function Attendance({ academy }: { academy: MyAcademy }) {
 export function AttendanceScreen() {
   return <StaffGuard title={TITLE}>{(academy) => <Attendance academy={academy} />}</StaffGuard>;
 }
+
+const styles = StyleSheet.create({
+  sideColumn: { flexGrow: 0, width: 288 },
+  controls: { gap: spacing.md, paddingBottom: spacing.xl },
+});

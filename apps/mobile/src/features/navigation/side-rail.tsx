@@ -1,10 +1,30 @@
 import { router } from 'expo-router';
 import { getFocusedRouteNameFromRoute, type NavigationState } from 'expo-router/react-navigation';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, useIsWide } from '../../ui/theme';
-import { TabList, TABS, type Tab } from './tab-list';
+import { TabList, type Tab } from './tab-list';
+
+/** By the first segment of a route's name. Routes that belong to no single tab are absent. */
+const TAB_NAMES_BY_SEGMENT: Record<string, string> = {
+  repertorio: 'biblioteca',
+  tecnica: 'biblioteca',
+  publicacao: 'mural',
+  'treinos-do-dia': 'mural',
+  painel: 'painel',
+  ajustes: 'perfil',
+  bloqueados: 'perfil',
+  'editar-perfil': 'perfil',
+  evolucao: 'perfil',
+  'excluir-conta': 'perfil',
+  exportar: 'perfil',
+  faixas: 'perfil',
+  graduacao: 'perfil',
+  historico: 'perfil',
+  importar: 'perfil',
+  parceiros: 'perfil',
+};
 
 interface SideRailLayoutProps {
   /** The state of the root stack, whose first route holds the tabs. */
@@ -24,11 +44,15 @@ export function SideRailLayout({ state, children }: SideRailLayoutProps) {
   );
 }
 
-/** The tab whose path contains the top route, or else the tab beneath the stack. */
+/** The tab that the top route belongs to, or else the tab beneath the stack. */
 function getSelectedTabName({ routes, index }: NavigationState): string {
   const [tabsRoute] = routes;
-  const parentTab = TABS.find(({ name }) => routes[index]?.name.startsWith(`${name}/`));
-  return parentTab?.name ?? (tabsRoute && getFocusedRouteNameFromRoute(tabsRoute)) ?? 'index';
+  const [segment = ''] = routes[index]?.name.split('/') ?? [];
+  return (
+    TAB_NAMES_BY_SEGMENT[segment] ??
+    (tabsRoute && getFocusedRouteNameFromRoute(tabsRoute)) ??
+    'index'
+  );
 }
 
 function openTab({ path }: Tab) {
@@ -42,9 +66,15 @@ function SideRail({ selectedName }: { selectedName: string }) {
   return (
     <View
       role="navigation"
-      style={[styles.rail, { paddingTop: insets.top, paddingLeft: insets.left }]}
+      style={[
+        styles.rail,
+        { paddingTop: insets.top, paddingBottom: insets.bottom, paddingLeft: insets.left },
+      ]}
     >
-      <TabList variant="rail" selectedName={selectedName} onSelect={openTab} />
+      {/* A large phone in landscape is wide, and can be shorter than five tabs. */}
+      <ScrollView alwaysBounceVertical={false} scrollsToTop={false}>
+        <TabList variant="rail" selectedName={selectedName} onSelect={openTab} />
+      </ScrollView>
     </View>
   );
 }
