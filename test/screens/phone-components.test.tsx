@@ -2,8 +2,9 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { setAudioModeAsync, useAudioRecorder } from 'expo-audio';
 import { useKeepAwake } from 'expo-keep-awake';
 import { createRef } from 'react';
-import { Platform, TextInput } from 'react-native';
+import { Platform, StatusBar, TextInput } from 'react-native';
 import { ServicesContext } from '../../apps/mobile/src/data/contexts';
+import { PhotoViewer } from '../../apps/mobile/src/features/media/photo-viewer';
 import { RecorderSheet } from '../../apps/mobile/src/features/media/recorder-sheet';
 import { FormScrollView } from '../../apps/mobile/src/ui/form-scroll-view';
 import { UiProvider } from '../../apps/mobile/src/ui/ui-provider';
@@ -14,6 +15,9 @@ jest.mock('expo-audio', () => ({
   setAudioModeAsync: jest.fn(),
   useAudioRecorder: jest.fn(),
   useAudioRecorderState: ({ isRecording }) => ({ isRecording, durationMillis: 5000 }),
+}));
+jest.mock('../../apps/mobile/src/features/media/lazy-zoomable-photo', () => ({
+  ZoomablePhoto: () => null,
 }));
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 jest.mock('expo-router', () => ({}));
@@ -74,6 +78,12 @@ describe('the audio recorder', () => {
     expect(screen.getByText('Descartar alterações?', { includeHiddenElements: true })).toBeTruthy();
     expect(recorder.isRecording).toBe(false);
   });
+});
+
+test('the full-screen photo makes the status bar legible on its dark backdrop', () => {
+  render(<PhotoViewer uri="file:///photo.jpg" name="Foto 1" onClose={jest.fn()} />);
+
+  expect(screen.UNSAFE_getByType(StatusBar).props.barStyle).toBe('light-content');
 });
 
 if (Platform.OS === 'ios') {

@@ -28,6 +28,10 @@ function Carousel({ items }: { items: readonly MediaItem[] }) {
   const [scrolledIndex, setScrolledIndex] = useState(0);
   const activeIndex = Math.max(0, Math.min(scrolledIndex, items.length - 1));
 
+  function scrollToSlide(index: number) {
+    scrollView.current?.scrollTo({ x: index * width, animated: false });
+  }
+
   return (
     <Column gap="sm">
       <View
@@ -40,6 +44,8 @@ function Carousel({ items }: { items: readonly MediaItem[] }) {
           pagingEnabled
           showsHorizontalScrollIndicator={false}
           scrollEventThrottle={50}
+          // A rotation resizes the slides, and phones keep the previous offset in points.
+          onContentSizeChange={() => scrollToSlide(activeIndex)}
           onScroll={({ nativeEvent }) => {
             if (width > 0) setScrolledIndex(Math.round(nativeEvent.contentOffset.x / width));
           }}
@@ -69,7 +75,7 @@ function Carousel({ items }: { items: readonly MediaItem[] }) {
                 role="radio"
                 label={formatMediaName(item, index)}
                 aria-checked={index === activeIndex}
-                onPress={() => scrollView.current?.scrollTo({ x: index * width, animated: false })}
+                onPress={() => scrollToSlide(index)}
                 style={[styles.option, index === activeIndex && styles.activeOption]}
               >
                 <MediaThumbnail item={item} />

@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import X from 'lucide-react-native/icons/x';
 import { Suspense } from 'react';
 import { View } from 'react-native';
@@ -18,6 +19,7 @@ export function PhotoViewer({ uri, name, onClose }: PhotoViewerProps) {
   const { top, right } = useSafeAreaInsets();
   return (
     <OverlayModal label={name} visible onClose={onClose}>
+      <StatusBar style="light" />
       <View style={styles.backdrop}>
         <Suspense>
           <ZoomablePhoto uri={uri} label={name} />
