@@ -23,12 +23,17 @@ export function formatOwnProgress(
   );
   if (currentCounts.length === 0) return [formatProgressSinceGrading(history, today)];
 
-  const otherCount = listCheckInsSinceGrading(history).filter(({ academyId }) =>
+  const checkIns = listCheckInsSinceGrading(history);
+  const otherCount = checkIns.filter(({ academyId }) =>
     currentCounts.every((count) => count.academyId !== academyId),
   ).length;
   const isSingleLine = currentCounts.length === 1 && otherCount === 0;
-  const lines = currentCounts.map(({ academyName, classCount }) => {
-    const text = formatProgressSinceGrading(history, today, classCount);
+  const lines = currentCounts.map(({ academyId, academyName, classCount }) => {
+    const checkInCount = checkIns.filter((checkIn) => checkIn.academyId === academyId).length;
+    const progress = formatProgressSinceGrading(history, today, classCount);
+    // A roll-call mark with no check-in puts `classCount` above the diary's own totals.
+    const text =
+      classCount > checkInCount ? `${progress}, contando as chamadas da academia` : progress;
     return isSingleLine ? text : `${academyName}: ${text}`;
   });
   return otherCount > 0
