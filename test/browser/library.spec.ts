@@ -94,3 +94,15 @@ test('the repertoire fits 320 points with full-size targets', async ({ server, o
   await expect(lastCell).toBeInViewport({ ratio: 1 });
   expect((await lastCell.boundingBox()).width).toBeGreaterThanOrEqual(44);
 });
+
+test('the favourites filter is in view at 320 points', async ({ server, openApp }) => {
+  const user = await server.createUser();
+  for (const discipline of ['Jiu-Jitsu', 'Judô']) {
+    const fields = { discipline, position: 'Montada', tags: ['básico'], isFavorite: true };
+    await requireSuccess(user.post('/techniques', buildTechniqueInput(fields)));
+  }
+
+  const page = await openApp(user, { path: '/biblioteca', viewport: { width: 320, height: 568 } });
+
+  await expect(page.getByRole('checkbox', { name: 'Favoritas' })).toBeInViewport({ ratio: 1 });
+});

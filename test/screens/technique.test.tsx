@@ -113,12 +113,11 @@ describe("a technique's screen", () => {
   });
 
   test('links a follow-up created in place, which links back', async () => {
-    await pressControl('Mais opções');
-    await pressControl(/^Adicionar continuação/);
+    await pressControl('Adicionar continuação');
     await fillField('Buscar ou criar técnica', 'Guilhotina');
     await pressControl('Criar “Guilhotina”');
 
-    await pressControl('Continuação');
+    await pressControl('Guilhotina');
 
     expect(await screen.findByRole('button', { name: 'Leva a esta técnica' })).toBeVisible();
   });

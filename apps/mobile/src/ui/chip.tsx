@@ -6,6 +6,8 @@ import { Touchable } from './touchable';
 
 interface ChipSurfaceProps {
   label: string;
+  /** Shows only `icon`, and keeps `label` as the accessible name. */
+  hideLabel?: boolean;
   selected?: boolean;
   icon?: IconComponent;
   trailingIcon?: IconComponent;
@@ -42,15 +44,17 @@ export function Chip({
 }
 
 /** The look of a chip without its behaviour. */
-export function ChipSurface({ label, selected, icon, trailingIcon }: ChipSurfaceProps) {
+export function ChipSurface({ label, hideLabel, selected, icon, trailingIcon }: ChipSurfaceProps) {
   const styles = useStyles();
   const tone = selected ? 'accent' : 'text';
   return (
     <View style={[styles.surface, selected && styles.selected]}>
-      {icon && <Icon icon={icon} size={16} tone={tone} />}
-      <Text variant="control" tone={tone} style={styles.label}>
-        {label}
-      </Text>
+      {icon && <Icon icon={icon} size={hideLabel ? 20 : 16} tone={tone} />}
+      {!hideLabel && (
+        <Text variant="control" tone={tone} style={styles.label}>
+          {label}
+        </Text>
+      )}
       {trailingIcon && <Icon icon={trailingIcon} size={16} tone={tone} />}
     </View>
   );

@@ -65,6 +65,16 @@ export const LibraryFilters = memo(function LibraryFilters({
       style={styles.scroller}
       contentContainerStyle={styles.chips}
     >
+      {(hasFavorites || filters.isFavorite) && (
+        <Chip
+          role="checkbox"
+          label="Favoritas"
+          hideLabel
+          icon={Star}
+          selected={filters.isFavorite}
+          onPress={() => onChange({ ...filters, isFavorite: !filters.isFavorite })}
+        />
+      )}
       <FilterChip
         label="Modalidade"
         names={disciplines.length > 1 ? disciplines : []}
@@ -83,15 +93,6 @@ export const LibraryFilters = memo(function LibraryFilters({
         value={filters.tag}
         onChange={(tag) => onChange({ ...filters, tag })}
       />
-      {(hasFavorites || filters.isFavorite) && (
-        <Chip
-          role="checkbox"
-          label="Favoritas"
-          icon={Star}
-          selected={filters.isFavorite}
-          onPress={() => onChange({ ...filters, isFavorite: !filters.isFavorite })}
-        />
-      )}
     </ScrollView>
   );
 });

@@ -18,6 +18,7 @@ import { useTechniqueSearch } from './use-technique-search';
 
 interface TechniquePickerSheetProps {
   title: string;
+  subtitle?: string;
   /** The discipline of a technique created here; by default, the last one used. */
   discipline?: string;
   /** Turns the rows into checkboxes, for picking several. */
@@ -30,6 +31,7 @@ interface TechniquePickerSheetProps {
 
 export function TechniquePickerSheet({
   title,
+  subtitle,
   discipline,
   selectedIds,
   excludedIds = [],
@@ -79,6 +81,7 @@ export function TechniquePickerSheet({
   return (
     <Sheet
       title={title}
+      subtitle={subtitle}
       scroll={false}
       onClose={onClose}
       footer={selectedIds && <Button label="Concluir" onPress={onClose} />}
