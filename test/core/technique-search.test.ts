@@ -1,6 +1,6 @@
 import {
   compareNewestFirst,
-  createSearchIndex,
+  createSearchTextReader,
   matchesFilters,
   searchTechniques,
 } from '@diario/core/rules/technique-search';
@@ -19,7 +19,7 @@ const sweep = buildTechniqueRow({ name: 'Raspagem tesoura', position: 'Guarda fe
 
 function searchNames(query, techniques = [choke, sweep], notes = []) {
   const sorted = techniques.toSorted(compareNewestFirst);
-  return searchTechniques(sorted, createSearchIndex(notes), query).map(({ name }) => name);
+  return searchTechniques(sorted, createSearchTextReader(notes), query).map(({ name }) => name);
 }
 
 describe('search', () => {
@@ -80,8 +80,8 @@ describe('search', () => {
   });
 
   test('reuses the texts of a technique when another one gains a note', () => {
-    const previousTexts = createSearchIndex([])(sweep);
-    expect(createSearchIndex([buildNoteRow(choke.id)])(sweep)).toBe(previousTexts);
+    const previousTexts = createSearchTextReader([])(sweep);
+    expect(createSearchTextReader([buildNoteRow(choke.id)])(sweep)).toBe(previousTexts);
   });
 
   test('finds a note by any excerpt of it, in upper case', () => {

@@ -19,6 +19,7 @@ export interface ListRowProps
   icon?: IconComponent;
   /** An avatar or a thumbnail. Like `icon`, it is omitted with large text. */
   picture?: ReactNode;
+  /** Essential content, such as a time. With large text it moves above the title. */
   leading?: ReactNode;
   /** Non-interactive content at the end of the row. */
   trailing?: ReactNode;
@@ -59,12 +60,12 @@ export function ListRow({
         </>
       )}
       <View style={styles.texts}>
-        {isStacked && <Row>{leading}</Row>}
+        {isStacked && !!leading && <Row>{leading}</Row>}
         <Text variant="bodyStrong" tone={tone}>
           {title}
         </Text>
         <Detail>{subtitle}</Detail>
-        {isTrailingStacked && (
+        {isTrailingStacked && !!trailing && (
           <Row>
             <Detail>{trailing}</Detail>
           </Row>

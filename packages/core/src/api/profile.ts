@@ -1,6 +1,6 @@
 import { object, string } from 'yup';
 import type { Timestamp } from '../rules/dates';
-import { MAX_AVATAR_URL_LENGTH } from '../rules/limits';
+import { MAX_AVATAR_URL_LENGTH, WEEKLY_GOAL_RANGE } from '../rules/limits';
 import type { DiaryRow, RowContext } from './diary-row';
 import { defineEnum, defineInteger, nameField, timeOfDayField } from './fields';
 import { defineQueuedRoute, defineReply, type InputOf } from './route';
@@ -27,7 +27,7 @@ export interface Person {
 
 export const profileSchema = object({
   displayName: nameField.required('Digite seu nome.'),
-  weeklyGoal: defineInteger(1, 7).required(),
+  weeklyGoal: defineInteger(WEEKLY_GOAL_RANGE.min, WEEKLY_GOAL_RANGE.max).required(),
   theme: defineEnum<ThemePreference>(['system', 'light', 'dark']),
   reminderTime: timeOfDayField.nullable(),
   avatarUrl: string()

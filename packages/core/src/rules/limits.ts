@@ -18,3 +18,6 @@ export const MAX_TECHNIQUES_PER_CHECK_IN = 30;
 export const MAX_TAGS = 10;
 export const MAX_LINKED_TECHNIQUES = 30;
 export const MAX_AVATAR_URL_LENGTH = 500_000;
+
+/** In days of training. */
+export const WEEKLY_GOAL_RANGE = { min: 1, max: 7 } as const;

@@ -10,7 +10,7 @@ import { getTargetId, isWriteTo, type QueuedWrite } from '../sync/queued-write';
 import type { DiaryTables } from '../sync/tables';
 
 /** `userId` is absent from the author's own grading. */
-export type PendingGrading = InputOf<typeof gradingRoutes.create>;
+type PendingGrading = InputOf<typeof gradingRoutes.create>;
 
 /** For a check-in or a technique, `id` is the source's; for gradings, the first one's. */
 type PostContent =

@@ -17,7 +17,7 @@ interface SearchTexts {
 }
 
 /** Normalizes a technique on first use, since a large library would take longer than a frame. */
-export type SearchIndex = (technique: Technique) => SearchTexts;
+export type SearchTextReader = (technique: Technique) => SearchTexts;
 
 export interface TechniqueFilters {
   discipline?: string;
@@ -43,8 +43,8 @@ function getSearchTexts(technique: Technique, notes: TechniqueNote[]): SearchTex
   return texts;
 }
 
-/** `notes` is not read until the index is first called. */
-export function createSearchIndex(notes: Iterable<TechniqueNote>): SearchIndex {
+/** `notes` is not read until the first call of the returned function. */
+export function createSearchTextReader(notes: Iterable<TechniqueNote>): SearchTextReader {
   let notesByTechniqueId: Map<string, TechniqueNote[]> | undefined;
   return memoizeByIdentity((technique) => {
     notesByTechniqueId ??= groupBy(notes, ({ techniqueId }) => techniqueId);
@@ -70,7 +70,7 @@ export function matchesFilters(technique: Technique, filters: TechniqueFilters):
 /** The techniques that contain every word of `query`, an exact name first and then matches by name. */
 export function searchTechniques(
   techniques: readonly Technique[],
-  index: SearchIndex,
+  readSearchTexts: SearchTextReader,
   query: string,
 ): readonly Technique[] {
   const terms = parseSearchTerms(query);
@@ -82,7 +82,7 @@ export function searchTechniques(
   const otherMatches: Technique[] = [];
   // On the first key, before the code is optimized, `for...of` takes nearly twice as long.
   techniques.forEach((technique) => {
-    const { name, all } = index(technique);
+    const { name, all } = readSearchTexts(technique);
     if (name === exactName) {
       exactMatches.push(technique);
     } else if (matchesSearchTerms(name, terms)) {

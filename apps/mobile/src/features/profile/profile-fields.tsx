@@ -1,6 +1,6 @@
 import { findPresetDiscipline } from '@diario/core/rules/disciplines';
 import { formatCount } from '@diario/core/rules/format';
-import { MAX_LENGTH } from '@diario/core/rules/limits';
+import { MAX_LENGTH, WEEKLY_GOAL_RANGE } from '@diario/core/rules/limits';
 import { deduplicateNames, includesName } from '@diario/core/rules/search';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { FormTextField } from '../../ui/form-text-field';
@@ -46,8 +46,7 @@ export function ProfileFields({ form, savedNames = [] }: ProfileFieldsProps) {
       />
       <Stepper
         label="Meta semanal"
-        min={1}
-        max={7}
+        {...WEEKLY_GOAL_RANGE}
         formatValue={(dayCount) => `${formatCount(dayCount, 'dia')} por semana`}
         value={weeklyGoal.value}
         onChange={weeklyGoal.onChange}

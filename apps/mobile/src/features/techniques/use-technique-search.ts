@@ -1,6 +1,6 @@
 import {
   compareNewestFirst,
-  createSearchIndex,
+  createSearchTextReader,
   matchesFilters,
   searchTechniques,
   type TechniqueFilters,
@@ -17,12 +17,15 @@ export function useTechniqueSearch(query: string, filters?: TechniqueFilters) {
   const techniques = useTable('techniques');
   const notes = useTable('notes');
   const sorted = useMemo(() => [...techniques.values()].sort(compareNewestFirst), [techniques]);
-  const index = useMemo(() => createSearchIndex(notes.values()), [notes]);
-  useBatchedPreparation(sorted, index, BATCH_SIZE);
+  const readSearchTexts = useMemo(() => createSearchTextReader(notes.values()), [notes]);
+  useBatchedPreparation(sorted, readSearchTexts, BATCH_SIZE);
 
   const filtered = useMemo(
     () => (filters ? sorted.filter((technique) => matchesFilters(technique, filters)) : sorted),
     [sorted, filters],
   );
-  return useMemo(() => searchTechniques(filtered, index, query), [filtered, index, query]);
+  return useMemo(
+    () => searchTechniques(filtered, readSearchTexts, query),
+    [filtered, readSearchTexts, query],
+  );
 }

@@ -1,5 +1,5 @@
-/** An uploaded file that is due to `techniqueId`, a copy of its technique. */
-export interface PendingMediaCopy {
+/** A queued delivery of `sourceMediaId` to `techniqueId`, a copy of its technique. */
+interface PendingMediaCopy {
   sourceMediaId: string;
   techniqueId: string;
 }

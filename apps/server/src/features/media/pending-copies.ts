@@ -7,8 +7,8 @@ import { runDiaryTransaction } from '../sync/diary-transaction';
 import { copyTechniqueMedia, lockTechniqueMedia } from './copy-media';
 import type { MediaKey } from './storage-paths';
 
-// A technique can be copied before its files are uploaded. Each upload then owes its file to those
-// copies. It records that in its own transaction, so a crash loses no delivery.
+// A technique can be copied before its files are uploaded. Each upload then queues a delivery to
+// those copies in its own transaction, so a crash loses none.
 
 /** Call it before updating the row of `media`, which a copy in progress may have locked. */
 export async function queueMediaCopies(db: Database, media: MediaKey): Promise<void> {
@@ -19,7 +19,7 @@ export async function queueMediaCopies(db: Database, media: MediaKey): Promise<v
     on conflict do nothing`.execute(db);
 }
 
-/** The source media, and the copy of its technique that it is due to. */
+/** The source media, and the copy of its technique that receives it. */
 interface Delivery extends MediaKey {
   copyId: string;
   recipientId: string;

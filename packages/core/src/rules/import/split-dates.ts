@@ -35,7 +35,7 @@ function parseDateParts(day: string, { month, year }: Period): DateCell {
   return month ? { ...cell, monthFirst: cell.dayFirst } : cell;
 }
 
-function isYearInDoubt({ dayFirst, monthFirst }: DateCell, { lastDate }: Period): boolean {
+function isYearAmbiguous({ dayFirst, monthFirst }: DateCell, { lastDate }: Period): boolean {
   if (!lastDate || !dayFirst || dayFirst !== monthFirst) return false;
   return Math.abs(countDaysBetween(lastDate, dayFirst)) > MAX_SAME_YEAR_GAP_DAYS;
 }
@@ -60,7 +60,7 @@ export function createDateReader({ dateColumn, monthColumn, yearColumn }: Column
     if (isBlankCell(day) || isDateCell(day)) return parseDateCell(day);
 
     let cell = parseDateParts(day, period);
-    if (period.year && isYearInDoubt(cell, period)) {
+    if (period.year && isYearAmbiguous(cell, period)) {
       period.year = undefined;
       cell = parseDateParts(day, period);
     }

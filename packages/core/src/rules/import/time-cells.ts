@@ -6,7 +6,7 @@ export interface TimeOfDay {
   offsetMin?: number;
 }
 
-/** "1:30" is a duration sooner than a class at half past one in the morning. */
+/** "1:30" is more likely a duration than a class at half past one in the morning. */
 const EARLIEST_CLASS_MINUTE = 5 * 60;
 
 const CLOCK = String.raw`(\d{1,2})(?:[:h](\d\d)(?::\d\d(?:[.,]\d+)?| ?h|min)?|h(?:r?s)?|(?= ?[ap]\.?m))`;
