@@ -1,7 +1,8 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
 import { memo, useCallback, useDeferredValue, useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
+import { TAB_ORDER_PROPS } from './list-tab-order';
 import { RefreshControl } from './refresh-control';
 import { spacing, useTheme, type Spacing } from './theme';
 
@@ -95,6 +96,7 @@ export function List<Item>({
               />
             )
           }
+          {...(Platform.OS === 'web' && TAB_ORDER_PROPS)}
           {...listProps}
         />
       </RenderWhileFocused>
