@@ -55,6 +55,11 @@ describe('search', () => {
     expect(searchNames(' - ')).toEqual(['Raspagem tesoura', 'Mata-leão']);
   });
 
+  test('orders techniques created together the same on every device', () => {
+    const guardPass = buildTechniqueRow({ name: 'Toureando', createdAt: sweep.createdAt });
+    expect(searchNames('', [sweep, guardPass])).toEqual(searchNames('', [guardPass, sweep]));
+  });
+
   test('ranks a match by name above a newer match by note', () => {
     const note = buildNoteRow(sweep.id, { text: 'Termina no mata-leão' });
     expect(searchNames('mata', [choke, sweep], [note])).toEqual(['Mata-leão', 'Raspagem tesoura']);

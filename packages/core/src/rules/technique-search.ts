@@ -52,8 +52,11 @@ export function createSearchTextReader(notes: Iterable<TechniqueNote>): SearchTe
   });
 }
 
-export function compareNewestFirst(first: { createdAt: string }, second: { createdAt: string }) {
-  if (first.createdAt === second.createdAt) return 0;
+type DatedRow = Pick<Technique, 'id' | 'createdAt'>;
+
+/** The id breaks a tie, so that every device shows the same order. */
+export function compareNewestFirst(first: DatedRow, second: DatedRow): number {
+  if (first.createdAt === second.createdAt) return first.id < second.id ? 1 : -1;
   return first.createdAt < second.createdAt ? 1 : -1;
 }
 
