@@ -3,9 +3,14 @@ import { disciplineRoutes } from '@diario/core/api/disciplines';
 import { createRuleError } from '@diario/core/api/errors';
 import { Observable } from '@diario/core/sync/observable';
 import { screen } from '@testing-library/react-native';
-import { buildDisciplineInput } from '../support/inputs';
+import { createMemoryStore } from '../../dev/stand-ins/memory-store';
+import { buildCheckInInput, buildDisciplineInput } from '../support/inputs';
+import { createTestClock } from '../support/test-clock';
+import { openTestDevice } from '../support/test-device';
 import { fillField, pressControl, waitForSentInputs } from './support/actions';
-import { renderApp } from './support/render-app';
+import { renderApp, USER_ID } from './support/render-app';
+
+const refuseWrite = () => Promise.reject(createRuleError('daily_limit', 'Limite do dia.'));
 
 async function saveCheckIn(options) {
   const app = await renderApp({
@@ -19,7 +24,6 @@ async function saveCheckIn(options) {
 }
 
 async function openRefusedCheckIn() {
-  const refuseWrite = () => Promise.reject(createRuleError('daily_limit', 'Limite do dia.'));
   const app = await saveCheckIn({ replies: { 'POST /checkins': refuseWrite } });
   await pressControl('1 registro não enviado · Revisar');
   return app;
@@ -46,4 +50,18 @@ test('an edited write is sent again with its other fields', async () => {
 
   const [refused, retried] = await waitForSentInputs(client, checkInRoutes.create, 2);
   expect(retried).toEqual({ ...refused, durationMin: 75 });
+});
+
+test('the editor of a refused check-in shows the edit that was queued after it', async () => {
+  const store = createMemoryStore();
+  const { diary } = await openTestDevice({ clock: createTestClock() }, { id: USER_ID }, { store });
+  const input = buildCheckInInput({ note: 'Rascunho' });
+  await diary.saveWrite(checkInRoutes.create, input);
+  await diary.saveWrite(checkInRoutes.update, { id: input.id, note: 'Final' });
+  await renderApp({ store, isSynced: false, replies: { 'POST /checkins': refuseWrite } });
+
+  await pressControl(/não enviados? · Revisar/);
+  await pressControl('Editar');
+
+  expect(await screen.findByLabelText('Anotação')).toHaveDisplayValue('Final');
 });

@@ -19,7 +19,7 @@ export class AuditLog {
   }
 
   listWrites() {
-    return [...this.writesByIdentity.values()];
+    return [...new Set(this.writesByIdentity.values())];
   }
 
   /** `storeWrite` resolves with the key once the app tells the user that `input` is saved. */
@@ -42,12 +42,12 @@ export class AuditLog {
     const hasReplica = replica.cursor && !isPreview;
     if (hasReplica && device.user.id === this.model.userId) this.replicas.add(replica.tables);
     for (const { key, routeId, input, savedAt, sequence } of queue) {
-      // A write keeps its identity when its key is replaced.
+      // A write keeps its identity when its key is replaced, and its key when it is moved.
       const identity = [device.name, routeId, input.id, savedAt, sequence].join();
-      if (!this.writesByIdentity.has(identity)) {
-        this.writesByIdentity.set(identity, { device, routeId, rowId: input.id, commits: [] });
-      }
-      this.writesByKey.set(key, this.writesByIdentity.get(identity));
+      const knownWrite = this.writesByKey.get(key) ?? this.writesByIdentity.get(identity);
+      const write = knownWrite ?? { device, routeId, rowId: input.id, commits: [] };
+      this.writesByIdentity.set(identity, write);
+      this.writesByKey.set(key, write);
     }
     for (const { write, dependents } of refusedWrites) {
       this.refusedWritesByKey.set(write.key, write);

@@ -54,6 +54,24 @@ function assertAppliedInOrder({ auditLog, devices }) {
   }
 }
 
+/** Only the user, by sending a refused write again, may put a save over a later one. */
+function assertLaterSavesPersist({ auditLog }) {
+  const refusedWrites = [...auditLog.refusedWritesByKey.keys()].map((key) =>
+    auditLog.getWrite(key),
+  );
+  const saves = auditLog.saves.filter(
+    (save) => save.write?.commits.length > 0 && !isDeletion(save),
+  );
+  for (const [index, save] of saves.entries()) {
+    const isOverwritten = saves
+      .slice(0, index)
+      .filter(({ device, input }) => device === save.device && input.id === save.input.id)
+      .filter(({ write }) => !refusedWrites.includes(write))
+      .some(({ write }) => write.commits[0].index > save.write.commits[0].index);
+    assert.ok(!isOverwritten, `Overwritten by an earlier save: ${describeWrite(save)}`);
+  }
+}
+
 function assertRefusalsAreValid({ auditLog }) {
   const createdIds = auditLog
     .listWrites()
@@ -154,6 +172,7 @@ async function assertPreviewsWereCurrent({ auditLog }) {
 export const INVARIANTS = [
   assertAppliedAtMostOnce,
   assertAppliedInOrder,
+  assertLaterSavesPersist,
   assertRefusalsAreValid,
   assertNoSaveIsLost,
   assertDeletionsPersist,

@@ -90,6 +90,11 @@ export const MUTANTS = [
     },
   },
   {
+    name: 'merge-earlier-edits',
+    path: 'packages/core/src/sync/queue.ts',
+    replacements: { '!edits.has(write)': 'true' },
+  },
+  {
     name: 'rebuild-view',
     path: 'packages/core/src/sync/diary-view.ts',
     replacements: { 'write === queue[index]': 'index < queue.length' },

@@ -144,6 +144,26 @@ describe('a refused write', () => {
     expect(await listServerCheckIns()).toMatchObject([{ note: 'Final' }]);
   });
 
+  test('is not overwritten by an earlier edit when it is corrected and sent again', async () => {
+    const id = await saveCheckIn(FUTURE_DATE);
+    await device.diary.saveWrite(checkInRoutes.update, { id, note: 'Rascunho', durationMin: 75 });
+    await device.synchronize();
+    const [{ write }] = device.getView().refusedWrites;
+    await device.diary.retryWrite(write.key, { localDate: TODAY, note: 'Final' });
+    await device.synchronize();
+    expect(await listServerCheckIns()).toMatchObject([{ note: 'Final', durationMin: 75 }]);
+  });
+
+  test('that is a corrected edit follows the edits saved since its refusal', async () => {
+    const id = await saveCheckIn();
+    const key = await device.diary.saveWrite(checkInRoutes.update, { id, ...FUTURE_DATE });
+    await device.synchronize();
+    await device.diary.saveWrite(checkInRoutes.update, { id, note: 'Rascunho' });
+    await device.diary.retryWrite(key, { localDate: TODAY, note: 'Final' });
+    await device.synchronize();
+    expect(await listServerCheckIns()).toMatchObject([{ note: 'Final' }]);
+  });
+
   test('is discarded when its row is deleted', async () => {
     const id = await saveCheckIn(FUTURE_DATE);
     await device.synchronize();

@@ -19,8 +19,10 @@ import { Observable } from './observable';
 import type { PreparedWrite } from './prepared-write';
 import {
   appendWrite,
+  getNextSequence,
   removeAbandonedWrites,
   removeRefusedWrite,
+  requeueWrite,
   settleWrites,
   updateWrite,
 } from './queue';
@@ -102,11 +104,7 @@ export class Diary {
   retryWrite(key: string, changes: object = {}): Promise<void> {
     return this.updateQueue((queue) => {
       const refused = queue.find((write) => write.key === key && write.refusal);
-      if (!refused) return queue;
-      return updateWrite(queue, key, {
-        input: { ...refused.input, ...changes },
-        refusal: undefined,
-      });
+      return refused ? requeueWrite(queue, refused, changes) : queue;
     });
   }
 
@@ -194,8 +192,7 @@ export class Diary {
   private enqueueWrites(writes: readonly Omit<QueuedWrite, 'sequence'>[]): Promise<void> {
     return this.updateQueue((storedQueue) =>
       writes.reduce(
-        (queue, write) =>
-          appendWrite(queue, { ...write, sequence: (queue.at(-1)?.sequence ?? 0) + 1 }),
+        (queue, write) => appendWrite(queue, { ...write, sequence: getNextSequence(queue) }),
         storedQueue,
       ),
     );

@@ -32,18 +32,47 @@ function isWriteToRow(write: QueuedWrite, method: Method, rowId: string | undefi
   return parseRouteId(write.routeId).method === method && getTargetId(write) === rowId;
 }
 
+function listEditsOfCreatedRow(queue: Queue, write: QueuedWrite): Queue {
+  const rowId = getCreatedId(write);
+  return rowId ? queue.filter((queued) => isWriteToRow(queued, 'PATCH', rowId)) : [];
+}
+
+/** If `write` is a create, its input takes the edits of that row in `queue`. */
+export function mergeEdits(queue: Queue, write: QueuedWrite): QueuedWrite {
+  const edits = listEditsOfCreatedRow(queue, write);
+  return {
+    ...write,
+    input: edits.reduce((input, edit) => ({ ...input, ...edit.input }), write.input),
+  };
+}
+
+export function getNextSequence(queue: Queue): number {
+  return (queue.at(-1)?.sequence ?? 0) + 1;
+}
+
+/**
+ * Makes `refused` pending again. No earlier save may overwrite `changes`, so a create absorbs the
+ * edits of its row, and any other write moves to the end. A create must precede its dependents.
+ */
+export function requeueWrite(queue: Queue, refused: QueuedWrite, changes: object): Queue {
+  const input = { ...mergeEdits(queue, refused).input, ...changes };
+  const pending = { ...refused, input, refusal: undefined };
+  if (!getCreatedId(refused)) {
+    const otherWrites = queue.filter((write) => write !== refused);
+    return [...otherWrites, { ...pending, sequence: getNextSequence(queue) }];
+  }
+  const edits = new Set(listEditsOfCreatedRow(queue, refused));
+  const queueWithoutEdits = queue.filter((write) => !edits.has(write));
+  return updateWrite(queueWithoutEdits, refused.key, pending);
+}
+
 /** An edit of a row whose create was refused is merged into that create, which is sent again. */
 export function appendWrite(queue: Queue, write: QueuedWrite): Queue {
   const rowId = getTargetId(write);
-  const isEdit = (queued: QueuedWrite) => isWriteToRow(queued, 'PATCH', rowId);
   const refusedCreate =
     rowId && queue.find((queued) => queued.refusal && getCreatedId(queued) === rowId);
-  if (!refusedCreate || !isEdit(write)) return [...queue, write];
-
-  const edits = [...queue.filter(isEdit), write];
-  const input = edits.reduce((merged, edit) => ({ ...merged, ...edit.input }), refusedCreate.input);
-  const queueWithoutEdits = queue.filter((queued) => !isEdit(queued));
-  return updateWrite(queueWithoutEdits, refusedCreate.key, { input, refusal: undefined });
+  if (!refusedCreate || !isWriteToRow(write, 'PATCH', rowId)) return [...queue, write];
+  return requeueWrite(queue, refusedCreate, write.input);
 }
 
 /** Removes each refused create whose row the user has since deleted, past its undo window. */

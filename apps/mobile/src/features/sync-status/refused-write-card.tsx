@@ -1,4 +1,5 @@
 import { formatCount } from '@diario/core/rules/format';
+import { mergeEdits } from '@diario/core/sync/queue';
 import type { QueuedWrite, RefusedWrite } from '@diario/core/sync/queued-write';
 import { useState } from 'react';
 import { useAccount } from '../../data/contexts';
@@ -59,7 +60,11 @@ export function RefusedWriteCard({ write, refusal, dependents }: RefusedWrite) {
         />
       </Row>
       {isEditing && (
-        <RefusedWriteSheet write={write} refusal={refusal} onClose={() => setIsEditing(false)} />
+        <RefusedWriteSheet
+          write={mergeEdits(dependents, write)}
+          refusal={refusal}
+          onClose={() => setIsEditing(false)}
+        />
       )}
     </Card>
   );
