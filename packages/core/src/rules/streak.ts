@@ -1,12 +1,18 @@
 import { addDays, getWeekStart, listWeekDates, toEpochDay, type LocalDate } from './dates';
+import { memoizeByIdentity } from './memoize';
 
 export function collectTrainedDates(checkIns: Iterable<{ localDate: LocalDate }>): Set<LocalDate> {
   return new Set(Array.from(checkIns, (checkIn) => checkIn.localDate));
 }
 
+/** Memoized, so that the streaks of days and of weeks parse each date once. */
+const getTrainedDays = memoizeByIdentity(
+  (trainedDates: ReadonlySet<LocalDate>) => new Set([...trainedDates].map(toEpochDay)),
+);
+
 /** Consecutive trained dates that end today, or yesterday while today has no check-in. */
 export function countStreakDays(trainedDates: ReadonlySet<LocalDate>, today: LocalDate): number {
-  const trainedDays = new Set([...trainedDates].map(toEpochDay));
+  const trainedDays = getTrainedDays(trainedDates);
   const lastDay = toEpochDay(today) - (trainedDates.has(today) ? 0 : 1);
   let dayCount = 0;
   while (trainedDays.has(lastDay - dayCount)) dayCount += 1;
@@ -42,8 +48,8 @@ export function countWeeksAtGoal(
 ): number {
   const sunday = toEpochDay(getWeekStart(today)) + 6;
   const dayCountsByWeeksAgo = new Map<number, number>();
-  for (const date of trainedDates) {
-    const weeksAgo = Math.floor((sunday - toEpochDay(date)) / 7);
+  for (const day of getTrainedDays(trainedDates)) {
+    const weeksAgo = Math.floor((sunday - day) / 7);
     dayCountsByWeeksAgo.set(weeksAgo, (dayCountsByWeeksAgo.get(weeksAgo) ?? 0) + 1);
   }
   const isAtGoal = (weeksAgo: number) => (dayCountsByWeeksAgo.get(weeksAgo) ?? 0) >= weeklyGoal;
