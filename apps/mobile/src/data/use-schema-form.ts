@@ -32,5 +32,12 @@ export function useSchemaForm<Values extends FieldValues>(
       form.setError('root', { message: getErrorMessage(error) });
     }
   });
-  return { form, submit: () => submit(), errorMessage: form.formState.errors.root?.message };
+  return {
+    form,
+    submit: () => submit(),
+    // A getter, since reading `errors` makes the caller render again at each submit.
+    get errorMessage() {
+      return form.formState.errors.root?.message;
+    },
+  };
 }

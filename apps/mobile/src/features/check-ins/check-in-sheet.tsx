@@ -1,7 +1,8 @@
 import { checkInRoutes, type CheckIn } from '@diario/core/api/check-ins';
 import { MAX_LENGTH } from '@diario/core/rules/limits';
 import { useLocalSearchParams } from 'expo-router';
-import { memo, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
+import { useFormState } from 'react-hook-form';
 import { pickChangedFields } from '../../data/changed-fields';
 import { useIsDiaryLoaded, useRow } from '../../data/use-diary';
 import { useSchemaForm } from '../../data/use-schema-form';
@@ -17,9 +18,14 @@ import { useToast } from '../../ui/use-toast';
 import { CheckInLessons } from '../lessons/check-in-lessons';
 import { useUndoableDelete } from '../sync-status/use-undoable-delete';
 import { AudienceFields, AudienceLine } from './audience-fields';
-import { checkInFormSchema, useCheckInContext, useDefaultValues } from './check-in-values';
+import {
+  checkInFormSchema,
+  useCheckInContext,
+  useDefaultValues,
+  type CheckInFieldProps,
+} from './check-in-values';
 import { CheckInDateField, ClassField } from './schedule-fields';
-import { TrainingFields, type TrainingFieldsProps } from './training-fields';
+import { TrainingFields } from './training-fields';
 import { useSaveCheckIn } from './use-save-check-in';
 
 /** The `id` parameter edits a check-in, and `sessionId` preselects one of today's classes. */
@@ -41,27 +47,11 @@ function CheckInEditor({ id }: { id: string }) {
   );
 }
 
-/** Memoized, since each submit replaces the form's `errors` and would render the fields first. */
-const CheckInFields = memo(function CheckInFields(props: TrainingFieldsProps) {
-  const { form, context } = props;
-  return (
-    <>
-      <ClassField form={form} context={context} />
-      <CheckInLessons form={form} />
-      <TrainingFields {...props} />
-      <FormTextField
-        control={form.control}
-        name="note"
-        label="Anotação"
-        hideLabel
-        placeholder="Como foi o treino?"
-        multiline
-        maxLength={MAX_LENGTH.checkInNote}
-      />
-      <AudienceFields form={form} />
-    </>
-  );
-});
+/** Reads `errors` itself: each submit replaces them, which would render the whole sheet. */
+function StatusLine({ form }: CheckInFieldProps) {
+  const message = useFormState({ control: form.control }).errors.root?.message;
+  return message ? <Notice tone="error" message={message} /> : <AudienceLine form={form} />;
+}
 
 function CheckInForm({ original, sessionId }: { original?: CheckIn; sessionId?: string }) {
   const showToast = useToast();
@@ -69,16 +59,12 @@ function CheckInForm({ original, sessionId }: { original?: CheckIn; sessionId?: 
   const saveCheckIn = useSaveCheckIn(original);
   const context = useCheckInContext();
   const defaultValues = useDefaultValues(context, { original, sessionId });
-  const { form, submit, errorMessage } = useSchemaForm(
-    checkInFormSchema,
-    defaultValues,
-    async (values) => {
-      await saveCheckIn(values);
-      closeSheet();
-      showToast('Check-in salvo.');
-    },
-  );
-  const { isDirty, errors } = form.formState;
+  const { form, submit } = useSchemaForm(checkInFormSchema, defaultValues, async (values) => {
+    await saveCheckIn(values);
+    closeSheet();
+    showToast('Check-in salvo.');
+  });
+  const { isDirty } = form.formState;
   const { allowLeave } = useDiscardGuard(isDirty);
 
   // The defaults change at midnight, and when the timetable arrives after the sheet has opened.
@@ -102,11 +88,7 @@ function CheckInForm({ original, sessionId }: { original?: CheckIn; sessionId?: 
       headerAction={<CheckInDateField form={form} />}
       footer={
         <>
-          {errorMessage ? (
-            <Notice tone="error" message={errorMessage} />
-          ) : (
-            <AudienceLine form={form} />
-          )}
+          <StatusLine form={form} />
           <Row wrap>
             {original && (
               <Button variant="danger" label="Excluir" onPress={() => deleteCheckIn(original.id)} />
@@ -116,13 +98,19 @@ function CheckInForm({ original, sessionId }: { original?: CheckIn; sessionId?: 
         </>
       }
     >
-      <CheckInFields
-        form={form}
-        context={context}
-        disciplineError={errors.discipline?.message}
-        durationError={errors.durationMin?.message}
-        techniquesError={errors.techniqueIds?.message}
+      <ClassField form={form} context={context} />
+      <CheckInLessons form={form} />
+      <TrainingFields form={form} context={context} />
+      <FormTextField
+        control={form.control}
+        name="note"
+        label="Anotação"
+        hideLabel
+        placeholder="Como foi o treino?"
+        multiline
+        maxLength={MAX_LENGTH.checkInNote}
       />
+      <AudienceFields form={form} />
     </RouteSheet>
   );
 }

@@ -4,7 +4,8 @@ import {
   hasAttire,
   type CheckInContext,
 } from '@diario/core/rules/check-in-defaults';
-import { useWatch } from 'react-hook-form';
+import { memo } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
 import { ChipGroup } from '../../ui/chip-group';
 import { Column } from '../../ui/layout';
 import { DisciplinePicker } from '../belts/discipline-picker';
@@ -17,21 +18,37 @@ const ATTIRE_OPTIONS = (['gi', 'nogi'] as const).map((value) => ({
   label: ATTIRE_LABELS[value],
 }));
 
-export interface TrainingFieldsProps extends CheckInFieldProps {
+interface TrainingFieldsProps extends CheckInFieldProps {
   context: CheckInContext;
+}
+
+interface TrainingControlsProps extends TrainingFieldsProps {
   disciplineError?: string;
   durationError?: string;
   techniquesError?: string;
 }
 
 /** What was trained, and for how long. */
-export function TrainingFields({
+export function TrainingFields(props: TrainingFieldsProps) {
+  const { errors } = useFormState({ control: props.form.control });
+  return (
+    <TrainingControls
+      {...props}
+      disciplineError={errors.discipline?.message}
+      durationError={errors.durationMin?.message}
+      techniquesError={errors.techniqueIds?.message}
+    />
+  );
+}
+
+/** Memoized, since each submit replaces `errors` even when no message changes. */
+const TrainingControls = memo(function TrainingControls({
   form,
   context,
   disciplineError,
   durationError,
   techniquesError,
-}: TrainingFieldsProps) {
+}: TrainingControlsProps) {
   const [discipline, attire, durationMin, techniqueIds = []] = useWatch({
     control: form.control,
     name: ['discipline', 'attire', 'durationMin', 'techniqueIds'],
@@ -79,4 +96,4 @@ export function TrainingFields({
       />
     </>
   );
-}
+});
