@@ -1,10 +1,12 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import { useCallback } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles } from '../../ui/theme';
-import { TabList } from './tab-list';
+import { TabList, type Tab } from './tab-list';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
+  const openTab = useCallback(({ name }: Tab) => navigation.navigate(name), [navigation]);
   return (
     <View
       role="navigation"
@@ -13,11 +15,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
       ]}
     >
-      <TabList
-        variant="bar"
-        selectedName={state.routes[state.index]?.name}
-        onSelect={({ name }) => navigation.navigate(name)}
-      />
+      <TabList variant="bar" selectedName={state.routes[state.index]?.name} onSelect={openTab} />
     </View>
   );
 }

@@ -3,6 +3,7 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Flame from 'lucide-react-native/icons/flame';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import UserRound from 'lucide-react-native/icons/user-round';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconComponent } from '../../ui/icon';
 import { Text } from '../../ui/text';
@@ -39,37 +40,52 @@ interface TabListProps {
 export function TabList({ variant, selectedName, onSelect }: TabListProps) {
   const styles = useStyles();
   const isStaff = useIsStaff();
-  const isRail = variant === 'rail';
   return (
     <View role="tablist" aria-label="Seções" style={styles[variant]}>
-      {TABS.filter((tab) => isStaff || !tab.isStaffOnly).map((tab) => {
-        const isSelected = tab.name === selectedName;
-        const tone = isSelected ? 'accent' : 'muted';
-        return (
-          <Touchable
-            key={tab.name}
-            role="tab"
-            label={tab.label}
-            aria-selected={isSelected}
-            onPress={() => onSelect(tab)}
-            style={isRail ? [styles.railTab, isSelected && styles.selectedRailTab] : styles.barTab}
-          >
-            <Icon icon={tab.icon} size={24} tone={tone} />
-            <Text
-              variant="caption"
-              tone={tone}
-              numberOfLines={1}
-              maxFontSizeMultiplier={MAX_LABEL_SCALE}
-              style={[!isRail && styles.barLabel, isSelected && styles.selectedLabel]}
-            >
-              {tab.label}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {TABS.filter((tab) => isStaff || !tab.isStaffOnly).map((tab) => (
+        <TabButton
+          key={tab.name}
+          tab={tab}
+          isRail={variant === 'rail'}
+          isSelected={tab.name === selectedName}
+          onSelect={onSelect}
+        />
+      ))}
     </View>
   );
 }
+
+interface TabButtonProps extends Pick<TabListProps, 'onSelect'> {
+  tab: Tab;
+  isRail: boolean;
+  isSelected: boolean;
+}
+
+/** Memoized, since the navigator renders its tab bar three times for each change of tab. */
+const TabButton = memo(function TabButton({ tab, isRail, isSelected, onSelect }: TabButtonProps) {
+  const styles = useStyles();
+  const tone = isSelected ? 'accent' : 'muted';
+  return (
+    <Touchable
+      role="tab"
+      label={tab.label}
+      aria-selected={isSelected}
+      onPress={() => onSelect(tab)}
+      style={isRail ? [styles.railTab, isSelected && styles.selectedRailTab] : styles.barTab}
+    >
+      <Icon icon={tab.icon} size={24} tone={tone} />
+      <Text
+        variant="caption"
+        tone={tone}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+        style={[!isRail && styles.barLabel, isSelected && styles.selectedLabel]}
+      >
+        {tab.label}
+      </Text>
+    </Touchable>
+  );
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   bar: { flexDirection: 'row' },
