@@ -1,13 +1,9 @@
 import type { CheckIn } from '@diario/core/api/check-ins';
-import { useIsFocused } from 'expo-router';
-import { useMemo, useState } from 'react';
-import { useDiary } from '../../data/use-diary';
+import { useMemo } from 'react';
+import { useDiaryWhileFocused } from '../../data/use-diary-while-focused';
 
-/** Every check-in, as of when the screen last had focus, so a hidden screen recomputes nothing. */
+/** Every check-in, as of when the screen last had focus. */
 export function useCheckInsWhileFocused(): readonly CheckIn[] {
-  const isFocused = useIsFocused();
-  const liveTable = useDiary((view) => (isFocused ? view.tables.checkins : undefined));
-  const [table, setTable] = useState(liveTable);
-  if (liveTable && liveTable !== table) setTable(liveTable);
+  const table = useDiaryWhileFocused((view) => view.tables.checkins);
   return useMemo(() => [...(table?.values() ?? [])], [table]);
 }

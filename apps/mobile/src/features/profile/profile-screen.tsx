@@ -5,6 +5,7 @@ import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import { useMemo } from 'react';
 import { useProfile } from '../../data/use-diary';
+import { useDiaryWhileFocused } from '../../data/use-diary-while-focused';
 import { EmptyState } from '../../ui/empty-state';
 import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
@@ -19,9 +20,10 @@ import { WeeklyChart } from './weekly-chart';
 export function ProfileScreen() {
   const profile = useProfile();
   const checkIns = useCheckInsWhileFocused();
+  const trainedDates = useDiaryWhileFocused((view) => view.summary.trainedDates);
   const months = useMemo(() => groupByMonth(checkIns), [checkIns]);
   if (!profile) return null;
-  const hasTrained = checkIns.length > 0;
+  const hasTrained = !!trainedDates?.size;
 
   return (
     <Screen
@@ -46,7 +48,9 @@ export function ProfileScreen() {
         header={
           <>
             <BeltsCard checkIns={checkIns} />
-            {hasTrained && <WeeklyChart checkIns={checkIns} weeklyGoal={profile.weeklyGoal} />}
+            {hasTrained && (
+              <WeeklyChart trainedDates={trainedDates} weeklyGoal={profile.weeklyGoal} />
+            )}
             <ProfileLinks />
           </>
         }

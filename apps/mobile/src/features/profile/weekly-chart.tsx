@@ -1,6 +1,6 @@
-import type { CheckIn } from '@diario/core/api/check-ins';
+import type { LocalDate } from '@diario/core/rules/dates';
 import { formatCount, formatDate } from '@diario/core/rules/format';
-import { collectTrainedDates, listWeeklyDayCounts } from '@diario/core/rules/streak';
+import { listWeeklyDayCounts } from '@diario/core/rules/streak';
 import { memo } from 'react';
 import { useToday } from '../../data/use-today';
 import { BarChart } from '../../ui/bar-chart';
@@ -10,12 +10,15 @@ import { Section } from '../../ui/section';
 const WEEK_COUNT = 12;
 
 interface WeeklyChartProps {
-  checkIns: readonly CheckIn[];
+  trainedDates: ReadonlySet<LocalDate>;
   weeklyGoal: number;
 }
 
-export const WeeklyChart = memo(function WeeklyChart({ checkIns, weeklyGoal }: WeeklyChartProps) {
-  const weeks = listWeeklyDayCounts(collectTrainedDates(checkIns), useToday(), WEEK_COUNT);
+export const WeeklyChart = memo(function WeeklyChart({
+  trainedDates,
+  weeklyGoal,
+}: WeeklyChartProps) {
+  const weeks = listWeeklyDayCounts(trainedDates, useToday(), WEEK_COUNT);
   return (
     <Card>
       <Section title="Dias por semana" detail={`meta: ${weeklyGoal}`}>
