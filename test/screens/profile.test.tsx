@@ -15,6 +15,14 @@ const writes = [
   [checkInRoutes.create, buildPastCheckInInput('2026-03-09', { durationMin: 90 })],
 ];
 
+/** Starts and ends on Profile. */
+async function saveCheckInFromHome() {
+  await pressControl('Treino', 'tab');
+  await pressControl('Check-in');
+  await pressControl('Salvar');
+  await pressControl('Perfil', 'tab');
+}
+
 test('Profile shows the totals, the weekly chart and the history by month', async () => {
   await renderApp({ path: '/perfil', writes });
 
@@ -25,12 +33,16 @@ test('Profile shows the totals, the weekly chart and the history by month', asyn
 
 test('a check-in saved while Profile is hidden is there on return', async () => {
   await renderApp({ path: '/perfil', writes });
-  await pressControl('Treino', 'tab');
-  await pressControl('Check-in');
-  await pressControl('Salvar');
-  await pressControl('Perfil', 'tab');
+  await saveCheckInFromHome();
 
   expect(await screen.findByText('4 treinos · 4h30 no tatame')).toBeVisible();
+});
+
+test('the weekly chart counts a day trained while Profile is hidden', async () => {
+  await renderApp({ path: '/perfil', writes });
+  await saveCheckInFromHome();
+
+  expect(await screen.findByLabelText(/09\/03: 2 dias$/)).toBeVisible();
 });
 
 test('the history is searched by note', async () => {
