@@ -11,6 +11,7 @@ import {
   createIncompleteFileError,
   createUnsupportedCodecError,
 } from '@diario/core/rules/media-limits';
+import { MEGABYTE } from '@diario/core/rules/media-text';
 import {
   Conversion,
   FilePathSource,
@@ -46,7 +47,8 @@ function createFileTarget(outputFile: string): StreamTarget {
     write: ({ data, position }) =>
       pipeline([data], createWriteStream(outputFile, { flags: 'r+', start: position })),
   });
-  return new StreamTarget(writable, { chunked: true });
+  // The default of 16 MB chunks adds 40 MB to the server's peak memory.
+  return new StreamTarget(writable, { chunked: true, chunkSize: MEGABYTE });
 }
 
 function rethrowRemuxError(error: unknown): never {
