@@ -25,7 +25,7 @@ import { MemberRosterActions } from '../roster/member-roster-actions';
 import { PersonAvatar } from './person-avatar';
 import { RoleField } from './role-field';
 import { formatMemberRole } from './role-labels';
-import { useMembers } from './use-members';
+import { useMember } from './use-members';
 
 const FALLBACK_TITLE = 'Membro';
 
@@ -67,8 +67,7 @@ function RemoveMemberRow({ member: { id, displayName } }: { member: Member }) {
 }
 
 function MemberPage({ academy, membershipId }: { academy: MyAcademy; membershipId: string }) {
-  const { members, query } = useMembers(academy.id);
-  const member = members.find(({ id }) => id === membershipId);
+  const { member, query } = useMember(academy.id, ({ id }) => id === membershipId);
   if (!member) {
     return (
       <Screen title={FALLBACK_TITLE} back>

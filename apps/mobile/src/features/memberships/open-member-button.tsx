@@ -1,6 +1,6 @@
 import { Button } from '../../ui/button';
 import { openMember } from './navigation';
-import { useMembers } from './use-members';
+import { useMember } from './use-members';
 
 interface OpenMemberButtonProps {
   academyId: string;
@@ -10,7 +10,7 @@ interface OpenMemberButtonProps {
 }
 
 export function OpenMemberButton({ academyId, userId, onOpen }: OpenMemberButtonProps) {
-  const member = useMembers(academyId).members.find((candidate) => candidate.userId === userId);
+  const { member } = useMember(academyId, (candidate) => candidate.userId === userId);
   if (!member) return null;
   return (
     <Button

@@ -32,6 +32,13 @@ export function useMembers(academyId: string | undefined, refreshIntervalMs?: nu
   return { ...lists, query };
 }
 
+/** Finds one active member, without sorting the others. */
+export function useMember(academyId: string, isMatch: (member: Member) => boolean) {
+  const query = useQuery(membershipRoutes.listMembers, { academyId });
+  const member = query.data?.items.find((item) => item.status === 'active' && isMatch(item));
+  return { member, query };
+}
+
 /** Filters `people` by the library's search rules. */
 export function useNameSearch<Item extends { displayName: string }>(
   people: readonly Item[],
