@@ -178,6 +178,7 @@ test.describe('deleting a check-in', () => {
     const page = await deleteCheckIn(user, openApp);
 
     await clickButton(page, 'Desfazer');
+    await getRows(page).waitFor();
     await page.clock.runFor(2 * UNDO_WINDOW_MS);
 
     await expect(getRows(page)).toHaveCount(1);

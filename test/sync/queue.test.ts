@@ -235,6 +235,14 @@ describe('an undoable deletion', () => {
     expect(await listServerCheckIns()).toEqual([]);
   });
 
+  test('is not sent when the window ends while the undo waits for the store', async () => {
+    const undo = device.diary.undoWrite(deletionKey);
+    server.clock.advanceTime(UNDO_WINDOW_MS);
+    await device.synchronize();
+    expect(await undo).toBe(true);
+    expect(await listServerCheckIns()).toHaveLength(1);
+  });
+
   test('cannot be undone after the window', async () => {
     server.clock.advanceTime(UNDO_WINDOW_MS);
     expect(await device.diary.undoWrite(deletionKey)).toBe(false);

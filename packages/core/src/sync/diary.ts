@@ -91,10 +91,13 @@ export class Diary {
 
   /** Resolves with false when the undo window has ended, since the write may have been sent. */
   async undoWrite(key: string): Promise<boolean> {
+    // Read before the lock, so that a slow store cannot expire the undo. The lock is granted in
+    // request order, so no sender that finds the window ended can read the queue first.
+    const requestedAt = this.options.clock.now();
     let isUndone = false;
     await this.updateQueue((queue) => {
       const write = queue.find((queued) => queued.key === key);
-      isUndone = !!write && getRemainingUndoMs(write, this.options.clock.now()) > 0;
+      isUndone = !!write && getRemainingUndoMs(write, requestedAt) > 0;
       return isUndone ? queue.filter((queued) => queued !== write) : queue;
     });
     return isUndone;
