@@ -97,6 +97,13 @@ test('successful sign-ins do not count against the limit', async () => {
   expect((await logIn(email)).status).toBe(200);
 });
 
+test('sign-ins that the limit refuses do not count against it', async () => {
+  const { email } = await signUp(server);
+  await countParallelStatuses(9, () => logIn(email, 'errada'));
+  await countParallelStatuses(5, () => logIn(email));
+  expect((await logIn(email)).status).toBe(200);
+});
+
 test('a new password replaces the old one on the same account', async () => {
   const user = await signUp(server);
   const { password } = await replacePassword(user.email);

@@ -1,4 +1,4 @@
-import { ApiError } from '@diario/core/api/errors';
+import { ApiError, hasStatus } from '@diario/core/api/errors';
 import { formatCount } from '@diario/core/rules/format';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { DatabaseUnavailableError } from '../db/connect';
@@ -48,7 +48,7 @@ async function updateCounter(
 }
 
 /**
- * Counts one use against each limit in order, or throws a 429 and refunds the earlier ones.
+ * Counts one use against each limit in order, or throws a 429 and counts none.
  * It uses the pool, so it must not be called inside a transaction.
  */
 export async function consumeRateLimits(services: Services, limits: RateLimit[]): Promise<void> {
@@ -56,7 +56,9 @@ export async function consumeRateLimits(services: Services, limits: RateLimit[])
     try {
       await updateCounter(services, limit, 'consume');
     } catch (error) {
-      await refundRateLimits(services, limits.slice(0, index));
+      // rate-limiter-flexible also increments the counter that refuses.
+      const consumedCount = hasStatus(error, 429) ? index + 1 : index;
+      await refundRateLimits(services, limits.slice(0, consumedCount));
       throw error;
     }
   }
