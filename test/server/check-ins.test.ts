@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, test } from 'vitest';
+import { createAcademy } from '../support/academies';
 import { pullRows } from '../support/api-client';
 import { buildCheckInInput, buildPastCheckInInput, NOW, TODAY } from '../support/inputs';
 import { setUpServer } from '../support/server-fixture';
@@ -65,6 +66,19 @@ describe('dates', () => {
       status: 200,
       body: { note: 'Primeira aula', localDate: '2019-02-16' },
     });
+  });
+
+  test('edits the time of day of a check-in from years ago', async () => {
+    const { body } = await user.post('/checkins', buildPastCheckInInput('2019-02-16'));
+    const occurredAt = '2019-02-16T12:30:00.000Z';
+    const response = await user.patch(`/checkins/${body.id}`, { occurredAt });
+    expect(response).toMatchObject({ status: 200, body: { occurredAt } });
+  });
+
+  test('refuses an edited time that is not on the stored date', async () => {
+    const { body } = await createCheckIn();
+    const response = await user.patch(`/checkins/${body.id}`, { occurredAt: '2019-02-16T12:30Z' });
+    expect(response.body.code).toBe('date_mismatch');
   });
 
   test('refuses to move a check-in out of the window', async () => {
@@ -155,6 +169,18 @@ describe('fields', () => {
   ])('names an invalid %s in Portuguese (%#)', async (field, value, message) => {
     const response = await createCheckIn({ [field]: value });
     expect(response).toMatchObject({ status: 422, body: { fields: { [field]: message } } });
+  });
+
+  test('clearing academyId also clears the class and the visibility', async () => {
+    const academy = await createAcademy(server, { owner: user });
+    const session = await academy.addSession();
+    const { body } = await createCheckIn({ sessionId: session.id, visibility: 'academy' });
+    const response = await user.patch(`/checkins/${body.id}`, { academyId: null });
+    expect(response.body).toMatchObject({
+      academyId: null,
+      sessionId: null,
+      visibility: 'private',
+    });
   });
 
   test("a link to an academy that is not the user's is dropped", async () => {

@@ -38,11 +38,15 @@ interface CheckInTimes {
  * The server's date check. Age counts from `recordedAt`, so time spent in the queue is ignored.
  * Returns `occurredAt`, moved back by as much as the device's clock is ahead of `now`.
  */
-export function resolveOccurredAt(times: CheckInTimes, now: Date): Timestamp {
+export function resolveOccurredAt(
+  times: CheckInTimes,
+  now: Date,
+  { maxAgeMs = MAX_AGE_MS } = {},
+): Timestamp {
   const recordedMs = times.recordedAt ? Date.parse(times.recordedAt) : now.getTime();
   const ageMs = recordedMs - Date.parse(times.occurredAt);
   if (ageMs < 0 || times.localDate > getWorldDateRange(now).to) throw createDateError('in_future');
-  if (ageMs > MAX_AGE_MS) throw createDateError('too_old');
+  if (ageMs > maxAgeMs) throw createDateError('too_old');
 
   const occurredAt = new Date(Math.min(recordedMs, now.getTime()) - ageMs);
   const { from, to } = getWorldDateRange(occurredAt);

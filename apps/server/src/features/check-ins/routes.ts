@@ -1,4 +1,5 @@
 import { buildCheckIn, buildCheckInChanges, checkInRoutes } from '@diario/core/api/check-ins';
+import { resolveOccurredAt } from '@diario/core/rules/check-in-limits';
 import { allowOwnData } from '../../access/diary-access';
 import type { Router } from '../../http/router';
 import { createSourcePost, deleteSourcePost, updateSourcePost } from '../wall/source-posts';
@@ -6,7 +7,6 @@ import { resolveAcademyLink } from './academy-link';
 import { shiftOccurredAt, validateCheckInDate } from './date-rules';
 import { readRelatedData } from './related-data';
 
-const DATE_FIELDS = ['localDate', 'occurredAt'] as const;
 const LINK_FIELDS = ['academyId', 'sessionId', 'visibility'] as const;
 
 export function registerCheckInRoutes(router: Router): void {
@@ -27,14 +27,19 @@ export function registerCheckInRoutes(router: Router): void {
     const { recordedAt } = input;
     const stored = await diary.getRow('checkins', input.id);
     const changes = buildCheckInChanges(input);
+    // The stored `sessionId` would otherwise link the check-in to its academy again.
+    if (changes.academyId === null) changes.sessionId ??= null;
     const requested = { ...stored, ...changes };
     const relatedData = await readRelatedData(db, requested);
 
-    if (DATE_FIELDS.some((field) => requested[field] !== stored[field])) {
+    if (requested.localDate !== stored.localDate) {
       requested.occurredAt =
         input.occurredAt ??
         shiftOccurredAt(stored, requested.localDate, recordedAt ?? diary.savedAt);
       changes.occurredAt = validateCheckInDate({ ...requested, recordedAt }, relatedData, now);
+    } else if (requested.occurredAt !== stored.occurredAt) {
+      const times = { ...requested, recordedAt };
+      changes.occurredAt = resolveOccurredAt(times, now, { maxAgeMs: Infinity });
     }
     if (LINK_FIELDS.some((field) => requested[field] !== stored[field])) {
       Object.assign(changes, resolveAcademyLink(requested, relatedData, caller));
