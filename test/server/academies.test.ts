@@ -3,6 +3,7 @@ import { buildAcademyInput, createAcademy } from '../support/academies';
 import { addRosterEntry } from '../support/attendance';
 import { buildCheckInInput, buildTechniqueInput } from '../support/inputs';
 import { setUpServer } from '../support/server-fixture';
+import { listAllItems } from '../support/wall';
 
 const server = await setUpServer();
 
@@ -64,6 +65,14 @@ describe('searching', () => {
   test.each(['', '%', '_', "' or true --"])('the query %j matches nothing', async (query) => {
     await createAcademy(server);
     expect(await searchAcademies(query)).toEqual([]);
+  });
+
+  test('each match is listed once across pages', async () => {
+    const user = await server.createUser();
+    const inputs = Array.from({ length: 51 }, () => buildAcademyInput({ name: 'Rede Tatame' }));
+    for (const input of inputs) await user.post('/academies', input);
+    const items = await listAllItems(user, '/academies?q=redetatame');
+    expect(items.map(({ id }) => id).sort()).toEqual(inputs.map(({ id }) => id).sort());
   });
 
   test('a whole invite code matches, and part of one does not', async () => {

@@ -1,4 +1,4 @@
-import { object } from 'yup';
+import { object, string } from 'yup';
 import type { Timestamp } from '../rules/dates';
 import { INVITE_CODE_LENGTH, normalizeInviteCode } from '../rules/invite-codes';
 import { MAX_LENGTH } from '../rules/limits';
@@ -45,6 +45,8 @@ export const academySchema = object({
   timeZone: timeZoneField.required(),
 });
 
+const offsetCursorField = string().matches(/^\d{1,9}$/);
+
 export const academyRoutes = {
   create: defineRoute({
     id: 'POST /academies',
@@ -54,7 +56,7 @@ export const academyRoutes = {
   /** `q` is part of a name or city, or a whole invite code. */
   search: defineRoute({
     id: 'GET /academies',
-    schema: object({ q: defineText(2 * MAX_LENGTH.name) }),
+    schema: object({ q: defineText(2 * MAX_LENGTH.name), after: offsetCursorField }),
     reply: defineReply<Page<AcademySummary>>(),
   }),
   getByInviteCode: defineRoute({

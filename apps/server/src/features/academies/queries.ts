@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import type { Academy, academyRoutes, AcademySummary } from '@diario/core/api/academies';
 import { createConflictError, createNotFoundError } from '@diario/core/api/errors';
-import type { InputOf } from '@diario/core/api/route';
+import type { InputOf, Page } from '@diario/core/api/route';
 import {
   INVITE_CODE_ALPHABET,
   INVITE_CODE_LENGTH,
@@ -13,7 +13,7 @@ import type { Database } from '../../db/schema';
 import { enforceAcademyLimit } from '../memberships/limits';
 import type { DiaryTransaction } from '../sync/diary-transaction';
 
-const MAX_SEARCH_RESULTS = 50;
+const SEARCH_PAGE_SIZE = 50;
 const SUMMARY_COLUMNS = ['id', 'name', 'city', 'disciplines'] as const;
 const COLUMNS = [...SUMMARY_COLUMNS, 'timeZone', 'inviteCode', 'ownerId', 'createdAt'] as const;
 
@@ -80,21 +80,31 @@ export async function updateAcademy(
 }
 
 /** The academy with that invite code comes first, then the names that start with `query`. */
-export async function searchAcademies(db: Database, query: string): Promise<AcademySummary[]> {
+export async function searchAcademies(
+  db: Database,
+  query: string,
+  offset: number,
+): Promise<Page<AcademySummary>> {
   const terms = parseSearchTerms(query);
-  if (terms.length === 0) return [];
+  if (terms.length === 0) return { items: [], next: null };
   const matchesCode = sql<boolean>`"inviteCode" = ${normalizeInviteCode(query)}`;
   const matchesTerms = sql<boolean>`not exists (
     select from unnest(${terms}::text[]) term where strpos("searchText", term) = 0)`;
-  return db
+  const rows = await db
     .selectFrom('academies')
     .select(SUMMARY_COLUMNS)
     .where((where) => where.or([matchesCode, matchesTerms]))
     .orderBy(matchesCode, 'desc')
     .orderBy(sql`starts_with("searchText", ${normalizeForSearch(query)})`, 'desc')
     .orderBy('searchText')
-    .limit(MAX_SEARCH_RESULTS)
+    .orderBy('id')
+    .offset(offset)
+    .limit(SEARCH_PAGE_SIZE + 1)
     .execute();
+  return {
+    items: rows.slice(0, SEARCH_PAGE_SIZE),
+    next: rows.length > SEARCH_PAGE_SIZE ? String(offset + SEARCH_PAGE_SIZE) : null,
+  };
 }
 
 export async function getAcademySummary(

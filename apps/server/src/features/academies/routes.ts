@@ -25,10 +25,10 @@ export function registerAcademyRoutes(router: Router): void {
     createAcademy(context, input),
   );
 
-  router.addRoute(academyRoutes.search, allowSignedIn, async ({ q = '' }, context) => {
+  router.addRoute(academyRoutes.search, allowSignedIn, async ({ q = '', after = '0' }, context) => {
     const { db, caller } = context;
     if (hasInviteCodeFormat(q)) await consumeAccountLimit(context, 'inviteLookup', caller.userId);
-    return { items: await searchAcademies(db, q), next: null };
+    return searchAcademies(db, q, Number(after));
   });
 
   router.addRoute(academyRoutes.getByInviteCode, allowSignedIn, async ({ inviteCode }, context) => {
