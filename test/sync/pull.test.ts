@@ -1,9 +1,14 @@
 import { buildCheckIn } from '@diario/core/api/check-ins';
 import { addDays } from '@diario/core/rules/dates';
 import { runDiaryTransaction } from '@diario/server/features/sync/diary-transaction';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { requireSuccess } from '../support/api-client';
-import { buildPastCheckInInput, TODAY } from '../support/inputs';
+import {
+  buildNoteInput,
+  buildPastCheckInInput,
+  buildTechniqueInput,
+  TODAY,
+} from '../support/inputs';
 import { setUpServer } from '../support/server-fixture';
 import { openTestDevice } from '../support/test-device';
 
@@ -39,6 +44,31 @@ test('one transaction that spans several pages arrives whole', async () => {
   await device.synchronize();
   expect((await user.get('/sync')).body.more).toBe(true);
   expect(device.listRows('checkins')).toHaveLength(2_500);
+});
+
+describe('a diary with 300 kB of text', () => {
+  async function createUserWithLongTexts() {
+    const user = await server.createUser();
+    const text = 'a'.repeat(10_000);
+    for (let index = 0; index < 15; index++) {
+      const technique = buildTechniqueInput({ description: text });
+      await requireSuccess(user.post('/techniques', technique));
+      await requireSuccess(user.post('/notes', buildNoteInput(technique.id, { text })));
+    }
+    return user;
+  }
+
+  test('has a first page that ends at 250 kB', async () => {
+    const user = await createUserWithLongTexts();
+    const { rows } = await requireSuccess(user.get('/sync'));
+    expect([...rows.techniques, ...rows.notes]).toHaveLength(25);
+  });
+
+  test('arrives whole', async () => {
+    const device = await openTestDevice(server, await createUserWithLongTexts());
+    await device.synchronize();
+    expect([...device.listRows('techniques'), ...device.listRows('notes')]).toHaveLength(30);
+  });
 });
 
 test('a pull with nothing new returns the same cursor', async () => {

@@ -9,6 +9,15 @@ import { getOwnerColumn, toGenericDatabase } from './diary-tables';
 /** Every row has its own version, so this also bounds the rows in a page. */
 const VERSIONS_PER_PAGE = 1_000;
 
+/** A page of long texts would take 10 MB, which a slow link cannot deliver within the timeout. */
+const TEXT_BYTES_PER_PAGE = 250_000;
+
+const LONG_TEXT_COLUMNS = [
+  { table: 'techniques', column: 'description' },
+  { table: 'notes', column: 'text' },
+  { table: 'checkins', column: 'note' },
+] as const;
+
 function formatCursor(version: number, stamp: string): string {
   return `${version}.${stamp}`;
 }
@@ -34,6 +43,7 @@ function createEmptyPage(cursor: string): PullPage {
 /** Everything about a page except its rows. */
 interface PageSummary {
   headVersion: number;
+  toVersion: number;
   fromStamp: string;
   toStamp: string;
   changedTables: TableName[];
@@ -43,6 +53,21 @@ interface PageSummary {
 
 /** Here and below, `page` is the row of `userId`, `fromVersion` and `toVersion` in the outer query. */
 const IS_IN_PAGE = sql`version > page."fromVersion" and version <= page."toVersion"`;
+
+const TEXT_SIZES = sql.join(
+  LONG_TEXT_COLUMNS.map(
+    ({ table, column }) => sql`
+      select version, octet_length(${sql.ref(column)}) as "byteCount" from ${sql.table(table)}
+      where ${sql.ref(getOwnerColumn(table))} = page."userId" and ${IS_IN_PAGE}`,
+  ),
+  sql` union all `,
+);
+
+/** The version of the row whose text reaches `TEXT_BYTES_PER_PAGE`, or null when none does. */
+const TEXT_LIMIT_VERSION = sql`(
+  select min(version) from (
+    select version, sum("byteCount") over (order by version) as total from (${TEXT_SIZES}) sizes
+  ) totals where total >= ${sql.lit(TEXT_BYTES_PER_PAGE)})`;
 
 const CHANGED_TABLES = sql.join(
   TABLE_NAMES.map(
@@ -73,17 +98,22 @@ function selectStamp(versionColumn: string) {
 
 async function readPageSummary(db: Database, userId: string, fromVersion: number) {
   const { rows } = await sql<PageSummary>`
-    select page."headVersion",
+    with max_page as (
+      select "userId", version as "headVersion", ${fromVersion}::int as "fromVersion",
+        least(version, ${fromVersion + VERSIONS_PER_PAGE}::int) as "toVersion"
+      from diaries where "userId" = ${userId}
+    ), page as materialized (
+      select "userId", "headVersion", "fromVersion",
+        coalesce(${TEXT_LIMIT_VERSION}, "toVersion") as "toVersion"
+      from max_page page
+    )
+    select page."headVersion", page."toVersion",
       ${selectStamp('page.fromVersion')} as "fromStamp",
       ${selectStamp('page.toVersion')} as "toStamp",
       array(${CHANGED_TABLES}) as "changedTables",
       ${TOMBSTONES} as tombstones,
       array(${APPLIED_KEYS}) as applied
-    from (
-      select "userId", version as "headVersion", ${fromVersion}::int as "fromVersion",
-        ${fromVersion + VERSIONS_PER_PAGE}::int as "toVersion"
-      from diaries where "userId" = ${userId}
-    ) page`.execute(db);
+    from page`.execute(db);
   if (!rows[0]) throw createUnauthorizedError();
   return rows[0];
 }
@@ -95,7 +125,7 @@ async function readPage(db: Database, userId: string, cursor: string): Promise<P
     fromVersion <= summary.headVersion && cursor === formatCursor(fromVersion, summary.fromStamp);
   if (!isKnownCursor) return { ...(await readPage(db, userId, FIRST_CURSOR)), reset: true };
 
-  const toVersion = Math.min(summary.headVersion, fromVersion + VERSIONS_PER_PAGE);
+  const { toVersion } = summary;
   const page = createEmptyPage(formatCursor(toVersion, summary.toStamp));
   for (const table of summary.changedTables) {
     const rows = await toGenericDatabase(db)
