@@ -40,6 +40,19 @@ test.each(['/', '/mural', '/convite/ABC123?origem=qr'])(
   },
 );
 
+test('a client that accepts any type gets the shell', async () => {
+  const response = await app.inject({ url: '/convite/ABC123', headers: { accept: '*/*' } });
+
+  expect(response).toMatchObject({ statusCode: 200, body: SHELL });
+});
+
+test('an unknown path requested with a token gets a JSON 404', async () => {
+  const headers = { accept: '*/*', authorization: 'Bearer token' };
+  const response = await app.inject({ url: '/unknown', headers });
+
+  expect([response.statusCode, response.json().code]).toEqual([404, 'not_found']);
+});
+
 test.each([
   ['GET', '/unknown', 'application/json'],
   ['GET', '/_expo/index-old.js', '*/*'],

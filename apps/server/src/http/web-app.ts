@@ -1,4 +1,4 @@
-import { relative, sep } from 'node:path';
+import { extname, relative, sep } from 'node:path';
 import { createNotFoundError } from '@diario/core/api/errors';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
@@ -6,8 +6,13 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 /** Expo puts a content hash in the name of every file in these directories. */
 const HASHED_DIRECTORIES = ['_expo', 'assets'];
 
-function isNavigation({ method, headers }: FastifyRequest): boolean {
-  return ['GET', 'HEAD'].includes(method) && (headers.accept ?? '').includes('text/html');
+function isNavigation({ method, url, headers }: FastifyRequest): boolean {
+  const { accept = '*/*', authorization } = headers;
+  if (!['GET', 'HEAD'].includes(method)) return false;
+  if (accept.includes('text/html')) return true;
+  // Link previews and uptime monitors accept any type, but so do API clients and script tags.
+  const [path = ''] = url.split('?');
+  return accept === '*/*' && !authorization && !extname(path);
 }
 
 function getCacheControl(filePath: string, webDirectory: string): string {
