@@ -55,6 +55,24 @@ test('one error names every bad setting', () => {
   }
 });
 
+test.each([
+  ['DATABASE_URL', 'postgresql://ana:pass#word@localhost/diario'],
+  ['SMTP_URL', 'smtps://ana:pass/word@localhost'],
+  ['SMTP_URL', 'smtp://localhost:port'],
+  ['TRUST_PROXY', '10.0.0.0/33'],
+  ['TRUST_PROXY', '0.0.0.0/0'],
+])('the error names %s when it is %s', (name, value) => {
+  expect(() => parseSettings({ [name]: value })).toThrow(name);
+});
+
+test.each([
+  ['DATABASE_URL', 'postgresql://ana@/diario?host=/run/postgresql'],
+  ['SMTP_URL', 'smtps://ana:pass%2Fword@localhost'],
+  ['TRUST_PROXY', '127.0.0.1, 10.0.0.0/8, fd00::/64'],
+])('the error omits %s when it is %s', (name, value) => {
+  expect(() => parseSettings({ [name]: value })).not.toThrow(name);
+});
+
 test("an instant before 1914 is read back from a database in São Paulo's time zone", async () => {
   const [, { rows }] = await server.services.pool.query(
     `set local time zone 'America/Sao_Paulo'; select timestamptz '1900-01-01Z' as instant`,

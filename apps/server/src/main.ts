@@ -24,7 +24,9 @@ async function shutDown(app: FastifyInstance): Promise<void> {
 async function runServer(): Promise<void> {
   loadEnvironmentFile();
   const settings = parseSettings(process.env);
-  await mkdir(settings.MEDIA_DIR, { recursive: true });
+  await mkdir(settings.MEDIA_DIR, { recursive: true }).catch((cause: unknown) => {
+    throw new Error('MEDIA_DIR cannot be created', { cause });
+  });
   const services = createServices(settings);
   await migrateDatabase(settings.DATABASE_URL);
 

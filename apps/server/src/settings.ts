@@ -1,4 +1,4 @@
-import { isIP } from 'node:net';
+import { isIP, isIPv6 } from 'node:net';
 import {
   array,
   boolean,
@@ -14,13 +14,24 @@ function defineRequiredSetting() {
   return string().required('${path} is not set');
 }
 
+/** pg also accepts a user with no host, as in `postgresql://ana@/diario`, which `URL` refuses. */
+function isUrl(text: string): boolean {
+  return URL.canParse(text.replace('@/', '@localhost/'));
+}
+
 function defineUrlSetting(...protocols: string[]) {
   const prefixes = protocols.map((protocol) => `${protocol}://`);
-  return defineRequiredSetting().test(
-    'protocol',
-    `\${path} must start with ${prefixes.join(' or ')}`,
-    (url) => !url || prefixes.some((prefix) => url.startsWith(prefix)),
-  );
+  return defineRequiredSetting()
+    .test(
+      'protocol',
+      `\${path} must start with ${prefixes.join(' or ')}`,
+      (url) => !url || prefixes.some((prefix) => url.startsWith(prefix)),
+    )
+    .test(
+      'syntax',
+      '${path} must be a valid URL, with any user and password percent-encoded',
+      (url) => !url || isUrl(url),
+    );
 }
 
 function defineIntegerSetting(defaultValue: number, min: number, max: number) {
@@ -48,9 +59,16 @@ function isOrigin(url: string): boolean {
   return URL.canParse(url) && new URL(url).pathname === '/';
 }
 
+/** An IP address, with or without a CIDR prefix length. */
+function isAddressRange(range: string): boolean {
+  const [, address = '', prefixLength = '1'] = /^([^/]+)(?:\/([1-9]\d*))?$/.exec(range) ?? [];
+  const maxPrefixLength = isIPv6(address) ? 128 : 32;
+  return isIP(address) !== 0 && Number(prefixLength) <= maxPrefixLength;
+}
+
 function isProxySetting(value: string): boolean {
   if (['true', 'false', '1', '0'].includes(value)) return true;
-  return value.split(',').every((range) => isIP(range.trim().replace(/\/\d+$/, '')));
+  return value.split(',').every((range) => isAddressRange(range.trim()));
 }
 
 const settingsSchema = object({

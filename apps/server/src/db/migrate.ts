@@ -39,5 +39,5 @@ export async function migrateDatabase(databaseUrl: string): Promise<void> {
   const provider = { getMigrations: () => Promise.resolve(MIGRATIONS) };
   const { error } = await new Migrator({ db, provider }).migrateToLatest();
   await pool.end();
-  if (error) throw new Error('Database migration failed', { cause: error });
+  if (error) throw new Error('The database at DATABASE_URL cannot be migrated', { cause: error });
 }
