@@ -1,6 +1,7 @@
 import { beforeEach, expect, it } from 'vitest';
 import { createAcademy } from '../support/academies';
 import { requireSuccess } from '../support/api-client';
+import { holdDiaryLock } from '../support/diary-lock';
 import { NOW } from '../support/inputs';
 import { setUpServer } from '../support/server-fixture';
 import {
@@ -28,6 +29,15 @@ it('answers with the comment and its author', async () => {
     createdAt: NOW,
     author: { displayName: 'Ana Costa' },
   });
+});
+
+it('dates a comment that waited for a lock at its insertion', async () => {
+  const lock = await holdDiaryLock(server, student);
+  const pendingComment = postComment(student, post);
+  await lock.waitForBlockedWrites(1);
+  server.clock.advanceTime(1_000);
+  await lock.releaseLock();
+  expect((await pendingComment).createdAt).toBe(server.clock.now().toISOString());
 });
 
 it('lists comments oldest first, across pages', async () => {

@@ -1,6 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createAcademy } from '../support/academies';
 import { pullRows, requireSuccess } from '../support/api-client';
+import { holdDiaryLock } from '../support/diary-lock';
 import { buildCheckInInput, buildDisciplineInput, NOW, TODAY } from '../support/inputs';
 import { setUpServer } from '../support/server-fixture';
 import {
@@ -78,6 +79,15 @@ describe('GET /posts', () => {
 });
 
 describe('POST /posts', () => {
+  it('dates a post that waited for a lock at its insertion', async () => {
+    const lock = await holdDiaryLock(server, academy.owner);
+    const pendingPost = postAnnouncement(academy);
+    await lock.waitForBlockedWrites(1);
+    server.clock.advanceTime(1_000);
+    await lock.releaseLock();
+    expect((await pendingPost).createdAt).toBe(server.clock.now().toISOString());
+  });
+
   it('refuses a student', async () => {
     expect((await student.post('/posts', buildPostInput(academy))).status).toBe(403);
   });

@@ -1,17 +1,11 @@
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { createAcademy } from '../../support/academies';
 import { requireSuccess } from '../../support/api-client';
+import { holdDiaryLock } from '../../support/diary-lock';
 import { setUpServer } from '../../support/server-fixture';
 import { buildPostInput } from '../../support/wall';
 
 const server = await setUpServer();
-
-async function countLockWaiters() {
-  const { rowCount } = await server.services.pool.query(
-    `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
-  );
-  return rowCount;
-}
 
 function removeMember(academy, member) {
   return academy.owner.patch(`/memberships/${member.membershipId}`, { status: 'removed' });
@@ -20,16 +14,13 @@ function removeMember(academy, member) {
 test("a write that waits behind its sender's removal is refused", async () => {
   const academy = await createAcademy(server);
   const instructor = await academy.addMember('Igor', 'instructor');
-  const client = await server.services.pool.connect();
-  onTestFinished(() => client.release());
-  await client.query('begin');
-  await client.query('select from diaries where "userId" = $1 for update', [instructor.id]);
+  const lock = await holdDiaryLock(server, instructor);
 
   const removal = removeMember(academy, instructor);
-  await expect.poll(countLockWaiters).toBe(1);
+  await lock.waitForBlockedWrites(1);
   const announcement = instructor.post('/posts', buildPostInput(academy));
-  await expect.poll(countLockWaiters).toBe(2);
-  await client.query('commit');
+  await lock.waitForBlockedWrites(2);
+  await lock.releaseLock();
 
   expect([(await removal).status, (await announcement).status]).toEqual([200, 403]);
 });

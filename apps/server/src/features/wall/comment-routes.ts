@@ -15,10 +15,11 @@ import { assertNotDeleted, insertWallTombstone } from './tombstones';
 export function registerCommentRoutes(router: Router): void {
   router.addRoute(commentRoutes.list, allowCommentReaders, listComments);
 
-  router.addWriteRoute(commentRoutes.create, allowCommenters, async (input, { db, diary }) => {
+  router.addWriteRoute(commentRoutes.create, allowCommenters, async (input, context) => {
+    const { db, diary, clock } = context;
     await db
       .insertInto('comments')
-      .values({ ...input, authorId: diary.userId, createdAt: diary.savedAt })
+      .values({ ...input, authorId: diary.userId, createdAt: clock.now().toISOString() })
       .onConflict((conflict) => conflict.doNothing())
       .execute();
     const comment = await findComment(db, input.id);

@@ -6,7 +6,7 @@ import type { PostRow } from '../../db/tables/wall';
 import type { DiaryTransaction } from '../sync/diary-transaction';
 
 type NewPost = Pick<PostRow, 'id' | 'academyId' | 'kind'> &
-  Partial<Pick<PostRow, 'refId' | 'targetUserId' | 'text' | 'pinned' | 'localDate'>>;
+  Partial<Pick<PostRow, 'refId' | 'targetUserId' | 'text' | 'pinned' | 'localDate' | 'createdAt'>>;
 
 export function findPost(db: Database, id: string): Promise<PostRow | undefined> {
   return db.selectFrom('posts').selectAll().where('id', '=', id).executeTakeFirst();
@@ -31,7 +31,7 @@ export async function insertPost(transaction: DiaryTransaction, post: NewPost): 
   const localDate = post.localDate ?? (await getWallDate(transaction, post.academyId));
   await db
     .insertInto('posts')
-    .values({ ...post, localDate, authorId: diary.userId, createdAt: diary.savedAt })
+    .values({ createdAt: diary.savedAt, ...post, localDate, authorId: diary.userId })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 }

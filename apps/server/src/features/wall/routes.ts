@@ -42,7 +42,9 @@ export function registerWallRoutes(router: Router): void {
       throw createRuleError('invalid_target', message, 'targetUserId');
     }
     const pinned = input.kind === 'announcement' && input.pinned;
-    await insertPost(context, { ...input, targetUserId, pinned });
+    // `context.now` precedes the wait for the lock, so it can disagree with the list's order.
+    const createdAt = context.clock.now().toISOString();
+    await insertPost(context, { ...input, targetUserId, pinned, createdAt });
     const post = await findPost(db, input.id);
     // A repeated id returns the stored post, which may be on a wall that its author has left.
     if (post?.authorId !== caller.userId || post.academyId !== input.academyId) {
