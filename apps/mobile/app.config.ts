@@ -1,5 +1,9 @@
 import type { ExpoConfig } from 'expo/config';
-import { withEntitlementsPlist, type ConfigPlugin } from 'expo/config-plugins.js';
+import {
+  withAndroidManifest,
+  withEntitlementsPlist,
+  type ConfigPlugin,
+} from 'expo/config-plugins.js';
 
 const APPLICATION_ID = process.env.APPLICATION_ID || 'app.diariodetreino';
 const APP_NAME = 'Diário de Treino';
@@ -58,6 +62,18 @@ const withoutPushEntitlement: ConfigPlugin = (baseConfig) =>
   withEntitlementsPlist(baseConfig, (entitlementsConfig) => {
     delete entitlementsConfig.modResults['aps-environment'];
     return entitlementsConfig;
+  });
+
+/**
+ * react-native-compressor depends on TAndroidLame, whose manifest sets `allowBackup` to true. Gradle
+ * fails on the conflict unless the app's value is marked as the replacement.
+ */
+const withAllowBackupOverride: ConfigPlugin = (baseConfig) =>
+  withAndroidManifest(baseConfig, (manifestConfig) => {
+    for (const application of manifestConfig.modResults.manifest.application ?? []) {
+      application.$['tools:replace'] = 'android:allowBackup';
+    }
+    return manifestConfig;
   });
 
 const serverHost = parseServerHost(process.env.EXPO_PUBLIC_API_URL);
@@ -136,4 +152,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withoutPushEntitlement(config);
+export default withAllowBackupOverride(withoutPushEntitlement(config));

@@ -114,6 +114,10 @@ describe('the Android project', () => {
     });
   });
 
+  test("overrides the allowBackup of the compressor's Gradle dependency", () => {
+    expect(application.$['tools:replace']).toBe('android:allowBackup');
+  });
+
   test("opens the server's invite links", () => {
     const filters = application.activity[0]['intent-filter'];
     expect(filters.find((filter) => filter.$?.['android:autoVerify']).data[0].$).toEqual({
