@@ -13,6 +13,7 @@ import { observeNetwork } from './phone/network';
 import { printHtml } from './phone/print';
 import { createReminderService } from './phone/reminders';
 import { shareText } from './phone/share';
+import { PhoneSocket } from './phone/socket';
 import { createStoreOpener } from './phone/sqlite-store';
 import type { Services } from './services';
 
@@ -22,7 +23,7 @@ export function createServices(serverUrl: string): Services {
     clock: systemClock,
     createId: randomUUID,
     createClient: (getToken) => createHttpClient({ serverUrl, getToken, fetch }),
-    createSocket: (url) => new WebSocket(url),
+    createSocket: (url) => new PhoneSocket(url),
     openStore: createStoreOpener(openDatabaseAsync),
     credentials: credentialStore,
     google: createGoogleService(process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID),
