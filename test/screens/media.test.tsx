@@ -20,7 +20,7 @@ jest.mock('react-native-image-picker', () => ({
 }));
 jest.mock('react-native-compressor', () => ({
   getVideoMetaData: jest.fn(),
-  createVideoThumbnail: () => Promise.reject(new Error('No decoder')),
+  createVideoThumbnail: async () => ({ path: '/cache/frame.jpg' }),
   Video: { compress: jest.fn() },
 }));
 

@@ -2,10 +2,11 @@ import { readFileSync } from 'node:fs';
 import { File } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { launchCamera } from 'react-native-image-picker';
+import { createVideoThumbnail, Video } from 'react-native-compressor';
+import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { saveDownload } from '../../apps/mobile/src/platform/phone/download';
 import { mediaServices } from '../../apps/mobile/src/platform/phone/media-services';
-import { PICKER_FILE_PREFIX } from '../../apps/mobile/src/platform/phone/pending-capture';
+import { PICKER_FILE_PREFIX } from '../../apps/mobile/src/platform/phone/picker-files';
 import { createStoreOpener } from '../../apps/mobile/src/platform/phone/sqlite-store';
 import { sizesByUri, writeFile } from './support/file-system';
 
@@ -16,24 +17,58 @@ jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
 }));
 jest.mock('expo-keep-awake', () => ({
-  activateKeepAwakeAsync: jest.fn(),
-  deactivateKeepAwake: jest.fn(),
+  activateKeepAwakeAsync: jest.fn().mockResolvedValue(),
+  deactivateKeepAwake: jest.fn().mockResolvedValue(),
 }));
 jest.mock('react-native-share', () => ({}));
 jest.mock('react-native-permissions', () => jest.requireActual('react-native-permissions/mock'));
-jest.mock('react-native-image-picker', () => ({ launchCamera: jest.fn() }));
+jest.mock('react-native-image-picker', () => ({
+  launchCamera: jest.fn(),
+  launchImageLibrary: jest.fn(),
+}));
 jest.mock('react-native-compressor', () => ({
   getVideoMetaData: async () => ({ duration: 30 }),
-  createVideoThumbnail: () => Promise.reject(new Error('No decoder')),
-  Video: { compress: async (uri) => uri },
+  createVideoThumbnail: jest.fn().mockResolvedValue({ path: '/cache/frame.jpg' }),
+  Video: { compress: jest.fn(async (uri) => uri) },
 }));
 
 const TECHNIQUE_ID = 'technique-id';
+const CAPTURE_URI = 'file:///tmp/capture.MOV';
+const COMPRESSED_URI = 'file:///cache/compressed.mp4';
 
 function writePickerFile(name, sizeBytes = 1000) {
   const uri = `file:///cache/${PICKER_FILE_PREFIX}${name}`;
   writeFile(uri, sizeBytes);
   return uri;
+}
+
+function createVideoResponse(uri) {
+  writeFile(uri, 1000);
+  return { assets: [{ uri, type: 'video/quicktime', width: 1080 }] };
+}
+
+async function captureVideo() {
+  launchCamera.mockResolvedValueOnce(createVideoResponse(CAPTURE_URI));
+  const [video] = await mediaServices.captureMedia('video', TECHNIQUE_ID);
+  return video.prepare();
+}
+
+/** Runs `task`, then restores the files that existed when it called the mock `nativeFunction`. */
+async function simulateKillDuring(nativeFunction, task) {
+  let snapshot;
+  nativeFunction.mockImplementationOnce(async () => {
+    snapshot = new Map(sizesByUri);
+    throw new Error('Process killed');
+  });
+  await Promise.allSettled([task()]);
+  for (const [uri, sizeBytes] of snapshot) sizesByUri.set(uri, sizeBytes);
+}
+
+function recordKeepAwakeEvents() {
+  const events = [];
+  activateKeepAwakeAsync.mockImplementationOnce(async () => events.push('activate'));
+  deactivateKeepAwake.mockImplementationOnce(async () => events.push('deactivate'));
+  return events;
 }
 
 beforeEach(() => sizesByUri.clear());
@@ -91,10 +126,7 @@ describe('the camera', () => {
 describe('after the process is killed with the camera open', () => {
   beforeEach(async () => {
     writePickerFile('earlier.mp4');
-    await new Promise((onLaunch) => {
-      launchCamera.mockImplementationOnce(() => new Promise(() => onLaunch()));
-      mediaServices.captureMedia('video', TECHNIQUE_ID);
-    });
+    await simulateKillDuring(launchCamera, () => mediaServices.captureMedia('video', TECHNIQUE_ID));
   });
 
   test('the first file written since the launch is recovered', async () => {
@@ -122,6 +154,81 @@ describe('after the process is killed with the camera open', () => {
   });
 });
 
+describe('video compression', () => {
+  function mockCompressedOutput() {
+    writeFile(COMPRESSED_URI, 100);
+    Video.compress.mockResolvedValueOnce(COMPRESSED_URI);
+  }
+
+  test('replaces the original', async () => {
+    mockCompressedOutput();
+    await captureVideo();
+    expect([...sizesByUri.keys()]).toEqual([COMPRESSED_URI]);
+  });
+
+  test('keeps the original when the encoder rejects', async () => {
+    Video.compress.mockRejectedValueOnce(new Error('No encoder'));
+    expect(await captureVideo()).toMatchObject({ uri: CAPTURE_URI, extension: 'mov' });
+  });
+
+  test('keeps the original when the output has no decodable frame', async () => {
+    mockCompressedOutput();
+    createVideoThumbnail.mockRejectedValueOnce(new Error('setDataSource failed'));
+    expect(await captureVideo()).toMatchObject({ uri: CAPTURE_URI });
+    expect(sizesByUri.has(CAPTURE_URI)).toBe(true);
+  });
+
+  test('keeps the screen awake', async () => {
+    const events = recordKeepAwakeEvents();
+    Video.compress.mockImplementationOnce(async (uri) => {
+      events.push('compress');
+      return uri;
+    });
+    await captureVideo();
+    expect(events).toEqual(['activate', 'compress', 'deactivate']);
+  });
+
+  test('succeeds after Android has destroyed the activity', async () => {
+    mockCompressedOutput();
+    deactivateKeepAwake.mockRejectedValueOnce(new Error('No current activity'));
+    expect(await captureVideo()).toMatchObject({ uri: COMPRESSED_URI });
+  });
+
+  test('leaves the capture recoverable when the process is killed', async () => {
+    await simulateKillDuring(Video.compress, captureVideo);
+    const video = await mediaServices.recoverCapture(TECHNIQUE_ID).prepare();
+    expect(video).toMatchObject({ kind: 'video', uri: CAPTURE_URI });
+  });
+
+  test('hides its capture from an editor that is reopened meanwhile', async () => {
+    const recoveredFiles = [];
+    Video.compress.mockImplementationOnce(async (uri) => {
+      recoveredFiles.push(mediaServices.recoverCapture(TECHNIQUE_ID));
+      return uri;
+    });
+    await captureVideo();
+    expect(recoveredFiles).toEqual([undefined]);
+  });
+});
+
+describe('the gallery', () => {
+  test("deletes the Android picker's extra copies", async () => {
+    launchImageLibrary.mockImplementationOnce(async () => {
+      writePickerFile('extra.mp4');
+      return { assets: [{ uri: writePickerFile('returned.mp4') }] };
+    });
+    await mediaServices.pickFromGallery(1);
+    expect([...sizesByUri.keys()]).toEqual([expect.stringContaining('returned.mp4')]);
+  });
+
+  test('keeps the files of an earlier pick', async () => {
+    const earlierUri = writePickerFile('earlier.mp4');
+    launchImageLibrary.mockResolvedValueOnce({ didCancel: true });
+    await mediaServices.pickFromGallery(1);
+    expect(sizesByUri.has(earlierUri)).toBe(true);
+  });
+});
+
 test("PICKER_FILE_PREFIX matches the installed picker's Android source", () => {
   const path =
     'node_modules/react-native-image-picker/android/src/main/java/com/imagepicker/Utils.java';
@@ -129,9 +236,7 @@ test("PICKER_FILE_PREFIX matches the installed picker's Android source", () => {
 });
 
 test('the screen stays awake until a download ends, even in failure', async () => {
-  const events = [];
-  activateKeepAwakeAsync.mockImplementation(() => events.push('activate'));
-  deactivateKeepAwake.mockImplementation(() => events.push('deactivate'));
+  const events = recordKeepAwakeEvents();
   File.downloadFileAsync = async () => {
     events.push('download');
     throw new Error('Timeout');

@@ -1,7 +1,8 @@
-// The part of expo-file-system that the media adapters use. A file has no content.
+// The part of expo-file-system that the media adapters use. Only `write` gives a file content.
 
 export const sizesByUri = new Map();
 const modifiedTimesByUri = new Map();
+const textsByUri = new Map();
 let writeCount = 0;
 
 export const Paths = { document: 'file:///app', cache: 'file:///cache' };
@@ -54,8 +55,13 @@ export class File {
     return sizesByUri.has(this.uri);
   }
 
-  create() {
-    writeFile(this.uri, 0);
+  write(text) {
+    writeFile(this.uri, text.length);
+    textsByUri.set(this.uri, text);
+  }
+
+  textSync() {
+    return textsByUri.get(this.uri);
   }
 
   delete() {

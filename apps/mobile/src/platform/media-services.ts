@@ -32,7 +32,7 @@ export interface MediaServices {
   openFileStore: (userId: string) => FileStore;
   /** Resolves with no files when the user cancels, as does `pickFromGallery`. */
   captureMedia: (kind: 'photo' | 'video', techniqueId: string) => Promise<PickedFile[]>;
-  /** Returns, once, what the camera captured after Android killed the app. Absent in a browser. */
+  /** Returns, once, a capture that was pending when the app was killed. Absent in a browser. */
   recoverCapture?: (techniqueId: string) => PickedFile | undefined;
   pickFromGallery: (maxCount: number) => Promise<PickedFile[]>;
   /** A small square JPEG as a data URL. Undefined when the user cancels. */

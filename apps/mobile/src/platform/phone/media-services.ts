@@ -6,12 +6,14 @@ import {
   launchCamera,
   launchImageLibrary,
   type Asset,
+  type ImageLibraryOptions,
   type ImagePickerResponse,
 } from 'react-native-image-picker';
 import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
 import { PermissionError, type MediaServices, type PickedFile } from '../media-services';
 import { openFileStore } from './file-store';
 import { takeInterruptedCapture, trackCapture } from './pending-capture';
+import { listPickerFiles } from './picker-files';
 import { prepareAvatar, preparePhoto, prepareRecording, prepareVideo } from './prepare-media';
 
 const FAILURE_MESSAGES = {
@@ -22,6 +24,17 @@ const FAILURE_MESSAGES = {
 function readAssets({ errorCode, assets = [] }: ImagePickerResponse, source: 'camera' | 'photos') {
   if (errorCode === 'permission') throw new PermissionError(source);
   if (errorCode) throw new UserFacingError(FAILURE_MESSAGES[source]);
+  return assets;
+}
+
+/** The Android picker copies a photo to the cache twice and a video three times, and returns one copy. */
+async function pickAssets(options: ImageLibraryOptions): Promise<Asset[]> {
+  const earlierFiles = listPickerFiles();
+  const assets = readAssets(await launchImageLibrary(options), 'photos');
+  const keptFiles = [...earlierFiles, ...assets];
+  for (const file of listPickerFiles()) {
+    if (!keptFiles.some(({ uri }) => uri?.endsWith(file.name))) file.delete();
+  }
   return assets;
 }
 
@@ -50,7 +63,7 @@ export const mediaServices: MediaServices = {
   openFileStore,
   async captureMedia(kind, techniqueId) {
     await requestCamera();
-    const response = await trackCapture(techniqueId, () =>
+    const response = await trackCapture({ techniqueId }, () =>
       launchCamera({
         mediaType: kind,
         videoQuality: 'high',
@@ -60,23 +73,28 @@ export const mediaServices: MediaServices = {
         presentationStyle: 'fullScreen',
       }),
     );
-    return readAssets(response, 'camera').map(toPickedFile);
+    return readAssets(response, 'camera').map((asset) => ({
+      prepare: (onProgress) =>
+        trackCapture({ techniqueId, captureUri: asset.uri }, () =>
+          toPickedFile(asset).prepare(onProgress),
+        ),
+    }));
   },
   recoverCapture(techniqueId) {
     const file = takeInterruptedCapture(techniqueId);
     if (!file) return undefined;
-    const isVideo = file.extension === '.mp4';
+    const isVideo = ['.mp4', '.mov'].includes(file.extension.toLowerCase());
     return {
       prepare: (onProgress) =>
         isVideo ? prepareVideo(file.uri, onProgress) : preparePhoto(file.uri),
     };
   },
   async pickFromGallery(maxCount) {
-    const response = await launchImageLibrary({ mediaType: 'mixed', selectionLimit: maxCount });
-    return readAssets(response, 'photos').map(toPickedFile);
+    const assets = await pickAssets({ mediaType: 'mixed', selectionLimit: maxCount });
+    return assets.map(toPickedFile);
   },
   async pickAvatar() {
-    const [asset] = readAssets(await launchImageLibrary({ mediaType: 'photo' }), 'photos');
+    const [asset] = await pickAssets({ mediaType: 'photo' });
     return asset?.uri ? prepareAvatar(asset.uri) : undefined;
   },
   async requestMicrophone() {

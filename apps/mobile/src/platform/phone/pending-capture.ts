@@ -1,9 +1,9 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { deleteIfPresent } from './file-store';
+import { listPickerFiles } from './picker-files';
 
-// Android may kill the app while the camera app is open. The picker then drops the result, but the
-// camera has still written to the picker's file in the cache directory.
-export const PICKER_FILE_PREFIX = 'rn_image_picker_lib_temp_';
+/** The techniques whose marker belongs to a task that is still running in this process. */
+const activeTechniqueIds = new Set<string>();
 
 function getMarkerFile(techniqueId: string): File {
   return new File(Paths.cache, `pending-capture-${techniqueId}`);
@@ -13,32 +13,42 @@ function getModifiedMs(file: File): number {
   return file.lastModified ?? 0;
 }
 
-/** Keeps a marker file while `capture` runs. The marker outlives it only if the process is killed. */
+/**
+ * Keeps a marker file while `task` runs. The marker outlives it only if the process is killed. It
+ * holds `captureUri`, which is unknown until the camera returns.
+ */
 export async function trackCapture<Result>(
-  techniqueId: string,
-  capture: () => Promise<Result>,
+  { techniqueId, captureUri = '' }: { techniqueId: string; captureUri?: string },
+  task: () => Promise<Result>,
 ): Promise<Result> {
   const marker = getMarkerFile(techniqueId);
-  marker.create({ overwrite: true });
+  marker.write(captureUri);
+  activeTechniqueIds.add(techniqueId);
   try {
-    return await capture();
+    return await task();
   } finally {
+    activeTechniqueIds.delete(techniqueId);
     deleteIfPresent(marker);
   }
 }
 
-/** Returns the first picker file written after a leftover marker, and deletes the marker. */
+/**
+ * Android may kill the app while the camera app is open. The picker then drops the result, but the
+ * camera has still written to the picker's file.
+ */
+function findFirstPickerFile(sinceMs: number): File | undefined {
+  return listPickerFiles()
+    .filter((file) => getModifiedMs(file) >= sinceMs)
+    .sort((first, second) => getModifiedMs(first) - getModifiedMs(second))[0];
+}
+
+/** Returns the capture whose marker a killed process left, and deletes the marker. */
 export function takeInterruptedCapture(techniqueId: string): File | undefined {
   const marker = getMarkerFile(techniqueId);
-  if (!marker.exists) return undefined;
-  const startedMs = getModifiedMs(marker);
+  if (!marker.exists || activeTechniqueIds.has(techniqueId)) return undefined;
+  const captureUri = marker.textSync();
+  const capture = captureUri ? new File(captureUri) : findFirstPickerFile(getModifiedMs(marker));
   marker.delete();
-
-  const [capture] = new Directory(Paths.cache)
-    .list()
-    .filter((entry) => entry instanceof File)
-    .filter((file) => file.name.startsWith(PICKER_FILE_PREFIX) && getModifiedMs(file) >= startedMs)
-    .sort((first, second) => getModifiedMs(first) - getModifiedMs(second));
   // A cancelled capture leaves its file empty.
-  return capture?.size ? capture : undefined;
+  return capture?.exists && capture.size > 0 ? capture : undefined;
 }

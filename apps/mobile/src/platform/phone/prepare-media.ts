@@ -17,6 +17,7 @@ import {
 import { createVideoThumbnail, getVideoMetaData, Video } from 'react-native-compressor';
 import { AVATAR_SIDE_PX, JPEG_QUALITY } from '../media-services';
 import { deleteIfPresent } from './file-store';
+import { keepScreenAwake } from './keep-awake';
 
 const JPEG_OPTIONS = { format: SaveFormat.JPEG, compress: JPEG_QUALITY };
 
@@ -73,9 +74,25 @@ export async function prepareAvatar(pickedUri: string): Promise<string> {
   return `data:image/jpeg;base64,${base64}`;
 }
 
-async function createPoster(videoUri: string): Promise<string> {
+async function extractFirstFrame(videoUri: string): Promise<string> {
   const { path } = await createVideoThumbnail(videoUri);
-  return saveJpeg(toFileUri(path), THUMBNAIL_SIDE_PX);
+  return toFileUri(path);
+}
+
+async function createPoster(videoUri: string): Promise<string> {
+  const frameUri = await extractFirstFrame(videoUri);
+  return saveJpeg(frameUri, THUMBNAIL_SIDE_PX).finally(() => deleteIfPresent(new File(frameUri)));
+}
+
+/**
+ * The compressor also resolves with an unfinished file (Android, as on a full disk) and with one
+ * that has no video track (iOS), so the output counts only once a frame of it has been decoded.
+ */
+async function compressVideo(uri: string, onProgress: (fraction: number) => void): Promise<File> {
+  const output = new File(toFileUri(await Video.compress(uri, VIDEO_COMPRESSION, onProgress)));
+  const frameUri = await extractFirstFrame(output.uri);
+  deleteIfPresent(new File(frameUri));
+  return output;
 }
 
 export async function prepareVideo(
@@ -89,10 +106,9 @@ export async function prepareVideo(
   const durationSec = validateMediaDuration('video', duration);
 
   // A clip just filmed exists nowhere else, so it is kept as it is when the encoder fails.
-  const path = await Video.compress(pickedUri, VIDEO_COMPRESSION, onProgress).catch(
-    () => pickedUri,
+  const file = await keepScreenAwake(pickedUri, () =>
+    compressVideo(pickedUri, onProgress).catch(() => pickedFile),
   );
-  const file = new File(toFileUri(path));
   if (file.name !== pickedFile.name) deleteIfPresent(pickedFile);
   return {
     kind: 'video',
