@@ -8,6 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { sizes } from './theme';
+import { useDoubleTapGuard } from './use-double-tap-guard';
 
 /** A labelled command, as offered by sections, notices, empty states, menus and toasts. */
 export interface Action {
@@ -32,6 +33,8 @@ export function Touchable({
   style,
   ...props
 }: TouchableProps) {
+  const { handleTouchStart, handlePress } = useDoubleTapGuard(onPress);
+
   // react-native-web handles Space only for the button role, and Enter for all but the link role.
   function handleKeyDown(event: KeyboardEvent) {
     if (event.key !== (role === 'link' ? 'Enter' : ' ')) return;
@@ -47,7 +50,8 @@ export function Touchable({
       role={role}
       aria-label={label}
       disabled={disabled}
-      onPress={() => void onPress()}
+      onTouchStart={handleTouchStart}
+      onPress={handlePress}
       style={({ pressed }) => [
         styles.target,
         style,
