@@ -1,6 +1,6 @@
 import { requireSuccess } from '../support/api-client';
 import { buildDisciplineInput } from '../support/inputs';
-import { clickButton, selectOption } from '../support/page-controls';
+import { clickButton, pressBrowserBack, selectOption } from '../support/page-controls';
 import { expect, test as base } from './fixtures';
 
 const NOTE = 'Não quero perder isto';
@@ -12,13 +12,6 @@ const test = base.extend({
     await use(await openApp(user));
   },
 });
-
-/** `page.goBack` would wait for the navigation that the app cancels. */
-async function pressBrowserBack(page) {
-  const session = await page.context().newCDPSession(page);
-  const { currentIndex, entries } = await session.send('Page.getNavigationHistory');
-  await session.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
-}
 
 async function typeCheckInNote(page) {
   await clickButton(page, 'Check-in');
@@ -55,6 +48,17 @@ test("the browser's back button asks in a sheet that is not a route", async ({ p
   await clickButton(page, 'Continuar editando');
 
   await expect(page.getByRole('radio', { name: 'Roxa' })).toBeChecked();
+});
+
+test("the browser's back button asks before it closes a sheet over typed text", async ({
+  page,
+}) => {
+  await typeCheckInNote(page);
+  await clickButton(page, /Adicionar/);
+
+  await pressBrowserBack(page);
+
+  await expect(page.getByText('Descartar alterações?')).toBeVisible();
 });
 
 test('closing the tab asks before losing typed text', async ({ page }) => {

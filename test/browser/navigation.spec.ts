@@ -1,7 +1,7 @@
 import { signUp } from '../support/accounts';
 import { requireSuccess } from '../support/api-client';
 import { LAPTOP_OPTIONS } from '../support/browser';
-import { clickButton } from '../support/page-controls';
+import { clickButton, clickButtons, pressBrowserBack } from '../support/page-controls';
 import { expect, test } from './fixtures';
 
 test('a tab opens its screen and its address', async ({ server, openApp }) => {
@@ -32,6 +32,34 @@ test('a link survives sign-in', async ({ server, openApp }) => {
 
   await expect(page.getByRole('heading', { name: 'Faixas', exact: true })).toBeVisible();
   await expect(page).toHaveURL('/faixas');
+});
+
+test("the browser's back button closes a dialog and keeps its screen", async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp(await server.createUser(), { path: '/perfil' });
+  await clickButtons(page, 'Ajustes', 'Sair');
+  await page.getByText('Sair agora?').waitFor();
+
+  await pressBrowserBack(page);
+
+  await expect(page.getByText('Sair agora?')).toBeHidden();
+  await expect(page).toHaveURL('/ajustes');
+});
+
+test("the browser's back button returns from sign-up with the typed address", async ({
+  openApp,
+}) => {
+  const page = await openApp(null);
+  await clickButton(page, 'Criar conta');
+  await page.getByRole('heading', { name: 'Criar conta' }).waitFor();
+  await page.getByLabel('E-mail').fill('ana@example.com');
+
+  await pressBrowserBack(page);
+
+  await expect(page.getByRole('button', { name: 'Entrar' })).toBeVisible();
+  await expect(page.getByLabel('E-mail')).toHaveValue('ana@example.com');
 });
 
 test('the tabs become a side rail from 900 points wide', async ({ server, openApp }) => {

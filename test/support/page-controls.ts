@@ -24,3 +24,10 @@ export async function pullDown(page) {
   for (const y of [350, 400, 450, 500]) await dispatchTouch('touchMove', { x: 195, y });
   await dispatchTouch('touchEnd');
 }
+
+/** `page.goBack` would wait for the navigation that the app cancels. */
+export async function pressBrowserBack(page) {
+  const session = await page.context().newCDPSession(page);
+  const { currentIndex, entries } = await session.send('Page.getNavigationHistory');
+  await session.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+}

@@ -13,16 +13,14 @@ export const SHEET_ROUTE_OPTIONS = {
   contentStyle: { backgroundColor: 'transparent' },
 } as const;
 
-type RouteSheetProps = Omit<SheetPanelProps, 'onClose'> & { onClose?: () => void };
-
 /** A sheet that is a whole route. Closing it goes back. */
-export function RouteSheet({ onClose = goBack, ...panelProps }: RouteSheetProps) {
+export function RouteSheet(panelProps: Omit<SheetPanelProps, 'onClose'>) {
   const isFocused = useIsFocused();
   useDocumentTitle(panelProps.title);
   // On phones the route is already a modal. A browser needs one for Escape and the focus trap.
   return Platform.OS === 'web' ? (
-    <Sheet {...panelProps} visible={isFocused} onClose={onClose} />
+    <Sheet {...panelProps} isRoute visible={isFocused} onClose={goBack} />
   ) : (
-    <SheetPanel {...panelProps} onClose={onClose} />
+    <SheetPanel {...panelProps} onClose={goBack} />
   );
 }

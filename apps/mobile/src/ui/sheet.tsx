@@ -6,6 +6,7 @@ import { SheetPanel, type SheetPanelProps } from './sheet-panel';
 interface SheetProps extends SheetPanelProps {
   /** Defaults to true, for a sheet that is mounted only while open. */
   visible?: boolean;
+  isRoute?: boolean;
   onDismiss?: () => void;
 }
 
@@ -13,7 +14,7 @@ interface SheetProps extends SheetPanelProps {
  * A bottom sheet opened by state; a centred dialog on wide screens. Render a second sheet among
  * the children of the first, because iOS cannot present a modal from a sibling of an open one.
  */
-export function Sheet({ visible = true, onDismiss, ...panelProps }: SheetProps) {
+export function Sheet({ visible = true, isRoute, onDismiss, ...panelProps }: SheetProps) {
   const outletId = useId();
   const { confirmRequest, outletIds } = use(OverlayStateContext);
   const isCovered = !!confirmRequest || outletIds.slice(0, -1).includes(outletId);
@@ -22,6 +23,7 @@ export function Sheet({ visible = true, onDismiss, ...panelProps }: SheetProps) 
       label={panelProps.title}
       visible={visible}
       aria-hidden={isCovered}
+      isRoute={isRoute}
       onClose={panelProps.onClose}
       onDismiss={onDismiss}
     >

@@ -1,9 +1,10 @@
-import { useFocusEffect, useNavigation } from 'expo-router';
+import { useIsFocused, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { Platform } from 'react-native';
 import { goBack } from './go-back';
 import type { ConfirmOptions } from './overlay-context';
+import { useBrowserBack } from './use-browser-back';
 import { useConfirm } from './use-confirm';
 
 const DISCARD_PROMPT: ConfirmOptions = {
@@ -14,24 +15,15 @@ const DISCARD_PROMPT: ConfirmOptions = {
   destructive: true,
 };
 
-/**
- * Closing the tab and the browser's back button both bypass `usePreventRemove`. Returns the
- * function that removes the listeners.
- */
-function guardBrowserNavigation(onBack: () => void): () => void {
-  const controller = new AbortController();
-  const { signal } = controller;
-  function redirectTraversal(event: NavigateEvent) {
-    if (event.navigationType !== 'traverse' || !event.userInitiated || !event.cancelable) return;
-    // Another guard has already asked.
-    if (event.defaultPrevented) return;
-    event.preventDefault();
-    onBack();
-  }
-  window.addEventListener('beforeunload', (event) => event.preventDefault(), { signal });
-  // Older browsers lack the Navigation API.
-  window.navigation?.addEventListener('navigate', redirectTraversal, { signal });
-  return () => controller.abort();
+/** Closing the tab and the browser's back button both bypass `usePreventRemove`. */
+function useBrowserGuard(isEnabled: boolean, onBack: () => void): void {
+  useBrowserBack('guard', isEnabled, onBack);
+  useEffect(() => {
+    if (Platform.OS !== 'web' || !isEnabled) return;
+    const preventUnload = (event: Event) => event.preventDefault();
+    window.addEventListener('beforeunload', preventUnload);
+    return () => window.removeEventListener('beforeunload', preventUnload);
+  }, [isEnabled]);
 }
 
 /**
@@ -40,6 +32,7 @@ function guardBrowserNavigation(onBack: () => void): () => void {
  */
 export function useDiscardGuard(isDirty: boolean, onDiscard?: () => unknown) {
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const confirm = useConfirm();
   const isLeaveAllowed = useRef(false);
 
@@ -54,12 +47,7 @@ export function useDiscardGuard(isDirty: boolean, onDiscard?: () => unknown) {
     else void confirmDiscard();
   });
 
-  useFocusEffect(
-    useCallback(
-      () => (Platform.OS === 'web' && isDirty ? guardBrowserNavigation(goBack) : undefined),
-      [isDirty],
-    ),
-  );
+  useBrowserGuard(isDirty && isFocused, goBack);
 
   return {
     allowLeave: () => {
@@ -76,9 +64,6 @@ export function useGuardedClose(isDirty: boolean, onClose: () => void): () => vo
     else onClose();
   }
 
-  const handleBrowserBack = useEffectEvent(requestClose);
-  useEffect(() => {
-    if (Platform.OS === 'web' && isDirty) return guardBrowserNavigation(() => handleBrowserBack());
-  }, [isDirty]);
+  useBrowserGuard(isDirty, requestClose);
   return requestClose;
 }

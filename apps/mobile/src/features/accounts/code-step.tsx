@@ -11,7 +11,7 @@ import { FormTextField } from '../../ui/form-text-field';
 import { Screen } from '../../ui/screen';
 import { SubmitButton } from '../../ui/submit-button';
 import { Text } from '../../ui/text';
-import { useAndroidBack } from '../../ui/use-android-back';
+import { useSetupStepBack } from '../navigation/use-setup-step-back';
 import { EMAIL_FIELD_PROPS } from './email-field';
 import type { CodePurpose } from './email-step';
 import { ResendCode } from './resend-code';
@@ -31,7 +31,7 @@ export function CodeStep({ purpose, email, onBack }: CodeStepProps) {
     { email, code: '', password: '' },
     async (values) => accountManager.signIn(await client.call(accountRoutes.setPassword, values)),
   );
-  useAndroidBack(onBack);
+  useSetupStepBack(onBack);
   const { errors, isSubmitting } = form.formState;
   const isSignUp = purpose === 'signUp';
 

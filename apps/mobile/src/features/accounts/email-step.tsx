@@ -7,7 +7,7 @@ import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { SubmitButton } from '../../ui/submit-button';
 import { Text } from '../../ui/text';
-import { useAndroidBack } from '../../ui/use-android-back';
+import { useSetupStepBack } from '../navigation/use-setup-step-back';
 import { EMAIL_FIELD_PROPS } from './email-field';
 import { PrivacyLink } from './privacy-link';
 import { CHILDREN_NOTE } from './privacy-sheet';
@@ -36,7 +36,7 @@ export function EmailStep({ purpose, defaultEmail, onBack, onContinue }: EmailSt
   // The system can close the app while the user is reading the mail.
   const continueWithoutSending = form.handleSubmit(({ email }) => onContinue(email));
   const goBack = () => onBack(form.getValues('email'));
-  useAndroidBack(goBack);
+  useSetupStepBack(goBack);
   const isSignUp = purpose === 'signUp';
 
   return (

@@ -10,8 +10,8 @@ import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { SubmitButton } from '../../ui/submit-button';
 import { Text } from '../../ui/text';
-import { useAndroidBack } from '../../ui/use-android-back';
 import { BaselineFields } from '../belts/baseline-fields';
+import { useSetupStepBack } from '../navigation/use-setup-step-back';
 import { ProfileFields } from '../profile/profile-fields';
 import {
   profileFormSchema,
@@ -81,7 +81,7 @@ interface RanksStepProps {
 
 function RanksStep({ control, footer, onBack }: RanksStepProps) {
   const { field, formState } = useController({ control, name: 'baselines' });
-  useAndroidBack(onBack);
+  useSetupStepBack(onBack);
   return (
     <Screen title="Sua graduação hoje" back={onBack} footer={footer}>
       <BaselineFields
