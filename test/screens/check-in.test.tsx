@@ -50,6 +50,16 @@ test('the sessionId parameter preselects a class outside the default window', as
   expect(await screen.findByRole('radio', { name: /06:00/, checked: true })).toBeVisible();
 });
 
+test('a new sheet does not show the confirmation of the previous one', async () => {
+  await renderSheet();
+  await pressControl('Salvar');
+  await screen.findByText('Check-in salvo.');
+
+  await pressControl('Check-in');
+
+  expect(screen.queryByText('Check-in salvo.')).toBeNull();
+});
+
 test('choosing the wall says what members see', async () => {
   const { client } = await renderSheet();
   await pressControl('Mural da academia', 'radio');

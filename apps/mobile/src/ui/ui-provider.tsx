@@ -36,6 +36,8 @@ export function UiProvider({ children }: { children: ReactNode }) {
       showToast: (message, options) => setToast({ message, ...options }),
       hideToast: () => setToast(undefined),
       registerOutlet: (outletId) => {
+        // An earlier "Check-in salvo." would read as the new sheet's result. An offer stays.
+        setToast((current) => (current?.action ? current : undefined));
         setOutletIds((ids) => [...ids, outletId]);
         return () => setOutletIds((ids) => ids.filter((id) => id !== outletId));
       },
