@@ -28,6 +28,16 @@ test('a new grading sets the current belt and stays off the wall', async () => {
   expect(input).not.toHaveProperty('postToWall');
 });
 
+test('a new grading proposes the rank after the current one', async () => {
+  const { client } = await renderBelts([GRADING]);
+  await pressControl('Registrar graduação');
+  await pressControl('Salvar');
+
+  expect(await waitForSentInputs(client, gradingRoutes.create)).toMatchObject([
+    { belt: 'Azul', degree: 1 },
+  ]);
+});
+
 test('ticking the option posts the grading to that academy', async () => {
   const { client } = await renderBelts();
   await pressControl('Registrar graduação');

@@ -1,10 +1,11 @@
 import type { UserDiscipline } from '@diario/core/api/disciplines';
 import { idField } from '@diario/core/api/fields';
 import { gradingRoutes, gradingSchema, type Grading } from '@diario/core/api/gradings';
-import { getBeltLadder, NO_BELT } from '@diario/core/rules/belt-ladders';
-import { getInitialRank, type Rank } from '@diario/core/rules/belts';
+import { getBeltLadder } from '@diario/core/rules/belt-ladders';
+import type { Rank } from '@diario/core/rules/belts';
 import { assertNotInFuture } from '@diario/core/rules/dates';
 import { filterByDiscipline } from '@diario/core/rules/disciplines';
+import { proposeNextRank } from '@diario/core/rules/next-rank';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { FormProvider, useController } from 'react-hook-form';
@@ -29,8 +30,8 @@ const formSchema = gradingSchema.shape({ wallAcademyId: idField.nullable() });
 
 function getSuggestedRank(discipline: string, disciplines: readonly UserDiscipline[]): Rank {
   const [row] = filterByDiscipline(disciplines, discipline);
-  const belt = row?.currentBelt ?? getInitialRank(discipline).belt;
-  return { belt: belt === NO_BELT ? '' : belt, degree: row?.currentDegree ?? 0 };
+  const rank = row ? { belt: row.currentBelt, degree: row.currentDegree } : null;
+  return proposeNextRank({ discipline, rank });
 }
 
 /** Records one of the user's own gradings, or edits the one named by the `id` parameter. */
