@@ -89,6 +89,12 @@ describe('while the tables are loading', () => {
     expect(previewTexts).toEqual(listTexts());
   });
 
+  test('another screen says that it is opening', async () => {
+    await renderLoadingApp('/biblioteca');
+
+    expect(await screen.findByText('Abrindo…')).toBeVisible();
+  });
+
   test.each([
     ['/biblioteca', 'Biblioteca'],
     ['/check-in', 'Check-in'],
