@@ -48,8 +48,8 @@ export function ListRow({
   ...touchableProps
 }: ListRowProps) {
   const isStacked = useHasLargeText();
-  const isToggle = touchableProps['aria-checked'] !== undefined;
-  const isTrailingStacked = isStacked && !isToggle;
+  const hasCheckMark = touchableProps.role === 'checkbox' || touchableProps.role === 'radio';
+  const isTrailingStacked = isStacked && !hasCheckMark;
   const content = (
     <>
       {!isStacked && (
@@ -72,7 +72,7 @@ export function ListRow({
         )}
       </View>
       {!isTrailingStacked && <Detail>{trailing}</Detail>}
-      {chevron && <Icon icon={ChevronRight} tone="muted" />}
+      {chevron && !isStacked && <Icon icon={ChevronRight} tone="muted" />}
     </>
   );
   const rowStyle = [styles.row, isStacked && styles.stackedRow];

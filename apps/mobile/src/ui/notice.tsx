@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import { Button, type ButtonProps } from './button';
 import { Icon, type IconComponent } from './icon';
+import { useHasLargeText } from './large-text';
 import { Column, Row } from './layout';
 import { Text } from './text';
 import { createThemedStyles, radii, spacing } from './theme';
@@ -17,6 +18,7 @@ interface NoticeProps {
 
 export function Notice({ message, title, tone = 'info', icon, action }: NoticeProps) {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const isError = tone === 'error';
   useAnnouncement(isError ? message : undefined);
   return (
@@ -26,11 +28,13 @@ export function Notice({ message, title, tone = 'info', icon, action }: NoticePr
       gap="md"
       style={[styles.notice, isError && styles.error, action && styles.withAction]}
     >
-      <Icon
-        icon={icon ?? (isError ? CircleAlert : Info)}
-        size={22}
-        tone={isError ? 'error' : 'accent'}
-      />
+      {!hasLargeText && (
+        <Icon
+          icon={icon ?? (isError ? CircleAlert : Info)}
+          size={22}
+          tone={isError ? 'error' : 'accent'}
+        />
+      )}
       <Column fill>
         {!!title && <Text variant="bodyStrong">{title}</Text>}
         <Text>{message}</Text>

@@ -10,6 +10,7 @@ import { useState } from 'react';
 import { useToday } from '../../data/use-today';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
+import { useHasLargeText } from '../../ui/large-text';
 import { Column, Divider, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { BaselineSheet } from './baseline-sheet';
@@ -28,6 +29,7 @@ export function DisciplineCard(history: BeltHistory) {
   const periods = listBeltPeriods(history, useToday())
     .filter(({ belt, from, to }) => belt !== NO_BELT && from < to)
     .reverse();
+  const hasLargeText = useHasLargeText();
   const beltNoun = getBeltLadder(discipline)?.beltNoun;
 
   return (
@@ -42,9 +44,11 @@ export function DisciplineCard(history: BeltHistory) {
               {formatPeriodLength(period)}
             </Text>
           </Column>
-          <Column aria-hidden>
-            <RankBelt discipline={discipline} belt={period.belt} degree={0} size="mini" />
-          </Column>
+          {!hasLargeText && (
+            <Column aria-hidden>
+              <RankBelt discipline={discipline} belt={period.belt} degree={0} size="mini" />
+            </Column>
+          )}
         </Row>
       ))}
       {beltNoun && !findCurrentGrading(userDiscipline, gradings) && (

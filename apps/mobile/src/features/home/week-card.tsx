@@ -7,6 +7,7 @@ import {
 } from '@diario/core/rules/streak';
 import Flame from 'lucide-react-native/icons/flame';
 import { memo } from 'react';
+import { StyleSheet } from 'react-native';
 import { useProfile } from '../../data/use-diary';
 import { useToday } from '../../data/use-today';
 import { Card } from '../../ui/card';
@@ -15,6 +16,7 @@ import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { ProgressRing } from '../../ui/progress-ring';
 import { Text } from '../../ui/text';
+import { spacing } from '../../ui/theme';
 import { useTrainedDates } from '../check-ins/use-trained-dates';
 
 function formatGoalStatus(missingDayCount: number): string {
@@ -33,8 +35,8 @@ export function WeekCard() {
 
   return (
     <Card gap="lg">
-      <Row gap="md">
-        <Column fill gap="sm">
+      <Row gap="md" wrap>
+        <Column fill gap="sm" style={styles.streak}>
           <Streak dayCount={countStreakDays(trainedDates, today)} />
           <Text variant="captionStrong" tone={trainedDayCount >= weeklyGoal ? 'done' : 'text'}>
             {formatGoalStatus(weeklyGoal - trainedDayCount)}
@@ -46,7 +48,7 @@ export function WeekCard() {
           max={weeklyGoal}
         />
       </Row>
-      <Row gap="none" justify="space-between">
+      <Row gap="none" justify="space-between" wrap style={styles.week}>
         {listWeekDates(today).map((date) => (
           <WeekdayMark
             key={date}
@@ -95,4 +97,10 @@ const WeekdayMark = memo(function WeekdayMark({ date, isToday, isTrained }: Week
       </Text>
     </Column>
   );
+});
+
+// In a zoomed browser, the ring wraps below the streak and the week takes several lines.
+const styles = StyleSheet.create({
+  streak: { minWidth: '45%' },
+  week: { columnGap: 1, rowGap: spacing.sm },
 });

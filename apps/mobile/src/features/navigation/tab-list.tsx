@@ -89,7 +89,13 @@ const TabButton = memo(function TabButton({ tab, isRail, isSelected, onSelect }:
 
 const useStyles = createThemedStyles(({ colors }) => ({
   bar: { flexDirection: 'row' },
-  barTab: { flex: 1, alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.sm },
+  barTab: {
+    flex: 1,
+    minWidth: 0,
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingVertical: spacing.sm,
+  },
   barLabel: { fontSize: 11, lineHeight: 14, fontWeight: '500' },
   rail: { width: RAIL_WIDTH, gap: spacing.xs, padding: spacing.sm, paddingTop: spacing.lg },
   railTab: {
