@@ -6,6 +6,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import { useMemo } from 'react';
 import { useProfile } from '../../data/use-diary';
 import { useDiaryWhileFocused } from '../../data/use-diary-while-focused';
+import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
@@ -32,14 +33,7 @@ export function ProfileScreen() {
       subtitle={hasTrained ? `${formatTotals(sumCheckIns(checkIns))} no tatame` : undefined}
       leading={<EditProfileButton profile={profile} />}
       actions={
-        <>
-          <IconButton
-            label="Buscar no histórico"
-            icon={Search}
-            onPress={() => router.navigate('/historico')}
-          />
-          <IconButton label="Ajustes" icon={Settings} onPress={() => router.navigate('/ajustes')} />
-        </>
+        <IconButton label="Ajustes" icon={Settings} onPress={() => router.navigate('/ajustes')} />
       }
       scroll={false}
     >
@@ -52,6 +46,15 @@ export function ProfileScreen() {
               <WeeklyChart trainedDates={trainedDates} weeklyGoal={profile.weeklyGoal} />
             )}
             <ProfileLinks />
+            {hasTrained && (
+              <Button
+                variant="tinted"
+                compact
+                label="Buscar no histórico"
+                icon={Search}
+                onPress={() => router.navigate('/historico')}
+              />
+            )}
           </>
         }
         empty={
