@@ -18,13 +18,11 @@ export interface MenuAction extends Action {
 interface ActionSheetProps {
   title: string;
   actions: readonly MenuAction[];
-  /** Defaults to true, for a sheet that is mounted only while open. */
-  visible?: boolean;
   onClose: () => void;
 }
 
 /** A menu of commands. It closes before the chosen one runs. */
-export function ActionSheet({ title, actions, visible = true, onClose }: ActionSheetProps) {
+export function ActionSheet({ title, actions, onClose }: ActionSheetProps) {
   const { isDismissing, runAfterDismissal, handleDismiss } = useModalDismissal();
 
   function selectAction(action: MenuAction) {
@@ -35,12 +33,7 @@ export function ActionSheet({ title, actions, visible = true, onClose }: ActionS
   }
 
   return (
-    <Sheet
-      title={title}
-      visible={visible && !isDismissing}
-      onClose={onClose}
-      onDismiss={handleDismiss}
-    >
+    <Sheet title={title} visible={!isDismissing} onClose={onClose} onDismiss={handleDismiss}>
       <RowGroup>
         {actions.map((action, index) => (
           <ListRow

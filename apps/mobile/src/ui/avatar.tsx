@@ -6,8 +6,6 @@ import { createThemedStyles, radii } from './theme';
 interface AvatarProps {
   name: string;
   uri?: string | null;
-  /** Request headers for a `uri` that needs authorization. */
-  headers?: Record<string, string>;
   size?: number;
 }
 
@@ -20,7 +18,7 @@ function getInitials(name: string): string {
 }
 
 /** Decorative: show the name beside it. The initials stay visible until the photo has loaded. */
-export function Avatar({ name, uri, headers, size = 40 }: AvatarProps) {
+export function Avatar({ name, uri, size = 40 }: AvatarProps) {
   const styles = useStyles();
   return (
     <View aria-hidden style={[styles.avatar, { width: size, height: size }]}>
@@ -34,7 +32,7 @@ export function Avatar({ name, uri, headers, size = 40 }: AvatarProps) {
       </Text>
       {!!uri && (
         <Image
-          source={{ uri, headers }}
+          source={{ uri }}
           recyclingKey={uri}
           accessibilityLabel=""
           style={StyleSheet.absoluteFill}

@@ -7,28 +7,22 @@ interface CheckCircleProps {
   checked: boolean;
   /** Draws an accent outline, as for today in the week strip. */
   highlighted?: boolean;
-  size?: number;
 }
 
 /** Decorative: the parent carries the role and the state. */
-export function CheckCircle({ checked, highlighted, size = 30 }: CheckCircleProps) {
+export function CheckCircle({ checked, highlighted }: CheckCircleProps) {
   const styles = useStyles();
   return (
-    <View
-      style={[
-        styles.circle,
-        { width: size, height: size },
-        highlighted && styles.highlighted,
-        checked && styles.checked,
-      ]}
-    >
-      {checked && <Icon icon={Check} size={size * 0.6} tone="onAccent" />}
+    <View style={[styles.circle, highlighted && styles.highlighted, checked && styles.checked]}>
+      {checked && <Icon icon={Check} size={18} tone="onAccent" />}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   circle: {
+    width: 30,
+    height: 30,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.full,

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { getProgressAccessibilityProps, getProgressFraction, type ProgressProps } from './progress';
 import { radii, useTheme } from './theme';
 
-export function ProgressBar({ label, value, max = 1, tone = 'accent' }: ProgressProps) {
+export function ProgressBar({ label, value, max = 1 }: ProgressProps) {
   const { colors } = useTheme();
   const fraction = getProgressFraction(value, max);
   return (
@@ -10,7 +10,7 @@ export function ProgressBar({ label, value, max = 1, tone = 'accent' }: Progress
       {...getProgressAccessibilityProps(label, fraction)}
       style={[styles.bar, { backgroundColor: colors.line }]}
     >
-      <View style={[styles.bar, { width: `${fraction * 100}%`, backgroundColor: colors[tone] }]} />
+      <View style={[styles.bar, { width: `${fraction * 100}%`, backgroundColor: colors.accent }]} />
     </View>
   );
 }

@@ -4,36 +4,33 @@ import { getProgressAccessibilityProps, getProgressFraction, type ProgressProps 
 import { Text } from './text';
 import { useTheme } from './theme';
 
+const SIZE = 88;
 const STROKE_WIDTH = 9;
+const RADIUS = (SIZE - STROKE_WIDTH) / 2;
+const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
+const CIRCLE_PROPS = {
+  cx: SIZE / 2,
+  cy: SIZE / 2,
+  r: RADIUS,
+  fill: 'none',
+  strokeWidth: STROKE_WIDTH,
+};
 
 /** Shows "value/max" inside a ring, which takes the `done` tone once it is full. */
-export function ProgressRing({
-  label,
-  value,
-  max = 1,
-  tone = value >= max ? 'done' : 'accent',
-  size = 88,
-}: ProgressProps & { size?: number }) {
+export function ProgressRing({ label, value, max = 1 }: ProgressProps) {
   const { colors } = useTheme();
   const fraction = getProgressFraction(value, max);
-  const center = size / 2;
-  const radius = center - STROKE_WIDTH / 2;
-  const circumference = 2 * Math.PI * radius;
-  const circle = { cx: center, cy: center, r: radius, fill: 'none', strokeWidth: STROKE_WIDTH };
   return (
-    <View
-      {...getProgressAccessibilityProps(label, fraction)}
-      style={[styles.container, { width: size, height: size }]}
-    >
+    <View {...getProgressAccessibilityProps(label, fraction)} style={styles.container}>
       <View style={styles.ring}>
-        <Svg width={size} height={size}>
-          <Circle {...circle} stroke={colors.line} />
+        <Svg width={SIZE} height={SIZE}>
+          <Circle {...CIRCLE_PROPS} stroke={colors.line} />
           {fraction > 0 && (
             <Circle
-              {...circle}
-              stroke={colors[tone]}
+              {...CIRCLE_PROPS}
+              stroke={value >= max ? colors.done : colors.accent}
               strokeLinecap="round"
-              strokeDasharray={[circumference * fraction, circumference]}
+              strokeDasharray={[CIRCUMFERENCE * fraction, CIRCUMFERENCE]}
             />
           )}
         </Svg>
@@ -44,6 +41,6 @@ export function ProgressRing({
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'center', justifyContent: 'center' },
+  container: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
   ring: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
 });

@@ -3,7 +3,6 @@ export interface ProgressProps {
   value: number;
   /** Defaults to 1, for a `value` that is a fraction. */
   max?: number;
-  tone?: 'accent' | 'done';
 }
 
 export function getProgressFraction(value: number, max: number): number {
