@@ -1,6 +1,7 @@
 import { copyRoutes } from '@diario/core/api/buddies';
 import type { SharedTechnique } from '@diario/core/api/posts';
 import type { Technique } from '@diario/core/api/techniques';
+import { compareNewestFirst } from '@diario/core/rules/technique-search';
 import type { MediaItem } from '@diario/core/sync/media/media-items';
 import { isWriteTo } from '@diario/core/sync/queued-write';
 import Check from 'lucide-react-native/icons/check';
@@ -22,7 +23,7 @@ interface SaveTechniqueButtonProps {
 function findSavedTechnique(library: readonly Technique[], techniqueId: string) {
   return library
     .filter(({ id, copiedFromId }) => id === techniqueId || copiedFromId === techniqueId)
-    .sort((first, second) => second.createdAt.localeCompare(first.createdAt))[0];
+    .sort(compareNewestFirst)[0];
 }
 
 /** A copied file keeps its `createdAt`. One that was uploaded before the save may have been deleted. */
