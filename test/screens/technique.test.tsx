@@ -1,4 +1,5 @@
 import { checkInRoutes } from '@diario/core/api/check-ins';
+import { mediaRoutes } from '@diario/core/api/media';
 import { noteRoutes } from '@diario/core/api/notes';
 import { techniqueRoutes } from '@diario/core/api/techniques';
 import { screen } from '@testing-library/react-native';
@@ -33,6 +34,17 @@ test('Home offers the technique left longest for review', async () => {
   await pressControl(/Treinada há 5 semanas/);
 
   expect(await screen.findByText('Treinada 2 vezes, a última há 5 semanas')).toBeVisible();
+});
+
+test('a copy says why its late media cannot be delivered', async () => {
+  const refusal = { code: 'quota_exceeded', message: 'Não há espaço.' };
+  await renderApp({
+    path,
+    writes: [[techniqueRoutes.create, { ...technique, copiedFromId: crypto.randomUUID() }]],
+    replies: { [mediaRoutes.getDeliveryRefusal.id]: () => ({ refusal }) },
+  });
+
+  expect(await screen.findByText(/^Não há espaço/)).toBeVisible();
 });
 
 describe("a technique's screen", () => {

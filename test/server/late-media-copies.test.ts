@@ -232,13 +232,104 @@ describe('a delivery that cannot be made yet', () => {
     await deliverPendingCopies(server.services);
     expect(await listRecipientVideos()).toHaveLength(1);
   });
+});
 
-  it("does not exceed the recipient's quota", async () => {
-    const { id } = await addRecipientPhoto(await sendToBuddy());
-    const { db } = server.services;
-    await db.updateTable('media').set({ sizeBytes: MEGABYTE }).where('id', '=', id).execute();
+describe("a video that exceeds the recipient's quota", () => {
+  let copy, photoId;
+  const getDelivery = () => requireSuccess(recipient.get(`/media/${copy.id}/delivery`));
+
+  beforeEach(async () => {
+    copy = await sendToBuddy();
+    photoId = (await addRecipientPhoto(copy)).id;
+    const { db } = server;
+    await db.updateTable('media').set({ sizeBytes: MEGABYTE }).where('id', '=', photoId).execute();
     await uploadVideo();
+  });
+
+  it('is not delivered', async () => {
     expect(await listRecipientVideos()).toEqual([]);
+  });
+
+  it('is reported to the recipient', async () => {
+    expect(await getDelivery()).toMatchObject({ refusal: { code: 'quota_exceeded' } });
+  });
+
+  it('is no longer reported once it fits', async () => {
+    await requireSuccess(recipient.delete(`/media/${copy.id}/${photoId}`));
+    expect(await getDelivery()).toEqual({ refusal: null });
+  });
+
+  it("refuses a new send with a message that names the buddy's account", async () => {
+    const input = { id: crypto.randomUUID(), toUserId: recipient.id };
+    const { body } = await owner.post(`/techniques/${owner.techniqueId}/copies`, input);
+    expect(body.message).toContain('A conta do parceiro está sem espaço');
+  });
+});
+
+describe('a copy of a copy', () => {
+  let thirdUser;
+  const listThirdUserMedia = async () => (await pullRows(thirdUser)).media;
+
+  beforeEach(async () => {
+    thirdUser = await academy.addMember('Carla Dias');
+    await connectBuddies(recipient, thirdUser);
+  });
+
+  function copyToThirdUser(caller, copy, fields = {}) {
+    const input = { id: crypto.randomUUID(), toUserId: thirdUser.id, ...fields };
+    return requireSuccess(caller.post(`/techniques/${copy.id}/copies`, input));
+  }
+
+  function forwardToBuddy(copy) {
+    return copyToThirdUser(recipient, copy, { mediaIds: [] });
+  }
+
+  async function forwardThroughWall(copy) {
+    const changes = { visibility: 'academy', academyId: academy.id };
+    await requireSuccess(recipient.patch(`/techniques/${copy.id}`, changes));
+    return copyToThirdUser(thirdUser, copy);
+  }
+
+  it.each([
+    ['sent twice', sendToBuddy, forwardToBuddy],
+    ['sent and then saved', sendToBuddy, forwardThroughWall],
+    ['saved and then sent', saveFromWall, forwardToBuddy],
+    ['saved twice', saveFromWall, forwardThroughWall],
+  ])('gets the video and its poster when it was %s', async (_name, makeCopy, forwardCopy) => {
+    const { id } = await forwardCopy(await makeCopy());
+    await uploadPoster(await uploadVideo());
+    expect(await listThirdUserMedia()).toMatchObject([
+      { techniqueId: id, kind: 'video', thumbnailPath: expect.stringContaining(thirdUser.id) },
+    ]);
+  });
+
+  it('gets a video that reached the first copy while the send was queued', async () => {
+    const copy = await sendToBuddy();
+    await uploadVideo();
+    await forwardToBuddy(copy);
+    expect(await listThirdUserMedia()).toHaveLength(1);
+  });
+
+  it('gets the videos that are uploaded while it is made', async () => {
+    const copy = await sendToBuddy();
+    await Promise.all([...attachedIds.map((id) => uploadVideo(id)), forwardToBuddy(copy)]);
+    expect(await listThirdUserMedia()).toHaveLength(3);
+  });
+
+  it("gets nothing of a file that the first copy's owner attached and did not send", async () => {
+    const copy = await sendToBuddy();
+    await forwardToBuddy(copy);
+    await uploadMedia(server.url, recipient, copy.id, 'photo', photo, { createdAt: attachedAt });
+    expect(await listThirdUserMedia()).toEqual([]);
+  });
+
+  it('gets nothing of a video that was attached afterwards', async () => {
+    await forwardToBuddy(await saveFromWall());
+    server.clock.advanceTime(2 * MINUTE_MS);
+    await saveFromWall();
+    await uploadLaterVideo(getTimestamp(-MINUTE_MS));
+    expect(await listRecipientVideos()).toHaveLength(1);
+    expect(await listThirdUserMedia()).toEqual([]);
   });
 });
 

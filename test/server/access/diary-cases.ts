@@ -67,13 +67,15 @@ export function listDiaryCases({ discipline, ownGrading, checkIn, technique, not
 
 export function listMediaCases({ privateVideo, sharedPhoto }) {
   const { path, ...videoKey } = privateVideo;
-  const newKey = { techniqueId: sharedPhoto.techniqueId, id: crypto.randomUUID() };
+  const { techniqueId } = sharedPhoto;
+  const newKey = { techniqueId, id: crypto.randomUUID() };
   const upload = { file: PHOTO, headers: { kind: 'photo', sizebytes: PHOTO.length } };
   const wallViewers = allowOnly(MEMBERS, 404);
   return [
     ['PUT /media/:techniqueId/:id', allowOnly(['author']), newKey, upload],
     ['PUT /media/:techniqueId/:id/poster', allowOnly(['author']), videoKey, { file: PHOTO }],
     ['DELETE /media/:techniqueId/:id', AUTHOR_ONLY, videoKey],
+    ['GET /media/:techniqueId/delivery', allowOnly(['author']), { techniqueId }],
     ['GET /media', AUTHOR_ONLY, { path }],
     ['GET /media', AUTHOR_ONLY, { path }, { signedPath: path }],
     ['GET /media', wallViewers, { path: sharedPhoto.path }],

@@ -70,16 +70,19 @@ export const allowTechniqueCopy = definePolicy(
 /**
  * Selects the copies that may receive a file uploaded after they were made: those it was sent with,
  * to someone who is still a buddy, and those saved after it was attached, from a wall that still
- * shows it to the recipient. Only the copy route sets those two columns, so a forged `copiedFromId`
- * matches nothing. The lock skips a copy that is being deleted.
+ * shows it to the recipient. Only the copy route sets `sentMediaIds` and `savedFromWallAt`, so a
+ * forged `copiedFromId` matches nothing. The lock skips a copy that is being deleted.
  */
 export function selectEntitledCopyIds({ id, userId }: MediaKey) {
+  // Whoever forwards a copy cannot name the files that it has yet to receive.
+  const isSent = sql`(media.id = any(copy."sentMediaIds") or (
+    media."isLateCopy" and copy."sentMediaIds" is not null and media."createdAt" <= copy."createdAt"))`;
   return sql`
     select copy.id from media
     join techniques source on source.id = media."techniqueId"
     join techniques copy on copy."copiedFromId" = source.id
     where media.id = ${id} and (
-      (media.id = any(copy."sentMediaIds") and copy."ownerId" in (${selectBuddyIds(userId)}))
+      (${isSent} and copy."ownerId" in (${selectBuddyIds(userId)}))
       or (media."createdAt" <= copy."savedFromWallAt"
         and exists (select from memberships
           where ("academyId", "userId", status) = (source."academyId", copy."ownerId", 'active'))

@@ -1,6 +1,7 @@
 import { object } from 'yup';
 import type { Timestamp } from '../rules/dates';
 import type { DiaryRow } from './diary-row';
+import type { ErrorBody } from './errors';
 import { defineEnum, defineInteger, defineText, idField, timestampField } from './fields';
 import { defineQueuedRoute, defineReply, defineRoute } from './route';
 
@@ -20,6 +21,8 @@ export interface Media extends DiaryRow {
   createdAt: Timestamp;
   /** The row outlived its file in a restore, so a device that holds the file uploads it again. */
   isFileMissing?: boolean | null;
+  /** The file reached a copied technique after the copy was made. Only the server sets it. */
+  isLateCopy?: boolean | null;
 }
 
 const mediaIdSchema = object({ techniqueId: idField.required(), id: idField.required() });
@@ -60,5 +63,11 @@ export const mediaRoutes = {
     id: 'GET /media/address',
     schema: object({ path: pathField.required() }),
     reply: defineReply<{ url: string }>(),
+  }),
+  /** Why files that are due to a copied technique cannot be added to it. Null when nothing waits. */
+  getDeliveryRefusal: defineRoute({
+    id: 'GET /media/:techniqueId/delivery',
+    schema: object({ techniqueId: idField.required() }),
+    reply: defineReply<{ refusal: ErrorBody | null }>(),
   }),
 };

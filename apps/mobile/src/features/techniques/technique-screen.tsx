@@ -10,6 +10,7 @@ import { List } from '../../ui/list';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
+import { DeliveryNotice } from '../media/delivery-notice';
 import { MediaCarousel } from '../media/media-carousel';
 import { TechniqueSharing } from '../buddies/technique-sharing';
 import { LinksSection } from './links-section';
@@ -63,6 +64,7 @@ function TechniqueDetail({ technique }: { technique: Technique }) {
         header={
           <Column gap="lg">
             <MediaCarousel techniqueId={id} />
+            {technique.copiedFromId !== null && <DeliveryNotice techniqueId={id} />}
             <TechniqueOverview technique={technique} />
             <TechniqueSharing technique={technique} />
             <Section

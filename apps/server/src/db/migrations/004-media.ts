@@ -9,6 +9,7 @@ create table media (
   "durationSec" integer,
   "sizeBytes" integer not null,
   "isFileMissing" boolean,
+  "isLateCopy" boolean,
   "createdAt" timestamptz not null,
   "updatedAt" timestamptz not null,
   "editTimes" jsonb,

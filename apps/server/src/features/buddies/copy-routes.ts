@@ -1,5 +1,5 @@
 import { copyRoutes } from '@diario/core/api/buddies';
-import { createConflictError } from '@diario/core/api/errors';
+import { ApiError, createConflictError, createRuleError } from '@diario/core/api/errors';
 import { buildTechnique, type Technique } from '@diario/core/api/techniques';
 import { allowTechniqueCopy } from '../../access/buddy-access';
 import type { Database } from '../../db/schema';
@@ -42,13 +42,25 @@ function findLatestCopy({ db, diary, source }: CopyContext) {
     .executeTakeFirst();
 }
 
-async function listSourceMediaIds({ db, source }: CopyContext): Promise<string[]> {
+/** Without `requestedIds`, all of the source's media. */
+async function listSentMediaIds({ db, source }: CopyContext, requestedIds?: string[]) {
   const rows = await db
     .selectFrom('media')
-    .select('id')
+    .select(['id', 'isLateCopy'])
     .where('techniqueId', '=', source.id)
     .execute();
-  return rows.map(({ id }) => id);
+  // The sender's device may have queued the send before it pulled a late copy.
+  const impliedIds = rows.filter((row) => !requestedIds || row.isLateCopy).map(({ id }) => id);
+  return [...new Set([...(requestedIds ?? []), ...impliedIds])];
+}
+
+/** The quota's own message would tell the sender to delete media. */
+function rethrowForSender(error: unknown): never {
+  if (!(error instanceof ApiError && error.code === 'quota_exceeded')) throw error;
+  throw createRuleError(
+    error.code,
+    'A conta do parceiro está sem espaço para as mídias desta técnica. Envie de novo quando houver.',
+  );
 }
 
 export function registerCopyRoutes(router: Router): void {
@@ -67,20 +79,18 @@ export function registerCopyRoutes(router: Router): void {
       const isFromWall = toUserId === caller.userId;
       const origin = isFromWall
         ? { savedFromWallAt: diary.savedAt }
-        : {
-            sentMediaIds:
-              stored?.sentMediaIds ?? mediaIds ?? (await listSourceMediaIds(copyContext)),
-          };
+        : { sentMediaIds: stored?.sentMediaIds ?? (await listSentMediaIds(copyContext, mediaIds)) };
       const existing = stored ?? (isFromWall && (await findLatestCopy(copyContext)));
       const copy = existing
         ? await diary.updateRow('techniques', existing.id, origin)
         : await insertCopy(copyContext, { id, ...origin });
-      await copyTechniqueMedia(context, {
+      const mediaCopy = copyTechniqueMedia(context, {
         sourceTechniqueId: source.id,
         sourceMediaIds: origin.sentMediaIds,
         techniqueId: copy.id,
         diary,
       });
+      await (isFromWall ? mediaCopy : mediaCopy.catch(rethrowForSender));
       return { ...input, id: copy.id };
     },
     { listOtherUserIds: ({ toUserId }) => [toUserId] },

@@ -11,6 +11,7 @@ const INTERNAL_COLUMNS = new Set([
   'version',
   'editTimes',
   'isFileMissing',
+  'isLateCopy',
   'sentMediaIds',
   'savedFromWallAt',
   'userId',

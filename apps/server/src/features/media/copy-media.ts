@@ -4,30 +4,18 @@ import { sql } from 'kysely';
 import type { Database } from '../../db/schema';
 import type { Services } from '../../services';
 import type { LockedDiary } from '../sync/locked-diary';
+import { lockTechniqueMedia, queueMediaCopies } from './copy-queue';
 import { validateCapacity } from './quota';
 import { rethrowStorageError } from './storage-error';
 import { buildStoragePath, buildThumbnailPath, getExtension } from './storage-paths';
 
-interface MediaCopy {
+interface MediaCopy extends Pick<Media, 'isLateCopy'> {
   sourceTechniqueId: string;
   /** Restricts the copy to these of the source's media. */
   sourceMediaIds?: string[];
   /** The recipient's technique, which is in `diary`. */
   techniqueId: string;
   diary: LockedDiary;
-}
-
-/**
- * Copying takes the shared lock and uploading the exclusive one, until the transaction ends. So
- * either the copy sees the new file, or the upload sees the new copy.
- */
-export async function lockTechniqueMedia(
-  db: Database,
-  techniqueId: string,
-  mode: 'shared' | 'exclusive',
-): Promise<void> {
-  const lock = mode === 'shared' ? sql`pg_advisory_xact_lock_shared` : sql`pg_advisory_xact_lock`;
-  await sql`select ${lock}(hashtextextended(${techniqueId}, 0))`.execute(db);
 }
 
 /** Leaves out the media whose copy the recipient has deleted. */
@@ -59,14 +47,15 @@ async function lockSources(db: Database, copy: MediaCopy) {
 
 /**
  * Gives the recipient rows and files of their own, for the media and posters that their technique
- * lacks. `context.db` is the transaction of `copy.diary`.
+ * lacks, and queues them for that technique's own copies. `context.db` is the transaction of
+ * `copy.diary`.
  */
 export async function copyTechniqueMedia(
   context: Pick<Services, 'db' | 'settings' | 'mediaStore'>,
   copy: MediaCopy,
 ): Promise<void> {
   const { db, mediaStore } = context;
-  const { techniqueId, diary } = copy;
+  const { techniqueId, diary, isLateCopy = null } = copy;
   const sources = await lockSources(db, copy);
   if (sources.length === 0) return;
 
@@ -94,7 +83,9 @@ export async function copyTechniqueMedia(
     const thumbnailPath =
       source.thumbnailPath && (await copyFile(buildThumbnailPath(key), source.thumbnailPath));
     if (stored) {
-      if (thumbnailPath) await diary.updateRow('media', id, { thumbnailPath });
+      if (!thumbnailPath) return;
+      await queueMediaCopies(db, key);
+      await diary.updateRow('media', id, { thumbnailPath });
       return;
     }
     await diary.insertRow('media', {
@@ -102,8 +93,10 @@ export async function copyTechniqueMedia(
       ...key,
       storagePath: await copyFile(buildStoragePath(key, getExtension(storagePath)), storagePath),
       thumbnailPath,
+      isLateCopy,
       updatedAt: diary.savedAt,
     });
+    await queueMediaCopies(db, key);
   }
 
   try {

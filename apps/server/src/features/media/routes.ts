@@ -12,12 +12,12 @@ import { authenticateToken } from '../accounts/sign-ins';
 import { addMedia, addPoster } from './add-media';
 import { registerFileDeletionHook } from './deletion-hook';
 import { waitForFollowUp } from './follow-up';
-import { deliverPendingCopies } from './pending-copies';
+import { deliverPendingCopies, findDeliveryRefusal } from './pending-copies';
 import { sendFile } from './send-file';
 import { authenticateSignature, createSignedAddress } from './signed-address';
 
-function deliverToCopies(context: CallerContext, mediaId: string): Promise<void> {
-  const delivery = deliverPendingCopies(context, mediaId);
+function deliverToCopies(context: CallerContext, techniqueId: string): Promise<void> {
+  const delivery = deliverPendingCopies(context, techniqueId);
   return waitForFollowUp(context.request, delivery, 'media copy failed');
 }
 
@@ -34,14 +34,14 @@ export function registerMediaRoutes(router: Router): void {
       body: request.raw,
       idempotencyKey: readIdempotencyKey(request),
     });
-    await deliverToCopies(context, media.id);
+    await deliverToCopies(context, input.techniqueId);
     return { path: media.storagePath, sizeBytes: media.sizeBytes };
   });
 
   router.addRoute(mediaRoutes.uploadPoster, allowTechniqueOwner, async (input, context) => {
     const { request, caller } = context;
     await addPoster(context, { ...input, userId: caller.userId, body: request.raw });
-    await deliverToCopies(context, input.id);
+    await deliverToCopies(context, input.techniqueId);
     return {};
   });
 
@@ -52,6 +52,10 @@ export function registerMediaRoutes(router: Router): void {
     await (isNotUploaded ? diary.insertTombstone('media', id) : diary.deleteRow('media', id));
     return {};
   });
+
+  router.addRoute(mediaRoutes.getDeliveryRefusal, allowTechniqueOwner, async (input, context) => ({
+    refusal: await findDeliveryRefusal(context, { ...input, userId: context.caller.userId }),
+  }));
 
   router.addRoute(mediaRoutes.createAddress, allowMediaViewers, ({ path }, context) =>
     Promise.resolve({ url: createSignedAddress(context, context.caller.signInId, path) }),
