@@ -1,5 +1,5 @@
 import { MAX_MEDIA_BYTES } from '@diario/core/rules/media-limits';
-import { Mp4OutputFormat, WebMOutputFormat } from 'mediabunny';
+import { EncodedPacketSink, Mp4OutputFormat, WebMOutputFormat } from 'mediabunny';
 import sharp from 'sharp';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { createTechniqueOwner } from '../support/media-api';
@@ -26,6 +26,12 @@ async function uploadAndDownload(kind, bytes) {
 
 function truncateBytes(bytes) {
   return bytes.subarray(0, Math.floor(bytes.length * 0.7));
+}
+
+function createMp3WithoutDuration() {
+  const audio = readFixture('audio.mp3');
+  const xingOffset = audio.indexOf('Info');
+  return audio.fill(0, xingOffset, xingOffset + 4);
 }
 
 describe('accepted files', async () => {
@@ -89,9 +95,7 @@ describe('a complete clip with padding', () => {
   });
 
   test('passes when an MP3 declares no duration', async () => {
-    const audio = Buffer.concat([readFixture('audio.mp3'), Buffer.alloc(65_536)]);
-    const xingOffset = audio.indexOf('Info');
-    audio.fill(0, xingOffset, xingOffset + 4);
+    const audio = Buffer.concat([createMp3WithoutDuration(), Buffer.alloc(65_536)]);
     expect((await owner.upload('audio', audio)).status).toBe(200);
   });
 });
@@ -99,8 +103,10 @@ describe('a complete clip with padding', () => {
 describe('a clip with no duration in its header', async () => {
   const webm = await remuxFixture('video.webm', new WebMOutputFormat({ appendOnly: true }));
   const mp4 = await remuxFixture('video-30s.mp4', new Mp4OutputFormat({ fastStart: 'fragmented' }));
+  const trailingTag = Buffer.from('TAG'.padEnd(128));
 
   describe.each([
+    ['MP3', 'audio', createMp3WithoutDuration()],
     ['Ogg', 'audio', readFixture('audio.ogg')],
     ['WebM', 'video', webm],
     ['fragmented MP4', 'video', mp4],
@@ -110,7 +116,7 @@ describe('a clip with no duration in its header', async () => {
     });
 
     test('passes with a trailing tag', async () => {
-      const tagged = Buffer.concat([bytes, Buffer.from('TAG'.padEnd(128))]);
+      const tagged = Buffer.concat([bytes, trailingTag]);
       expect((await owner.upload(kind, tagged)).status).toBe(200);
     });
 
@@ -125,10 +131,34 @@ describe('a clip with no duration in its header', async () => {
     expect((await owner.upload('video', video)).body.code).toBe('incomplete_file');
   });
 
+  test("is refused when it ends after a fragment's index", async () => {
+    const video = mp4.subarray(0, mp4.lastIndexOf('mdat') - 4);
+    expect((await owner.upload('video', video)).body.code).toBe('incomplete_file');
+  });
+
+  test('passes when a tag follows a partial MP3 frame', async () => {
+    const partialFrame = Buffer.from([0xff, 0xfb, 0x90, 0x00]);
+    const audio = Buffer.concat([createMp3WithoutDuration(), partialFrame, trailingTag]);
+    expect((await owner.upload('audio', audio)).status).toBe(200);
+  });
+
   test("passes when it ends with a block's id, as some of Chrome's recordings do", async () => {
     const recording = Buffer.concat([webm, Buffer.from([0xa3])]);
     expect((await owner.upload('video', recording)).status).toBe(200);
   });
+});
+
+test('an MP3 with a large leading tag is refused when it is cut between two frames', async () => {
+  const audio = readFixture('audio.mp3');
+  const packetSink = new EncodedPacketSink(await openClip(audio).getPrimaryAudioTrack());
+  const frameOffset = audio.indexOf((await packetSink.getPacket(2)).data);
+  const tagHeader = Buffer.from('ID3\x04\0\0\0\x04\0\0');
+  const truncated = Buffer.concat([
+    tagHeader,
+    Buffer.alloc(65_536),
+    audio.subarray(0, frameOffset),
+  ]);
+  expect((await owner.upload('audio', truncated)).body.code).toBe('incomplete_file');
 });
 
 describe('refused files', async () => {
