@@ -1,7 +1,9 @@
 import { techniqueRoutes } from '@diario/core/api/techniques';
-import { screen } from '@testing-library/react-native';
+import { createIncompleteFileError } from '@diario/core/rules/media-limits';
+import { act, screen } from '@testing-library/react-native';
+import { createMemoryFileStore } from '../../dev/stand-ins/memory-file-store';
 import { buildTechniqueInput, NOW } from '../support/inputs';
-import { fillField, pressControl, waitForSentInputs } from './support/actions';
+import { fillField, listSentInputs, pressControl, waitForSentInputs } from './support/actions';
 import { renderApp } from './support/render-app';
 
 const technique = buildTechniqueInput({ tags: ['básico'] });
@@ -91,6 +93,48 @@ describe('a new technique', () => {
     await restartInEditor();
 
     expect(await screen.findByLabelText('Nome')).toHaveDisplayValue('');
+  });
+});
+
+describe('a new technique whose video is still being compressed', () => {
+  const video = { kind: 'video', extension: 'mp4', uri: 'file:///a', sizeBytes: 9, durationSec: 5 };
+  let app, files, compression;
+
+  beforeEach(async () => {
+    files = { ...createMemoryFileStore(), importFile: jest.fn(), deleteFile: jest.fn() };
+    const prepare = () => new Promise((resolve, reject) => (compression = { resolve, reject }));
+    const media = { openFileStore: () => files, captureMedia: async () => [{ prepare }] };
+    app = await renderApp({ path: '/biblioteca', services: { media } });
+    await pressControl('Nova técnica');
+    await pressControl('Vídeo');
+    await fillField('Nome', 'Americana');
+  });
+
+  test('is saved once the video is attached', async () => {
+    await pressControl('Salvar');
+    expect(listSentInputs(app.client, techniqueRoutes.create)).toEqual([]);
+
+    await act(async () => compression.resolve(video));
+
+    expect(await screen.findByRole('button', { name: 'Reproduzir Vídeo 1' })).toBeVisible();
+  });
+
+  test('stays in the editor when the video is refused', async () => {
+    await pressControl('Salvar');
+
+    await act(async () => compression.reject(createIncompleteFileError()));
+
+    expect(screen.getByText(/O arquivo está incompleto/)).toBeVisible();
+    expect(screen.getByLabelText('Nome')).toHaveDisplayValue('Americana');
+  });
+
+  test('leaves no file when it is discarded', async () => {
+    await pressControl('Voltar');
+    await pressControl('Descartar');
+
+    await act(async () => compression.resolve(video));
+
+    expect(files.deleteFile).toHaveBeenCalledWith(expect.stringMatching(/\.mp4$/));
   });
 });
 

@@ -17,16 +17,20 @@ import { Touchable } from '../../ui/touchable';
 import { AttachmentList } from './attachment-list';
 import { RecorderSheet } from './lazy-clip-components';
 import { PermissionNotice } from './permission-notice';
-import { useAttachMedia } from './use-attach-media';
+import type { MediaAttacher } from './use-attach-media';
 import { useTechniqueMedia } from './use-technique-media';
 
+interface MediaFieldProps {
+  techniqueId: string;
+  attacher: MediaAttacher;
+}
+
 /** Attaches and removes a technique's files. Each change is stored at once, apart from the form. */
-export function MediaField({ techniqueId }: { techniqueId: string }) {
+export function MediaField({ techniqueId, attacher }: MediaFieldProps) {
   const styles = useStyles();
   const { captureMedia, recoverCapture, pickFromGallery, requestMicrophone } = useServices().media;
   const items = useTechniqueMedia(techniqueId);
-  const { attachFrom, preparedFraction, errorMessages, permissionRefusal } =
-    useAttachMedia(techniqueId);
+  const { attachFrom, preparedFraction, errorMessages, permissionRefusal } = attacher;
   const [isRecording, setIsRecording] = useState(false);
   const remainingCount = MAX_MEDIA_PER_TECHNIQUE - items.length;
   const isPreparing = preparedFraction !== undefined;

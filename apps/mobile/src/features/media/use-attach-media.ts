@@ -19,6 +19,7 @@ export function useAttachMedia(techniqueId: string) {
   const [errorMessages, setErrorMessages] = useState<string[]>([]);
   const [permissionRefusal, setPermissionRefusal] = useState<PermissionRefusal>();
   const isPicking = useRef(false);
+  const preparation = useRef<Promise<boolean>>(undefined);
   const isMounted = useRef(false);
   useEffect(() => {
     isMounted.current = true;
@@ -27,13 +28,15 @@ export function useAttachMedia(techniqueId: string) {
     };
   }, []);
 
-  // The user may save and leave while a video is still being compressed.
+  // The user may leave while a video is still being compressed.
   function reportError(message: string): void {
     if (isMounted.current) setErrorMessages((messages) => [...messages, message]);
     else showToast(message);
   }
 
-  async function attachFiles(files: PickedFile[]): Promise<void> {
+  /** Resolves with whether every file was attached. */
+  async function attachFiles(files: PickedFile[]): Promise<boolean> {
+    let isComplete = true;
     for (const [index, file] of files.entries()) {
       const reportProgress = (fraction: number) =>
         setPreparedFraction((index + fraction) / files.length);
@@ -41,10 +44,12 @@ export function useAttachMedia(techniqueId: string) {
       try {
         await media.attachMedia(techniqueId, await file.prepare(reportProgress));
       } catch (error) {
+        isComplete = false;
         reportError(file.name ? `${file.name}: ${getErrorMessage(error)}` : getErrorMessage(error));
       }
     }
     setPreparedFraction(undefined);
+    return isComplete;
   }
 
   function pickFiles(source: FileSource): Promise<PickedFile[]> {
@@ -60,12 +65,22 @@ export function useAttachMedia(techniqueId: string) {
     setErrorMessages([]);
     setPermissionRefusal(undefined);
     try {
-      await attachFiles(await pickFiles(source));
+      preparation.current = attachFiles(await pickFiles(source));
+      await preparation.current;
+      preparation.current = undefined;
     } catch (error) {
       if (!(error instanceof PermissionError)) return reportError(getErrorMessage(error));
       setPermissionRefusal({ error, onRetry: () => attachFrom(source) });
     }
   }
 
-  return { attachFrom, preparedFraction, errorMessages, permissionRefusal };
+  /** Resolves with false when a file is refused, or the user leaves, during the wait. */
+  async function waitForAttachments(): Promise<boolean> {
+    const isComplete = (await preparation.current) ?? true;
+    return isComplete && isMounted.current;
+  }
+
+  return { attachFrom, waitForAttachments, preparedFraction, errorMessages, permissionRefusal };
 }
+
+export type MediaAttacher = ReturnType<typeof useAttachMedia>;

@@ -17,6 +17,7 @@ import { useDiscardGuard } from '../../ui/use-discard-guard';
 import { DisciplinePicker } from '../belts/discipline-picker';
 import { useMyDisciplines } from '../belts/use-my-disciplines';
 import { MediaField } from '../media/media-field';
+import { useAttachMedia } from '../media/use-attach-media';
 import { useTechniqueMedia } from '../media/use-technique-media';
 import { DraftNotice } from './draft-notice';
 import { PositionField } from './position-field';
@@ -59,21 +60,33 @@ export function TechniqueForm({ title, onSaved, ...options }: TechniqueFormProps
       onSaved(id);
     },
   });
+  const attacher = useAttachMedia(rowId);
+  const isPreparing = attacher.preparedFraction !== undefined;
+  const hasMedia = useTechniqueMedia(rowId).length > 0 || isPreparing;
   // Media added to an existing technique is saved at once.
-  const hasUnsavedMedia = useTechniqueMedia(rowId).length > 0 && !options.existingId;
-  const { allowLeave } = useDiscardGuard(hasChanges || hasUnsavedMedia, () =>
-    Promise.allSettled([options.draft.clear(), media.discardDraft(rowId)]),
+  const { allowLeave } = useDiscardGuard(hasChanges || (hasMedia && !options.existingId), () =>
+    Promise.allSettled([options.draft.clear(), discardMedia()]),
   );
   const { control } = form;
+
+  async function discardMedia(): Promise<void> {
+    await attacher.waitForAttachments();
+    await media.discardDraft(rowId);
+  }
+
+  // A technique saved while its video is being compressed would be shown, and sent, without it.
+  async function saveTechnique(): Promise<void> {
+    if (await attacher.waitForAttachments()) await submit();
+  }
 
   return (
     <Screen
       title={title}
       back
-      footer={<SubmitButton label="Salvar" errorMessage={errorMessage} onPress={submit} />}
+      footer={<SubmitButton label="Salvar" errorMessage={errorMessage} onPress={saveTechnique} />}
     >
       {isRestored && <DraftNotice />}
-      <MediaField techniqueId={rowId} />
+      <MediaField techniqueId={rowId} attacher={attacher} />
       <FormTextField control={control} name="name" label="Nome" maxLength={MAX_LENGTH.name} />
       <Controller
         control={control}
