@@ -47,6 +47,12 @@ test('a restart keeps the thumbnails of the rows that the preview lacks', async 
   expect(await files.listFileNames()).toEqual([getThumbnailName(id)]);
 });
 
+test('a file that the server lost says which device can send it again', async () => {
+  const row = { id: crypto.randomUUID(), isFileMissing: true };
+
+  await expect(device.media.downloads.getFileUri({ row })).rejects.toThrow('aparelho que o anexou');
+});
+
 test('an eleventh file is refused on the device', async () => {
   for (let count = 0; count < 10; count += 1) await attachUnsentPhoto();
   await expect(attachUnsentPhoto()).rejects.toThrow('até 10 mídias');

@@ -1,4 +1,5 @@
 import { Mutex, Semaphore } from 'async-mutex';
+import { UserFacingError } from '../../api/errors';
 import { buildRequest } from '../../api/http-client';
 import { mediaRoutes, type Media } from '../../api/media';
 import { getThumbnailName } from './local-media';
@@ -7,6 +8,8 @@ import type { MediaItem } from './media-items';
 import { runTransfer, TransferError, type TransferOptions } from './transfer';
 
 const MAX_PARALLEL_THUMBNAILS = 4;
+const MISSING_FILE_MESSAGE =
+  'Este arquivo não está no servidor. Abra o aplicativo no aparelho que o anexou para reenviar.';
 
 /** Finds an address for a file. The user's own files are downloaded once, and others' are streamed. */
 export class MediaDownloads {
@@ -19,6 +22,7 @@ export class MediaDownloads {
     const localUri = local && (await this.context.files.findUri(local.fileName));
     if (localUri) return localUri;
     if (!row) throw new TransferError();
+    if (row.isFileMissing) throw new UserFacingError(MISSING_FILE_MESSAGE);
     return this.isOwnRow(row) ? this.downloadMedia(row, options) : this.signPath(row.storagePath);
   }
 
