@@ -11,7 +11,14 @@ import {
 } from '@diario/core/rules/media-limits';
 import type { PreparedMedia } from '@diario/core/sync/media/file-store';
 import { fileTypeFromBlob } from 'file-type';
-import { BlobSource, CanvasSink, Input } from 'mediabunny';
+import {
+  BlobSource,
+  CanvasSink,
+  EncodedPacketSink,
+  Input,
+  type EncodedPacket,
+  type InputVideoTrack,
+} from 'mediabunny';
 import { AVATAR_SIDE_PX, JPEG_QUALITY } from '../media-services';
 import { drawImage, encodeJpeg } from './canvas';
 
@@ -47,11 +54,35 @@ async function preparePhoto(file: Blob): Promise<PreparedMedia> {
   return { kind: 'photo', extension: 'jpg', uri, thumbnailUri, sizeBytes, durationSec: null };
 }
 
+async function decodeWithoutAlpha(keyPacket: EncodedPacket, config: VideoDecoderConfig) {
+  let image: Promise<ImageBitmap> | undefined;
+  const decoder = new VideoDecoder({
+    output(frame) {
+      image = createImageBitmap(frame).finally(() => frame.close());
+    },
+    // `flush` rejects with the same error.
+    error: () => undefined,
+  });
+  decoder.configure(config);
+  decoder.decode(keyPacket.toEncodedVideoChunk());
+  await decoder.flush();
+  decoder.close();
+  return image;
+}
+
+async function decodeMiddleFrame(track: InputVideoTrack): Promise<Image | undefined> {
+  const timestampSec = (await track.computeDuration()) / 2;
+  const keyPacket = await new EncodedPacketSink(track).getKeyPacket(timestampSec);
+  const config = await track.getDecoderConfig();
+  // `CanvasSink` merges alpha in a "blob:" worker, which the content security policy forbids.
+  if (config && keyPacket?.sideData.alpha) return decodeWithoutAlpha(keyPacket, config);
+  return (await new CanvasSink(track).getCanvas(timestampSec))?.canvas;
+}
+
 async function createPosterUri(input: Input): Promise<string | undefined> {
   const track = await input.getPrimaryVideoTrack();
-  if (!track) return undefined;
-  const frame = await new CanvasSink(track).getCanvas((await track.computeDuration()) / 2);
-  return frame ? createThumbnailUri(frame.canvas) : undefined;
+  const image = track && (await decodeMiddleFrame(track));
+  return image ? createThumbnailUri(image) : undefined;
 }
 
 async function prepareClip(file: Blob): Promise<PreparedMedia> {
