@@ -1,9 +1,10 @@
+import { formatFileSize } from '@diario/core/rules/media-text';
 import { UNDO_WINDOW_MS } from '@diario/core/sync/queued-write';
 import { pullRows } from '../support/api-client';
 import { findChromium } from '../support/browser';
 import { createTechniqueOwner } from '../support/media-api';
 import { createPortraitPhoto, listFiles, readFixture } from '../support/media-files';
-import { clickButtons, getButton } from '../support/page-controls';
+import { clickButtons, getButton, selectOption } from '../support/page-controls';
 import { expect, test } from './fixtures';
 
 // Chromium's headless shell supports getUserMedia only with the second flag.
@@ -153,7 +154,14 @@ test('a file picked before the app is killed is back in the editor', async ({
   await expect(getButton(nextPage, 'Remover Vídeo 1')).toBeVisible();
 });
 
-test('on mobile data a video waits, and "Enviar agora" sends it with its progress shown', async ({
+test('a WebM with an alpha channel gets a poster', async ({ server, openApp }) => {
+  const page = await openApp(await server.createUser(), EDITOR);
+  await pickFromGallery(page, { 'aula.webm': readFixture('video-alpha.webm') });
+
+  await expect(page.locator('img[src^="blob:"]')).toBeVisible();
+});
+
+test('on mobile data videos wait, and "Enviar agora" sends them with their progress shown', async ({
   server,
   openApp,
 }) => {
@@ -164,11 +172,11 @@ test('on mobile data a video waits, and "Enviar agora" sends it with its progres
   await page.reload();
   // Holds the upload open.
   await page.route('/media/**', () => undefined);
-  await pickFromGallery(page, { 'aula.mp4': video });
+  await pickFromGallery(page, { 'aula.mp4': video, 'detalhe.mp4': video });
   await saveTechnique(page);
-  await getButton(page, 'Enviar agora (4 KB)').click();
+  await getButton(page, `Enviar agora (${formatFileSize(2 * video.length)})`).click();
 
-  await expect(page.getByRole('progressbar', { name: 'Envio: Vídeo 1' })).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: 'Envio: Vídeo' })).toHaveCount(2);
 });
 
 test('recorded audio reaches the server', async ({ server, openApp }) => {
@@ -181,6 +189,24 @@ test('recorded audio reaches the server', async ({ server, openApp }) => {
 
   const listMedia = async () => (await pullRows(user)).media;
   await expect.poll(listMedia).toMatchObject([{ kind: 'audio' }]);
+});
+
+test('a photo that was opened offline loads when the connection returns', async ({
+  server,
+  openApp,
+}) => {
+  const owner = await createTechniqueOwner(server);
+  await owner.upload('video', video, { createdAt: '2020-01-01T00:00:00.000Z' });
+  await owner.upload('photo', photo);
+  const page = await openApp(owner, { path: `/tecnica/${owner.techniqueId}` });
+  await getButton(page, 'Reproduzir Vídeo 1').waitFor();
+  await page.context().setOffline(true);
+  await selectOption(page, 'Foto 2');
+  await page.getByText('Conecte-se para abrir').waitFor();
+
+  await page.context().setOffline(false);
+
+  await expect(page.getByRole('img', { name: 'Foto 2' })).toBeVisible();
 });
 
 test.describe('a video from another device', () => {

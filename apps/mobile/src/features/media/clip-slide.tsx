@@ -16,12 +16,18 @@ import { MediaFile, SlidePoster, type SlideProps } from './slide-parts';
 const MIN_PLAYBACK_RATE = 0.25;
 
 /** A video or an audio file. Nothing is downloaded or played until the user asks. */
-export function ClipSlide({ item, name, isActive }: SlideProps) {
+export function ClipSlide({ item, name, isActive, onPlayPortrait }: SlideProps) {
   const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
   const [playbackRate, setPlaybackRate] = useState(1);
   const [isLooping, setIsLooping] = useState(false);
+  const [isPortrait, setIsPortrait] = useState(false);
   if (isOpen && !isActive) setIsOpen(false);
+
+  function openPlayer() {
+    setIsOpen(true);
+    if (isPortrait) onPlayPortrait();
+  }
 
   const isVideo = item.kind === 'video';
   const rateLabel = `${formatNumber(playbackRate)}×`;
@@ -40,12 +46,11 @@ export function ClipSlide({ item, name, isActive }: SlideProps) {
       {isOpen ? (
         <MediaFile item={item}>{renderPlayer}</MediaFile>
       ) : (
-        <Touchable
-          label={`Reproduzir ${name}`}
-          onPress={() => setIsOpen(true)}
-          style={styles.cover}
-        >
-          <SlidePoster item={item} />
+        <Touchable label={`Reproduzir ${name}`} onPress={openPlayer} style={styles.cover}>
+          <SlidePoster
+            item={item}
+            onLoad={({ source }) => setIsPortrait(source.height > source.width)}
+          />
           <View style={styles.playButton}>
             <Icon icon={Play} size={26} tone="onMedia" />
           </View>

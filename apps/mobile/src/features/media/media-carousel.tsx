@@ -2,7 +2,7 @@ import { formatMediaName } from '@diario/core/rules/media-text';
 import type { MediaItem } from '@diario/core/sync/media/media-items';
 import { useIsFocused } from 'expo-router';
 import { useRef, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Column, Row } from '../../ui/layout';
 import { createThemedStyles, radii, spacing, useIsWide } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
@@ -19,9 +19,17 @@ export function MediaCarousel({ techniqueId, media }: TechniqueMediaProps) {
   return items.length > 0 && <Carousel key={techniqueId} items={items} />;
 }
 
+function useFrameAspectRatio(hasPlayedPortrait: boolean): number {
+  const { width, height } = useWindowDimensions();
+  if (useIsWide()) return 16 / 9;
+  return hasPlayedPortrait && height > width ? 3 / 4 : 5 / 4;
+}
+
 function Carousel({ items }: { items: readonly MediaItem[] }) {
   const styles = useStyles();
-  const aspectRatio = useIsWide() ? 16 / 9 : 5 / 4;
+  // The frame grows only on a press and then keeps its size, so the page never moves by itself.
+  const [hasPlayedPortrait, setHasPlayedPortrait] = useState(false);
+  const aspectRatio = useFrameAspectRatio(hasPlayedPortrait);
   const isFocused = useIsFocused();
   const scrollView = useRef<ScrollView>(null);
   const [width, setWidth] = useState(0);
@@ -55,7 +63,12 @@ function Carousel({ items }: { items: readonly MediaItem[] }) {
             const isActive = isFocused && index === activeIndex;
             return (
               <View key={item.id} style={[styles.slide, { width }]}>
-                <Slide item={item} name={formatMediaName(item, index)} isActive={isActive} />
+                <Slide
+                  item={item}
+                  name={formatMediaName(item, index)}
+                  isActive={isActive}
+                  onPlayPortrait={() => setHasPlayedPortrait(true)}
+                />
               </View>
             );
           })}
@@ -84,12 +97,7 @@ function Carousel({ items }: { items: readonly MediaItem[] }) {
           </Row>
         </ScrollView>
       )}
-      {items.map(
-        (item, index) =>
-          item.local && (
-            <UploadStatus key={item.id} entry={item.local} name={formatMediaName(item, index)} />
-          ),
-      )}
+      <UploadStatus items={items} />
     </Column>
   );
 }

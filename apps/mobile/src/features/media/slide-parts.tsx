@@ -1,6 +1,6 @@
 import type { MediaItem } from '@diario/core/sync/media/media-items';
 import { Image, type ImageProps } from 'expo-image';
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useIsOffline } from '../../data/use-is-offline';
 import { Column } from '../../ui/layout';
@@ -18,11 +18,13 @@ export interface SlideProps {
   name: string;
   /** The slide is in view. Only then may it load its file. */
   isActive: boolean;
+  /** Called when the user plays a video that is taller than it is wide. */
+  onPlayPortrait: () => void;
 }
 
-export function SlidePoster({ item }: { item: MediaItem }) {
+export function SlidePoster({ item, onLoad }: { item: MediaItem } & Pick<ImageProps, 'onLoad'>) {
   const uri = useThumbnailUri(item);
-  return uri ? <SlideImage uri={uri} label="" /> : null;
+  return uri ? <SlideImage uri={uri} label="" onLoad={onLoad} /> : null;
 }
 
 interface SlideImageProps extends Pick<ImageProps, 'onLoad' | 'allowDownscaling'> {
@@ -68,6 +70,14 @@ interface MediaFileProps {
 export function MediaFile({ item, children }: MediaFileProps) {
   const isOffline = useIsOffline();
   const { uri, downloadedFraction, errorMessage, retryDownload } = useFileUri(item);
+  const handleReconnection = useEffectEvent(() => {
+    // A clip would start playing long after the press.
+    if (errorMessage && item.kind === 'photo') retryDownload();
+  });
+  useEffect(() => {
+    if (!isOffline) handleReconnection();
+  }, [isOffline]);
+
   if (uri) return children(uri);
   if (errorMessage) {
     return (

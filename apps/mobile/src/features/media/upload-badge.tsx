@@ -15,9 +15,7 @@ const STATES_BY_PRIORITY: UploadState[] = ['failed', 'uploading', 'awaitingWifi'
 export function UploadBadge({ techniqueId }: { techniqueId: string }) {
   const { media } = useAccount();
   const listItemsIn = (state: UploadState) =>
-    media
-      .listItems(techniqueId)
-      .filter(({ local }) => local && media.uploads.getState(local) === state);
+    media.uploads.filterByState(media.listItems(techniqueId), state);
   const state = useMediaState(() =>
     STATES_BY_PRIORITY.find((state) => listItemsIn(state).length > 0),
   );

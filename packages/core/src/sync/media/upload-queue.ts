@@ -2,6 +2,7 @@ import { Observable } from '../observable';
 import { hasMediaFile } from '../replica';
 import type { LocalMedia } from './local-media';
 import type { MediaContext } from './media-context';
+import type { MediaItem } from './media-items';
 import { sendMedia } from './send-media';
 import {
   buildFailure,
@@ -56,6 +57,10 @@ export class UploadQueue {
     if (this.progress.getValue().has(entry.id)) return 'uploading';
     if (getRetryDelayMs(entry, this.context.clock.now()) === Infinity) return 'failed';
     return isAwaitingWifi(this.context, entry) ? 'awaitingWifi' : 'queued';
+  }
+
+  filterByState(items: readonly MediaItem[], state: UploadState): MediaItem[] {
+    return items.filter(({ local }) => local && this.getState(local) === state);
   }
 
   retryUpload(id: string): Promise<void> {
