@@ -8,6 +8,7 @@ import {
 import type { RowByTable, TableName } from '@diario/core/api/sync';
 import type { Timestamp } from '@diario/core/rules/dates';
 import { sql } from 'kysely';
+import { assertIdHasNoCopies } from '../../access/technique-access';
 import type { Database } from '../../db/schema';
 import { getOwnerColumn, toGenericDatabase } from './diary-tables';
 
@@ -58,6 +59,7 @@ export class LockedDiary implements RowContext {
       .returning(this.buildTombstoneCheck(table, row.id).as('isDeleted'))
       .executeTakeFirst();
     if (inserted?.isDeleted) throw createDeletedError();
+    if (inserted && table === 'techniques') await assertIdHasNoCopies(this.db, row.id);
     const storedRow = inserted ? row : await this.findRow(table, row.id);
     if (!storedRow) throw createConflictError();
     return storedRow;
