@@ -1,5 +1,5 @@
 import { compareNames } from './collation';
-import { isSameName } from './search';
+import { isSameName, parseSearchTerms } from './search';
 
 export function sortByDisplayName<Item extends { displayName: string }>(
   people: readonly Item[],
@@ -10,4 +10,11 @@ export function sortByDisplayName<Item extends { displayName: string }>(
 export function hasSameFirstName(first: string, second: string): boolean {
   const getFirstName = (fullName: string) => fullName.split(' ')[0] ?? '';
   return isSameName(getFirstName(first), getFirstName(second));
+}
+
+/** True when one name has every word of the other, like "Ana Paula Costa" and "ana costa". */
+export function isNameVariant(first: string, second: string): boolean {
+  const hasAllWords = (name: string, otherName: string) =>
+    parseSearchTerms(otherName).every((word) => parseSearchTerms(name).includes(word));
+  return hasAllWords(first, second) || hasAllWords(second, first);
 }

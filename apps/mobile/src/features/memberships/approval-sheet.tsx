@@ -1,5 +1,6 @@
 import { membershipRoutes, type Member } from '@diario/core/api/memberships';
 import { formatCount } from '@diario/core/rules/format';
+import { isNameVariant } from '@diario/core/rules/people';
 import { useState } from 'react';
 import { getErrorMessage } from '../../data/error-message';
 import { useOnlineWrite } from '../../data/use-online-write';
@@ -7,6 +8,7 @@ import { CheckboxRow } from '../../ui/checkbox-row';
 import { ListSheet } from '../../ui/list-sheet';
 import { SubmitButton } from '../../ui/submit-button';
 import { useToast } from '../../ui/use-toast';
+import { useMatchingEntries } from '../roster/use-matching-entries';
 import { MemberBelts } from './member-row';
 import { PersonAvatar } from './person-avatar';
 
@@ -16,10 +18,25 @@ interface ApprovalSheetProps {
   onClose: () => void;
 }
 
+function formatMergeHint(entries: Member[]): string | undefined {
+  if (entries.length === 0) return undefined;
+  const names = entries.map(({ displayName }) => displayName).join(' ou ');
+  return `Pode ser ${names}, sem conta. Para juntar o histórico, aprove à parte.`;
+}
+
 export function ApprovalSheet({ academyId, requests, onClose }: ApprovalSheetProps) {
   const sendWrite = useOnlineWrite();
   const showToast = useToast();
-  const [excludedIds, setExcludedIds] = useState<string[]>([]);
+  const listMatchingEntries = useMatchingEntries(academyId);
+  // A shared first name alone is too common to leave a request out.
+  const listLikelyEntries = (request: Member) =>
+    listMatchingEntries(request).filter((entry) =>
+      isNameVariant(entry.displayName, request.displayName),
+    );
+  // A bulk approval merges nothing, so it would list these students twice in roll call.
+  const [excludedIds, setExcludedIds] = useState(() =>
+    requests.filter((request) => listLikelyEntries(request).length > 0).map(({ id }) => id),
+  );
   const [errorMessage, setErrorMessage] = useState<string>();
   const selectedIds = requests.map(({ id }) => id).filter((id) => !excludedIds.includes(id));
 
@@ -57,7 +74,7 @@ export function ApprovalSheet({ academyId, requests, onClose }: ApprovalSheetPro
           {...position}
           label={item.displayName}
           picture={<PersonAvatar person={item} />}
-          subtitle={<MemberBelts member={item} />}
+          subtitle={formatMergeHint(listLikelyEntries(item)) ?? <MemberBelts member={item} />}
           checked={selectedIds.includes(item.id)}
           onChange={(isChecked) => changeSelection(item.id, isChecked)}
         />

@@ -2,14 +2,14 @@ import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import { Notice } from '../../ui/notice';
-import { useMembers } from '../memberships/use-members';
+import { useMemberQuery } from '../memberships/use-members';
 import { openTimetable } from '../timetable/navigation';
 import { useSessions } from '../timetable/use-classes';
 
 /** The next step of a new academy: its timetable, then its first students. */
 export function SetupNotice({ academyId }: { academyId: string }) {
   const { sessions, query: sessionQuery } = useSessions();
-  const { query: memberQuery } = useMembers(academyId);
+  const memberQuery = useMemberQuery(academyId);
 
   if (sessionQuery.data && !sessions.some((session) => session.academyId === academyId)) {
     return (

@@ -1,11 +1,10 @@
 import type { Member } from '@diario/core/api/memberships';
-import { hasSameFirstName } from '@diario/core/rules/people';
 import Check from 'lucide-react-native/icons/check';
 import Merge from 'lucide-react-native/icons/merge';
 import { useState } from 'react';
 import { ActionSheet } from '../../ui/action-sheet';
 import { IconButton } from '../../ui/icon-button';
-import { useMembers } from '../memberships/use-members';
+import { useMatchingEntries } from './use-matching-entries';
 import { useMergeEntry } from './use-merge-entry';
 
 /** Approves a join request. When a roster entry has the same first name, it offers the merge. */
@@ -17,17 +16,15 @@ export function ApproveButton({
   onApprove: () => unknown;
 }) {
   const mergeEntry = useMergeEntry();
-  const { members, archived } = useMembers(request.academyId);
+  const listMatchingEntries = useMatchingEntries(request.academyId);
   const [isChoosing, setIsChoosing] = useState(false);
   const label = `Aprovar ${request.displayName}`;
-  const mergeActions = [...members, ...archived]
-    .filter((entry) => entry.isRoster && hasSameFirstName(entry.displayName, request.displayName))
-    .map((entry) => ({
-      label: `Juntar a ${entry.displayName}`,
-      description: 'Traz as presenças e graduações desse aluno sem conta.',
-      icon: Merge,
-      onPress: () => mergeEntry({ id: entry.userId, displayName: entry.displayName }, request),
-    }));
+  const mergeActions = listMatchingEntries(request).map((entry) => ({
+    label: `Juntar a ${entry.displayName}`,
+    description: 'Traz as presenças e graduações desse aluno sem conta.',
+    icon: Merge,
+    onPress: () => mergeEntry({ id: entry.userId, displayName: entry.displayName }, request),
+  }));
 
   return (
     <>

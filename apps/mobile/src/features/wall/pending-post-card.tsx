@@ -10,7 +10,7 @@ import { useAccount } from '../../data/contexts';
 import { useProfile } from '../../data/use-diary';
 import { Card } from '../../ui/card';
 import { Text } from '../../ui/text';
-import { useMembers } from '../memberships/use-members';
+import { useMember, useMemberQuery } from '../memberships/use-members';
 import { WriteSyncBadge } from '../sync-status/sync-badge';
 import { GradingList, TechniquePreview } from './post-body';
 
@@ -36,7 +36,7 @@ function PendingCard({ post, caption, children }: PendingCardProps) {
 function PendingGradingCard({ post }: { post: Extract<PendingPost, { kind: 'grading' }> }) {
   const { userId: authorId } = useAccount();
   const authorName = useProfile()?.displayName;
-  const { members } = useMembers(post.academyId);
+  const members = useMemberQuery(post.academyId).data?.items ?? [];
   const gradings = post.gradings.flatMap(({ userId = authorId, ...grading }): PostGrading[] => {
     const member = members.find((candidate) => candidate.userId === userId);
     const displayName = (userId === authorId ? authorName : member?.displayName) ?? 'Aluno';
@@ -54,8 +54,17 @@ function PendingGradingCard({ post }: { post: Extract<PendingPost, { kind: 'grad
   );
 }
 
+function PendingPraiseCard({ post }: { post: Extract<PendingPost, { text: string }> }) {
+  const { member } = useMember(post.academyId, ({ userId }) => userId === post.targetUserId);
+  return (
+    <PendingCard post={post} caption={`Elogio para ${member?.displayName ?? 'um aluno'}`}>
+      <Text>{post.text}</Text>
+    </PendingCard>
+  );
+}
+
 export function PendingPostCard({ post }: { post: PendingPost }) {
-  const { members } = useMembers(post.kind === 'praise' ? post.academyId : undefined);
+  if (post.kind === 'praise') return <PendingPraiseCard post={post} />;
   if (post.kind === 'grading') return <PendingGradingCard post={post} />;
   if (post.kind === 'technique') {
     return (
@@ -71,11 +80,8 @@ export function PendingPostCard({ post }: { post: PendingPost }) {
       </PendingCard>
     );
   }
-
-  const target = members.find(({ userId }) => userId === post.targetUserId);
-  const praiseCaption = `Elogio para ${target?.displayName ?? 'um aluno'}`;
   return (
-    <PendingCard post={post} caption={post.kind === 'praise' ? praiseCaption : 'Aviso'}>
+    <PendingCard post={post} caption="Aviso">
       <Text>{post.text}</Text>
     </PendingCard>
   );

@@ -15,7 +15,7 @@ import { SwitchRow } from '../../ui/switch-row';
 import { useDiscardGuard } from '../../ui/use-discard-guard';
 import { useToast } from '../../ui/use-toast';
 import type { MyAcademy } from '../academies/use-my-academies';
-import { useMembers } from '../memberships/use-members';
+import { useMemberQuery } from '../memberships/use-members';
 import { StaffGuard } from '../panel/staff-guard';
 import { StudentField } from './student-field';
 
@@ -40,7 +40,7 @@ function PostForm({ academy, kind }: { academy: MyAcademy; kind: WrittenPostKind
   const isOffline = useIsOffline();
   const showToast = useToast();
   const shareText = useShareText();
-  const { members } = useMembers(academy.id);
+  const members = useMemberQuery(academy.id).data?.items ?? [];
 
   const { form, submit, errorMessage } = useSchemaForm(
     postSchema,

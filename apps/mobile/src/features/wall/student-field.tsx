@@ -5,7 +5,7 @@ import { Field } from '../../ui/field';
 import { ListRow } from '../../ui/list-row';
 import { MemberPicker } from '../memberships/member-picker';
 import { MemberRow } from '../memberships/member-row';
-import { useMembers } from '../memberships/use-members';
+import { useMember } from '../memberships/use-members';
 
 interface StudentFieldProps {
   academyId: string;
@@ -17,7 +17,7 @@ interface StudentFieldProps {
 /** Picks another member who has an account. */
 export function StudentField({ academyId, value, onChange, error }: StudentFieldProps) {
   const { userId } = useAccount();
-  const student = useMembers(academyId).members.find((member) => member.userId === value);
+  const { member: student } = useMember(academyId, (member) => member.userId === value);
   const [isOpen, setIsOpen] = useState(false);
   const rowProps = { chevron: true, onPress: () => setIsOpen(true) };
   return (

@@ -6,6 +6,7 @@ import { findProgress } from '../../rules/class-progress';
 import { countDaysBetween, getWorldDateRange } from '../../rules/dates';
 import { isWriteTo, type QueuedWrite } from '../queued-write';
 import { listQueuedGradings } from './gradings';
+import { addPerson, updatePerson } from './people';
 
 const MIN_DAYS_PER_MONTH = 28;
 
@@ -57,17 +58,6 @@ function applyStartingRank(student: Student, input: InputOf<typeof rosterRoutes.
   });
 }
 
-function updateStudent(
-  reply: ClassProgress,
-  userId: string,
-  update: (student: Student) => Student,
-) {
-  const items = reply.items.map((student) =>
-    student.userId === userId ? update(student) : student,
-  );
-  return { ...reply, items };
-}
-
 /** Lays a queued write over the students of `academyId`. An unrelated write returns `reply` itself. */
 export function applyStudentWrite(
   reply: ClassProgress,
@@ -75,22 +65,19 @@ export function applyStudentWrite(
   academyId: string,
 ): ClassProgress {
   if (isWriteTo(rosterRoutes.create, write) && write.input.academyId === academyId) {
-    const isListed = reply.items.some(({ userId }) => userId === write.input.id);
-    return isListed
-      ? reply
-      : { ...reply, items: [...reply.items, buildRosterStudent(write.input)] };
+    return addPerson(reply, buildRosterStudent(write.input));
   }
   if (isWriteTo(rosterRoutes.rename, write)) {
     const { id, displayName } = write.input;
-    return updateStudent(reply, id, (student) => ({ ...student, displayName }));
+    return updatePerson(reply, id, (student) => ({ ...student, displayName }));
   }
   if (isWriteTo(rosterRoutes.saveStartingRank, write)) {
     const { input } = write;
-    return updateStudent(reply, input.id, (student) => applyStartingRank(student, input));
+    return updatePerson(reply, input.id, (student) => applyStartingRank(student, input));
   }
   return listQueuedGradings(write, academyId).reduce(
     (result, grading) =>
-      updateStudent(result, grading.userId, (student) => applyGrading(student, grading)),
+      updatePerson(result, grading.userId, (student) => applyGrading(student, grading)),
     reply,
   );
 }
