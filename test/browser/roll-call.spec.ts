@@ -1,5 +1,6 @@
 import { pullRows, requireSuccess } from '../support/api-client';
 import { addMark, addRosterEntry, getAttendanceRow, listAttendance } from '../support/attendance';
+import { LAPTOP_OPTIONS } from '../support/browser';
 import { clickButton, clickButtons } from '../support/page-controls';
 import { waitForStoredRecord } from '../support/stored-records';
 import { expect, test } from './panel-fixtures';
@@ -48,12 +49,19 @@ test("two instructors see each other's marks", async ({ academy, openPath }) => 
   await expect(instructorPage.getByText('2 presentes')).toBeVisible();
 });
 
+test('a laptop shows students side by side', async ({ academy, openPath }) => {
+  await addRosterEntry(academy, 'Davi Rocha');
+  const page = await openPath('/painel/chamada', LAPTOP_OPTIONS);
+  const getTop = async (name) => (await page.getByRole('checkbox', { name }).boundingBox()).y;
+  await expect.poll(async () => (await getTop('Davi Rocha')) - (await getTop('Ana Costa'))).toBe(0);
+});
+
 test('a past roll call can be corrected from the panel', async ({ academy, openPath }) => {
   await addMark(academy, academy.session, academy.student, '2026-03-05');
   const page = await openPath('/painel');
   await clickButton(page, 'Chamada');
   await clickButton(page, 'Trocar de aula');
-  await page.getByLabel('Dia da aula').fill('2026-03-05');
+  await page.getByLabel('Aulas até').fill('2026-03-05');
   await clickButton(page, /^19:30/);
   await page.getByRole('checkbox', { name: 'Ana Costa', checked: true }).click();
   await expect.poll(() => getAttendanceRow(academy, academy.student)).toMatchObject({ count: 0 });

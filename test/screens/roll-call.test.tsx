@@ -3,7 +3,7 @@ import { classProgressRoutes } from '@diario/core/api/class-progress';
 import { markRoutes } from '@diario/core/api/marks';
 import { screen, waitFor } from '@testing-library/react-native';
 import { TODAY } from '../support/inputs';
-import { buildAcademyReplies } from './support/academy-replies';
+import { ACADEMY, buildAcademyReplies, buildSession } from './support/academy-replies';
 import { fillField, listSentInputs, pressControl, waitForSentInputs } from './support/actions';
 import { renderApp } from './support/render-app';
 import { buildStudent, renderPanel, TODAYS_SESSION } from './support/render-panel';
@@ -24,6 +24,23 @@ describe('roll call', () => {
   it('lists the regulars first', async () => {
     await renderPanel('/painel/chamada', [bruno, lia]);
     expect((await screen.findAllByRole('checkbox'))[0]).toHaveTextContent(/Lia Torres/);
+  });
+
+  it('puts a heading between the regulars and the others', async () => {
+    await renderPanel('/painel/chamada', [bruno, lia]);
+    const texts = await screen.findAllByText(/^(Bruno Nunes|Demais alunos|Lia Torres)$/);
+    expect(texts[1]).toHaveTextContent('Demais alunos');
+  });
+
+  it("offers yesterday's class on a day with none", async () => {
+    const { client } = await renderPanel('/painel/chamada', [bruno], {
+      'GET /sessions': () => ({ items: [buildSession({ weekday: 3 })], next: null }),
+    });
+    await pressControl(/^19:30/);
+    await pressControl(/Bruno Nunes/, 'checkbox');
+    expect(await waitForSentInputs(client, markRoutes.create)).toMatchObject([
+      { localDate: '2026-03-11' },
+    ]);
   });
 
   it("sends a mark for today's class", async () => {
@@ -61,6 +78,13 @@ describe('roll call', () => {
       await screen.findByRole('checkbox', { name: /Davi Rocha/, checked: true }),
     ).toBeVisible();
   });
+});
+
+test("an instructor's Home leads to the join requests", async () => {
+  const academies = [{ ...ACADEMY, pendingCount: 2 }];
+  await renderApp({ replies: buildAcademyReplies({ role: 'instructor', academies }) });
+  await pressControl('2 pessoas querem entrar');
+  expect(await screen.findByRole('heading', { name: 'Membros' })).toBeVisible();
 });
 
 describe("a student's Home", () => {

@@ -9,8 +9,8 @@ import { Screen } from '../../ui/screen';
 import type { MyAcademy } from '../academies/use-my-academies';
 import { StaffGuard } from '../panel/staff-guard';
 import { openTimetable } from '../timetable/navigation';
-import { useSessions, type AcademyClass } from '../timetable/use-classes';
-import { ClassChooser, useAcademyClassesOn } from './class-chooser';
+import { useAcademyClassesOn, useSessions, type AcademyClass } from '../timetable/use-classes';
+import { ClassChooser } from './class-chooser';
 import { toClassParams } from './navigation';
 import { RollCall } from './roll-call';
 

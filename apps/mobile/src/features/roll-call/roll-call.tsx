@@ -88,6 +88,7 @@ export function RollCall({ academyClass, onSelectClass }: RollCallProps) {
       title="Chamada"
       subtitle={formatClassSubtitle(academyClass, today)}
       back
+      wide
       scroll={false}
       actions={<Badge label={formatCount(presentUserIds.size, 'presente')} />}
       footer={<Button variant="tinted" label="Técnica da aula" icon={Video} onPress={openLesson} />}

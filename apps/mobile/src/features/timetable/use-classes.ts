@@ -28,11 +28,17 @@ export function useSessions(refreshIntervalMs?: number) {
   return { sessions, query };
 }
 
-/** The classes of all the user's academies on `date`, by start time, except cancelled ones. */
+/** The classes on `date`, by start time, except cancelled ones. */
+export function listActiveClassesOn(sessions: AcademySession[], date: LocalDate): AcademyClass[] {
+  return listClassesOn(sessions, date).filter(({ isCancelled }) => !isCancelled);
+}
+
+/** The active classes of all the user's academies on `date`. */
 export function useClassesOn(date: LocalDate): AcademyClass[] {
   const { sessions } = useSessions();
-  return useMemo(
-    () => listClassesOn(sessions, date).filter(({ isCancelled }) => !isCancelled),
-    [sessions, date],
-  );
+  return useMemo(() => listActiveClassesOn(sessions, date), [sessions, date]);
+}
+
+export function useAcademyClassesOn(academyId: string, date: LocalDate): AcademyClass[] {
+  return useClassesOn(date).filter((academyClass) => academyClass.academyId === academyId);
 }
