@@ -112,7 +112,7 @@ test.describe('a form opened on a cached reply keeps a newer value', () => {
     const releaseRefetch = await reloadOnCachedReply(page, '/roster');
     const rank = { academyId: academy.id, discipline: 'Jiu-Jitsu', belt: 'Verde', degree: 0 };
     await requireSuccess(academy.owner.put(`/roster/${entry.id}/starting-rank`, rank));
-    await clickButton(page, /^Davi Rocha/);
+    await clickButtons(page, 'Opções de Davi Rocha', 'Faixa e aulas iniciais');
     await page.getByLabel('Aulas já feitas').fill('18');
 
     releaseRefetch();

@@ -1,12 +1,14 @@
 import { disciplineRoutes } from '@diario/core/api/disciplines';
 import { createForbiddenError } from '@diario/core/api/errors';
 import { gradingRoutes } from '@diario/core/api/gradings';
+import { membershipRoutes } from '@diario/core/api/memberships';
 import { screen } from '@testing-library/react-native';
 import { buildDisciplineInput, TODAY } from '../support/inputs';
-import { ACADEMY, buildAcademyReplies } from './support/academy-replies';
+import { ACADEMY, buildAcademyReplies, buildMember } from './support/academy-replies';
 import { fillField, pressControl, waitForSentInputs } from './support/actions';
 import { renderApp } from './support/render-app';
 import { buildProgress, buildStudent, renderPanel } from './support/render-panel';
+import { setWindow } from './support/window';
 
 const bruno = buildStudent('Bruno Nunes');
 
@@ -25,6 +27,15 @@ describe('gradings by staff', () => {
     await pressControl('Salvar');
     expect(await screen.findByText('Aguardando envio')).toBeVisible();
     expect(screen.queryByText('Confirmada')).toBeNull();
+  });
+
+  it('proposes the degree after one that was recorded offline', async () => {
+    const { goOffline } = await renderPanel(`/painel/membros/${bruno.id}`, [bruno]);
+    await pressControl('Registrar graduação');
+    await goOffline();
+    await pressControl('Salvar');
+    await pressControl('Registrar graduação');
+    expect(await screen.findByRole('radio', { name: '2' })).toBeChecked();
   });
 
   it('sends a grading day as one batch, with the proposed ranks', async () => {
@@ -47,6 +58,52 @@ describe('gradings by staff', () => {
     await screen.findByText(/1 registro não enviado/);
     await pressControl('Dia de graduação');
     expect(await screen.findByRole('checkbox', { name: /Bruno Nunes/ })).toBeChecked();
+  });
+});
+
+describe('bulk approval', () => {
+  it('leaves out only the applicant whose name a roster entry has', async () => {
+    const entry = buildMember('Davi Rocha', { isRoster: true });
+    const sameName = buildMember('Davi da Rocha', { status: 'pending' });
+    const sameFirstName = buildMember('Davi Melo', { status: 'pending' });
+    const { client } = await renderApp({
+      path: '/painel/membros',
+      replies: {
+        ...buildAcademyReplies({ role: 'instructor', members: [entry, sameName, sameFirstName] }),
+        'POST /memberships/approvals': ({ ids }) => ({ approvedCount: ids.length }),
+      },
+    });
+    await pressControl('Aprovar vários');
+    await pressControl('Aprovar 1 pedido');
+    expect(await waitForSentInputs(client, membershipRoutes.approveMany)).toMatchObject([
+      { ids: [sameFirstName.id] },
+    ]);
+  });
+});
+
+describe('on a wide window', () => {
+  beforeEach(() => setWindow({ width: 1280, height: 800 }));
+  afterAll(() => setWindow());
+
+  it("selects a student in grading day's table", async () => {
+    const { client } = await renderPanel('/painel', [bruno]);
+    await recordGradingDay();
+    expect(await waitForSentInputs(client, gradingRoutes.createBatch)).toMatchObject([
+      { items: [{ userId: bruno.userId, belt: 'Branca', degree: 1 }] },
+    ]);
+  });
+
+  it("opens the page of a student added offline from the roster's table", async () => {
+    const { goOffline } = await renderPanel('/painel', [], {
+      'GET /roster': () => ({ items: [], next: null }),
+    });
+    await pressControl('Alunos sem conta');
+    await pressControl('Adicionar alunos');
+    await goOffline();
+    await fillField('Nomes', 'Davi Rocha');
+    await pressControl('Adicionar 1 aluno');
+    await pressControl('Davi Rocha');
+    expect(await screen.findByRole('heading', { name: 'Davi Rocha' })).toBeVisible();
   });
 });
 

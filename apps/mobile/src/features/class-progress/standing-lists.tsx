@@ -36,6 +36,10 @@ export function groupByEligibility(standings: Standing[]) {
   ].map((section) => ({ ...section, detail: formatNumber(section.items.length) }));
 }
 
+export function sortByEligibility(standings: Standing[]): Standing[] {
+  return groupByEligibility(standings).flatMap((section) => section.items);
+}
+
 export function StandingList({
   standings,
   ...listProps
@@ -63,30 +67,39 @@ export function StandingList({
   );
 }
 
-const COLUMNS: TableColumn<Standing>[] = [
-  {
+export const STANDING_COLUMNS = {
+  name: {
     title: 'Nome',
     flex: 2.5,
     renderCell: (standing) => (
       <NameCell person={standing} onOpen={() => openMember(standing.membershipId)} />
     ),
   },
-  { title: 'Graduação', flex: 2.4, renderCell: (standing) => <CurrentRank standing={standing} /> },
-  { title: 'Aulas', flex: 1.6, renderCell: formatClassCount },
-  { title: 'Na chamada', flex: 1.2, renderCell: ({ markCount }) => formatNumber(markCount) },
-  { title: 'Tempo', flex: 1.6, renderCell: formatMonthCount },
-  {
+  rank: {
+    title: 'Graduação',
+    flex: 2.4,
+    renderCell: (standing) => <CurrentRank standing={standing} />,
+  },
+  classCount: { title: 'Aulas', flex: 1.6, renderCell: formatClassCount },
+  markCount: {
+    title: 'Na chamada',
+    flex: 1.2,
+    renderCell: ({ markCount }) => formatNumber(markCount),
+  },
+  monthCount: { title: 'Tempo', flex: 1.6, renderCell: formatMonthCount },
+  eligibility: {
     title: 'Esperado',
+    flex: 1.2,
     renderCell: ({ isEligible }) => isEligible && <Badge label="Atingiu" tone="done" />,
   },
-];
+} satisfies Record<string, TableColumn<Standing>>;
 
 export function StandingTable({ standings, empty }: StandingListProps) {
   return (
     <Table
       label="Progresso dos alunos"
-      columns={COLUMNS}
-      data={groupByEligibility(standings).flatMap((section) => section.items)}
+      columns={Object.values(STANDING_COLUMNS)}
+      data={sortByEligibility(standings)}
       keyExtractor={(standing) => standing.id}
       empty={empty}
     />

@@ -1,22 +1,24 @@
+import type { Standing } from '@diario/core/rules/class-progress';
 import { formatCount } from '@diario/core/rules/format';
+import { findAmbiguousProposals, proposeNextRank } from '@diario/core/rules/next-rank';
 import { useState } from 'react';
 import { useTodayInZone } from '../../data/use-today';
 import { Button } from '../../ui/button';
 import { goBack } from '../../ui/go-back';
+import { Column, Row } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { SearchField } from '../../ui/search-field';
-import { SectionList } from '../../ui/section-list';
+import { useIsWide } from '../../ui/theme';
 import { useConfirm } from '../../ui/use-confirm';
 import { useDiscardGuard } from '../../ui/use-discard-guard';
 import { useToast } from '../../ui/use-toast';
 import type { MyAcademy } from '../academies/use-my-academies';
 import { DisciplineChips } from '../class-progress/discipline-chips';
 import { NoStudentsState } from '../class-progress/no-students-state';
-import { groupByEligibility } from '../class-progress/standing-lists';
 import { useNameSearch } from '../memberships/use-members';
 import { StaffGuard } from '../panel/staff-guard';
-import { CandidateRow } from './candidate-row';
+import { CandidateList, CandidateTable } from './candidate-lists';
 import { AdjustRankSheet, LadderSheet, ReviewSheet } from './promotion-sheets';
 import {
   useGradingDay,
@@ -34,11 +36,12 @@ const CHANGE_DISCIPLINE_PROMPT = {
 };
 
 function GradingDay({ academy }: { academy: MyAcademy }) {
+  const isWide = useIsWide();
   const confirm = useConfirm();
   const showToast = useToast();
   const today = useTodayInZone(academy.timeZone);
   const gradingDay = useGradingDay(academy);
-  const { discipline, promotions, refusedBatch, setNextRank } = gradingDay;
+  const { discipline, nextRanks, promotions, refusedBatch, setNextRank } = gradingDay;
   const hasSelection = promotions.length > 0;
   const { allowLeave } = useDiscardGuard(hasSelection);
   const [searchText, setSearchText] = useState('');
@@ -47,8 +50,21 @@ function GradingDay({ academy }: { academy: MyAcademy }) {
   const [isReviewing, setIsReviewing] = useState(false);
   // A search also finds those who practise only other disciplines.
   const candidates = useNameSearch(gradingDay.standings, searchText).filter(
-    ({ isInDiscipline, userId }) => isInDiscipline || searchText || gradingDay.nextRanks[userId],
+    ({ isInDiscipline, userId }) => isInDiscipline || searchText || nextRanks[userId],
   );
+
+  function adjustRank(standing: Standing) {
+    setAdjusted({ standing, nextRank: nextRanks[standing.userId] ?? proposeNextRank(standing) });
+  }
+
+  function toggleStudent(standing: Standing) {
+    const proposals = findAmbiguousProposals(standing);
+    const proposedRank = proposeNextRank(standing);
+    if (nextRanks[standing.userId]) setNextRank(standing.userId, undefined);
+    else if (proposals) setLadderChoice({ standing, ...proposals });
+    else if (proposedRank.belt) setNextRank(standing.userId, proposedRank);
+    else adjustRank(standing);
+  }
 
   async function changeDiscipline(name: string) {
     if (!hasSelection || (await confirm(CHANGE_DISCIPLINE_PROMPT)))
@@ -63,11 +79,34 @@ function GradingDay({ academy }: { academy: MyAcademy }) {
     goBack();
   }
 
+  const listProps = {
+    candidates,
+    nextRanks,
+    onToggle: toggleStudent,
+    onAdjust: adjustRank,
+    empty: <NoStudentsState query={gradingDay.query} searchText={searchText} />,
+  };
+  const searchField = (
+    <SearchField label="Buscar aluno" value={searchText} onChangeText={setSearchText} />
+  );
+  const disciplineChips = (
+    <DisciplineChips
+      hideLabel
+      disciplines={academy.disciplines}
+      value={discipline}
+      onChange={changeDiscipline}
+    />
+  );
+  const refusalNotice = refusedBatch && (
+    <Notice message="Esta lista não foi aceita. Confira os alunos e registre de novo." />
+  );
+
   return (
     <Screen
       title={TITLE}
       subtitle="Escolha quem recebe grau ou faixa"
       back
+      wide
       scroll={false}
       footer={
         <Button
@@ -79,34 +118,29 @@ function GradingDay({ academy }: { academy: MyAcademy }) {
         />
       }
     >
-      <SearchField label="Buscar aluno" value={searchText} onChangeText={setSearchText} />
-      <SectionList
-        sections={groupByEligibility(candidates)}
-        header={
-          <>
-            {refusedBatch && (
-              <Notice message="Esta lista não foi aceita. Confira os alunos e registre de novo." />
-            )}
-            <DisciplineChips
-              hideLabel
-              disciplines={academy.disciplines}
-              value={discipline}
-              onChange={changeDiscipline}
-            />
-          </>
-        }
-        renderRow={(standing, position) => (
-          <CandidateRow
-            {...position}
-            standing={standing}
-            selectedRank={gradingDay.nextRanks[standing.userId]}
-            onSelect={(rank) => setNextRank(standing.userId, rank)}
-            onAdjust={setAdjusted}
-            onAskLadder={setLadderChoice}
+      {isWide ? (
+        <>
+          {refusalNotice}
+          <Row gap="lg">
+            <Column fill>{searchField}</Column>
+            <Column fill>{disciplineChips}</Column>
+          </Row>
+          <CandidateTable {...listProps} />
+        </>
+      ) : (
+        <>
+          {searchField}
+          <CandidateList
+            {...listProps}
+            header={
+              <>
+                {refusalNotice}
+                {disciplineChips}
+              </>
+            }
           />
-        )}
-        empty={<NoStudentsState query={gradingDay.query} searchText={searchText} />}
-      />
+        </>
+      )}
       {adjusted && (
         <AdjustRankSheet
           {...adjusted}

@@ -1,24 +1,20 @@
+import type { ClassProgress } from '@diario/core/api/class-progress';
 import type { RosterEntry } from '@diario/core/api/roster';
-import { formatCurrentRank } from '@diario/core/rules/class-progress';
-import { formatNumber } from '@diario/core/rules/format';
+import { getStanding } from '@diario/core/rules/class-progress';
 import { router } from 'expo-router';
 import Contact from 'lucide-react-native/icons/contact';
-import { useState } from 'react';
-import { MenuButton } from '../../ui/action-sheet';
+import { useMemo, useState } from 'react';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
-import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { SearchField } from '../../ui/search-field';
-import { SectionList } from '../../ui/section-list';
-import { Text } from '../../ui/text';
+import { useIsWide } from '../../ui/theme';
 import type { MyAcademy } from '../academies/use-my-academies';
 import { NoStudentsState } from '../class-progress/no-students-state';
-import { RankCaption } from '../class-progress/rank-caption';
 import { useStudents } from '../class-progress/use-students';
 import { useNameSearch } from '../memberships/use-members';
 import { StaffGuard } from '../panel/staff-guard';
-import { SyncBadge } from '../sync-status/sync-badge';
+import { RosterList, RosterTable, type RosterRow } from './roster-lists';
 import { useEntryActions } from './use-entry-actions';
 import { useRoster } from './use-roster';
 
@@ -32,41 +28,43 @@ const EMPTY_ROSTER_STATE = (
   />
 );
 
+function buildRow(entry: RosterEntry, students: ClassProgress | undefined): RosterRow {
+  const student = students?.items.find(({ userId }) => userId === entry.id);
+  if (!students || !student) return { ...entry, standings: [] };
+  const standings = student.progress
+    .filter(({ rank }) => rank)
+    .map(({ discipline }) => getStanding(student, discipline, students.requirements));
+  return { ...entry, standings };
+}
+
 function Roster({ academy }: { academy: MyAcademy }) {
+  const isWide = useIsWide();
   const [searchText, setSearchText] = useState('');
   const { entries, query } = useRoster(academy.id);
-  const students = useStudents(academy.id).data?.items;
+  const students = useStudents(academy.id).data;
   const { listActions, editStartingRank, sheet } = useEntryActions(academy);
-  const matches = useNameSearch(entries, searchText);
-
-  function buildSection(title: string, isArchived: boolean) {
-    const items = matches.filter((entry) => entry.isArchived === isArchived);
-    return { title, detail: formatNumber(items.length), items };
-  }
-
-  function renderDetails({ id, isArchived }: RosterEntry) {
-    const student = students?.find(({ userId }) => userId === id);
-    const ranked = student?.progress.filter(({ rank }) => rank) ?? [];
-    return (
-      <>
-        {ranked.map((progress) => (
-          <RankCaption key={progress.discipline} {...progress} text={formatCurrentRank(progress)} />
-        ))}
-        {ranked.length === 0 && !isArchived && (
-          <Text variant="caption" tone="accent">
-            Informar faixa
-          </Text>
-        )}
-        <SyncBadge rowId={id} />
-      </>
-    );
-  }
+  const rows = useMemo(
+    () => entries.map((entry) => buildRow(entry, students)),
+    [entries, students],
+  );
+  const listProps = {
+    rows: useNameSearch(rows, searchText),
+    listActions,
+    onEditRank: editStartingRank,
+    empty:
+      query.data && entries.length === 0 ? (
+        EMPTY_ROSTER_STATE
+      ) : (
+        <NoStudentsState query={query} searchText={searchText} />
+      ),
+  };
 
   return (
     <Screen
       title={TITLE}
       subtitle={academy.name}
       back
+      wide
       scroll={false}
       footer={
         <Button
@@ -78,33 +76,11 @@ function Roster({ academy }: { academy: MyAcademy }) {
       {entries.length > 0 && (
         <SearchField label="Buscar aluno" value={searchText} onChangeText={setSearchText} />
       )}
-      <SectionList
-        sections={[buildSection('Na turma', false), buildSection('Arquivados', true)]}
-        renderRow={(entry, position) => (
-          <ListRow
-            {...position}
-            title={entry.displayName}
-            subtitle={renderDetails(entry)}
-            onPress={() => editStartingRank(entry)}
-            actions={
-              <MenuButton
-                key={entry.id}
-                label={`Opções de ${entry.displayName}`}
-                title={entry.displayName}
-                actions={listActions(entry)}
-              />
-            }
-          />
-        )}
-        onRefresh={query.refresh}
-        empty={
-          query.data && entries.length === 0 ? (
-            EMPTY_ROSTER_STATE
-          ) : (
-            <NoStudentsState query={query} searchText={searchText} />
-          )
-        }
-      />
+      {isWide ? (
+        <RosterTable {...listProps} />
+      ) : (
+        <RosterList {...listProps} onRefresh={query.refresh} />
+      )}
       {sheet}
     </Screen>
   );
