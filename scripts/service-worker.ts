@@ -5,7 +5,7 @@ import { generateSW } from 'workbox-build';
 const MAX_PRECACHED_FILE_BYTES = 10 * 1024 * 1024;
 
 /** The first URL segment of each route file, such as "mural" for `(tabs)/mural.tsx`. */
-async function listFirstSegments(appDirectory: string): Promise<string[]> {
+export async function listFirstSegments(appDirectory: string): Promise<string[]> {
   const routePaths = await readdir(join(appDirectory, 'src/app'), { recursive: true });
   const segments = routePaths
     .map((routePath) => routePath.split(sep).find((segment) => !segment.startsWith('(')) ?? '')

@@ -2,8 +2,9 @@ import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
+import { ROUTE_SEGMENTS_FILE_NAME } from '@diario/server/http/web-app';
 import { exportApp } from './export-app';
-import { generateServiceWorker } from './service-worker';
+import { generateServiceWorker, listFirstSegments } from './service-worker';
 
 async function compressFile(filePath: string): Promise<void> {
   const content = await readFile(filePath);
@@ -21,4 +22,6 @@ export async function buildWebApp(appDirectory: string, outputDirectory: string)
   exportApp(appDirectory, outputDirectory, ['--platform', 'web']);
   await generateServiceWorker(appDirectory, outputDirectory);
   await compressTextFiles(outputDirectory);
+  const routeSegments = await listFirstSegments(appDirectory);
+  await writeFile(join(outputDirectory, ROUTE_SEGMENTS_FILE_NAME), JSON.stringify(routeSegments));
 }

@@ -1,4 +1,5 @@
-import { extname, relative, sep } from 'node:path';
+import { existsSync, readFileSync } from 'node:fs';
+import { join, relative, sep } from 'node:path';
 import { createNotFoundError } from '@diario/core/api/errors';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
@@ -6,13 +7,20 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 /** Expo puts a content hash in the name of every file in these directories. */
 const HASHED_DIRECTORIES = ['_expo', 'assets'];
 
-function isNavigation({ method, url, headers }: FastifyRequest): boolean {
-  const { accept = '*/*', authorization } = headers;
+/** In the web build: the first URL segment of each of the app's routes. */
+export const ROUTE_SEGMENTS_FILE_NAME = 'route-segments.json';
+
+/** Empty when the web app has not been built. */
+function readRouteSegments(webDirectory: string): string[] {
+  const filePath = join(webDirectory, ROUTE_SEGMENTS_FILE_NAME);
+  return existsSync(filePath) ? (JSON.parse(readFileSync(filePath, 'utf8')) as string[]) : [];
+}
+
+/** Link previews and uptime monitors request the app's paths without asking for HTML. */
+function isNavigation({ method, url, headers }: FastifyRequest, routeSegments: string[]): boolean {
   if (!['GET', 'HEAD'].includes(method)) return false;
-  if (accept.includes('text/html')) return true;
-  // Link previews and uptime monitors accept any type, but so do API clients and script tags.
-  const [path = ''] = url.split('?');
-  return accept === '*/*' && !authorization && !extname(path);
+  const [, firstSegment = ''] = url.split(/[/?]/);
+  return routeSegments.includes(firstSegment) || (headers.accept ?? '').includes('text/html');
 }
 
 function getCacheControl(filePath: string, webDirectory: string): string {
@@ -43,8 +51,9 @@ export function registerWebApp(app: FastifyInstance, webDirectory?: string): voi
         },
       });
     }
+    const routeSegments = webDirectory ? readRouteSegments(webDirectory) : [];
     scope.setNotFoundHandler((request, reply) => {
-      if (webDirectory && isNavigation(request)) return reply.sendFile('index.html');
+      if (webDirectory && isNavigation(request, routeSegments)) return reply.sendFile('index.html');
       throw createNotFoundError('Esse endereço não existe.');
     });
   });
