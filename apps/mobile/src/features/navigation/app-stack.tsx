@@ -1,4 +1,5 @@
 import { Stack } from 'expo-router';
+import type { NavigationState } from 'expo-router/react-navigation';
 import { SHEET_ROUTE_OPTIONS } from '../../ui/route-sheet';
 import { ScreenBannerContext } from '../../ui/screen';
 import { PendingInviteRedirect } from '../academies/pending-invite';
@@ -10,6 +11,16 @@ import { SideRailLayout } from './side-rail';
 /** The routes, by file path under app/, that render a `RouteSheet`. */
 const SHEET_ROUTES = ['check-in', 'graduacao'];
 
+/**
+ * iOS would present a screen above a sheet route as a page sheet, whose offset from the window's top
+ * `KeyboardAvoidingView` ignores: the keyboard would cover the screen's footer.
+ */
+function getPresentation({ routes }: NavigationState, routeKey: string) {
+  const routeIndex = routes.findIndex(({ key }) => key === routeKey);
+  const isAboveSheet = routes.slice(0, routeIndex).some(({ name }) => SHEET_ROUTES.includes(name));
+  return isAboveSheet ? 'fullScreenModal' : 'card';
+}
+
 /** The navigator of a signed-in user who has a profile. */
 export function AppStack() {
   return (
@@ -18,7 +29,10 @@ export function AppStack() {
       <RollCallPreloader />
       <PendingInviteRedirect />
       <Stack
-        screenOptions={{ headerShown: false }}
+        screenOptions={({ navigation, route }) => ({
+          headerShown: false,
+          presentation: getPresentation(navigation.getState(), route.key),
+        })}
         layout={(props) => <SideRailLayout {...props} />}
       >
         <Stack.Screen name="(tabs)" />
