@@ -1,10 +1,12 @@
 import { normalizeTitle } from '@diario/core/rules/import/column-titles';
-import { detectDateOrder, parseDateCell, resolveDate } from '@diario/core/rules/import/date-cells';
+import { parseDateCell, resolveDate } from '@diario/core/rules/import/date-cells';
+import { detectDateOrder } from '@diario/core/rules/import/date-order';
 import {
   detectDurationFormat,
   findDurationMin,
   validateDuration,
 } from '@diario/core/rules/import/duration-cells';
+import { countTicks } from '@diario/core/rules/import/tick-cells';
 import { findTimeOfDay } from '@diario/core/rules/import/time-cells';
 import { describe, expect, test } from 'vitest';
 
@@ -28,6 +30,8 @@ describe('dates', () => {
     '2026/2/5',
     '20260205',
     '46058',
+    '46.058',
+    '4,6058E+04',
     '2026-02-05 19:30:00',
     '2026-02-05T19:30:00.000-03:00',
     '05/02/2026 às 19h30',
@@ -38,6 +42,8 @@ describe('dates', () => {
     '5 de fev. de 2026 22:30:00',
     'Feb 5, 2026, 10:30:00\u202fPM',
     'Thursday, February 5th, 2026',
+    '05/02/2026 19:30 (BRT)',
+    'February 5, 2026 7:30 PM (GMT-3) → 9:00 PM',
   ])('%s is the fifth of February', (text) => {
     expect(readDates([text])).toEqual(['2026-02-05']);
   });
@@ -48,6 +54,7 @@ describe('dates', () => {
 
   test.each([
     [['31/02/2026'], '“31/02/2026” não é válida'],
+    [['4,61E+04'], '“4,61E+04” não é válida'],
     [['05/02'], '“05/02” não tem ano'],
     [[''], 'Falta a data'],
     [['13/01/2026', '01/14/2026'], '“01/14/2026” não segue a ordem dia/mês/ano'],
@@ -69,6 +76,7 @@ describe('durations', () => {
   test.each([
     ...['90', '1:30', '1h30', '1h 30m', '90 min', '01:30:00', '1:29:48.5', '1:30h'],
     ...['1,5 h', '1 hora e 30 minutos', "90'", 'PT1H30M', '5400s', '90,00'],
+    ...['9,00E+01', '0,0625', '6.25E-02', '1,30h'],
   ])('%s is 90 minutes', (text) => {
     expect(readDurations('Duração', [text])).toEqual([90]);
   });
@@ -91,9 +99,26 @@ describe('durations', () => {
     [['601'], '“601” está fora do limite'],
     [['19:30'], '“19:30” está fora do limite'],
     [['5.400'], '“5.400” não está clara'],
+    [['1E+02'], '“1E+02” não está clara'],
     [['-60'], '“-60” não está clara'],
     [['bastante'], '“bastante” não está clara'],
   ])('%j is refused with its cause', (cells, expectedMessage) => {
     expect(() => readDurations('Duração', cells)).toThrow(expectedMessage);
   });
+});
+
+describe('ticks', () => {
+  test.each(['1E+00', '1,00E+00', '100%', 'R$ 1,00', '+1', '01', '1.', '="1"', '=TRUE()'])(
+    '%s is one class',
+    (cell) => {
+      expect(countTicks(cell)).toBe(1);
+    },
+  );
+
+  test.each(['0E+00', '0,00E+00', '0%', 'R$ -', '00', '="0"', '=FALSE()'])(
+    '%s is no class',
+    (cell) => {
+      expect(countTicks(cell)).toBe(0);
+    },
+  );
 });

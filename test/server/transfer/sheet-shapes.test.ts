@@ -4,19 +4,11 @@ import { pullRows, requireSuccess } from '../../support/api-client';
 import { buildDisciplineInput } from '../../support/inputs';
 import { setUpServer } from '../../support/server-fixture';
 import { sendImport } from '../../support/transfer';
+import { createSheetPreviewer } from './sheet-preview';
 
 const server = await setUpServer();
 const user = await server.createUser();
-
-async function previewSheet(file, query = {}) {
-  const options = { dryRun: true, discipline: 'Judô', ...query };
-  const report = await requireSuccess(sendImport(server.url, user, file, options));
-  return {
-    ...report,
-    dates: report.checkins.map(({ localDate }) => localDate),
-    classes: report.checkins.map(({ discipline, durationMin }) => `${discipline} ${durationMin}`),
-  };
-}
+const previewSheet = createSheetPreviewer(server, user);
 
 describe('a date split over columns', () => {
   test.each([
@@ -29,6 +21,7 @@ describe('a date split over columns', () => {
     ['years only as headings', 'Mês;Dia\n2025\nDezembro;2\n2026\nJaneiro;5\n;7'],
     ['a year heading above months with years', 'Dia;Mês\n2;dez/25\n2026\n5;jan/26\n7'],
     ['the year in the month column', 'Dia;Mês\n2;dez/25\n5;jan/26\n7;01/2026'],
+    ['months stored as dates', 'Dia;Mês\n2;2025-12-01\n5;2026-01-01\n7'],
     ['only the year apart', 'Data;Ano\n02/12;2025\n05/01;2026\n07/01;2026'],
     ['numbered weekdays', 'Dia da semana;Dia;Mês;Ano\n3;2;12;2025\n2;5;1;2026\n4;7;1;2026'],
     [
@@ -45,6 +38,7 @@ describe('a date split over columns', () => {
 
   test.each([
     ['5;13;2025', '“5/13/2025” não é válida'],
+    ['5;;2026', 'Falta o mês'],
     [';1;2026', 'Falta a data'],
     ['5;1;', '“5/1” não tem ano'],
   ])('%s is a problem on its line', async (row, expectedMessage) => {
@@ -73,11 +67,26 @@ describe('a date split over columns', () => {
     });
   });
 
-  test('does not repeat a year from December into January', async () => {
-    expect(await previewSheet('Dia;Mês;Ano\n2;12;2025\n5;1;\n7;1;')).toMatchObject({
-      dates: ['2025-12-02'],
-      problems: [{ line: 3 }, { line: 4 }],
-    });
+  test.each([
+    ['the days run backwards', '28;1;2025\n30\n2\n31\n3;3', 'Falta o mês', [4, 5]],
+    ['the only two days run backwards', '28;1;2025\n2', 'Falta o mês', [3]],
+    ['the days run forwards, newest first', '20;2;2025\n10\n3\n28\n5', 'Falta o mês', [5, 6]],
+    ['the year changes', '2;12;2024\n5;;2025', 'Falta o mês', [3]],
+    ['January follows December', '2;12;2025\n5;1\n7;1', 'Falta o ano', [3, 4]],
+    ['May follows October', '2;10;2024\n5;5', 'Falta o ano', [3]],
+  ])('does not repeat the cell above when %s', async (_name, rows, expectedMessage, lines) => {
+    expect((await previewSheet(`Dia;Mês;Ano\n${rows}`)).problems).toEqual(
+      lines.map((line) => ({ line, message: expect.stringContaining(expectedMessage) })),
+    );
+  });
+
+  test.each([
+    ['the newest day', '20;2;2025\n3\n28;1\n5'],
+    ['the newest month', '3;2;2025\n20\n5;1\n28'],
+  ])('repeats the cell above in a sheet with %s on top', async (_name, rows) => {
+    const { dates } = await previewSheet(`Dia;Mês;Ano\n${rows}`);
+
+    expect(dates.sort()).toEqual(['2025-01-05', '2025-01-28', '2025-02-03', '2025-02-20']);
   });
 
   test('can be corrected', async () => {
@@ -94,6 +103,7 @@ describe('one column for each discipline', () => {
     ['x', ''],
     ['Sim', 'Não'],
     ['1', '0'],
+    ['1E+00', '0E+00'],
     ['✅', '❌'],
     ['🥋', '-'],
     ['YES_MANUAL', 'YES_AUTO'],
@@ -225,5 +235,34 @@ describe('a sheet with one row for each class', () => {
     const file = 'Data;Modalidade;Traje\n;Jiu-Jitsu;No-Gi\n13/01/2026;Boxe';
 
     expect((await previewSheet(file)).problems).toMatchObject([{ line: 2 }]);
+  });
+});
+
+describe('several tables in one sheet', () => {
+  test.each([
+    ['beside it', 'Data;Tempo;;Data;Tempo\n05/01/2026;90;;02/02/2026;45\n13/01/2026;90', 2],
+    ['below it', 'Data;Tempo\n05/01/2026;90\n13/01/2026;90\nData;Peso\n02/02/2026;80', 5],
+    ['above it', 'Data;Arte;Obs\n02/02/2020;BJJ;Azul\nData;Tempo\n05/01/2026;90\n13/01/2026;90', 2],
+  ])('the longest is read, and another %s is reported', async (_name, file, line) => {
+    expect(await previewSheet(file)).toMatchObject({
+      classes: ['Judô 90', 'Judô 90'],
+      problems: [{ line, message: expect.stringContaining('ficou de fora') }],
+    });
+  });
+
+  test('headers that differ only in their month form one table', async () => {
+    const file = 'Data;Tempo;Janeiro\n13/01/2026;90\nData;Tempo;Fevereiro\n13/02/2026;45';
+
+    expect((await previewSheet(file)).classes).toEqual(['Judô 90', 'Judô 45']);
+  });
+});
+
+test.each([
+  ['weekday', 'Semana;Seg;Qua;Sex\n05/01/2026;x;;x'],
+  ['date', `Nome${';05/01/2026'.repeat(10)}\nAna;;x`],
+])('a sheet with a column for each %s is refused', async (_name, file) => {
+  expect(await sendImport(server.url, user, file)).toMatchObject({
+    status: 422,
+    body: { message: expect.stringContaining('uma coluna para cada dia') },
   });
 });

@@ -3,12 +3,8 @@ import { setImmediate } from 'node:timers/promises';
 import { createRuleError } from '@diario/core/api/errors';
 import { countKnownTitles } from '@diario/core/rules/import/column-titles';
 import { MAX_COLUMN_COUNT } from '@diario/core/rules/import/limits';
-import {
-  hasDateCell,
-  HEADER_SEARCH_ROW_COUNT,
-  type Sheet,
-  type SheetRow,
-} from '@diario/core/rules/import/table';
+import { hasDateCell, HEADER_SEARCH_ROW_COUNT } from '@diario/core/rules/import/find-table';
+import type { Sheet, SheetRow } from '@diario/core/rules/import/table';
 import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
 import Papa from 'papaparse';

@@ -1,6 +1,7 @@
 import { sanitizeText } from '@diario/core/api/fields';
+import { HEADER_SEARCH_ROW_COUNT } from '@diario/core/rules/import/find-table';
 import { validateColumnCount, validateRowCount } from '@diario/core/rules/import/limits';
-import { HEADER_SEARCH_ROW_COUNT, type SheetRow } from '@diario/core/rules/import/table';
+import type { SheetRow } from '@diario/core/rules/import/table';
 import type { RowLocation } from './problems';
 
 /** Excel's own limit. Empty rows count only against this one. */

@@ -1,68 +1,100 @@
-import { setImmediate } from 'node:timers/promises';
 import {
   NO_COLUMN,
   type ColumnMapping,
   type ImportOptions,
+  type ImportProblem,
   type SheetLayout,
-  type SheetSettings,
 } from '@diario/core/api/imports';
-import { normalizeTitle } from '@diario/core/rules/import/column-titles';
-import { proposeColumns } from '@diario/core/rules/import/column-mapping';
-import { detectDateOrder, findAmbiguousDate } from '@diario/core/rules/import/date-cells';
-import { detectDurationFormat } from '@diario/core/rules/import/duration-cells';
-import { validateRowCount } from '@diario/core/rules/import/limits';
-import { describeColumn, matchesFilter, proposeFilter } from '@diario/core/rules/import/row-filter';
-import type { ClassRow, RowFormat } from '@diario/core/rules/import/row-reader';
-import { createDateReader } from '@diario/core/rules/import/split-dates';
 import {
-  findTable,
+  listClassRows,
+  type ClassFormat,
+  type ClassRow,
+} from '@diario/core/rules/import/class-rows';
+import { findHoursColumn, proposeColumns } from '@diario/core/rules/import/column-mapping';
+import { normalizeTitle } from '@diario/core/rules/import/column-titles';
+import { describeColumn } from '@diario/core/rules/import/column-values';
+import type { DatedRow } from '@diario/core/rules/import/date-cells';
+import {
+  detectDateOrder,
+  findAmbiguousDate,
+  resolveMixedOrders,
+  restoreSwappedDates,
+} from '@diario/core/rules/import/date-order';
+import { detectDurationFormat } from '@diario/core/rules/import/duration-cells';
+import { findTable, splitAtNewHeaders } from '@diario/core/rules/import/find-table';
+import { validateRowCount } from '@diario/core/rules/import/limits';
+import { createRowFilter } from '@diario/core/rules/import/row-filter';
+import type { RowFormat } from '@diario/core/rules/import/row-reader';
+import { listSideTableProblems, selectTable } from '@diario/core/rules/import/select-table';
+import { createDateReader, rejectMisorderedDates } from '@diario/core/rules/import/split-dates';
+import {
   getCell,
   listColumnIndexes,
-  selectTable,
   type Sheet,
+  type Table,
 } from '@diario/core/rules/import/table';
-import { detectTickFormat, hasTicks, listTicks } from '@diario/core/rules/import/tick-columns';
+import { decodeTickCodes } from '@diario/core/rules/import/tick-codes';
+import { detectTickFormat, hasTicks } from '@diario/core/rules/import/tick-columns';
 import { findTimeRange } from '@diario/core/rules/import/time-cells';
+import { dropUnfilledDays } from '@diario/core/rules/import/unfilled-days';
 import { mapInBatches } from './batches';
+import { detectUtc } from './check-in-times';
+import { buildProblem } from './problems';
 
-async function findTables(sheets: readonly Sheet[]) {
-  const tables = [];
-  for (const sheet of sheets) {
-    const table = findTable(sheet);
-    if (table) tables.push(table);
-    await setImmediate();
-  }
-  return tables;
+interface UserContext {
+  ownDisciplines: readonly string[];
+  timeZone: string;
+  now: Date;
 }
 
-/** One row for each mark. Each of them counts towards the row limit. */
-async function expandTicks(
-  rows: readonly ClassRow[],
-  { tickColumns, durationColumn }: SheetSettings,
-  ignoredTickColumns: readonly number[],
-) {
-  // A duration that belongs to no other activity is a class, which takes the default discipline.
-  const hasUnmarkedClass = (row: ClassRow) =>
-    /[1-9]/.test(getCell(row, durationColumn)) && listTicks(row, ignoredTickColumns).length === 0;
+async function findTables(sheets: readonly Sheet[]) {
+  const parts = await mapInBatches(sheets, splitAtNewHeaders, 1);
+  const tables = await mapInBatches(parts.flat(), findTable, 1);
+  return tables.filter((table) => table !== undefined);
+}
 
-  let classCount = 0;
-  const groups = await mapInBatches(rows, (row): ClassRow[] => {
-    const ticks = listTicks(row, tickColumns);
-    if (ticks.length === 0 && hasUnmarkedClass(row)) return [row];
-    classCount += ticks.length;
-    validateRowCount(classCount);
-    return ticks.map((tick) => ({ ...row, tick }));
+async function readDates({ rows }: Table, mapping: ColumnMapping, options: ImportOptions) {
+  const parsedCells = await mapInBatches(rows, createDateReader(mapping));
+  const dateOrder = options.dateOrder ?? detectDateOrder(parsedCells);
+  const dateCells = rejectMisorderedDates(
+    resolveMixedOrders(restoreSwappedDates(parsedCells)),
+    dateOrder,
+  );
+  const datedRows = rows.map((row, index) => ({
+    ...row,
+    dateCell: dateCells[index] ?? { text: '' },
+  }));
+  return { dateOrder, dateCells, datedRows };
+}
+
+/** One row for each class. Each of them counts towards the row limit. */
+async function expandClasses(
+  rows: readonly DatedRow[],
+  format: ClassFormat,
+  problems: ImportProblem[],
+) {
+  const classRows: ClassRow[] = [];
+  let dayOffCount = 0;
+  await mapInBatches(rows, (row) => {
+    try {
+      const classes = listClassRows(row, format);
+      if (classes.length === 0) dayOffCount++;
+      for (const classRow of classes) classRows.push(classRow);
+    } catch (error) {
+      problems.push(buildProblem(row, error));
+    }
+    validateRowCount(classRows.length);
   });
-  return { rows: groups.flat(), keptRowCount: groups.filter((group) => group.length > 0).length };
+  return { rows: classRows, dayOffCount };
 }
 
 function hasSharedDuration(row: ClassRow, mapping: ColumnMapping): boolean {
   return (
-    (row.tick?.classCount ?? 1) > 1 &&
+    row.classCount > 1 &&
     Boolean(
       getCell(row, mapping.durationColumn) ||
       getCell(row, mapping.endTimeColumn) ||
-      findTimeRange(getCell(row, mapping.startTimeColumn)),
+      (row.dateCell.endTime ?? findTimeRange(getCell(row, mapping.startTimeColumn))),
     )
   );
 }
@@ -71,22 +103,20 @@ function hasSharedDuration(row: ClassRow, mapping: ColumnMapping): boolean {
 export async function analyzeSheets(
   sheets: readonly Sheet[],
   options: ImportOptions,
-  ownDisciplines: readonly string[],
+  { ownDisciplines, timeZone, now }: UserContext,
 ) {
-  const { table, problems, ...sheetNames } = selectTable(
-    await findTables(sheets),
-    options.sheetName,
-  );
-  const columns = listColumnIndexes(table).map((index) => describeColumn(table, index));
+  const {
+    table: selectedTable,
+    problems,
+    ...sheetNames
+  } = selectTable(await findTables(sheets), options.sheetName);
+  const table = decodeTickCodes(selectedTable);
+  const { titles } = table;
   const { tickColumns, ...mapping } = proposeColumns(table, options, ownDisciplines);
-  const getTitle = (columnIndex: number) => normalizeTitle(table.titles[columnIndex] ?? '');
+  const getTitle = (columnIndex: number) => normalizeTitle(titles[columnIndex] ?? '');
+  problems.push(...listSideTableProblems(table, mapping.dateColumn));
 
-  const readDate = createDateReader(mapping);
-  const datedRows = await mapInBatches(table.rows, (row) => ({
-    ...row,
-    dateCell: readDate(row),
-  }));
-  const dateCells = datedRows.map((row) => row.dateCell);
+  const { dateOrder, dateCells, datedRows } = await readDates(table, mapping, options);
   const tickFormat = detectTickFormat(table, tickColumns);
   // Without a duration column, `durationUnit` applies to the numbers in the tick columns.
   const durationFormat =
@@ -97,49 +127,63 @@ export async function analyzeSheets(
           table.rows.map((row) => getCell(row, mapping.durationColumn)),
         );
   durationFormat.unit = options.durationUnit ?? durationFormat.unit;
+  const filter = createRowFilter(table, mapping, tickColumns, options);
   const settings = {
     ...mapping,
-    ...proposeFilter(columns, options),
-    dateOrder: options.dateOrder ?? detectDateOrder(dateCells),
+    ...filter.settings,
+    dateOrder,
     durationUnit: durationFormat.unit,
     tickColumns,
     isDurationTotal: options.isDurationTotal ?? /\btotal\b/.test(getTitle(mapping.durationColumn)),
-    isUtc: options.isUtc ?? /\b(utc|gmt)\b/.test(getTitle(mapping.dateColumn)),
+    isUtc:
+      options.isUtc ??
+      (/\b(utc|gmt)\b/.test(getTitle(mapping.dateColumn)) || detectUtc(dateCells, timeZone, now)),
   };
 
   const hasDateTimes = dateCells.some((cell) => cell.time?.minuteOfDay);
-  const hasCsvHeader = sheets.every(({ isCsv }) => isCsv) && table.titles.length > 0;
+  const hasCsvHeader = sheets.every(({ isCsv }) => isCsv) && titles.length > 0;
   const format: RowFormat = {
     settings,
     durationFormat,
+    hoursColumn: findHoursColumn(table, mapping.durationColumn),
     tickFormat,
     hasDateTimes,
     defaultDiscipline: options.discipline,
     maxCellCount: hasCsvHeader
-      ? Math.max(table.titles.length, ...Object.values(mapping).map((index) => index + 1))
+      ? Math.max(titles.length, ...Object.values(mapping).map((index) => index + 1))
       : undefined,
   };
-  const usedColumns = [...Object.values(mapping), ...tickColumns, settings.filterColumn];
-  const ignoredTickColumns = [...table.titles.keys()].filter(
+  const usedColumns = [
+    ...Object.values(mapping),
+    ...tickColumns,
+    settings.filterColumn,
+    format.hoursColumn,
+  ];
+  const ignoredTickColumns = [...titles.keys()].filter(
     (index) =>
       mapping.disciplineColumn === NO_COLUMN &&
       !usedColumns.includes(index) &&
       hasTicks(table, index),
   );
-  const filteredRows = datedRows.filter((row) => matchesFilter(row, settings));
-  const { rows, keptRowCount } =
-    tickColumns.length > 0
-      ? await expandTicks(filteredRows, settings, ignoredTickColumns)
-      : { rows: filteredRows, keptRowCount: filteredRows.length };
+  const filledRows = dropUnfilledDays(table, datedRows, settings, format.hoursColumn);
+  const { rows, dayOffCount } = await expandClasses(
+    filledRows,
+    { titles, settings, filter, ignoredTickColumns, ownDisciplines },
+    problems,
+  );
   const layout: SheetLayout = {
     ...sheetNames,
-    columns,
+    columns: await mapInBatches(
+      listColumnIndexes(table),
+      (index) => describeColumn(table, index),
+      1,
+    ),
     settings,
     ambiguousDate: findAmbiguousDate(dateCells),
     hasTimes: hasDateTimes || mapping.startTimeColumn !== NO_COLUMN,
     hasSharedDurations: rows.some((row) => hasSharedDuration(row, mapping)),
     ignoredTickColumns,
-    excludedRowCount: datedRows.length - keptRowCount,
+    excludedRowCount: datedRows.length - filledRows.length + dayOffCount,
   };
   return { rows, format, layout, problems };
 }

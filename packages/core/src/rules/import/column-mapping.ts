@@ -7,7 +7,9 @@ import {
   type SheetSettings,
 } from '../../api/imports';
 import { MAX_DURATION_MIN, MIN_DURATION_MIN } from '../limits';
+import { findNumber } from './cell-text';
 import {
+  ACTIVITY_NAME_TITLE,
   AMBIGUOUS_TIME_TITLE,
   NON_DAY_TITLE,
   normalizeTitle,
@@ -16,11 +18,12 @@ import {
 } from './column-titles';
 import { isDateCell, isDayCell, isMonthOrYear, parseDateCell } from './date-cells';
 import { findDurationMin } from './duration-cells';
+import { hasMajority } from './majority';
 import { findAttire, findKnownDiscipline, isAttireName, isBareAttire } from './name-cells';
-import { listColumnIndexes, sampleCells, type Table } from './table';
+import { getCell, listColumnIndexes, sampleCells, type Table } from './table';
 import { countTicks } from './tick-cells';
 import { findTickColumns } from './tick-columns';
-import { findTimeOfDay, isClassTime } from './time-cells';
+import { findColumnTime, findTimeOfDay, findTimeRange, isClassTime } from './time-cells';
 
 interface Column {
   index: number;
@@ -29,21 +32,18 @@ interface Column {
   sample: string[];
 }
 
-function hasMajority({ sample }: Column, isMatch: (cell: string) => unknown): boolean {
-  return sample.filter(isMatch).length > sample.length / 2;
-}
-
 function hasDates(column: Column): boolean {
-  return hasMajority(column, isDateCell);
+  return hasMajority(column.sample, isDateCell);
 }
 
 function hasDays(column?: Column): boolean {
-  return !!column && !NON_DAY_TITLE.test(column.title) && hasMajority(column, isDayCell);
+  return !!column && !NON_DAY_TITLE.test(column.title) && hasMajority(column.sample, isDayCell);
 }
 
 function lacksYears(column?: Column): boolean {
   return (
-    !!column && (hasDays(column) || hasMajority(column, (cell) => parseDateCell(cell).lacksYear))
+    !!column &&
+    (hasDays(column) || hasMajority(column.sample, (cell) => parseDateCell(cell).lacksYear))
   );
 }
 
@@ -52,28 +52,44 @@ function hasRowNumbers({ sample }: Column): boolean {
 }
 
 function hasMonthNames(column: Column): boolean {
-  return hasMajority(column, (cell) => /^\D/.test(cell) && isMonthOrYear(cell));
+  return hasMajority(column.sample, (cell) => /^\D/.test(cell) && isMonthOrYear(cell));
 }
 
 function hasClassTimes(column: Column): boolean {
   return hasMajority(
-    column,
-    (cell) => isClassTime(cell) || (findTimeOfDay(cell) && isDateCell(cell)),
+    column.sample,
+    (cell) => isClassTime(findTimeOfDay(cell)) || (findTimeOfDay(cell) && isDateCell(cell)),
   );
+}
+
+/** Under a title that names a time of day, a bare number is one too. */
+function hasTimes(column: Column): boolean {
+  if (hasClassTimes(column)) return true;
+  const mayBeDuration = AMBIGUOUS_TIME_TITLE.test(column.title) && column.title !== 'hora';
+  return !mayBeDuration && hasMajority(column.sample, (cell) => isClassTime(findColumnTime(cell)));
+}
+
+/** A watch or a habit tracker lists the classes among other activities, which may outnumber them. */
+function hasActivityNames({ title, sample }: Column): boolean {
+  const names = sample.filter((cell) => findKnownDiscipline(cell) && !isBareAttire(cell));
+  return ACTIVITY_NAME_TITLE.test(title) && names.length > sample.length / 10;
 }
 
 /** Under an unknown title, a bare number may be a weight or a count of rounds. */
 function hasDurations(column: Column): boolean {
-  return hasMajority(column, (cell) => {
+  return hasMajority(column.sample, (cell) => {
     const minutes = findDurationMin(cell, { unit: 'minutes' }) ?? 0;
     const isInRange = minutes >= MIN_DURATION_MIN && minutes <= MAX_DURATION_MIN;
-    return isInRange && (!column.title || /h|min/i.test(cell));
+    return (
+      isInRange &&
+      (!column.title || /h|min/i.test(cell) || (column.title === 'total' && cell.includes(':')))
+    );
   });
 }
 
 /** A column "Nota" may hold ratings instead of notes. */
 function mayHoldNotes(column: Column): boolean {
-  return !hasMajority(column, (cell) => /^[\d.,]+$/.test(cell));
+  return !hasMajority(column.sample, (cell) => /^[\d.,]+$/.test(cell));
 }
 
 function listTitled(columns: Column[], field: ColumnField): Column[] {
@@ -108,19 +124,24 @@ const COLUMN_FINDERS: Record<ColumnField, ColumnFinder> = {
     hasDays(dateColumn) ? (titled[0] ?? unassigned.find(hasMonthNames)) : undefined,
   yearColumn: (titled, _unassigned, dateColumn) => (lacksYears(dateColumn) ? titled[0] : undefined),
   disciplineColumn: (titled, unassigned) =>
-    titled[0] ?? unassigned.find((column) => hasMajority(column, findKnownDiscipline)),
+    titled[0] ??
+    unassigned.find((column) => hasMajority(column.sample, findKnownDiscipline)) ??
+    unassigned.find(hasActivityNames),
   durationColumn: (titled, unassigned) =>
-    titled.find((column) => !(AMBIGUOUS_TIME_TITLE.test(column.title) && hasClassTimes(column))) ??
+    titled.find((column) => !(AMBIGUOUS_TIME_TITLE.test(column.title) && hasTimes(column))) ??
     unassigned.find((column) => hasDurations(column) && !hasClassTimes(column)),
-  startTimeColumn: (titled) => titled.find(hasClassTimes),
-  endTimeColumn: (titled) => titled.find(hasClassTimes),
+  startTimeColumn: (titled, unassigned) =>
+    titled.find(hasTimes) ?? unassigned.find((column) => hasMajority(column.sample, findTimeRange)),
+  endTimeColumn: (titled) => titled.find(hasTimes),
   attireColumn: (titled, unassigned) =>
-    titled.find((column) => hasMajority(column, findAttire)) ??
-    unassigned.find((column) => hasMajority(column, isAttireName)),
+    titled.find((column) => hasMajority(column.sample, findAttire)) ??
+    unassigned.find((column) => hasMajority(column.sample, isAttireName)),
   noteColumn: (titled, unassigned) =>
     titled.find(mayHoldNotes) ??
     titled[0] ??
-    unassigned.find((column) => !column.title && hasMajority(column, (cell) => /\D \D/.test(cell))),
+    unassigned.find(
+      (column) => !column.title && hasMajority(column.sample, (cell) => /\D \D/.test(cell)),
+    ),
   extraNoteColumn: (titled) => titled.find(mayHoldNotes),
 };
 
@@ -184,4 +205,18 @@ export function proposeColumns(
     corrections.tickColumns ?? proposeTickColumns(table, corrections, ownDisciplines);
   const tickColumns = [...table.titles.keys()].filter((index) => requested.includes(index));
   return { ...mapColumns(table, corrections, tickColumns), tickColumns };
+}
+
+/** In "Horas | Minutos" with 1 and 30, the column of hours holds the rest of the duration. */
+export function findHoursColumn({ titles, rows }: Table, durationColumn: number): number {
+  const hoursColumn = durationColumn - 1;
+  const titlePair = normalizeTitle(titles.slice(hoursColumn, durationColumn + 1).join(' '));
+  const isSplit =
+    /^(horas|hours|hrs?|hs?) (minutos|minutes|mins?)$/.test(titlePair) &&
+    rows.every(
+      (row) =>
+        Number.isInteger(findNumber(getCell(row, hoursColumn)) ?? 0) &&
+        (findNumber(getCell(row, durationColumn)) ?? 0) < 60,
+    );
+  return isSplit ? hoursColumn : NO_COLUMN;
 }

@@ -7,7 +7,13 @@ export const AMBIGUOUS_TIME_TITLE = /^(time|horas?|hours?)$/;
 /** "Dias" holds a count or a list, and "Dia da semana" may hold the numbers 1 to 7. */
 export const NON_DAY_TITLE = /^dias\b|semana|week/;
 
+/** Titles that name the activity in some files, and something else in others. */
+export const ACTIVITY_NAME_TITLE =
+  /^((tipo|nome)( d[aeo] (treino|aula|atividade|habito))?|((activity|workout|habit) )?name|type|subject|assunto)$/;
+
 export const PERIOD_FIELDS: readonly ColumnField[] = ['monthColumn', 'yearColumn'];
+
+const CLASS_START_TITLE = /\binicio d[ao] (treino|aula)\b|\b(workout|exercise|class) start\b/;
 
 const NOTE_TITLES = [
   /^(observac(ao|oes)|obs|anotac(ao|oes))\b/,
@@ -19,8 +25,12 @@ const NOTE_TITLES = [
 /** Patterns of normalized titles, best match first. */
 export const TITLE_PATTERNS: Record<ColumnField, RegExp[]> = {
   dateColumn: [
+    /^(datas?|dates?|dt)$/,
+    /\b(data|dia) d[ao] (treino|aula|atividade|presenca|check ?in)\b/,
+    /\b(workout|activity|class|training|attendance) date\b|^(dia|day)$/,
     /^(datas?|dates?|dt)\b/,
     /^(dias?|day|dd|quando|when)\b/,
+    CLASS_START_TITLE,
     /^(start|inicio)\b/,
     /\b(data|date|datetime|timestamp)\b/,
   ],
@@ -33,14 +43,24 @@ export const TITLE_PATTERNS: Record<ColumnField, RegExp[]> = {
     /^(atividade|activity|habito|habit)$/,
   ],
   durationColumn: [
-    /\b(duracao|duration|dur)\b/,
+    // Decoded with the wrong character set, "Duração" becomes "dura o" or "duraa a o".
+    /\b(duracao|duration|dur|duraa?)\b/,
     /^(tempo|min|mins|minutos|minutes|length|carga horaria)( (h|min|s|seg))?$/,
     AMBIGUOUS_TIME_TITLE,
     /^((elapsed|total|training|mat) time|tempo (decorrido|total|de treino|de aula|em))\b/,
     /^(tempo|horas|minutos|moving time)\b|\b(hours|minutes|seconds)\b|^time (h|min|s)$/,
+    /^(h|hs|hrs?|(treino|aula|total) (h|min))$|^(total|qtd|quant[oa]s?)( de)? (tempo|horas|minutos)\b/,
   ],
-  startTimeColumn: [/\b(inicio|start|entrada)\b/, /^(horario|hora)\b/, AMBIGUOUS_TIME_TITLE],
-  endTimeColumn: [/\b(fim|termino|end|saida)\b/],
+  startTimeColumn: [
+    CLASS_START_TITLE,
+    /\b(inicio|start|entrada|(hora|horario) inicial)\b|^(de|das|from)$/,
+    /^(horario|hora)\b/,
+    AMBIGUOUS_TIME_TITLE,
+  ],
+  endTimeColumn: [
+    /\b(fim|termino) d[ao] (treino|aula)\b|\b(workout|exercise|class) end\b/,
+    /\b(fim|termino|end|saida|(hora|horario) final)\b|^(ate|final|to)$/,
+  ],
   attireColumn: [/^(kimono|quimono|gi|gi no gi|traje|attire)$/],
   noteColumn: NOTE_TITLES,
   extraNoteColumn: NOTE_TITLES,

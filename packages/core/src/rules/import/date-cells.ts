@@ -2,8 +2,9 @@ import { UserFacingError } from '../../api/errors';
 import type { DateOrder } from '../../api/imports';
 import { DAY_MS } from '../clock';
 import { isLocalDate, type LocalDate } from '../dates';
-import { isBlankCell, normalizeCell, quoteCell, stripNumberFormat } from './cell-text';
-import { splitTrailingTime, type TimeOfDay } from './time-cells';
+import { findNumber, isBlankCell, normalizeCell, quoteCell, stripNumberFormat } from './cell-text';
+import type { SheetRow } from './table';
+import { splitDateTime, type TimeOfDay } from './time-cells';
 
 const EARLIEST_DATE = '1940-01-01';
 export const EXCEL_EPOCH_MS = Date.UTC(1899, 11, 30);
@@ -27,22 +28,30 @@ const MONTH_PATTERNS = [
 const PORTUGUESE_WEEKDAY =
   /^(seg(unda)?|ter(ca)?|qua(rta)?|qui(nta)?|sex(ta)?|sab(ado)?|dom(ingo)?)$/;
 const ENGLISH_WEEKDAY = /^(mon|tues?|wed(nes)?|thu(rs?)?|fri|sat(ur)?|sun)(day)?$/;
-const CONNECTIVE = /^(feira|de|of|as|at|)$/;
+const CONNECTIVE = /^(feira|de|das|of|as|at|)$/;
 const IGNORED_TOKENS = [CONNECTIVE, PORTUGUESE_WEEKDAY, ENGLISH_WEEKDAY];
 
 /** A cell's date under each order. An order in which it is no valid date is absent. */
 export interface DateCell extends Partial<Record<DateOrder, LocalDate>> {
   text: string;
   time?: TimeOfDay;
-  lacksYear: boolean;
+  endTime?: TimeOfDay;
+  lacksYear?: boolean;
+  /** Why the cell has no date, where only the rows around it show that. */
+  errorMessage?: string;
+}
+
+export interface DatedRow extends SheetRow {
+  dateCell: DateCell;
 }
 
 /** Rewrites 20260105, an Excel serial number and a Unix time in ISO 8601. */
 function expandNumericDate(text: string): string {
   if (/^\d{8}$/.test(text)) return text.replace(/(....)(..)(..)/, '$1-$2-$3');
   if (/^1\d{9}(\d{3})?$/.test(text)) return new Date(Number(text.padEnd(13, '0'))).toISOString();
-  if (!/^[3-5]\d{4}([.,]\d+)?$/.test(text)) return text;
-  const elapsedSec = Math.round((Number(text.replace(',', '.')) * DAY_MS) / 1000);
+  const serial = stripNumberFormat(text);
+  if (!/^[3-5]\d{4}(\.\d+)?$/.test(serial)) return text;
+  const elapsedSec = Math.round((Number(serial) * DAY_MS) / 1000);
   return new Date(EXCEL_EPOCH_MS + elapsedSec * 1000).toISOString().replace('Z', '');
 }
 
@@ -78,7 +87,7 @@ function buildDatesByOrder([first = '', second = '', third = '']: string[]) {
 }
 
 export function parseDateCell(text: string): DateCell {
-  const { prefix, time } = splitTrailingTime(normalizeCell(expandNumericDate(text)));
+  const { prefix, time, endTime } = splitDateTime(expandNumericDate(text));
   const tokens = splitTokens(prefix);
   const lacksYear =
     tokens.length === 2 && Object.values(buildDatesByOrder([...tokens, '2000'])).some(Boolean);
@@ -86,6 +95,7 @@ export function parseDateCell(text: string): DateCell {
   return {
     text,
     time,
+    endTime,
     lacksYear,
     ...(tokens.length === 3 && !isDayList && buildDatesByOrder(tokens)),
   };
@@ -93,7 +103,7 @@ export function parseDateCell(text: string): DateCell {
 
 /** False for a bare number, which is a date only in a column that is known to hold dates. */
 export function isDateCell(cell: string): boolean {
-  if (/^\d*([.,]\d+)?$/.test(cell)) return false;
+  if (!cell || findNumber(cell) !== undefined) return false;
   const { dayFirst, monthFirst } = parseDateCell(cell);
   return Boolean(dayFirst ?? monthFirst);
 }
@@ -104,23 +114,16 @@ export function isDayCell(cell: string): boolean {
   return /^(0?[1-9]|[12]\d|3[01])$/.test(tokens.join(' '));
 }
 
+export function isWeekday(cell: string): boolean {
+  const name = normalizeCell(cell).replace(/[ -]feira$|\.$/, '');
+  return PORTUGUESE_WEEKDAY.test(name) || ENGLISH_WEEKDAY.test(name);
+}
+
 /** True for "Janeiro", "Março de 2026" and "2026". */
 export function isMonthOrYear(cell: string): boolean {
   const tokens = splitTokens(normalizeCell(cell));
   const patterns = [...MONTH_PATTERNS, /^(19|20)\d\d$/];
   return tokens.length > 0 && tokens.every((token) => patterns.some((name) => name.test(token)));
-}
-
-/** The day comes first, unless more cells are valid only with the month first. */
-export function detectDateOrder(cells: readonly DateCell[]): DateOrder {
-  const countValid = (order: DateOrder) => cells.filter((cell) => cell[order]).length;
-  return countValid('monthFirst') > countValid('dayFirst') ? 'monthFirst' : 'dayFirst';
-}
-
-export function findAmbiguousDate(cells: readonly DateCell[]): string | undefined {
-  const orderDependent = cells.filter((cell) => cell.dayFirst !== cell.monthFirst);
-  const isOrderProven = orderDependent.some((cell) => !cell.dayFirst || !cell.monthFirst);
-  return isOrderProven ? undefined : orderDependent[0]?.text;
 }
 
 function describeInvalidDate(cell: DateCell, order: DateOrder): string {
@@ -138,6 +141,6 @@ function describeInvalidDate(cell: DateCell, order: DateOrder): string {
 /** Throws a `UserFacingError` that names the value and the fix. */
 export function resolveDate(cell: DateCell, order: DateOrder): LocalDate {
   const date = cell[order];
-  if (!date) throw new UserFacingError(describeInvalidDate(cell, order));
+  if (!date) throw new UserFacingError(cell.errorMessage ?? describeInvalidDate(cell, order));
   return date;
 }

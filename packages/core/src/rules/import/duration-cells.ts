@@ -1,8 +1,10 @@
 import { UserFacingError } from '../../api/errors';
 import type { DurationUnit } from '../../api/imports';
+import { MINUTES_PER_DAY } from '../clock';
 import { formatDuration } from '../format';
 import { MAX_DURATION_MIN, MIN_DURATION_MIN } from '../limits';
-import { normalizeCell, quoteCell } from './cell-text';
+import { findNumber, normalizeCell, quoteCell } from './cell-text';
+import { hasMajority } from './majority';
 
 export interface DurationFormat {
   /** The unit of bare numbers. */
@@ -11,11 +13,13 @@ export interface DurationFormat {
   hasMinuteClocks?: boolean;
   /** Every fraction in the column is ,15, ,30 or ,45, so in hours it counts minutes. */
   hasDecimalClocks?: boolean;
+  /** Most numbers in the column are like 0,0625, which is how a spreadsheet stores 1:30. */
+  hasDayFractions?: boolean;
 }
 
-const MINUTES_PER_UNIT: Record<DurationUnit, number> = { hours: 60, minutes: 1, seconds: 1 / 60 };
 const MAX_TYPICAL_HOURS = 3;
 const MIN_TYPICAL_SECONDS = 1_200;
+const MAX_TYPICAL_DAYS = MAX_TYPICAL_HOURS / 24;
 
 const TITLE_UNITS: [DurationUnit, RegExp][] = [
   ['minutes', /\b(min|mins|minutos|minutes)\b/],
@@ -25,34 +29,32 @@ const TITLE_UNITS: [DurationUnit, RegExp][] = [
 
 const NUMBER = String.raw`(\d+(?:\.\d+)?)`;
 const BARE_NUMBER = new RegExp(`^${NUMBER}$`);
+const HOUR_UNIT = '(?:h|hs|hrs?|horas?|hours?)';
+const NUMBER_OF_HOURS = new RegExp(`^${NUMBER}${HOUR_UNIT}?$`);
 const GROUPED_NUMBER = /^\d{1,2}\.\d{3}(\.\d+)?$/;
 /** A spreadsheet stores 1,30 as 1.3. */
 const DECIMAL_CLOCK = /^\d+(\.(0+|15|30?|45))?$/;
 const CLOCK = /^(\d+):([0-5]\d)(?::([0-5]\d(?:\.\d+)?))?(h|hs|hrs?)?$/;
 const NUMBERS_WITH_UNITS = new RegExp(
-  `^(?:pt)?(?:${NUMBER}(?:h|hs|hrs?|horas?|hours?)(?:e|and)?)?` +
+  `^(?:pt)?(?:${NUMBER}${HOUR_UNIT}(?:e|and)?)?` +
     `(?:${NUMBER}(?:m|mins?|minutos?|minutes?|['’]|$))?` +
     `(?:${NUMBER}(?:s|seg|secs?|segundos?|seconds?))?$`,
 );
 
 function normalizeDuration(cell: string): string {
-  return normalizeCell(cell)
+  const text = normalizeCell(cell)
     .replace(/ ?([a-z]+)\.? ?/g, '$1')
     .replaceAll(',', '.');
+  return GROUPED_NUMBER.test(text) ? text : String(findNumber(text) ?? text);
 }
 
 /** Bare numbers are minutes, unless the title names a unit or the values fit only another one. */
-function detectUnit(normalizedTitle: string, texts: readonly string[]): DurationUnit {
+function detectUnit(normalizedTitle: string, numbers: readonly number[]): DurationUnit {
   const titleUnit = TITLE_UNITS.find(([, pattern]) => pattern.test(normalizedTitle));
   if (titleUnit) return titleUnit[0];
-  const numbers = texts
-    .filter((text) => BARE_NUMBER.test(text) && !GROUPED_NUMBER.test(text))
-    .map(Number)
-    .filter((value) => value > 0);
-  const isMajority = (matches: number[]) => matches.length > numbers.length / 2;
-  if (isMajority(numbers.filter((value) => value >= MIN_TYPICAL_SECONDS))) return 'seconds';
+  if (hasMajority(numbers, (value) => value >= MIN_TYPICAL_SECONDS)) return 'seconds';
   const isHours =
-    isMajority(numbers.filter((value) => value <= MAX_TYPICAL_HOURS)) &&
+    hasMajority(numbers, (value) => value <= MAX_TYPICAL_HOURS) &&
     numbers.every((value) => value * 60 <= MAX_DURATION_MIN);
   return isHours ? 'hours' : 'minutes';
 }
@@ -62,16 +64,28 @@ export function detectDurationFormat(
   cells: readonly string[],
 ): DurationFormat {
   const texts = cells.map(normalizeDuration);
+  const numbers = texts
+    .filter((text) => BARE_NUMBER.test(text) && !GROUPED_NUMBER.test(text))
+    .map(Number)
+    .filter((value) => value > 0);
   return {
-    unit: detectUnit(normalizedTitle, texts),
+    unit: detectUnit(normalizedTitle, numbers),
     hasMinuteClocks: texts.some((text) => /^(2[4-9]|[3-9]\d):\d\d$/.test(text)),
-    hasDecimalClocks: texts.every((text) => !BARE_NUMBER.test(text) || DECIMAL_CLOCK.test(text)),
+    hasDecimalClocks: texts
+      .flatMap((text) => NUMBER_OF_HOURS.exec(text)?.[1] ?? [])
+      .every((hours) => DECIMAL_CLOCK.test(hours)),
+    hasDayFractions: hasMajority(numbers, (value) => value <= MAX_TYPICAL_DAYS),
   };
 }
 
-function convertNumber(value: number, { unit, hasDecimalClocks }: DurationFormat): number {
-  if (unit === 'hours' && hasDecimalClocks) return Math.trunc(value) * 60 + (value % 1) * 100;
-  return value * MINUTES_PER_UNIT[unit];
+function convertHours(hours: number, { hasDecimalClocks }: DurationFormat): number {
+  return hasDecimalClocks ? Math.trunc(hours) * 60 + (hours % 1) * 100 : hours * 60;
+}
+
+function convertNumber(value: number, format: DurationFormat): number {
+  if (format.hasDayFractions && value < 1) return value * MINUTES_PER_DAY;
+  if (format.unit === 'hours') return convertHours(value, format);
+  return format.unit === 'seconds' ? value / 60 : value;
 }
 
 function convertClock(match: RegExpExecArray, { hasMinuteClocks }: DurationFormat): number {
@@ -96,7 +110,7 @@ export function findDurationMin(cell: string, format: DurationFormat): number | 
   const parts = text ? NUMBERS_WITH_UNITS.exec(text) : null;
   if (!parts) return undefined;
   const [, hours = 0, minutes = 0, seconds = 0] = parts;
-  return Number(hours) * 60 + Number(minutes) + Number(seconds) / 60;
+  return convertHours(Number(hours), format) + Number(minutes) + Number(seconds) / 60;
 }
 
 /** Returns whole minutes, or throws a `UserFacingError` that quotes `sourceText`. */

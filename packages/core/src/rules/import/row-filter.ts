@@ -1,67 +1,79 @@
-import { NO_COLUMN, type SheetColumn, type SheetSettings } from '../../api/imports';
-import { MAX_VALUE_LENGTH } from './cell-text';
-import { countKnownTitles, normalizeTitle } from './column-titles';
-import { MAX_FILTER_VALUE_COUNT } from './limits';
-import { getCell, type SheetRow, type Table } from './table';
-import { countTicks, isAffirmativeCell, isRestCell } from './tick-cells';
+import { UserFacingError } from '../../api/errors';
+import { NO_COLUMN, type ColumnMapping, type SheetSettings } from '../../api/imports';
+import { isBlankCell, quoteCell } from './cell-text';
+import { describeColumn, isTagColumn, listCellValues } from './column-values';
+import { createRestDayDetector, findAttendanceRule, type AttendanceRule } from './days-off';
+import type { SheetRow, Table } from './table';
 
-type RowFilter = Pick<SheetSettings, 'filterColumn' | 'filterValues'>;
+type FilterSettings = Pick<SheetSettings, 'filterColumn' | 'filterValues'>;
 
-const ATTENDANCE_TITLE =
-  /^(value|valor|status|(treinei|treinou)( hoje)?|fui|(fui|foi) (ao treino|a aula|treinar)|presenca|presente|feito|concluido|done|completed|attended|trained)$/;
-/** Under these titles, people write either a tick or what they trained. */
-const ACTIVITY_TITLE = /^(treino|aula|training|class|workout)$/;
-
-function countValues({ rows }: Table, columnIndex: number): SheetColumn['values'] {
-  const counts = new Map<string, number>();
-  for (const row of rows) {
-    const value = getCell(row, columnIndex);
-    counts.set(value, (counts.get(value) ?? 0) + 1);
-    if (counts.size > MAX_FILTER_VALUE_COUNT || value.length > MAX_VALUE_LENGTH) return null;
-  }
-  return [...counts]
-    .map(([value, count]) => ({ value, count }))
-    .sort((first, second) => second.count - first.count);
+export interface RowFilter {
+  settings: FilterSettings;
+  /** The values are tags, which may name the discipline. */
+  hasTags: boolean;
+  /** A value for each class that `row` has. Throws a `UserFacingError` for an unclear value. */
+  listKeptValues: (row: SheetRow) => string[];
 }
 
-export function describeColumn(table: Table, columnIndex: number): SheetColumn {
-  const exampleRow = table.rows.find((row) => getCell(row, columnIndex));
+const UNFILTERED_RULE: AttendanceRule = { column: NO_COLUMN, countClasses: () => 1 };
+
+function buildCorrectedRule(
+  proposedRule: AttendanceRule,
+  { filterColumn, filterValues = [] }: Partial<FilterSettings>,
+): AttendanceRule {
+  if (filterColumn === undefined) return proposedRule;
+  if (filterColumn === NO_COLUMN) return UNFILTERED_RULE;
+  const baseRule = filterColumn === proposedRule.column ? proposedRule : UNFILTERED_RULE;
   return {
-    title: table.titles[columnIndex]?.slice(0, MAX_VALUE_LENGTH) || `Coluna ${columnIndex + 1}`,
-    example: exampleRow ? getCell(exampleRow, columnIndex).slice(0, MAX_VALUE_LENGTH) : '',
-    values: countValues(table, columnIndex),
+    column: filterColumn,
+    countClasses: (value) => (filterValues.includes(value) ? baseRule.countClasses(value) || 1 : 0),
   };
 }
 
-/** The values of `column` that mark a day of training. Empty unless it tells those days apart. */
-function listTrainedValues(column: SheetColumn): string[] {
-  const title = normalizeTitle(column.title);
-  const values = (column.values ?? []).map(({ value }) => value);
-
-  const isAttendance = ATTENDANCE_TITLE.test(title);
-  const isActivity =
-    ACTIVITY_TITLE.test(title) || countKnownTitles([title], ['disciplineColumn']) > 0;
-  if (!isAttendance && !isActivity) return [];
-
-  const isBoolean = values.every((value) => countTicks(value) !== undefined);
-  if (isBoolean && values.some(countTicks)) return values.filter(countTicks);
-  if (isAttendance) return values.filter(isAffirmativeCell);
-  const restValues = values.filter(isRestCell);
-  return restValues.length > 0 ? values.filter((value) => !restValues.includes(value)) : [];
-}
-
-/** A sheet with a row for every day must not turn the days off into check-ins. */
-export function proposeFilter(
-  columns: readonly SheetColumn[],
-  corrections: Partial<RowFilter>,
+/** Filters by `corrections` where given, and otherwise by the column that marks the days off. */
+export function createRowFilter(
+  table: Table,
+  mapping: ColumnMapping,
+  tickColumns: readonly number[],
+  corrections: Partial<FilterSettings>,
 ): RowFilter {
-  const { filterColumn, filterValues = [] } = corrections;
-  if (filterColumn !== undefined) return { filterColumn, filterValues };
-  const valuesByColumn = columns.map(listTrainedValues);
-  const index = valuesByColumn.findIndex((values) => values.length > 0);
-  return { filterColumn: index, filterValues: valuesByColumn[index] ?? [] };
-}
+  const proposedRule = findAttendanceRule(table, mapping) ?? UNFILTERED_RULE;
+  const rule = buildCorrectedRule(proposedRule, corrections);
+  const { title, values } = describeColumn(table, rule.column);
+  const isRestDay = createRestDayDetector(table, mapping);
+  // The marks in tick columns settle what an unclear value leaves open.
+  const countClasses = (value: string) =>
+    rule.countClasses(value) ?? (tickColumns.length > 0 ? 1 : undefined);
 
-export function matchesFilter(row: SheetRow, { filterColumn, filterValues }: RowFilter): boolean {
-  return filterColumn === NO_COLUMN || filterValues.includes(getCell(row, filterColumn));
+  /** A filter on another column does not bring the days off back. Removing the filter does. */
+  function isDayOff(row: SheetRow): boolean {
+    if (corrections.filterColumn === NO_COLUMN || corrections.filterColumn === proposedRule.column)
+      return false;
+    const isDenied = listCellValues(table, row, proposedRule.column).every(
+      (value) => !isBlankCell(value) && proposedRule.countClasses(value) === 0,
+    );
+    return isDenied || isRestDay(row);
+  }
+
+  function repeatValue(value: string): string[] {
+    const classCount = countClasses(value);
+    if (classCount !== undefined) return Array<string>(classCount).fill(value);
+    throw new UserFacingError(
+      `A marcação ${quoteCell(value)} em ${quoteCell(title)} não está clara. Escreva x para um treino e 2x para dois, ou marque esse valor em Filtro.`,
+    );
+  }
+
+  return {
+    // The user cannot choose among too many values, so such a column is not shown as the filter.
+    settings:
+      values && rule.column !== NO_COLUMN
+        ? {
+            filterColumn: rule.column,
+            filterValues: values.map(({ value }) => value).filter(countClasses),
+          }
+        : { filterColumn: NO_COLUMN, filterValues: [] },
+    hasTags: isTagColumn(table, rule.column),
+    listKeptValues: (row) =>
+      isDayOff(row) ? [] : listCellValues(table, row, rule.column).flatMap(repeatValue),
+  };
 }

@@ -1,18 +1,30 @@
-import { NO_COLUMN, type ColumnMapping } from '../../api/imports';
+import { NO_COLUMN, type ColumnMapping, type DateOrder } from '../../api/imports';
 import { countDaysBetween, type LocalDate } from '../dates';
 import { isBlankCell, stripNumberFormat } from './cell-text';
-import { isDateCell, isMonthOrYear, parseDateCell, type DateCell } from './date-cells';
+import { isDateCell, isDayCell, isMonthOrYear, parseDateCell, type DateCell } from './date-cells';
 import { getCell, type SheetRow } from './table';
 
 /** A longer gap between two rows, as from December to January, suggests another year. */
 const MAX_SAME_YEAR_GAP_DAYS = 240;
 
-/** What the rows above have stated in one sheet. */
+/** A late entry, or a newer month placed on top, steps back by up to two months. */
+const MAX_SAME_YEAR_REVERSAL_DAYS = 62;
+
+const MISSING_MONTH_MESSAGE = 'Falta o mês. Escreva-o nessa linha.';
+const MISORDERED_MONTH_MESSAGE =
+  'Falta o mês, e repetir o de cima deixaria as datas fora de ordem. Escreva o mês nessa linha.';
+const MISORDERED_YEAR_MESSAGE =
+  'Falta o ano, e a data não parece ser do ano escrito acima. Escreva o ano nessa linha.';
+
 interface Period {
-  section?: string;
   month?: string;
   year?: string;
-  lastDate?: LocalDate;
+}
+
+interface SplitDateCell extends DateCell {
+  /** Neither the row nor a heading just above it states the month. */
+  inheritsMonth?: boolean;
+  inheritsYear?: boolean;
 }
 
 function joinDateParts(parts: (string | undefined)[]): string {
@@ -26,7 +38,8 @@ function parseHeading({ cells }: SheetRow): Period {
 }
 
 function parseDateParts(day: string, { month, year }: Period): DateCell {
-  const dayAndMonth = joinDateParts([day, month]);
+  // A spreadsheet stores "jan/26" as the first day of that month.
+  const dayAndMonth = joinDateParts([day, month?.replace(/^(\d{4})-(\d\d)-01$/, '$2/$1')]);
   // A month such as "jan/26" has its own year.
   const cell = parseDateCell(
     isDateCell(dayAndMonth) ? dayAndMonth : joinDateParts([day, month, year]),
@@ -35,36 +48,81 @@ function parseDateParts(day: string, { month, year }: Period): DateCell {
   return month ? { ...cell, monthFirst: cell.dayFirst } : cell;
 }
 
-function isYearAmbiguous({ dayFirst, monthFirst }: DateCell, { lastDate }: Period): boolean {
-  if (!lastDate || !dayFirst || dayFirst !== monthFirst) return false;
-  return Math.abs(countDaysBetween(lastDate, dayFirst)) > MAX_SAME_YEAR_GAP_DAYS;
+function readStatedPeriod(row: SheetRow, { monthColumn, yearColumn }: ColumnMapping): Period {
+  const periods = [
+    { month: getCell(row, monthColumn), year: getCell(row, yearColumn) },
+    ...(row.headings ?? []).map(parseHeading).reverse(),
+  ];
+  return {
+    month: monthColumn === NO_COLUMN ? undefined : periods.find(({ month }) => month)?.month,
+    year: periods.find(({ year }) => year)?.year,
+  };
 }
 
 /**
  * The returned function must get the rows in order. People write a month or a year once, or merge
  * its cells, so a blank one repeats the last one above it in the same sheet.
  */
-export function createDateReader({ dateColumn, monthColumn, yearColumn }: ColumnMapping) {
-  let period: Period = {};
+export function createDateReader(mapping: ColumnMapping) {
+  const { dateColumn, monthColumn, yearColumn } = mapping;
+  let period: Period & Pick<SheetRow, 'section'> = {};
 
-  return (row: SheetRow): DateCell => {
+  return (row: SheetRow): SplitDateCell => {
     const day = getCell(row, dateColumn);
     if (monthColumn === NO_COLUMN && yearColumn === NO_COLUMN) return parseDateCell(day);
 
-    if (row.section !== period.section) period = { section: row.section };
-    const rowPeriod = { month: getCell(row, monthColumn), year: getCell(row, yearColumn) };
-    for (const { month, year } of [...(row.headings ?? []).map(parseHeading), rowPeriod]) {
-      if (month && monthColumn !== NO_COLUMN) period.month = month;
-      if (year) period = { ...period, year, lastDate: undefined };
-    }
-    if (isBlankCell(day) || isDateCell(day)) return parseDateCell(day);
-
-    let cell = parseDateParts(day, period);
-    if (period.year && isYearAmbiguous(cell, period)) {
-      period.year = undefined;
-      cell = parseDateParts(day, period);
-    }
-    period.lastDate = cell.dayFirst ?? period.lastDate;
-    return cell;
+    const { month, year } = readStatedPeriod(row, mapping);
+    const isNewYear = year && period.year && year !== period.year;
+    const inherited = row.section === period.section && !isNewYear ? period : {};
+    period = {
+      section: row.section,
+      month: month ?? inherited.month,
+      year: year ?? inherited.year,
+    };
+    if (isDateCell(day)) return parseDateCell(day);
+    if (!period.month && isDayCell(day)) return { text: day, errorMessage: MISSING_MONTH_MESSAGE };
+    return {
+      ...(isBlankCell(day) ? parseDateCell(day) : parseDateParts(day, period)),
+      inheritsMonth: !month && !!period.month,
+      inheritsYear: !year && !!period.year,
+    };
   };
+}
+
+/** For each of `dates`, the days since the last date above it. */
+function listDaySteps(dates: readonly (LocalDate | undefined)[]): number[] {
+  let previousDate: LocalDate | undefined;
+  return dates.map((date) => {
+    const stepDays = date && previousDate ? countDaysBetween(previousDate, date) : 0;
+    previousDate = date ?? previousDate;
+    return stepDays;
+  });
+}
+
+/**
+ * Where an inherited month or year makes the dates run against the sheet's direction, the new one
+ * was left out. Refuses the cells from there to the next row that states it.
+ */
+export function rejectMisorderedDates(
+  cells: readonly SplitDateCell[],
+  order: DateOrder,
+): DateCell[] {
+  const steps = listDaySteps(cells.map((cell) => cell[order]));
+  const risingCount = steps.filter((stepDays) => stepDays > 0).length;
+  const fallingCount = steps.filter((stepDays) => stepDays < 0).length;
+  const direction = fallingCount > Math.max(risingCount, 1) ? -1 : 1;
+
+  let lacksMonth = false;
+  let lacksYear = false;
+  return cells.map((cell, index) => {
+    const stepDays = direction * (steps[index] ?? 0);
+    const isYearGap = stepDays < -MAX_SAME_YEAR_REVERSAL_DAYS || stepDays > MAX_SAME_YEAR_GAP_DAYS;
+    lacksMonth = !!cell.inheritsMonth && (lacksMonth || stepDays < 0);
+    lacksYear = !!cell.inheritsYear && (lacksYear || isYearGap);
+    if (!cell[order] || (!lacksMonth && !lacksYear)) return cell;
+    return {
+      text: cell.text,
+      errorMessage: lacksMonth ? MISORDERED_MONTH_MESSAGE : MISORDERED_YEAR_MESSAGE,
+    };
+  });
 }

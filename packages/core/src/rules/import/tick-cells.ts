@@ -1,11 +1,13 @@
-import { isBlankCell, normalizeCell } from './cell-text';
+import { findNumber, isBlankCell, normalizeCell } from './cell-text';
 
 const CHECK_MARK = /^[✓✔✅☑]\ufe0f?$/;
 const AFFIRMATIVE_VALUE =
-  /^(s|sim|y|yes|yes_manual|[x×]|ok|true|verdadeiro|p|presente|fui|feito|concluido|done|completed|🥋|🥊)$/;
+  /^(s|sim|y|yes|yes_manual|[x×]|ok|true|=true\(\)|v|verdadeiro|p|presente|fui|treinei|feit[oa]|concluid[oa]|realizad[oa]|done|completed|🥋|🥊)$/;
+/** "R$ -" is a zero in the accounting format. */
 const NEGATIVE_VALUE =
-  /^(n|nao|no|false|falso|0([.,]0+)?|f|falta|ausente|skip|unknown|yes_auto|[✗✘❌☐]\ufe0f?)$/;
-const REST_VALUE = /^(descanso|folga|faltei|nao (treinei|fui)|rest( day)?)$/;
+  /^(n|nao|no|false|=false\(\)|falso|f|falta|ausente|skip|unknown|yes_auto|r?\$-|[✗✘❌☐]\ufe0f?)$/;
+const REST_VALUE =
+  /^(descanso|folga|feriado|ferias|faltei|faltou|cancelad[oa]|sem (treino|aula)|nao (treinei|fui)|rest( day)?)$/;
 
 export function isCheckMark(cell: string): boolean {
   return CHECK_MARK.test(cell);
@@ -22,9 +24,16 @@ export function isRestCell(cell: string): boolean {
 /** The classes that `cell` marks: 0 for "Não", 1 for "x", 2 for "xx" or "2x". Otherwise undefined. */
 export function countTicks(cell: string): number | undefined {
   if (isBlankCell(cell)) return 0;
-  const text = normalizeCell(cell).replaceAll(' ', '');
-  if (isAffirmativeCell(cell) || /^1([.,]0+)?$/.test(text)) return 1;
-  if (NEGATIVE_VALUE.test(text) || isRestCell(cell)) return 0;
+  const words = normalizeCell(cell);
+  const text = words.replaceAll(' ', '');
+  const value = findNumber(text);
+  if (value === 1 || isCheckMark(cell) || AFFIRMATIVE_VALUE.test(text)) return 1;
+  if (value === 0 || NEGATIVE_VALUE.test(text) || REST_VALUE.test(words)) return 0;
   if (/^x{2,5}$/.test(text)) return text.length;
   return /^([1-5]x|x[1-5])$/.test(text) ? Number(text.replace('x', '')) : undefined;
+}
+
+/** True for a single letter or symbol, which is some kind of mark even if its meaning is unknown. */
+export function isSymbolCell(cell: string): boolean {
+  return /^\D\ufe0f?$/u.test(cell);
 }

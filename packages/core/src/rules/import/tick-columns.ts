@@ -4,10 +4,11 @@ import { MAX_VALUE_LENGTH, quoteCell } from './cell-text';
 import { normalizeTitle } from './column-titles';
 import { detectDurationFormat, findDurationMin, type DurationFormat } from './duration-cells';
 import { MAX_TICK_COLUMN_COUNT } from './limits';
+import { hasMajority } from './majority';
 import { findKnownDiscipline, isBareAttire } from './name-cells';
 import { getCell, sampleCells, type SheetRow, type Table } from './table';
-import { countTicks, isCheckMark } from './tick-cells';
-import { isClassTime } from './time-cells';
+import { countTicks, isCheckMark, isSymbolCell } from './tick-cells';
+import { findTimeOfDay, isClassTime } from './time-cells';
 
 // A tick column has a discipline as its title, and a mark in the rows where it was trained.
 
@@ -26,13 +27,6 @@ export interface TickFormat {
   hasCheckMarks: boolean;
 }
 
-/** One of the classes that a row marks. */
-export interface Tick {
-  column: number;
-  /** Of the whole row. */
-  classCount: number;
-}
-
 export function getTitleDiscipline(title = ''): string {
   return title.slice(0, MAX_VALUE_LENGTH).replace(/\s+/g, ' ').replace(TITLE_AFFIXES, '');
 }
@@ -44,7 +38,7 @@ export function hasTicks(table: Table, column: number): boolean {
 }
 
 function findTickKind(cell: string, { durationFormat }: TickFormat) {
-  if (isClassTime(cell)) return 'startTime';
+  if (isClassTime(findTimeOfDay(cell))) return 'startTime';
   if ((findDurationMin(cell, durationFormat) ?? 0) >= MIN_TICK_DURATION_MIN) return 'duration';
   return countTicks(cell) ? 'mark' : undefined;
 }
@@ -55,8 +49,8 @@ function describesEveryClass(table: Table, columns: readonly number[]): boolean 
   const cells = columns
     .flatMap((column) => sampleCells(table, column))
     .filter((cell) => countTicks(cell) !== 0);
-  if (cells.filter((cell) => findTickKind(cell, format)).length > cells.length / 2) return false;
-  const unmarkedRows = table.rows.filter((row) => listTicks(row, columns).length === 0);
+  if (hasMajority(cells, (cell) => findTickKind(cell, format) ?? isSymbolCell(cell))) return false;
+  const unmarkedRows = table.rows.filter((row) => listMarkedColumns(row, columns).length === 0);
   return unmarkedRows.length < table.rows.length / 4;
 }
 
@@ -105,12 +99,14 @@ export function detectTickFormat(table: Table, tickColumns: readonly number[]): 
   return { titles, durationFormat, hasCheckMarks: [...cells].some(isCheckMark) };
 }
 
-/** A cell with any other text counts as one class, which `classifyTick` then reads or refuses. */
-export function listTicks(row: SheetRow, tickColumns: readonly number[]): Tick[] {
-  const columns = tickColumns.flatMap((column) =>
+/**
+ * A column for each class that `row` marks. A cell with any other text counts as one class, which
+ * `classifyTick` then reads or refuses.
+ */
+export function listMarkedColumns(row: SheetRow, tickColumns: readonly number[]): number[] {
+  return tickColumns.flatMap((column) =>
     Array<number>(countTicks(getCell(row, column)) ?? 1).fill(column),
   );
-  return columns.map((column) => ({ column, classCount: columns.length }));
 }
 
 /** What a marked cell holds. Throws a `UserFacingError` when that is unclear. */
