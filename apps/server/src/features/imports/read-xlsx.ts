@@ -3,6 +3,7 @@ import { createTooLargeError } from '@diario/core/api/errors';
 import { HOUR_MS } from '@diario/core/rules/clock';
 import { EXCEL_EPOCH_MS } from '@diario/core/rules/import/date-cells';
 import { validateSpreadsheetSize } from '@diario/core/rules/import/limits';
+import { createMergedCellFiller } from '@diario/core/rules/import/merged-cells';
 import type { Sheet, SheetRow } from '@diario/core/rules/import/table';
 import { sumSizeBytes } from '@diario/core/rules/media-limits';
 import { ZipArchive } from 'archiver';
@@ -10,52 +11,28 @@ import readExcelFile from 'read-excel-file/node';
 import { mapInBatches } from './batches';
 import { createDamagedFileError } from './problems';
 import { appendRow } from './sheet-builder';
+import {
+  countGridCells,
+  listMergedRanges,
+  listSheetXml,
+  normalizeXml,
+  WORKBOOK_PATH,
+} from './workbook-xml';
 import type { ZipEntries } from './zip-reader';
 
-const WORKBOOK_PATH = 'xl/workbook.xml';
 const MAX_GRID_CELL_COUNT = 10_000_000;
-/** `r="12"` on a row and `r="B12"` on a cell. */
-const ADDRESS_ATTRIBUTE = /(?<!\sxmlns:)\br\s*=\s*["']([A-Z]*)([^"']*)/g;
-const COLUMN_LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 const EXCEL_1904_EPOCH_MS = Date.UTC(1904, 0, 1);
 
 export function isWorkbook(entries: ZipEntries): boolean {
   return entries.has(WORKBOOK_PATH);
 }
 
-/** 1 for "A", 26 for "Z", 27 for "AA". */
-function parseColumnNumber(letters: string): number {
-  let columnNumber = 0;
-  for (const letter of letters) {
-    columnNumber = columnNumber * COLUMN_LETTERS.length + COLUMN_LETTERS.indexOf(letter) + 1;
-  }
-  return columnNumber;
-}
-
-/** read-excel-file fills the grid up to the last cell, so one distant cell could exhaust memory. */
-function countGridCells(xml: string): number {
-  if (!xml.includes('sheetData')) return 0;
-  let lastRow = 0;
-  let lastCellRow = 0;
-  let lastColumn = 0;
-  for (const [, letters = '', digits] of xml.matchAll(ADDRESS_ATTRIBUTE)) {
-    const row = Number(digits);
-    if (Number.isNaN(row)) throw createDamagedFileError();
-    const column = parseColumnNumber(letters);
-    lastRow = Math.max(lastRow, row);
-    lastColumn = Math.max(lastColumn, column);
-    if (letters) lastCellRow = Math.max(lastCellRow, row);
-  }
-  return lastRow + lastCellRow * lastColumn;
-}
-
-/** read-excel-file unpacks without limits, so it gets a copy that holds only measured entries. */
-async function repackWithinLimits(entries: ZipEntries): Promise<Buffer> {
+async function readXmlWithinLimits(entries: ZipEntries): Promise<Map<string, string>> {
   validateSpreadsheetSize(sumSizeBytes([...entries.values()]));
-  const copy = new ZipArchive({ store: true });
+  const xmlByPath = new Map<string, string>();
   let gridCellCount = 0;
-  for (const [name, entry] of entries) {
-    if (!/\.(xml|rels)$/.test(name)) continue;
+  for (const [path, entry] of entries) {
+    if (!/\.(xml|rels)$/.test(path)) continue;
     const xml = (await entry.readBytes()).toString();
     gridCellCount += countGridCells(xml);
     if (gridCellCount > MAX_GRID_CELL_COUNT) {
@@ -63,9 +40,15 @@ async function repackWithinLimits(entries: ZipEntries): Promise<Buffer> {
         'A planilha usa linhas e colunas demais. Copie só os treinos para uma planilha nova.',
       );
     }
-    // An error cell such as #REF! would be read as a blank, so it is retyped as text.
-    copy.append(xml.replace(/(<c [^<>]*)\bt="e"/g, '$1t="str"'), { name });
+    xmlByPath.set(path, normalizeXml(xml));
   }
+  return xmlByPath;
+}
+
+/** read-excel-file unpacks without limits, so it gets a copy that holds only measured entries. */
+async function repackWorkbook(xmlByPath: ReadonlyMap<string, string>): Promise<Buffer> {
+  const copy = new ZipArchive({ store: true });
+  for (const [name, xml] of xmlByPath) copy.append(xml, { name });
   const [repacked] = await Promise.all([buffer(copy), copy.finalize()]);
   return repacked;
 }
@@ -89,16 +72,21 @@ function formatCell(value: unknown): string {
 }
 
 export async function readXlsx(entries: ZipEntries): Promise<Sheet[]> {
-  const worksheets = await readExcelFile(await repackWithinLimits(entries)).catch(() => {
+  const xmlByPath = await readXmlWithinLimits(entries);
+  const worksheets = await readExcelFile(await repackWorkbook(xmlByPath)).catch(() => {
     throw createDamagedFileError();
   });
+  const sheetXml = listSheetXml(xmlByPath);
   const sheets: Sheet[] = [];
-  for (const { sheet: name, data } of worksheets) {
+  // A sheet that holds only a chart has no `data`.
+  for (const [sheetIndex, { sheet: name, data = [] }] of worksheets.entries()) {
     const section = worksheets.length > 1 ? name : undefined;
+    const fillMergedCells = createMergedCellFiller(listMergedRanges(sheetXml[sheetIndex]));
     const rows: SheetRow[] = [];
-    await mapInBatches(data, (values, index) =>
-      appendRow(rows, { line: index + 1, section }, values.map(formatCell)),
-    );
+    await mapInBatches(data, (values, index) => {
+      const line = index + 1;
+      appendRow(rows, { line, section }, fillMergedCells(values.map(formatCell), line));
+    });
     sheets.push({ name, rows });
   }
   return sheets;
