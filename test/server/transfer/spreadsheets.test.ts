@@ -158,6 +158,8 @@ describe('a sheet kept by hand', () => {
     ['06/01/2026 19:00-20:30', 90],
     ['06/01/2026 das 19h às 21h', 120],
     ['06/01/2026 23:00 (BRT) → 07/01/2026 0:30 (BRT)', 90],
+    ['06/01/2026 22:00-00:00', 120],
+    ['2026-01-06 23:00-03:00', 60],
     ['2026-01-06T06:00-08:00', 60],
   ])('the date %s gives %i minutes', async (cell, durationMin) => {
     expect(await previewRows(`Data\n${cell}`)).toEqual([['2026-01-06', 'Judô', durationMin, null]]);

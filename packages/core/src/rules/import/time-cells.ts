@@ -9,6 +9,8 @@ export interface TimeOfDay {
 
 /** "1:30" is more likely a duration than a class at half past one in the morning. */
 const EARLIEST_CLASS_MINUTE = 5 * 60;
+/** After a date, "23:00-00:30" is a range, and "23:00-03:00" is a time with an offset. */
+const LATEST_END_MINUTE = 60;
 
 const CLOCK = String.raw`(\d{1,2})(?:[:h](\d\d)(?::\d\d(?:[.,]\d+)?| ?h|min)?|h(?:r?s)?|(?= ?[ap]\.?m))`;
 const MERIDIEM = String.raw`(?: ?([ap])\.?m\.?)?`;
@@ -70,7 +72,7 @@ export function splitDateTime(cell: string): {
   const isRange =
     start.time &&
     endTime &&
-    endTime.minuteOfDay > start.time.minuteOfDay &&
+    (endTime.minuteOfDay > start.time.minuteOfDay || endTime.minuteOfDay < LATEST_END_MINUTE) &&
     !MACHINE_WRITTEN_TIME.test(startText);
   return isRange ? { ...start, endTime } : splitTrailingTime(text);
 }
