@@ -11,7 +11,7 @@ import { useDiscardGuard } from '../../ui/use-discard-guard';
 import { useRunIfFocused } from '../../ui/use-run-if-focused';
 import { MultiDisciplinePicker } from '../belts/discipline-picker';
 
-export type AcademyValues = InferType<typeof academySchema>;
+type AcademyValues = InferType<typeof academySchema>;
 
 interface AcademyFormScreenProps {
   title: string;

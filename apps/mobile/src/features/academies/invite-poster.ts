@@ -5,7 +5,7 @@ import { renderSVG } from 'uqr';
 /** The margin, in modules, that the QR standard requires. */
 const QUIET_ZONE_SIZE = 4;
 
-export interface Invite {
+interface Invite {
   academyName: string;
   inviteCode: string;
   url: string;

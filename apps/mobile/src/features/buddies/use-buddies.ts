@@ -1,5 +1,6 @@
 import { buddyRoutes } from '@diario/core/api/buddies';
 import { compareNames } from '@diario/core/rules/collation';
+import { formatCount } from '@diario/core/rules/format';
 import { useMemo } from 'react';
 import { useAccount } from '../../data/contexts';
 import { useQuery } from '../../data/use-query';
@@ -23,8 +24,8 @@ export function useBuddies() {
   return { ...lists, query };
 }
 
-/** "Parceiros", or "Parceiros (2)" while two requests await an answer. */
+/** "Parceiros", with a second line that counts the requests awaiting an answer. */
 export function useBuddiesLabel(): string {
   const requestCount = useBuddies().receivedRequests.length;
-  return requestCount > 0 ? `Parceiros (${requestCount})` : 'Parceiros';
+  return requestCount > 0 ? `Parceiros\n(${formatCount(requestCount, 'pedido')})` : 'Parceiros';
 }

@@ -5,12 +5,10 @@ import { QueryEmptyState } from '../../data/query-empty-state';
 import { useOnlineAction } from '../../data/use-online-action';
 import { useQuery } from '../../data/use-query';
 import { Button } from '../../ui/button';
-import { Row } from '../../ui/layout';
 import { List } from '../../ui/list';
 import { ListRow } from '../../ui/list-row';
 import { getRowPosition } from '../../ui/row-frame';
 import { Screen } from '../../ui/screen';
-import { PersonAvatar } from '../memberships/person-avatar';
 
 function UnblockButton({ person: { userId, displayName } }: { person: Person }) {
   const runAction = useOnlineAction();
@@ -45,12 +43,7 @@ export function BlockedScreen() {
           <ListRow
             {...getRowPosition(index, people.length)}
             title={item.displayName}
-            picture={<PersonAvatar person={item} />}
-            subtitle={
-              <Row>
-                <UnblockButton person={item} />
-              </Row>
-            }
+            actions={<UnblockButton key={item.userId} person={item} />}
           />
         )}
         empty={emptyState}

@@ -3,6 +3,7 @@ import type { Person } from '@diario/core/api/profile';
 import type { LocalDate } from '@diario/core/rules/dates';
 import { formatPostCaption, getPostSubject } from '@diario/core/rules/post-text';
 import type { ReactNode } from 'react';
+import { useHasLargeText } from '../../ui/large-text';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { RankBelt } from '../belts/rank-belt';
@@ -15,11 +16,12 @@ interface BylineProps {
 }
 
 export function Byline({ person, caption, trailing }: BylineProps) {
+  const hasLargeText = useHasLargeText();
   return (
     <Row gap="md">
-      <PersonAvatar person={person} />
+      {!hasLargeText && <PersonAvatar person={person} />}
       <Column fill>
-        <Row justify="space-between">
+        <Row justify="space-between" wrap={hasLargeText}>
           <Text variant="bodyStrong" numberOfLines={2}>
             {person.displayName}
           </Text>

@@ -4,6 +4,7 @@ import {
   formatTechniqueClassification,
   formatTechniqueSubtitle,
 } from '@diario/core/rules/technique-text';
+import { useHasLargeText } from '../../ui/large-text';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { RankBelt } from '../belts/rank-belt';
@@ -16,9 +17,10 @@ const PREVIEW_GRADING_COUNT = 4;
 const MAX_MEDIA_WIDTH = 440;
 
 export function TechniquePreview({ technique }: { technique: SharedTechnique }) {
+  const hasLargeText = useHasLargeText();
   return (
     <Row gap="md">
-      <TechniqueThumbnail techniqueId={technique.id} media={technique.media} />
+      {!hasLargeText && <TechniqueThumbnail techniqueId={technique.id} media={technique.media} />}
       <Column fill>
         <Text variant="bodyStrong">{technique.name}</Text>
         <Text variant="caption" tone="muted">
@@ -55,6 +57,7 @@ interface GradingListProps {
 }
 
 export function GradingList({ gradings, isPreview }: GradingListProps) {
+  const hasLargeText = useHasLargeText();
   const limit = isPreview ? PREVIEW_GRADING_COUNT : Infinity;
   const [first] = gradings;
   if (first && gradings.length === 1) {
@@ -69,7 +72,7 @@ export function GradingList({ gradings, isPreview }: GradingListProps) {
     <Column gap="sm">
       {gradings.slice(0, limit).map((grading) => (
         <Row key={grading.id} gap="md">
-          <RankBelt {...grading} size="mini" />
+          {!hasLargeText && <RankBelt {...grading} size="mini" />}
           <Column fill>
             <Text variant="control">{grading.person.displayName}</Text>
             <Text variant="caption" tone="muted">
