@@ -1,4 +1,4 @@
-import { ApiError, hasStatus } from '@diario/core/api/errors';
+import { ApiError } from '@diario/core/api/errors';
 import { formatCount } from '@diario/core/rules/format';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { DatabaseUnavailableError } from '../db/connect';
@@ -10,6 +10,12 @@ export interface RateLimit {
   key: string;
   maxCount: number;
   windowSec: number;
+}
+
+interface CountedUse {
+  key: string;
+  /** By the system clock, like the counter's `expire`. */
+  windowEndMs: number;
 }
 
 function formatWaitTime(durationSec: number): string {
@@ -24,11 +30,10 @@ function createRateLimitError({ msBeforeNext }: RateLimiterRes): ApiError {
   return new ApiError(429, { code: 'rate_limited', message }, retryAfterSec);
 }
 
-async function updateCounter(
+async function incrementCounter(
   { pool }: Services,
   { key, maxCount, windowSec }: RateLimit,
-  operation: 'consume' | 'reward',
-): Promise<void> {
+): Promise<RateLimiterRes> {
   const limiter = new RateLimiterPostgres({
     storeClient: pool,
     storeType: 'pool',
@@ -39,33 +44,44 @@ async function updateCounter(
     points: maxCount,
     duration: windowSec,
   });
-  try {
-    await limiter[operation](key);
-  } catch (error) {
-    if (error instanceof RateLimiterRes) throw createRateLimitError(error);
-    throw new DatabaseUnavailableError(error);
-  }
+  // Unlike `consume`, `penalty` also resolves when the counter exceeds `points`.
+  return limiter.penalty(key).catch((cause: unknown) => {
+    throw new DatabaseUnavailableError(cause);
+  });
 }
 
 /**
  * Counts one use against each limit in order, or throws a 429 and counts none.
  * It uses the pool, so it must not be called inside a transaction.
  */
-export async function consumeRateLimits(services: Services, limits: RateLimit[]): Promise<void> {
-  for (const [index, limit] of limits.entries()) {
-    try {
-      await updateCounter(services, limit, 'consume');
-    } catch (error) {
-      // rate-limiter-flexible also increments the counter that refuses.
-      const consumedCount = hasStatus(error, 429) ? index + 1 : index;
-      await refundRateLimits(services, limits.slice(0, consumedCount));
-      throw error;
+export async function consumeRateLimits(
+  services: Services,
+  limits: RateLimit[],
+): Promise<CountedUse[]> {
+  const uses: CountedUse[] = [];
+  try {
+    for (const limit of limits) {
+      const counter = await incrementCounter(services, limit);
+      uses.push({ key: limit.key, windowEndMs: Date.now() + counter.msBeforeNext });
+      if (counter.consumedPoints > limit.maxCount) throw createRateLimitError(counter);
     }
+    return uses;
+  } catch (error) {
+    await refundRateLimits(services, uses);
+    throw error;
   }
 }
 
-export async function refundRateLimits(services: Services, limits: RateLimit[]): Promise<void> {
-  for (const limit of limits) await updateCounter(services, limit, 'reward');
+/** The library's `reward` would credit the next window when the use's own has ended. */
+export async function refundRateLimits({ db }: Services, uses: CountedUse[]): Promise<void> {
+  for (const { key, windowEndMs } of uses) {
+    await db
+      .updateTable('rate_limits')
+      .set((expression) => ({ points: expression('points', '-', 1) }))
+      .where('key', '=', key)
+      .where('expire', '<=', windowEndMs)
+      .execute();
+  }
 }
 
 /** Counts before `attempt` and refunds on success, so parallel attempts cannot exceed `limits`. */
@@ -74,9 +90,9 @@ export async function limitFailures<Result>(
   limits: RateLimit[],
   attempt: () => Promise<Result>,
 ): Promise<Result> {
-  await consumeRateLimits(services, limits);
+  const uses = await consumeRateLimits(services, limits);
   const result = await attempt();
-  await refundRateLimits(services, limits);
+  await refundRateLimits(services, uses);
   return result;
 }
 

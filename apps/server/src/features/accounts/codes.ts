@@ -58,7 +58,7 @@ export async function sendCode(context: PublicContext, email: string): Promise<v
     expiresAt: new Date(context.now.getTime() + CODE_LIFETIME_MIN * MINUTE_MS).toISOString(),
   };
   const limits = listLimits(context, 'codeRequest', email);
-  await consumeRateLimits(context, limits);
+  const uses = await consumeRateLimits(context, limits);
   try {
     // Mailing comes first, so that a failure leaves the previous code valid.
     await mailCode(context, email, code);
@@ -68,7 +68,7 @@ export async function sendCode(context: PublicContext, email: string): Promise<v
       .onConflict((conflict) => conflict.column('emailHash').doUpdateSet(row))
       .execute();
   } catch (error) {
-    await refundRateLimits(context, limits);
+    await refundRateLimits(context, uses);
     throw error;
   }
 }

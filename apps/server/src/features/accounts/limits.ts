@@ -41,12 +41,12 @@ export function listLimits(
 }
 
 /** Counts one use of `action`, or throws a 429. It must not be called inside a transaction. */
-export function consumeAccountLimit(
+export async function consumeAccountLimit(
   services: Services,
   action: keyof typeof LIMITS_PER_ACCOUNT,
   userId: string,
 ): Promise<void> {
   // The counter can outlive the account, so it does not hold the id.
   const key = `${action}:account:${createHash('sha256').update(userId).digest('base64url')}`;
-  return consumeRateLimits(services, [{ key, ...LIMITS_PER_ACCOUNT[action] }]);
+  await consumeRateLimits(services, [{ key, ...LIMITS_PER_ACCOUNT[action] }]);
 }
