@@ -136,6 +136,11 @@ describe('a clip with no duration in its header', async () => {
     expect((await owner.upload('video', video)).body.code).toBe('incomplete_file');
   });
 
+  test("passes when the last MP3 frame lacks three bytes, as in Shine's output", async () => {
+    const audio = createMp3WithoutDuration().subarray(0, -3);
+    expect((await owner.upload('audio', audio)).status).toBe(200);
+  });
+
   test('passes when a tag follows a partial MP3 frame', async () => {
     const partialFrame = Buffer.from([0xff, 0xfb, 0x90, 0x00]);
     const audio = Buffer.concat([createMp3WithoutDuration(), partialFrame, trailingTag]);

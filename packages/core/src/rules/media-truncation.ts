@@ -14,6 +14,8 @@ const MP4_BOX_TYPES = ['ftyp', 'moov', 'styp', 'sidx', 'moof', 'mdat'];
 const MP4_PADDING_TYPES = ['free', 'wide'];
 const ID3V1_TAG_BYTES = 128;
 const ID3V2_HEADER_BYTES = 10;
+/** The Shine encoder writes whole 32-bit words, and drops the rest of its last frame. */
+const MP3_END_TOLERANCE_BYTES = 3;
 const MPEG1_LAYER3 = {
   sampleCount: 1152,
   bitratesKbps: [0, 32, 40, 48, 56, 64, 80, 96, 112, 128, 160, 192, 224, 256, 320],
@@ -112,7 +114,7 @@ function measureMp3Record(bytes: Uint8Array, remainingBytes: number): number | u
   const bitCount = (version.sampleCount * bitrateKbps * 1000) / sampleRateHz;
   const paddingBytes = (rateByte >> 1) & 1;
   const length = Math.floor(bitCount / 8) + paddingBytes;
-  if (length <= remainingBytes) return length;
+  if (length <= remainingBytes + MP3_END_TOLERANCE_BYTES) return Math.min(length, remainingBytes);
   // A file that still has its trailing tag was written with a partial last frame.
   return readText(bytes.subarray(-ID3V1_TAG_BYTES)).startsWith('TAG') ? remainingBytes : length;
 }
