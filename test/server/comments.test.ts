@@ -1,8 +1,8 @@
 import { beforeEach, expect, it } from 'vitest';
 import { createAcademy } from '../support/academies';
 import { requireSuccess } from '../support/api-client';
-import { holdDiaryLock } from '../support/diary-lock';
 import { NOW } from '../support/inputs';
+import { holdDiaryLock } from '../support/row-locks';
 import { setUpServer } from '../support/server-fixture';
 import {
   buildCommentInput,

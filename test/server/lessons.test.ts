@@ -2,6 +2,7 @@ import { beforeEach, expect, it } from 'vitest';
 import { createAcademy } from '../support/academies';
 import { requireSuccess } from '../support/api-client';
 import { buildTechniqueInput, TODAY } from '../support/inputs';
+import { holdRowLock } from '../support/row-locks';
 import { setUpServer } from '../support/server-fixture';
 import { listItems, listPosts, postAnnouncement, postComment } from '../support/wall';
 
@@ -37,6 +38,20 @@ it('keeps one lesson for a repeated class, date and technique', async () => {
   expect(await listLessons(student)).toMatchObject([
     { sessionId: session.id, post: { technique: { id: technique.id } } },
   ]);
+});
+
+it('deletes a lesson during its repeated create without a deadlock', async () => {
+  const instructor = await academy.addMember('Ivo Lima', 'instructor');
+  const { id } = await requireSuccess(createLesson(academy.owner));
+  const lock = await holdRowLock(server, 'select from lessons where id = $1 for update', [id]);
+  const deletion = instructor.delete(`/lessons/${id}`);
+  await lock.waitForBlockedWrites(1);
+  const creation = createLesson(academy.owner);
+  await lock.waitForBlockedWrites(2);
+
+  await lock.releaseLock();
+
+  expect(await Promise.all([deletion, creation])).toMatchObject([{ status: 200 }, { status: 201 }]);
 });
 
 it('lists no lesson to a non-member', async () => {

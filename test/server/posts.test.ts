@@ -1,8 +1,8 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createAcademy } from '../support/academies';
 import { pullRows, requireSuccess } from '../support/api-client';
-import { holdDiaryLock } from '../support/diary-lock';
 import { buildCheckInInput, buildDisciplineInput, NOW, TODAY } from '../support/inputs';
+import { holdDiaryLock } from '../support/row-locks';
 import { setUpServer } from '../support/server-fixture';
 import {
   buildPostInput,

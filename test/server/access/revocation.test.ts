@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { createAcademy } from '../../support/academies';
 import { requireSuccess } from '../../support/api-client';
-import { holdDiaryLock } from '../../support/diary-lock';
+import { holdDiaryLock } from '../../support/row-locks';
 import { setUpServer } from '../../support/server-fixture';
 import { buildPostInput } from '../../support/wall';
 

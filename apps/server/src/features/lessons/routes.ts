@@ -71,7 +71,10 @@ export function registerLessonRoutes(router: Router): void {
 
   router.addWriteRoute(lessonRoutes.remove, allowLessonDeletion, async (_input, context) => {
     const { db, grant: lesson } = context;
-    if (lesson) await db.deleteFrom('lessons').where('id', '=', lesson.id).execute();
+    if (!lesson) return {};
+    // A create locks the post and then the lesson. The deletion's trigger would reverse that order.
+    await sql`select from posts where id = ${lesson.postId} for no key update`.execute(db);
+    await db.deleteFrom('lessons').where('id', '=', lesson.id).execute();
     return {};
   });
 }

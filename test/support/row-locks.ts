@@ -1,12 +1,12 @@
 import { expect, onTestFinished } from 'vitest';
 
-/** Blocks every write to the diary of `user` until `releaseLock` is called. */
-export async function holdDiaryLock(server, user) {
+/** Holds the row locks that `lockQuery` takes until `releaseLock` is called. */
+export async function holdRowLock(server, lockQuery, parameters) {
   const { pool } = server.services;
   const client = await pool.connect();
   onTestFinished(() => client.release());
   await client.query('begin');
-  await client.query('select from diaries where "userId" = $1 for update', [user.id]);
+  await client.query(lockQuery, parameters);
 
   async function countBlockedWrites() {
     const { rowCount } = await pool.query(
@@ -19,4 +19,9 @@ export async function holdDiaryLock(server, user) {
     waitForBlockedWrites: (count) => expect.poll(countBlockedWrites).toBe(count),
     releaseLock: () => client.query('commit'),
   };
+}
+
+/** Blocks every write to the diary of `user`. */
+export function holdDiaryLock(server, user) {
+  return holdRowLock(server, 'select from diaries where "userId" = $1 for update', [user.id]);
 }
