@@ -2,14 +2,16 @@ import { rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { copyRoutes } from '@diario/core/api/buddies';
 import { markMissingFiles } from '@diario/server/features/media/missing-files';
+import { deliverPendingCopies } from '@diario/server/features/media/pending-copies';
 import { beforeEach, expect, test } from 'vitest';
 import { createAcademy } from '../support/academies';
 import { pullRows, requireSuccess } from '../support/api-client';
 import { buildTechniqueInput } from '../support/inputs';
 import { createTechniqueOwner } from '../support/media-api';
 import { openMediaDevice } from '../support/media-device';
+import { readFixture } from '../support/media-files';
 import { connectBuddies } from '../support/wall';
-import { recoverDevice, setUpRestorableServer } from './restorable-server';
+import { openSyncedDevice, recoverDevice, setUpRestorableServer } from './restorable-server';
 
 const server = await setUpRestorableServer();
 let owner;
@@ -42,6 +44,13 @@ async function restoreWithoutFiles({ storagePath, thumbnailPath }) {
   const backup = await server.createBackup();
   for (const path of [storagePath, thumbnailPath]) await rm(join(backup.mediaDirectory, path));
   await server.restoreBackup(backup);
+}
+
+async function sendTechnique(senderDevice, fields) {
+  const id = crypto.randomUUID();
+  await senderDevice.diary.saveWrite(copyRoutes.create, { id, ...fields });
+  await senderDevice.synchronize();
+  return id;
 }
 
 test('a video in the backup returns without any device', async () => {
@@ -90,15 +99,40 @@ test("a lost copy returns from the sender's device with the same media id", asyn
   await connectBuddies(owner, buddy);
   await uploadVideo();
   const backup = await server.createBackup();
-  const input = { id: crypto.randomUUID(), techniqueId: owner.techniqueId, toUserId: buddy.id };
-  await device.diary.saveWrite(copyRoutes.create, input);
-  await device.synchronize();
+  await sendTechnique(device, { techniqueId: owner.techniqueId, toUserId: buddy.id });
   const [{ id }] = (await pullRows(buddy)).media;
 
   await server.restoreBackup(backup);
   await recoverDevice(device);
   expect((await pullRows(buddy)).media).toMatchObject([{ id }]);
 });
+
+test.each([
+  ['before', (first, second) => [first, second]],
+  ['after', (first, second) => [second, first]],
+])(
+  'a copy of a copy gets its late video when the first sender recovers %s the second',
+  async (_name, orderDevices) => {
+    const academy = await createAcademy(server, { owner });
+    const buddy = await academy.addMember();
+    const thirdUser = await academy.addMember();
+    await connectBuddies(owner, buddy);
+    await connectBuddies(buddy, thirdUser);
+    const buddyDevice = await openSyncedDevice(server, buddy);
+    const backup = await server.createBackup();
+    const id = crypto.randomUUID();
+    const { techniqueId } = owner;
+    const copyId = await sendTechnique(device, { techniqueId, toUserId: buddy.id, mediaIds: [id] });
+    await sendTechnique(buddyDevice, { techniqueId: copyId, toUserId: thirdUser.id, mediaIds: [] });
+
+    await server.restoreBackup(backup);
+    await requireSuccess(owner.upload('video', readFixture('video-30s.mp4'), { id }));
+    for (const senderDevice of orderDevices(device, buddyDevice)) await recoverDevice(senderDevice);
+    await deliverPendingCopies(server.services);
+
+    expect((await pullRows(thirdUser)).media).toHaveLength(1);
+  },
+);
 
 test('a second check clears the flag of a file that was put back', async () => {
   const file = join(server.services.settings.MEDIA_DIR, (await uploadVideo()).storagePath);

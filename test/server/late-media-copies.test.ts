@@ -182,6 +182,20 @@ it.each([
   expect(listRecipientFiles()).toEqual([]);
 });
 
+it('delivers nothing of a deleted video that its owner imports again', async () => {
+  const id = await uploadVideo();
+  await uploadPoster(id);
+  const archive = await downloadExport(server.url, owner);
+  await requireSuccess(owner.delete(`/media/${owner.techniqueId}/${id}`));
+  await saveFromWall();
+
+  await requireSuccess(sendImport(server.url, owner, archive));
+  await deliverPendingCopies(server.services);
+
+  expect(await owner.listMedia()).toHaveLength(1);
+  expect(listRecipientFiles()).toEqual([]);
+});
+
 describe('a delivery that cannot be made yet', () => {
   async function failDelivery(makeCopy = sendToBuddy) {
     await makeCopy();
@@ -320,6 +334,32 @@ describe('a copy of a copy', () => {
     const copy = await sendToBuddy();
     await forwardToBuddy(copy);
     await uploadMedia(server.url, recipient, copy.id, 'photo', photo, { createdAt: attachedAt });
+    expect(await listThirdUserMedia()).toEqual([]);
+  });
+
+  it("gets the video when the clock of the first sender's device is fast", async () => {
+    await forwardToBuddy(await sendToBuddy());
+    server.clock.advanceTime(MINUTE_MS);
+    await uploadVideo(attachedIds[0], getTimestamp(HOUR_MS));
+    expect(await listThirdUserMedia()).toHaveLength(1);
+  });
+
+  it('gets a video that a second save added before the send', async () => {
+    await saveFromWall();
+    server.clock.advanceTime(2 * MINUTE_MS);
+    await forwardToBuddy(await saveFromWall());
+    await uploadLaterVideo(getTimestamp(-MINUTE_MS));
+    expect(await listThirdUserMedia()).toHaveLength(1);
+  });
+
+  it('gets nothing of a video that a second save added after the send', async () => {
+    const copy = await saveFromWall();
+    server.clock.advanceTime(2 * MINUTE_MS);
+    await forwardToBuddy(copy);
+    server.clock.advanceTime(MINUTE_MS);
+    await saveFromWall();
+    await uploadLaterVideo(getTimestamp(-2 * MINUTE_MS));
+    expect(await listRecipientVideos()).toHaveLength(1);
     expect(await listThirdUserMedia()).toEqual([]);
   });
 

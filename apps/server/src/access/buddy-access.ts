@@ -74,9 +74,12 @@ export const allowTechniqueCopy = definePolicy(
  * forged `copiedFromId` matches nothing. The lock skips a copy that is being deleted.
  */
 export function selectEntitledCopyIds({ id, userId }: MediaKey) {
+  const isSavedAfterSend = sql`
+    source."savedFromWallAt" > copy."createdAt" and media."createdAt" > source."createdAt"`;
   // Whoever forwards a copy cannot name the files that it has yet to receive.
-  const isSent = sql`(media.id = any(copy."sentMediaIds") or (
-    media."isLateCopy" and copy."sentMediaIds" is not null and media."createdAt" <= copy."createdAt"))`;
+  const isForwarded = sql`
+    media."isCopy" and copy."sentMediaIds" is not null and (${isSavedAfterSend}) is not true`;
+  const isSent = sql`(media.id = any(copy."sentMediaIds") or (${isForwarded}))`;
   return sql`
     select copy.id from media
     join techniques source on source.id = media."techniqueId"

@@ -21,8 +21,8 @@ export interface Media extends DiaryRow {
   createdAt: Timestamp;
   /** The row outlived its file in a restore, so a device that holds the file uploads it again. */
   isFileMissing?: boolean | null;
-  /** The file reached a copied technique after the copy was made. Only the server sets it. */
-  isLateCopy?: boolean | null;
+  /** The server copied the file from the technique's source; its owner did not attach it. */
+  isCopy?: boolean | null;
 }
 
 const mediaIdSchema = object({ techniqueId: idField.required(), id: idField.required() });

@@ -9,7 +9,7 @@ create table media (
   "durationSec" integer,
   "sizeBytes" integer not null,
   "isFileMissing" boolean,
-  "isLateCopy" boolean,
+  "isCopy" boolean,
   "createdAt" timestamptz not null,
   "updatedAt" timestamptz not null,
   "editTimes" jsonb,

@@ -46,11 +46,11 @@ function findLatestCopy({ db, diary, source }: CopyContext) {
 async function listSentMediaIds({ db, source }: CopyContext, requestedIds?: string[]) {
   const rows = await db
     .selectFrom('media')
-    .select(['id', 'isLateCopy'])
+    .select(['id', 'isCopy'])
     .where('techniqueId', '=', source.id)
     .execute();
-  // The sender's device may have queued the send before it pulled a late copy.
-  const impliedIds = rows.filter((row) => !requestedIds || row.isLateCopy).map(({ id }) => id);
+  // The sender's device may have queued the send before it pulled a copied file.
+  const impliedIds = rows.filter((row) => !requestedIds || row.isCopy).map(({ id }) => id);
   return [...new Set([...(requestedIds ?? []), ...impliedIds])];
 }
 

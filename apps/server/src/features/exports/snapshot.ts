@@ -11,7 +11,7 @@ const INTERNAL_COLUMNS = new Set([
   'version',
   'editTimes',
   'isFileMissing',
-  'isLateCopy',
+  'isCopy',
   'sentMediaIds',
   'savedFromWallAt',
   'userId',

@@ -18,6 +18,8 @@ export interface MediaUpload extends MediaKey, IncomingFile {
   kind?: MediaKind;
   createdAt?: Timestamp;
   idempotencyKey?: string;
+  /** Queues a new file for the technique's copies, which an imported file was never meant for. */
+  deliversToCopies?: boolean;
 }
 
 /** Receives, checks and stages the file, and only then locks the diary to run `storeFile`. */
@@ -81,7 +83,7 @@ async function insertMedia(
     createdAt: clampToNow(upload.createdAt, diary.savedAt),
     updatedAt: diary.savedAt,
   });
-  await queueMediaCopies(context.db, media);
+  if (upload.deliversToCopies) await queueMediaCopies(context.db, media);
   // Files are stored after every rule and before the commit, so no row ever lacks its file.
   await commitFiles(context, media, file);
   return media;
@@ -133,7 +135,7 @@ export function addPoster(services: Services, upload: MediaUpload): Promise<void
     const media = await context.diary.getRow('media', upload.id);
     if (media.kind !== 'video' || media.thumbnailPath || !file.stagedThumbnailPath) return;
     const thumbnailPath = buildThumbnailPath(media);
-    await queueMediaCopies(context.db, media);
+    if (upload.deliversToCopies) await queueMediaCopies(context.db, media);
     await context.diary.updateRow('media', media.id, { thumbnailPath });
     await context.mediaStore.commitFile(thumbnailPath, file.stagedThumbnailPath);
   });

@@ -9,7 +9,7 @@ import { validateCapacity } from './quota';
 import { rethrowStorageError } from './storage-error';
 import { buildStoragePath, buildThumbnailPath, getExtension } from './storage-paths';
 
-interface MediaCopy extends Pick<Media, 'isLateCopy'> {
+interface MediaCopy {
   sourceTechniqueId: string;
   /** Restricts the copy to these of the source's media. */
   sourceMediaIds?: string[];
@@ -55,7 +55,7 @@ export async function copyTechniqueMedia(
   copy: MediaCopy,
 ): Promise<void> {
   const { db, mediaStore } = context;
-  const { techniqueId, diary, isLateCopy = null } = copy;
+  const { techniqueId, diary } = copy;
   const sources = await lockSources(db, copy);
   if (sources.length === 0) return;
 
@@ -93,7 +93,7 @@ export async function copyTechniqueMedia(
       ...key,
       storagePath: await copyFile(buildStoragePath(key, getExtension(storagePath)), storagePath),
       thumbnailPath,
-      isLateCopy,
+      isCopy: true,
       updatedAt: diary.savedAt,
     });
     await queueMediaCopies(db, key);

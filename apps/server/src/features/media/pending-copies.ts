@@ -32,8 +32,7 @@ function deliverCopy(services: Services, { copyId, recipientId, ...media }: Deli
       select from (${selectEntitledCopyIds(media)}) copy where id = ${copyId}`.execute(db);
     if (rows.length > 0) {
       const source = { sourceTechniqueId: media.techniqueId, sourceMediaIds: [media.id] };
-      const copy = { ...source, techniqueId: copyId, diary, isLateCopy: true };
-      await copyTechniqueMedia({ ...services, db }, copy);
+      await copyTechniqueMedia({ ...services, db }, { ...source, techniqueId: copyId, diary });
     }
     await db
       .deleteFrom('pending_media_copies')

@@ -33,6 +33,7 @@ export function registerMediaRoutes(router: Router): void {
       userId: caller.userId,
       body: request.raw,
       idempotencyKey: readIdempotencyKey(request),
+      deliversToCopies: true,
     });
     await deliverToCopies(context, input.techniqueId);
     return { path: media.storagePath, sizeBytes: media.sizeBytes };
@@ -40,7 +41,12 @@ export function registerMediaRoutes(router: Router): void {
 
   router.addRoute(mediaRoutes.uploadPoster, allowTechniqueOwner, async (input, context) => {
     const { request, caller } = context;
-    await addPoster(context, { ...input, userId: caller.userId, body: request.raw });
+    await addPoster(context, {
+      ...input,
+      userId: caller.userId,
+      body: request.raw,
+      deliversToCopies: true,
+    });
     await deliverToCopies(context, input.techniqueId);
     return {};
   });
