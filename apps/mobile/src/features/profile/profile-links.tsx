@@ -45,6 +45,7 @@ const styles = StyleSheet.create({
   link: {
     flexGrow: 1,
     alignItems: 'center',
+    justifyContent: 'flex-start',
     gap: spacing.xs,
     paddingHorizontal: 2,
     paddingVertical: spacing.md,
