@@ -12,6 +12,7 @@ import { TODAY } from '../support/inputs';
 
 const CONTEXT = {
   checkIns: [],
+  marks: [],
   disciplines: ['Jiu-Jitsu', 'Boxe'],
   academies: [
     { id: 'north', disciplines: ['Jiu-Jitsu'] },
@@ -32,8 +33,9 @@ describe('findDefaultClass', () => {
     buildClass('18:00'),
     buildClass('19:30'),
   ];
-  const findClassId = (time, checkIns = []) =>
-    findDefaultClass(classes, { ...CONTEXT, checkIns }, new Date(`${TODAY}T${time}-03:00`))?.id;
+  const findClassId = (time, checkIns = [], marks = []) =>
+    findDefaultClass(classes, { ...CONTEXT, checkIns, marks }, new Date(`${TODAY}T${time}-03:00`))
+      ?.id;
 
   test.each([
     ["another discipline's class is running", '07:30', undefined],
@@ -46,6 +48,14 @@ describe('findDefaultClass', () => {
     ['two classes have ended', '21:10', '19:30'],
   ])('when %s', (_name, time, expected) => {
     expect(findClassId(time)).toBe(expected);
+  });
+
+  test.each([
+    ['the running class', '19:30', TODAY, '19:30'],
+    ['the running class, last week', '19:30', '2026-03-05', '18:00'],
+    ['a class that ended over two hours ago', '12:00', TODAY, '18:00'],
+  ])('with a mark for %s', (_name, sessionId, localDate, expected) => {
+    expect(findClassId('19:45', [], [{ sessionId, localDate }])).toBe(expected);
   });
 
   test('skips a class logged today', () => {

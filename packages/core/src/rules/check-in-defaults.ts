@@ -17,6 +17,8 @@ export interface CheckInContext {
   disciplines: readonly string[];
   /** The academies in which the user is active. */
   academies: readonly { id: string; disciplines: readonly string[] }[];
+  /** The user's own roll-call marks. */
+  marks: readonly { sessionId: string; localDate: LocalDate }[];
 }
 
 function findLatest(checkIns: readonly CheckIn[]): CheckIn | undefined {
@@ -27,10 +29,13 @@ function findLatest(checkIns: readonly CheckIn[]): CheckIn | undefined {
   return latest;
 }
 
-/** An unlogged class of the user's disciplines: the last to end, else the one running or next. */
+/**
+ * An unlogged class of the user's disciplines: the last to end, else the one running or next. Of
+ * those, one with a mark comes first, since a check-in to another would count as a second class.
+ */
 export function findDefaultClass<Class extends ScheduledClass & { academy: { timeZone: string } }>(
   todaysClasses: readonly Class[],
-  { checkIns, disciplines }: CheckInContext,
+  { checkIns, disciplines, marks }: CheckInContext,
   now: Date,
 ): Class | undefined {
   const today = toLocalDate(now);
@@ -43,16 +48,19 @@ export function findDefaultClass<Class extends ScheduledClass & { academy: { tim
       return { session, sinceStartMin, sinceEndMin: sinceStartMin - session.durationMin };
     });
 
-  const [lastEnded] = candidates
+  const ended = candidates
     .filter(({ sinceEndMin }) => sinceEndMin >= 0 && sinceEndMin <= MAX_MINUTES_AFTER_CLASS)
     .sort((first, second) => first.sinceEndMin - second.sinceEndMin);
-  const [firstUnfinished] = candidates
+  const unfinished = candidates
     .filter(
       ({ sinceStartMin, sinceEndMin }) =>
         sinceEndMin < 0 && sinceStartMin >= -MAX_MINUTES_BEFORE_CLASS,
     )
     .sort((first, second) => second.sinceStartMin - first.sinceStartMin);
-  return (lastEnded ?? firstUnfinished)?.session;
+  const sessions = [...ended, ...unfinished].map(({ session }) => session);
+  const hasMark = ({ id }: Class) =>
+    marks.some(({ sessionId, localDate }) => sessionId === id && localDate === today);
+  return sessions.find(hasMark) ?? sessions[0];
 }
 
 export function hasAttire(discipline: string): boolean {

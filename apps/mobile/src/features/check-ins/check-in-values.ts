@@ -11,6 +11,7 @@ import { useAccount, useServices } from '../../data/contexts';
 import { useToday } from '../../data/use-today';
 import { useMyAcademies } from '../academies/use-my-academies';
 import { useMyDisciplines } from '../belts/use-my-disciplines';
+import { useOwnMarks } from '../roll-call/use-own-marks';
 import { useClassesOn } from '../timetable/use-classes';
 
 export const checkInFormSchema = checkInSchema.omit(['occurredAt', 'recordedAt']);
@@ -36,10 +37,11 @@ export function useCheckInContext(): CheckInContext {
   const { diary } = useAccount();
   const { academies } = useMyAcademies();
   const rows = useMyDisciplines();
+  const marks = useOwnMarks();
   const [checkIns] = useState(() => [...diary.view.getValue().tables.checkins.values()]);
   return useMemo(
-    () => ({ checkIns, academies, disciplines: rows.map(({ discipline }) => discipline) }),
-    [checkIns, academies, rows],
+    () => ({ checkIns, academies, marks, disciplines: rows.map(({ discipline }) => discipline) }),
+    [checkIns, academies, marks, rows],
   );
 }
 
