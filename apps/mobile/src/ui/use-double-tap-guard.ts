@@ -1,23 +1,36 @@
-import { useId, useRef } from 'react';
-import type { GestureResponderEvent } from 'react-native';
+import { useRef } from 'react';
+import type { GestureResponderEvent, HostInstance } from 'react-native';
 
 /** Between the starts of the two touches. Too short to read a new control and tap it. */
 const DOUBLE_TAP_INTERVAL_MS = 350;
 const DOUBLE_TAP_DISTANCE = 24;
 
-interface Touch {
+interface Tap {
+  control: HostInstance;
   timeStamp: number;
   pageX: number;
   pageY: number;
 }
 
-let previousTap: { touch: Touch; controlId: string } | undefined;
+let previousTap: Tap | undefined;
 
-function isDoubleTap(first: Touch, second: Touch): boolean {
-  return (
-    Math.abs(second.timeStamp - first.timeStamp) < DOUBLE_TAP_INTERVAL_MS &&
-    Math.hypot(second.pageX - first.pageX, second.pageY - first.pageY) < DOUBLE_TAP_DISTANCE
-  );
+function isDoubleTap(first: Tap, second: Tap): boolean {
+  const intervalMs = second.timeStamp - first.timeStamp;
+  const distance = Math.hypot(second.pageX - first.pageX, second.pageY - first.pageY);
+  // An interval of 0 is one touch that bubbled from a nested control.
+  return intervalMs > 0 && intervalMs < DOUBLE_TAP_INTERVAL_MS && distance < DOUBLE_TAP_DISTANCE;
+}
+
+/** Whether `control` now covers the point where another one was tapped. False for adjacent rows. */
+function hasReplacedControl(control: HostInstance, tap: Tap): boolean {
+  if (control === tap.control) return false;
+  const { left, right, top, bottom } = control.getBoundingClientRect();
+  return tap.pageX > left && tap.pageX < right && tap.pageY > top && tap.pageY < bottom;
+}
+
+function isAccidentalTap(tap: Tap): boolean {
+  if (!previousTap) return false;
+  return isDoubleTap(previousTap, tap) && hasReplacedControl(tap.control, previousTap);
 }
 
 /**
@@ -25,22 +38,19 @@ function isDoubleTap(first: Touch, second: Touch): boolean {
  * "Salvar" does with the tab bar. Mice, keyboards and screen readers send no touch, and always pass.
  */
 export function useDoubleTapGuard(onPress: () => unknown) {
-  const controlId = useId();
-  const touchRef = useRef<Touch>(undefined);
+  const tapRef = useRef<Tap>(undefined);
 
-  function handleTouchStart({ timeStamp, nativeEvent }: GestureResponderEvent) {
+  function handleTouchStart({ currentTarget, timeStamp, nativeEvent }: GestureResponderEvent) {
     const point = nativeEvent.changedTouches[0];
-    touchRef.current = point && { timeStamp, pageX: point.pageX, pageY: point.pageY };
+    if (!point) return;
+    tapRef.current = { control: currentTarget, timeStamp, pageX: point.pageX, pageY: point.pageY };
   }
 
   function handlePress() {
-    const touch = touchRef.current;
-    touchRef.current = undefined;
-    if (touch) {
-      const isOtherControl = previousTap?.controlId !== controlId;
-      if (previousTap && isOtherControl && isDoubleTap(previousTap.touch, touch)) return;
-      previousTap = { touch, controlId };
-    }
+    const tap = tapRef.current;
+    tapRef.current = undefined;
+    if (tap && isAccidentalTap(tap)) return;
+    previousTap = tap;
     onPress();
   }
 
