@@ -61,6 +61,17 @@ test("the browser's back button asks before it closes a sheet over typed text", 
   await expect(page.getByText('Descartar alterações?')).toBeVisible();
 });
 
+test("the browser's back button cancels the question and keeps the text", async ({ page }) => {
+  await typeCheckInNote(page);
+  await clickButton(page, 'Fechar');
+  await page.getByText('Descartar alterações?').waitFor();
+
+  await pressBrowserBack(page);
+
+  await expect(page.getByText('Descartar alterações?')).toBeHidden();
+  await expect(page.getByLabel('Anotação')).toHaveValue(NOTE);
+});
+
 test('closing the tab asks before losing typed text', async ({ page }) => {
   await typeCheckInNote(page);
   const pendingDialog = page.waitForEvent('dialog');

@@ -6,6 +6,7 @@ import { OverlayModal } from './overlay-modal';
 import { Scrim } from './scrim';
 import { Text } from './text';
 import { createThemedStyles, radii, spacing } from './theme';
+import { useBrowserBack } from './use-browser-back';
 import { useModalDismissal } from './use-modal-dismissal';
 
 export function ConfirmDialog({
@@ -20,6 +21,8 @@ export function ConfirmDialog({
   const { isDismissing, runAfterDismissal, handleDismiss } = useModalDismissal();
   const handleCancel = () => runAfterDismissal(() => onAnswer(false));
   const handleConfirm = () => runAfterDismissal(() => onAnswer(true));
+  // Takes the press from the guard of a form beneath, which would only open its dialog again.
+  useBrowserBack('guard', true, handleCancel);
 
   return (
     <OverlayModal

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 
-/** A `guard` asks about unsaved changes, and a `layer` closes a modal or a step. */
+/** A `guard` opens or cancels a confirmation, and a `layer` closes a modal or a step. */
 type HandlerKind = 'guard' | 'layer';
 
 const handlersByKind: Record<HandlerKind, Set<() => void>> = { guard: new Set(), layer: new Set() };
