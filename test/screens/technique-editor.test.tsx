@@ -125,7 +125,26 @@ describe('a new technique whose video is still being compressed', () => {
     await act(async () => compression.reject(createIncompleteFileError()));
 
     expect(screen.getByText(/O arquivo está incompleto/)).toBeVisible();
+    expect(screen.getByText(/Uma mídia não foi anexada/)).toBeVisible();
     expect(screen.getByLabelText('Nome')).toHaveDisplayValue('Americana');
+  });
+
+  test('is saved without the refused video at the next press', async () => {
+    await pressControl('Salvar');
+    await act(async () => compression.reject(createIncompleteFileError()));
+
+    await pressControl('Salvar');
+
+    const [input] = await waitForSentInputs(app.client, techniqueRoutes.create);
+    expect(input.name).toBe('Americana');
+  });
+
+  test('shows an invalid field without waiting for the video', async () => {
+    await fillField('Nome', 'a'.repeat(81));
+
+    await pressControl('Salvar');
+
+    expect(screen.getByText('Use no máximo 80 caracteres.')).toBeVisible();
   });
 
   test('leaves no file when it is discarded', async () => {

@@ -29,6 +29,8 @@ const TYPE_OPTIONS = TECHNIQUE_TYPES.map((value) => ({
   label: TECHNIQUE_TYPE_LABELS[value],
 }));
 
+const REFUSED_MEDIA_MESSAGE = 'Uma mídia não foi anexada. Veja o motivo acima, ou salve sem ela.';
+
 export const BLANK_TECHNIQUE_FIELDS = {
   name: '',
   type: undefined,
@@ -76,7 +78,12 @@ export function TechniqueForm({ title, onSaved, ...options }: TechniqueFormProps
 
   // A technique saved while its video is being compressed would be shown, and sent, without it.
   async function saveTechnique(): Promise<void> {
-    if (await attacher.waitForAttachments()) await submit();
+    const isValid = await form.trigger();
+    if (isValid && !(await attacher.waitForAttachments())) {
+      form.setError('root', { message: REFUSED_MEDIA_MESSAGE });
+      return;
+    }
+    await submit();
   }
 
   return (
