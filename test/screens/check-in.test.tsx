@@ -60,6 +60,65 @@ test('a new sheet does not show the confirmation of the previous one', async () 
   expect(screen.queryByText('Check-in salvo.')).toBeNull();
 });
 
+describe('a note typed before the app was killed', () => {
+  const NOTE = 'Raspagem de gancho';
+  let store;
+
+  async function restartInSheet() {
+    screen.unmount();
+    return renderSheet({ services: { openStore: async () => store } });
+  }
+
+  beforeEach(async () => {
+    ({ store } = await renderSheet());
+    await pressControl('19:30 Fundamentos', 'radio');
+    await pressControl('Mural da academia', 'radio');
+    await fillField('Anotação', NOTE);
+  });
+
+  test('is restored, with the default class and visibility', async () => {
+    const { client } = await restartInSheet();
+    await screen.findByText(/Recuperamos a anotação/);
+
+    expect(await saveAndReadInput(client)).toMatchObject({
+      note: NOTE,
+      sessionId: SESSION.id,
+      visibility: 'private',
+    });
+  });
+
+  test.each([
+    ['saved', ['Salvar']],
+    ['discarded', ['Fechar', 'Descartar']],
+  ])('is not restored again once %s', async (_outcome, buttonNames) => {
+    await restartInSheet();
+    await screen.findByDisplayValue(NOTE);
+
+    for (const name of buttonNames) await pressControl(name);
+
+    expect(await store.load('drafts/')).toEqual(new Map());
+  });
+});
+
+test('a saved note leaves no draft', async () => {
+  const { store } = await renderSheet();
+  await fillField('Anotação', 'Raspagem de gancho');
+
+  await pressControl('Salvar');
+
+  expect(await store.load('drafts/')).toEqual(new Map());
+});
+
+test('an edited note that is typed back to its saved text leaves no draft', async () => {
+  const checkIn = buildCheckInInput({ note: 'Raspagem' });
+  const { store } = await renderSheet({ path: `/check-in?id=${checkIn.id}`, checkIns: [checkIn] });
+  await fillField('Anotação', 'Raspagem de gancho');
+
+  await fillField('Anotação', 'Raspagem');
+
+  expect(await store.load('drafts/')).toEqual(new Map());
+});
+
 test('choosing the wall says what members see', async () => {
   const { client } = await renderSheet();
   await pressControl('Mural da academia', 'radio');

@@ -13,7 +13,8 @@ export interface Draft<Value> {
 }
 
 // Storage failures are ignored: the values are still on screen, and saving the form reports its own.
-async function openDraft<Value>(store: DeviceStore, key: string): Promise<Draft<Value>> {
+export async function openDraft<Value>(store: DeviceStore, name: string): Promise<Draft<Value>> {
+  const key = DRAFT_PREFIX + name;
   const entries = await store.load(key).catch(() => undefined);
   const json = entries?.get(key);
   const commitJson = (nextJson: string | null) =>
@@ -30,7 +31,7 @@ export function useDraft<Value>(name: string): Draft<Value> | undefined {
   const { store } = useAccount();
   const [draft, setDraft] = useState<Draft<Value>>();
   useEffect(() => {
-    void openDraft<Value>(store, DRAFT_PREFIX + name).then(setDraft);
+    void openDraft<Value>(store, name).then(setDraft);
   }, [store, name]);
   return draft;
 }

@@ -26,6 +26,7 @@ import {
 } from './check-in-values';
 import { CheckInDateField, ClassField } from './schedule-fields';
 import { TrainingFields } from './training-fields';
+import { useNoteDraft } from './use-note-draft';
 import { useSaveCheckIn } from './use-save-check-in';
 
 /** The `id` parameter edits a check-in, and `sessionId` preselects one of today's classes. */
@@ -65,15 +66,19 @@ function CheckInForm({ original, sessionId }: { original?: CheckIn; sessionId?: 
     showToast('Check-in salvo.');
   });
   const { isDirty } = form.formState;
-  const { allowLeave } = useDiscardGuard(isDirty);
+  const { restoredNote, clearDraft } = useNoteDraft(form, original);
+  const { allowLeave } = useDiscardGuard(isDirty || !!restoredNote, clearDraft);
 
   // The defaults change at midnight, and when the timetable arrives after the sheet has opened.
+  // A restored note is a default too: as an edit, it would keep the default class from loading.
   useEffect(() => {
-    const changes = pickChangedFields(form.getValues(), defaultValues);
-    if (!isDirty && Object.keys(changes).length > 0) form.reset(defaultValues);
-  }, [defaultValues, form, isDirty]);
+    const values = { ...defaultValues, note: restoredNote ?? defaultValues.note };
+    const changes = pickChangedFields(form.getValues(), values);
+    if (!isDirty && Object.keys(changes).length > 0) form.reset(values);
+  }, [defaultValues, restoredNote, form, isDirty]);
 
   function closeSheet() {
+    clearDraft();
     allowLeave();
     goBack();
   }
@@ -98,6 +103,9 @@ function CheckInForm({ original, sessionId }: { original?: CheckIn; sessionId?: 
         </>
       }
     >
+      {!!restoredNote && (
+        <Notice message="Recuperamos a anotação que você não salvou. Confira a data do treino." />
+      )}
       <ClassField form={form} context={context} />
       <CheckInLessons form={form} />
       <TrainingFields form={form} context={context} />
