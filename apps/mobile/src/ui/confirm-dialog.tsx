@@ -21,7 +21,7 @@ export function ConfirmDialog({
   const { isDismissing, runAfterDismissal, handleDismiss } = useModalDismissal();
   const handleCancel = () => runAfterDismissal(() => onAnswer(false));
   const handleConfirm = () => runAfterDismissal(() => onAnswer(true));
-  // Takes the press from the guard of a form beneath, which would only open its dialog again.
+  // Overrides the discard guard of the underlying form, which would reopen this dialog.
   useBrowserBack('guard', true, handleCancel);
 
   return (

@@ -36,7 +36,7 @@ export function UiProvider({ children }: { children: ReactNode }) {
       showToast: (message, options) => setToast({ message, ...options }),
       hideToast: () => setToast(undefined),
       registerOutlet: (outletId) => {
-        // An earlier "Check-in salvo." would read as the new sheet's result. An offer stays.
+        // An earlier toast would be mistaken for this sheet's result. One with an `action` is kept.
         setToast((current) => (current?.action ? current : undefined));
         setOutletIds((ids) => [...ids, outletId]);
         return () => setOutletIds((ids) => ids.filter((id) => id !== outletId));

@@ -10,7 +10,7 @@ const getLatestHandler = (kind: HandlerKind) => [...handlersByKind[kind]].at(-1)
 
 function handleNavigate(event: NavigateEvent) {
   if (event.navigationType !== 'traverse' || !event.userInitiated) return;
-  // Only the first of two consecutive presses is cancelable, so a guard must take that one.
+  // Only the first of two consecutive presses is cancelable, so a guard has priority on it.
   const guard = event.cancelable ? getLatestHandler('guard') : undefined;
   const handler = guard ?? getLatestHandler('layer');
   if (!handler) return;

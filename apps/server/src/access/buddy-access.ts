@@ -76,7 +76,7 @@ export const allowTechniqueCopy = definePolicy(
 export function selectEntitledCopyIds({ id, userId }: MediaKey) {
   const isSavedAfterSend = sql`
     source."savedFromWallAt" > copy."createdAt" and media."createdAt" > source."createdAt"`;
-  // Whoever forwards a copy cannot name the files that it has yet to receive.
+  // `sentMediaIds` cannot list the files that `source`, itself a copy, had not received yet.
   const isForwarded = sql`
     media."isCopy" and copy."sentMediaIds" is not null and (${isSavedAfterSend}) is not true`;
   const isSent = sql`(media.id = any(copy."sentMediaIds") or (${isForwarded}))`;

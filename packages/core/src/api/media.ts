@@ -64,7 +64,7 @@ export const mediaRoutes = {
     schema: object({ path: pathField.required() }),
     reply: defineReply<{ url: string }>(),
   }),
-  /** Why files that are due to a copied technique cannot be added to it. Null when nothing waits. */
+  /** `refusal` is the limit error that blocks the pending deliveries to a copy, or null. */
   getDeliveryRefusal: defineRoute({
     id: 'GET /media/:techniqueId/delivery',
     schema: object({ techniqueId: idField.required() }),

@@ -89,7 +89,7 @@ function measureMp4Box(bytes: Uint8Array, remainingBytes: number): number | unde
   // A size of 1 means that a 64-bit size follows the type.
   const size = compactSize === 1 ? readBigEndian(bytes.subarray(8, 16)) : compactSize;
   if (size < MP4_HEADER_BYTES) return undefined;
-  // A fragment's index needs the "mdat" box that follows it.
+  // A "moof" box is incomplete without the header of the "mdat" box that follows it.
   if (type === 'moof' && remainingBytes < size + MP4_HEADER_BYTES) return size + MP4_HEADER_BYTES;
   // A file that ends inside its padding has lost no media.
   if (MP4_PADDING_TYPES.includes(type)) return Math.min(size, remainingBytes);

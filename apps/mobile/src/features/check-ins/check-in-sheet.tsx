@@ -70,7 +70,7 @@ function CheckInForm({ original, sessionId }: { original?: CheckIn; sessionId?: 
   const { allowLeave } = useDiscardGuard(isDirty || !!restoredNote, clearDraft);
 
   // The defaults change at midnight, and when the timetable arrives after the sheet has opened.
-  // A restored note is a default too: as an edit, it would keep the default class from loading.
+  // `restoredNote` is applied as a default, because an edit would set `isDirty` and stop this reset.
   useEffect(() => {
     const values = { ...defaultValues, note: restoredNote ?? defaultValues.note };
     const changes = pickChangedFields(form.getValues(), values);

@@ -34,7 +34,7 @@ export function useNoteDraft(form: UseFormReturn<CheckInValues>, original?: Chec
   );
 
   function clearDraft() {
-    // Each commit is flushed to disk, so a check-in with no typed note skips this one.
+    // `draft.clear` flushes to disk, so it is skipped when no note was restored or typed.
     if (!restoredNote && !form.getFieldState('note').isDirty) return;
     void draftPromise.then((draft) => draft.clear());
   }

@@ -27,7 +27,7 @@ function useFrameAspectRatio(hasPlayedPortrait: boolean): number {
 
 function Carousel({ items }: { items: readonly MediaItem[] }) {
   const styles = useStyles();
-  // The frame grows only on a press and then keeps its size, so the page never moves by itself.
+  // Set by a press and never reset, so that the layout does not shift without user input.
   const [hasPlayedPortrait, setHasPlayedPortrait] = useState(false);
   const aspectRatio = useFrameAspectRatio(hasPlayedPortrait);
   const isFocused = useIsFocused();

@@ -71,7 +71,7 @@ export function MediaFile({ item, children }: MediaFileProps) {
   const isOffline = useIsOffline();
   const { uri, downloadedFraction, errorMessage, retryDownload } = useFileUri(item);
   const handleReconnection = useEffectEvent(() => {
-    // A clip would start playing long after the press.
+    // Video and audio are not retried, because they would autoplay long after the press.
     if (errorMessage && item.kind === 'photo') retryDownload();
   });
   useEffect(() => {

@@ -8,7 +8,7 @@ export function useSetupStepBack(onBack: () => void): void {
   useAndroidBack(onBack);
   useBrowserBack('layer', true, onBack);
 
-  // A press that leaves the document cannot be intercepted, so the steps share an extra entry.
+  // A cross-document traversal cannot be cancelled, so one history entry is pushed for all steps.
   useEffect(() => {
     if (Platform.OS !== 'web') return;
     const state = history.state as { isSetupStep?: boolean } | null;

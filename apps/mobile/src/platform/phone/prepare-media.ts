@@ -86,7 +86,7 @@ async function createPoster(videoUri: string): Promise<string> {
 
 /**
  * The compressor also resolves with an unfinished file (Android, as on a full disk) and with one
- * that has no video track (iOS), so the output counts only once a frame of it has been decoded.
+ * that has no video track (iOS), so the output is validated by decoding its first frame.
  */
 async function compressVideo(uri: string, onProgress: (fraction: number) => void): Promise<File> {
   const output = new File(toFileUri(await Video.compress(uri, VIDEO_COMPRESSION, onProgress)));

@@ -18,7 +18,7 @@ export interface MediaUpload extends MediaKey, IncomingFile {
   kind?: MediaKind;
   createdAt?: Timestamp;
   idempotencyKey?: string;
-  /** Queues a new file for the technique's copies, which an imported file was never meant for. */
+  /** Whether a new file is queued for the technique's copies. An import leaves it unset. */
   deliversToCopies?: boolean;
 }
 

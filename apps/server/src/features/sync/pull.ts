@@ -9,7 +9,7 @@ import { getOwnerColumn, toGenericDatabase } from './diary-tables';
 /** Every row has its own version, so this also bounds the rows in a page. */
 const VERSIONS_PER_PAGE = 1_000;
 
-/** A page of long texts would take 10 MB, which a slow link cannot deliver within the timeout. */
+/** Without this limit a page could reach 10 MB, and time out on every try over a slow connection. */
 const TEXT_BYTES_PER_PAGE = 250_000;
 
 const LONG_TEXT_COLUMNS = [
