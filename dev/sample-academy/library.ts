@@ -9,7 +9,7 @@ import { drawPicture, type PoseName } from './pictures';
 import type { SampleUser } from './sample-server';
 import techniquesJson from './techniques.json' with { type: 'json' };
 
-export interface SampleTechnique extends TechniqueContent {
+interface SampleTechnique extends TechniqueContent {
   isFavorite?: boolean;
   pose?: PoseName;
   /** Names of other techniques, as is `counters`. */

@@ -8,7 +8,7 @@ import { getTargetId } from '@diario/core/sync/queued-write';
 import { createTables, type DiaryTables } from '@diario/core/sync/tables';
 
 /** Sample replies for the routes outside the diary. */
-export type SampleReplies = Partial<Record<RouteId, (input: never) => unknown>>;
+type SampleReplies = Partial<Record<RouteId, (input: never) => unknown>>;
 
 /** A `DataClient` that keeps one diary in memory, through the effects that the device applies. */
 export function createMemoryClient(

@@ -7,7 +7,7 @@ import { SignInRevoker } from './sign-in-revoker';
 
 type SignOutReason = 'tokenRefused' | 'accountDeleted';
 
-export type AuthState =
+type AuthState =
   | { status: 'loading' }
   | { status: 'storageFailed' }
   | { status: 'signedOut'; reason?: SignOutReason }

@@ -1,4 +1,4 @@
-export interface MountedQuery {
+interface MountedQuery {
   key: string;
   /** False if the query is paused or ignores syncs, and while another screen is on top. */
   isActive: () => boolean;

@@ -1,7 +1,7 @@
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { createThemedStyles, mapToStyles, typography, type ColorName } from './theme';
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
   tone?: ColorName;
   align?: 'left' | 'center' | 'right';

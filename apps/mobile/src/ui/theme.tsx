@@ -70,7 +70,7 @@ export const typography = {
 
 export type ThemePreference = 'system' | 'light' | 'dark';
 
-export interface Theme {
+interface Theme {
   scheme: 'light' | 'dark';
   colors: Record<ColorName, string>;
 }

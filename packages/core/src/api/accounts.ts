@@ -28,7 +28,7 @@ export interface AuthConfig {
   contactEmail: string;
 }
 
-export interface AccountDetails {
+interface AccountDetails {
   /** Null for a Google account whose address Google is not the authority for. */
   email: string | null;
 }

@@ -5,7 +5,7 @@ import { defineEnum, emptySchema, idField, idSchema } from './fields';
 import type { Person } from './profile';
 import { defineQueuedRoute, defineReply, defineRoute, type Page } from './route';
 
-export type BuddyStatus = 'pending' | 'accepted' | 'declined';
+type BuddyStatus = 'pending' | 'accepted' | 'declined';
 
 export interface Buddy {
   id: string;

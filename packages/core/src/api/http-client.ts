@@ -4,7 +4,7 @@ import { hasJsonBody, parseRouteId, type Route } from './route';
 
 const DEFAULT_TIMEOUT_MS = 10_000;
 
-export interface HttpClientOptions {
+interface HttpClientOptions {
   serverUrl: string;
   getToken: () => string | null;
   fetch: (url: string, init: RequestInit) => Promise<Response>;

@@ -13,7 +13,7 @@ export interface Lesson {
   postId: string;
 }
 
-export interface LessonItem extends Lesson {
+interface LessonItem extends Lesson {
   post: Post;
 }
 

@@ -12,7 +12,7 @@ export const ROLES = ['student', 'instructor', 'owner'] as const;
 
 export type Role = (typeof ROLES)[number];
 
-export type MembershipStatus = 'pending' | 'active' | 'removed';
+type MembershipStatus = 'pending' | 'active' | 'removed';
 
 export interface Membership {
   id: string;

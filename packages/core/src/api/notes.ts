@@ -15,7 +15,7 @@ import { defineQueuedRoute, defineReply, type InputOf } from './route';
 
 export const NOTE_KINDS = ['class', 'link', 'sparring', 'competition', 'general'] as const;
 
-export type NoteKind = (typeof NOTE_KINDS)[number];
+type NoteKind = (typeof NOTE_KINDS)[number];
 
 export const NOTE_KIND_LABELS: Record<NoteKind, string> = {
   class: 'Aula',

@@ -2,7 +2,7 @@ import type { TechniqueType } from '../api/techniques';
 import { findPresetDiscipline, type PresetDiscipline } from './disciplines';
 
 /** The positions and the types of technique that an art is expected to cover. */
-export interface ArtPreset {
+interface ArtPreset {
   positions: readonly string[];
   types: readonly TechniqueType[];
 }

@@ -10,7 +10,7 @@ export interface RepertoireCell {
   techniques: Technique[];
 }
 
-export interface RepertoireRow {
+interface RepertoireRow {
   /** Null for the row of techniques that have no position. */
   position: string | null;
   /** One for each of the repertoire's `types`. */

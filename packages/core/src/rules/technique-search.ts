@@ -17,7 +17,7 @@ interface SearchTexts {
 }
 
 /** Normalizes a technique on first use, since a large library would take longer than a frame. */
-export type SearchTextReader = (technique: Technique) => SearchTexts;
+type SearchTextReader = (technique: Technique) => SearchTexts;
 
 export interface TechniqueFilters {
   discipline?: string;

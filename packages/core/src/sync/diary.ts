@@ -33,7 +33,7 @@ import { applyPullPages, createEmptyReplica } from './replica';
 const CHANGE_TOPIC = 'diary';
 const LOCK_NAME = 'diary';
 
-export interface DiaryOptions {
+interface DiaryOptions {
   userId: string;
   store: DeviceStore;
   clock: Clock;

@@ -5,7 +5,7 @@ import { RECOVERABLE_TABLE_NAMES } from '../api/sync';
 import { getTargetId, type QueuedWrite } from './queued-write';
 import type { Replica } from './replica';
 
-export interface RecoveryWrite {
+interface RecoveryWrite {
   route: QueuedRoute;
   input: object;
 }

@@ -12,7 +12,7 @@ import { getRemainingUndoMs, type QueuedWrite } from './queued-write';
 /** After this many 500s a write is set aside, so that it cannot block the queue. */
 const MAX_SERVER_ERROR_COUNT = 5;
 
-export interface SynchronizerOptions {
+interface SynchronizerOptions {
   diary: Diary;
   client: DataClient;
   clock: Clock;

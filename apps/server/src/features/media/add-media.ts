@@ -13,7 +13,7 @@ import { receiveFile, type IncomingFile } from './receive-file';
 import { stageFile, type StagedFile } from './stage-file';
 import { buildStoragePath, buildThumbnailPath, type MediaKey } from './storage-paths';
 
-export interface MediaUpload extends MediaKey, IncomingFile {
+interface MediaUpload extends MediaKey, IncomingFile {
   /** The kind that the sender declared, which the bytes must match. */
   kind?: MediaKind;
   createdAt?: Timestamp;

@@ -17,7 +17,7 @@ export interface DiaryTransaction {
   getDiary: (userId: string) => LockedDiary;
 }
 
-export interface DiaryTransactionOptions {
+interface DiaryTransactionOptions {
   userId: string;
   now: Date;
   idempotencyKey?: string;
