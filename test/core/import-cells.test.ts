@@ -43,7 +43,7 @@ describe('dates', () => {
     'Feb 5, 2026, 10:30:00\u202fPM',
     'Thursday, February 5th, 2026',
     '05/02/2026 19:30 (BRT)',
-    'February 5, 2026 7:30 PM (GMT-3) → 9:00 PM',
+    'February 5, 2026 7:30 PM (GMT-3)',
   ])('%s is the fifth of February', (text) => {
     expect(readDates([text])).toEqual(['2026-02-05']);
   });
@@ -55,6 +55,7 @@ describe('dates', () => {
   test.each([
     [['31/02/2026'], '“31/02/2026” não é válida'],
     [['4,61E+04'], '“4,61E+04” não é válida'],
+    [['05/02/2026 07:00-08:30'], '“05/02/2026 07:00-08:30” não é válida'],
     [['05/02'], '“05/02” não tem ano'],
     [[''], 'Falta a data'],
     [['13/01/2026', '01/14/2026'], '“01/14/2026” não segue a ordem dia/mês/ano'],

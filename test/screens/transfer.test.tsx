@@ -55,14 +55,6 @@ describe('import', () => {
     expect(listSentInputs(client, importRoutes.create)).toEqual([]);
   });
 
-  test('the preview says when it reads the times as UTC', async () => {
-    const layout = { ...PREVIEW.layout, settings: { ...PREVIEW.layout.settings, isUtc: true } };
-
-    await pickFile({ body: { ...PREVIEW, layout } });
-
-    expect(await screen.findByText(/parecem estar em UTC/)).toBeOnTheScreen();
-  });
-
   test('the import is saved with the corrections that were previewed', async () => {
     const { client } = await pickFile();
     await pressControl(/^Colunas/);

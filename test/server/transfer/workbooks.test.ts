@@ -72,20 +72,32 @@ describe('cells', () => {
     ]);
   });
 
-  test.each([
-    ['swapped by another locale are swapped back', '2025-05-01', '2025-03-02'],
-    ['in order are kept', '2025-01-05', '2025-02-03'],
-  ])('stored dates %s', async (_name, first, last) => {
-    const rows = [['Data'], [buildDateCell(first)], ['13/01/2025'], [buildDateCell(last)]];
-
-    expect((await previewWorkbook({ Treinos: rows })).dates).toEqual([
-      '2025-01-05',
-      '2025-01-13',
-      '2025-02-03',
+  describe('stored dates beside a date that is text', () => {
+    const EARLY_DAY_ROWS = Array.from({ length: 10 }, (_, month) => [
+      buildDateCell(Date.UTC(2025, month, 2)),
     ]);
+
+    test('are problems when none has a day past 12', async () => {
+      const { dates, problems } = await previewWorkbook({
+        Treinos: [['Data'], ...EARLY_DAY_ROWS, ['13/02/2025']],
+      });
+
+      expect(dates).toEqual(['2025-02-13']);
+      expect(problems).toHaveLength(10);
+      expect(problems[0].message).toContain('trocado o dia e o mês');
+    });
+
+    test('are read as stored when one has a day past 12', async () => {
+      const rows = [['Data'], ...EARLY_DAY_ROWS, ['13/02/2025'], [buildDateCell('2025-10-13')]];
+
+      const { dates, problems } = await previewWorkbook({ Treinos: rows });
+
+      expect(dates.slice(0, 3)).toEqual(['2025-01-02', '2025-02-02', '2025-03-02']);
+      expect(problems).toEqual([]);
+    });
   });
 
-  test('month headings that are stored as dates are skipped', async () => {
+  test('month headings that are stored as dates are problems', async () => {
     const rows = [
       ['Data', 'Duração'],
       [buildDateCell('2025-12-01')],
@@ -94,7 +106,10 @@ describe('cells', () => {
       [buildDateCell('2026-01-06'), 90],
     ];
 
-    expect((await previewWorkbook({ Treinos: rows })).dates).toEqual(['2025-12-16', '2026-01-06']);
+    expect(await previewWorkbook({ Treinos: rows })).toMatchObject({
+      dates: ['2025-12-16', '2026-01-06'],
+      problems: [{ line: 2, message: expect.stringContaining('título de um mês') }, { line: 4 }],
+    });
   });
 });
 
@@ -120,6 +135,19 @@ describe('merged cells', () => {
     ];
 
     expect((await previewWorkbook({ Treinos: rows })).dates).toEqual(['2026-01-13', '2026-01-13']);
+  });
+
+  test('a duration that two rows of one date share is not counted twice', async () => {
+    const rows = [
+      ['Data', 'Modalidade', 'Duração'],
+      [buildMergedCell('13/01/2026'), 'Boxe', buildMergedCell(120)],
+      [null, 'MMA', null],
+    ];
+
+    expect(await previewWorkbook({ Treinos: rows })).toMatchObject({
+      classes: ['Boxe 120'],
+      problems: [{ line: 3 }],
+    });
   });
 
   test('a row that only continues the note is no second class', async () => {
@@ -161,18 +189,10 @@ describe('sheets', () => {
     expect(classes).toEqual(['Jiu-Jitsu 60', 'Boxe 60', 'Judô 60']);
   });
 
-  test('one that only repeats rows of another is reported', async () => {
+  test('two with the same rows are both read', async () => {
     const rows = [['Data'], ['13/01/2026'], ['14/01/2026'], ['15/01/2026']];
 
-    const { dates, problems } = await previewWorkbook({
-      Cópia: rows,
-      Geral: [...rows, ['16/01/2026']],
-    });
-
-    expect(dates).toHaveLength(4);
-    expect(problems).toMatchObject([
-      { section: 'Cópia', message: expect.stringContaining('só repete') },
-    ]);
+    expect((await previewWorkbook({ Manhã: rows, Noite: rows })).dates).toHaveLength(6);
   });
 
   test('one that holds a chart is skipped', async () => {

@@ -65,9 +65,6 @@ export function ReadingSettings({ state, layout }: SettingsProps) {
           message={`Lemos datas como “${layout.ambiguousDate}” com o dia primeiro. Se o mês vem antes, mude em Colunas.`}
         />
       )}
-      {layout.settings.isUtc && state.options.isUtc === undefined && (
-        <Notice message="Os horários parecem estar em UTC e foram convertidos para o seu fuso. Se já eram locais, mude em Colunas." />
-      )}
       {layout.ignoredTickColumns.length > 0 && !state.options.tickColumns && (
         <Notice
           message={`Não lemos as marcações de ${formatTitles(layout.columns, layout.ignoredTickColumns)}. Se for uma modalidade, inclua em Colunas.`}

@@ -1,29 +1,11 @@
 import { tzOffset } from '@date-fns/tz';
 import { UserFacingError } from '@diario/core/api/errors';
-import { MINUTE_MS, MINUTES_PER_DAY } from '@diario/core/rules/clock';
+import { MINUTE_MS } from '@diario/core/rules/clock';
 import { clampToNow, toLocalDateInZone, type LocalDate } from '@diario/core/rules/dates';
 import { formatDate } from '@diario/core/rules/format';
-import type { DateCell } from '@diario/core/rules/import/date-cells';
 import type { TimeOfDay } from '@diario/core/rules/import/time-cells';
 
 const NOON_MINUTE = 12 * 60;
-const NIGHT_END_MINUTE = 4 * 60;
-const NONZERO_SECONDS = /:\d\d:(?!00)\d\d/;
-
-/**
- * Some apps export UTC and do not say so. True when fewer of the recorded times fall in the small
- * hours of `timeZone` if they are read as UTC. Times that a person typed have no seconds.
- */
-export function detectUtc(cells: readonly DateCell[], timeZone: string, now: Date): boolean {
-  const minutes = cells.flatMap(({ text, time }) =>
-    time && time.offsetMin === undefined && NONZERO_SECONDS.test(text) ? time.minuteOfDay : [],
-  );
-  const countNightTimes = (offsetMin: number) =>
-    minutes.filter(
-      (minute) => (minute + offsetMin + MINUTES_PER_DAY) % MINUTES_PER_DAY < NIGHT_END_MINUTE,
-    ).length;
-  return countNightTimes(tzOffset(timeZone, now)) < countNightTimes(0);
-}
 
 /** The returned function dates a row. Only a time in UTC can move it to another local date. */
 export function createTimeResolver(timeZone: string, isUtc: boolean, now: Date) {

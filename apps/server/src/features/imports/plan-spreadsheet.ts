@@ -56,12 +56,8 @@ export async function createSpreadsheetPlanner(
   options: ImportOptions,
 ): Promise<ImportPlanner> {
   const ownDisciplines = await listOwnDisciplines(context);
+  const { rows, format, layout, problems } = await analyzeSheets(sheets, options, ownDisciplines);
   const timeZone = options.timeZone ?? DEFAULT_TIME_ZONE;
-  const { rows, format, layout, problems } = await analyzeSheets(sheets, options, {
-    ownDisciplines,
-    timeZone,
-    now: context.now,
-  });
   const resolveTimes = createTimeResolver(timeZone, format.settings.isUtc, context.now);
   const rowContext = buildRowContext(context);
 

@@ -2,7 +2,6 @@ import {
   NO_COLUMN,
   type ColumnMapping,
   type ImportOptions,
-  type ImportProblem,
   type SheetLayout,
 } from '@diario/core/api/imports';
 import {
@@ -17,13 +16,20 @@ import type { DatedRow } from '@diario/core/rules/import/date-cells';
 import {
   detectDateOrder,
   findAmbiguousDate,
-  resolveMixedOrders,
-  restoreSwappedDates,
+  rejectSwappedDates,
 } from '@diario/core/rules/import/date-order';
 import { detectDurationFormat } from '@diario/core/rules/import/duration-cells';
 import { findTable, splitAtNewHeaders } from '@diario/core/rules/import/find-table';
 import { validateRowCount } from '@diario/core/rules/import/limits';
-import { createRowFilter } from '@diario/core/rules/import/row-filter';
+import { findSheetDiscipline } from '@diario/core/rules/import/name-cells';
+import {
+  findAttendanceFilter,
+  findCalendarFilter,
+  findFreeTextColumn,
+  listUnclearMarkProblems,
+  matchesFilter,
+  NO_FILTER,
+} from '@diario/core/rules/import/row-filter';
 import type { RowFormat } from '@diario/core/rules/import/row-reader';
 import { listSideTableProblems, selectTable } from '@diario/core/rules/import/select-table';
 import { createDateReader, rejectMisorderedDates } from '@diario/core/rules/import/split-dates';
@@ -33,19 +39,9 @@ import {
   type Sheet,
   type Table,
 } from '@diario/core/rules/import/table';
-import { decodeTickCodes } from '@diario/core/rules/import/tick-codes';
 import { detectTickFormat, hasTicks } from '@diario/core/rules/import/tick-columns';
 import { findTimeRange } from '@diario/core/rules/import/time-cells';
-import { dropUnfilledDays } from '@diario/core/rules/import/unfilled-days';
 import { mapInBatches } from './batches';
-import { detectUtc } from './check-in-times';
-import { buildProblem } from './problems';
-
-interface UserContext {
-  ownDisciplines: readonly string[];
-  timeZone: string;
-  now: Date;
-}
 
 async function findTables(sheets: readonly Sheet[]) {
   const parts = await mapInBatches(sheets, splitAtNewHeaders, 1);
@@ -53,13 +49,16 @@ async function findTables(sheets: readonly Sheet[]) {
   return tables.filter((table) => table !== undefined);
 }
 
-async function readDates({ rows }: Table, mapping: ColumnMapping, options: ImportOptions) {
+async function readDates(
+  { rows }: Table,
+  mapping: ColumnMapping,
+  options: ImportOptions,
+  isCsv: boolean,
+) {
   const parsedCells = await mapInBatches(rows, createDateReader(mapping));
   const dateOrder = options.dateOrder ?? detectDateOrder(parsedCells);
-  const dateCells = rejectMisorderedDates(
-    resolveMixedOrders(restoreSwappedDates(parsedCells)),
-    dateOrder,
-  );
+  const orderedCells = rejectMisorderedDates(parsedCells, dateOrder);
+  const dateCells = isCsv ? orderedCells : rejectSwappedDates(orderedCells);
   const datedRows = rows.map((row, index) => ({
     ...row,
     dateCell: dateCells[index] ?? { text: '' },
@@ -68,33 +67,25 @@ async function readDates({ rows }: Table, mapping: ColumnMapping, options: Impor
 }
 
 /** One row for each class. Each of them counts towards the row limit. */
-async function expandClasses(
-  rows: readonly DatedRow[],
-  format: ClassFormat,
-  problems: ImportProblem[],
-) {
+async function expandClasses(rows: readonly DatedRow[], format: ClassFormat) {
   const classRows: ClassRow[] = [];
-  let dayOffCount = 0;
+  let keptRowCount = 0;
   await mapInBatches(rows, (row) => {
-    try {
-      const classes = listClassRows(row, format);
-      if (classes.length === 0) dayOffCount++;
-      for (const classRow of classes) classRows.push(classRow);
-    } catch (error) {
-      problems.push(buildProblem(row, error));
-    }
+    const classes = listClassRows(row, format);
+    if (classes.length > 0) keptRowCount++;
+    classRows.push(...classes);
     validateRowCount(classRows.length);
   });
-  return { rows: classRows, dayOffCount };
+  return { rows: classRows, keptRowCount };
 }
 
 function hasSharedDuration(row: ClassRow, mapping: ColumnMapping): boolean {
   return (
-    row.classCount > 1 &&
+    (row.classCount ?? 1) > 1 &&
     Boolean(
       getCell(row, mapping.durationColumn) ||
       getCell(row, mapping.endTimeColumn) ||
-      (row.dateCell.endTime ?? findTimeRange(getCell(row, mapping.startTimeColumn))),
+      findTimeRange(getCell(row, mapping.startTimeColumn)),
     )
   );
 }
@@ -103,20 +94,32 @@ function hasSharedDuration(row: ClassRow, mapping: ColumnMapping): boolean {
 export async function analyzeSheets(
   sheets: readonly Sheet[],
   options: ImportOptions,
-  { ownDisciplines, timeZone, now }: UserContext,
+  ownDisciplines: readonly string[],
 ) {
-  const {
-    table: selectedTable,
-    problems,
-    ...sheetNames
-  } = selectTable(await findTables(sheets), options.sheetName);
-  const table = decodeTickCodes(selectedTable);
+  const isCsv = sheets.every((sheet) => sheet.isCsv);
+  const { table, problems, ...sheetNames } = selectTable(
+    await findTables(sheets),
+    options.sheetName,
+  );
   const { titles } = table;
+  const columns = await mapInBatches(
+    listColumnIndexes(table),
+    (index) => describeColumn(table, index),
+    1,
+  );
   const { tickColumns, ...mapping } = proposeColumns(table, options, ownDisciplines);
   const getTitle = (columnIndex: number) => normalizeTitle(titles[columnIndex] ?? '');
-  problems.push(...listSideTableProblems(table, mapping.dateColumn));
 
-  const { dateOrder, dateCells, datedRows } = await readDates(table, mapping, options);
+  const { dateOrder, dateCells, datedRows } = await readDates(table, mapping, options, isCsv);
+  const dates = dateCells.map((cell) => cell[dateOrder]);
+  const proposedFilter =
+    findAttendanceFilter(columns) ??
+    findCalendarFilter(table, columns, mapping, dates) ??
+    NO_FILTER;
+  const { filterColumn, filterValues = [] } = options;
+  const filter = filterColumn === undefined ? proposedFilter : { filterColumn, filterValues };
+  const filterProblems = filterColumn === undefined ? listUnclearMarkProblems(table, filter) : [];
+
   const tickFormat = detectTickFormat(table, tickColumns);
   // Without a duration column, `durationUnit` applies to the numbers in the tick columns.
   const durationFormat =
@@ -127,27 +130,28 @@ export async function analyzeSheets(
           table.rows.map((row) => getCell(row, mapping.durationColumn)),
         );
   durationFormat.unit = options.durationUnit ?? durationFormat.unit;
-  const filter = createRowFilter(table, mapping, tickColumns, options);
   const settings = {
     ...mapping,
-    ...filter.settings,
+    ...filter,
     dateOrder,
     durationUnit: durationFormat.unit,
     tickColumns,
     isDurationTotal: options.isDurationTotal ?? /\btotal\b/.test(getTitle(mapping.durationColumn)),
-    isUtc:
-      options.isUtc ??
-      (/\b(utc|gmt)\b/.test(getTitle(mapping.dateColumn)) || detectUtc(dateCells, timeZone, now)),
+    isUtc: options.isUtc ?? /\b(utc|gmt)\b/.test(getTitle(mapping.dateColumn)),
   };
 
   const hasDateTimes = dateCells.some((cell) => cell.time?.minuteOfDay);
-  const hasCsvHeader = sheets.every(({ isCsv }) => isCsv) && titles.length > 0;
+  const hasCsvHeader = isCsv && titles.length > 0;
   const format: RowFormat = {
     settings,
     durationFormat,
     hoursColumn: findHoursColumn(table, mapping.durationColumn),
+    freeTextColumn: findFreeTextColumn(columns),
     tickFormat,
     hasDateTimes,
+    disciplinesBySheetName: new Map(
+      sheets.map(({ name }) => [name, findSheetDiscipline(name, ownDisciplines)]),
+    ),
     defaultDiscipline: options.discipline,
     maxCellCount: hasCsvHeader
       ? Math.max(titles.length, ...Object.values(mapping).map((index) => index + 1))
@@ -165,25 +169,20 @@ export async function analyzeSheets(
       !usedColumns.includes(index) &&
       hasTicks(table, index),
   );
-  const filledRows = dropUnfilledDays(table, datedRows, settings, format.hoursColumn);
-  const { rows, dayOffCount } = await expandClasses(
-    filledRows,
-    { titles, settings, filter, ignoredTickColumns, ownDisciplines },
-    problems,
+  const { rows, keptRowCount } = await expandClasses(
+    datedRows.filter((row) => matchesFilter(row, filter)),
+    { settings, attendanceColumn: proposedFilter.filterColumn, ignoredTickColumns },
   );
   const layout: SheetLayout = {
     ...sheetNames,
-    columns: await mapInBatches(
-      listColumnIndexes(table),
-      (index) => describeColumn(table, index),
-      1,
-    ),
+    columns,
     settings,
     ambiguousDate: findAmbiguousDate(dateCells),
     hasTimes: hasDateTimes || mapping.startTimeColumn !== NO_COLUMN,
     hasSharedDurations: rows.some((row) => hasSharedDuration(row, mapping)),
     ignoredTickColumns,
-    excludedRowCount: datedRows.length - filledRows.length + dayOffCount,
+    excludedRowCount: datedRows.length - keptRowCount,
   };
-  return { rows, format, layout, problems };
+  const sideTableProblems = listSideTableProblems(table, mapping.dateColumn);
+  return { rows, format, layout, problems: [...problems, ...sideTableProblems, ...filterProblems] };
 }

@@ -19,6 +19,11 @@ export function isBlankCell(cell: string): boolean {
   return /^([-–—]{0,3}|#?n\/[ad]|null)$/i.test(cell);
 }
 
+/** False for a blank duration, and for the "0:00" that a formula gives in its place. */
+export function hasNonzeroDigit(cell: string): boolean {
+  return /[1-9]/.test(cell);
+}
+
 const FORMATTED_NUMBER = /^(?:'|="?)?(?:r?\$\s*)?\+?(\d+)(?:[.,](\d*))?(?:e([+-]?\d+))?\s?(%?)"?$/i;
 
 /**

@@ -9,11 +9,11 @@ import {
 import { MAX_DURATION_MIN, MIN_DURATION_MIN } from '../limits';
 import { findNumber } from './cell-text';
 import {
-  ACTIVITY_NAME_TITLE,
   AMBIGUOUS_TIME_TITLE,
   NON_DAY_TITLE,
   normalizeTitle,
   PERIOD_FIELDS,
+  TIME_OF_DAY_TITLE,
   TITLE_PATTERNS,
 } from './column-titles';
 import { isDateCell, isDayCell, isMonthOrYear, parseDateCell } from './date-cells';
@@ -23,7 +23,7 @@ import { findAttire, findKnownDiscipline, isAttireName, isBareAttire } from './n
 import { getCell, listColumnIndexes, sampleCells, type Table } from './table';
 import { countTicks } from './tick-cells';
 import { findTickColumns } from './tick-columns';
-import { findColumnTime, findTimeOfDay, findTimeRange, isClassTime } from './time-cells';
+import { findTimeOfDay, findTimeRange, isClassTime, parseTimeCell } from './time-cells';
 
 interface Column {
   index: number;
@@ -62,17 +62,12 @@ function hasClassTimes(column: Column): boolean {
   );
 }
 
-/** Under a title that names a time of day, a bare number is one too. */
 function hasTimes(column: Column): boolean {
   if (hasClassTimes(column)) return true;
-  const mayBeDuration = AMBIGUOUS_TIME_TITLE.test(column.title) && column.title !== 'hora';
-  return !mayBeDuration && hasMajority(column.sample, (cell) => isClassTime(findColumnTime(cell)));
-}
-
-/** A watch or a habit tracker lists the classes among other activities, which may outnumber them. */
-function hasActivityNames({ title, sample }: Column): boolean {
-  const names = sample.filter((cell) => findKnownDiscipline(cell) && !isBareAttire(cell));
-  return ACTIVITY_NAME_TITLE.test(title) && names.length > sample.length / 10;
+  return (
+    TIME_OF_DAY_TITLE.test(column.title) &&
+    hasMajority(column.sample, (cell) => isClassTime(parseTimeCell(cell).start))
+  );
 }
 
 /** Under an unknown title, a bare number may be a weight or a count of rounds. */
@@ -124,9 +119,7 @@ const COLUMN_FINDERS: Record<ColumnField, ColumnFinder> = {
     hasDays(dateColumn) ? (titled[0] ?? unassigned.find(hasMonthNames)) : undefined,
   yearColumn: (titled, _unassigned, dateColumn) => (lacksYears(dateColumn) ? titled[0] : undefined),
   disciplineColumn: (titled, unassigned) =>
-    titled[0] ??
-    unassigned.find((column) => hasMajority(column.sample, findKnownDiscipline)) ??
-    unassigned.find(hasActivityNames),
+    titled[0] ?? unassigned.find((column) => hasMajority(column.sample, findKnownDiscipline)),
   durationColumn: (titled, unassigned) =>
     titled.find((column) => !(AMBIGUOUS_TIME_TITLE.test(column.title) && hasTimes(column))) ??
     unassigned.find((column) => hasDurations(column) && !hasClassTimes(column)),

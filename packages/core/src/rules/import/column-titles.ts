@@ -7,9 +7,8 @@ export const AMBIGUOUS_TIME_TITLE = /^(time|horas?|hours?)$/;
 /** "Dias" holds a count or a list, and "Dia da semana" may hold the numbers 1 to 7. */
 export const NON_DAY_TITLE = /^dias\b|semana|week/;
 
-/** Titles that name the activity in some files, and something else in others. */
-export const ACTIVITY_NAME_TITLE =
-  /^((tipo|nome)( d[aeo] (treino|aula|atividade|habito))?|((activity|workout|habit) )?name|type|subject|assunto)$/;
+/** Under these titles, a bare number such as 19 may be a time of day. */
+export const TIME_OF_DAY_TITLE = /^(hora|horario|inicio|fim|termino|entrada|saida|start|end)\b/;
 
 export const PERIOD_FIELDS: readonly ColumnField[] = ['monthColumn', 'yearColumn'];
 
@@ -44,7 +43,7 @@ export const TITLE_PATTERNS: Record<ColumnField, RegExp[]> = {
   ],
   durationColumn: [
     // Decoded with the wrong character set, "Duração" becomes "dura o" or "duraa a o".
-    /\b(duracao|duration|dur|duraa?)\b/,
+    /\b(duracao|duration|dur|dura o|duraa a o)\b/,
     /^(tempo|min|mins|minutos|minutes|length|carga horaria)( (h|min|s|seg))?$/,
     AMBIGUOUS_TIME_TITLE,
     /^((elapsed|total|training|mat) time|tempo (decorrido|total|de treino|de aula|em))\b/,

@@ -4,7 +4,7 @@ import { DAY_MS } from '../clock';
 import { isLocalDate, type LocalDate } from '../dates';
 import { findNumber, isBlankCell, normalizeCell, quoteCell, stripNumberFormat } from './cell-text';
 import type { SheetRow } from './table';
-import { splitDateTime, type TimeOfDay } from './time-cells';
+import { splitTrailingTime, type TimeOfDay } from './time-cells';
 
 const EARLIEST_DATE = '1940-01-01';
 export const EXCEL_EPOCH_MS = Date.UTC(1899, 11, 30);
@@ -28,14 +28,13 @@ const MONTH_PATTERNS = [
 const PORTUGUESE_WEEKDAY =
   /^(seg(unda)?|ter(ca)?|qua(rta)?|qui(nta)?|sex(ta)?|sab(ado)?|dom(ingo)?)$/;
 const ENGLISH_WEEKDAY = /^(mon|tues?|wed(nes)?|thu(rs?)?|fri|sat(ur)?|sun)(day)?$/;
-const CONNECTIVE = /^(feira|de|das|of|as|at|)$/;
+const CONNECTIVE = /^(feira|de|of|as|at|)$/;
 const IGNORED_TOKENS = [CONNECTIVE, PORTUGUESE_WEEKDAY, ENGLISH_WEEKDAY];
 
 /** A cell's date under each order. An order in which it is no valid date is absent. */
 export interface DateCell extends Partial<Record<DateOrder, LocalDate>> {
   text: string;
   time?: TimeOfDay;
-  endTime?: TimeOfDay;
   lacksYear?: boolean;
   /** Why the cell has no date, where only the rows around it show that. */
   errorMessage?: string;
@@ -87,7 +86,7 @@ function buildDatesByOrder([first = '', second = '', third = '']: string[]) {
 }
 
 export function parseDateCell(text: string): DateCell {
-  const { prefix, time, endTime } = splitDateTime(expandNumericDate(text));
+  const { prefix, time } = splitTrailingTime(normalizeCell(expandNumericDate(text)));
   const tokens = splitTokens(prefix);
   const lacksYear =
     tokens.length === 2 && Object.values(buildDatesByOrder([...tokens, '2000'])).some(Boolean);
@@ -95,7 +94,6 @@ export function parseDateCell(text: string): DateCell {
   return {
     text,
     time,
-    endTime,
     lacksYear,
     ...(tokens.length === 3 && !isDayList && buildDatesByOrder(tokens)),
   };
@@ -121,6 +119,8 @@ export function isWeekday(cell: string): boolean {
 
 /** True for "Janeiro", "Março de 2026" and "2026". */
 export function isMonthOrYear(cell: string): boolean {
+  // Every row's date gets here, and its day rules it out without parsing.
+  if (/\b\d\d?\b/.test(cell)) return false;
   const tokens = splitTokens(normalizeCell(cell));
   const patterns = [...MONTH_PATTERNS, /^(19|20)\d\d$/];
   return tokens.length > 0 && tokens.every((token) => patterns.some((name) => name.test(token)));

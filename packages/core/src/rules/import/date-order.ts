@@ -1,59 +1,15 @@
 import type { DateOrder } from '../../api/imports';
-import { countDaysBetween, isLocalDate, type LocalDate } from '../dates';
 import type { DateCell } from './date-cells';
+
+/** Fewer dates may all fall on the first 12 days of their months by chance. */
+const MIN_SWAPPED_DATE_COUNT = 10;
+const SWAPPED_DATE_MESSAGE =
+  'A planilha pode ter trocado o dia e o mês dessa data. Salve-a como .csv e envie de novo.';
 
 /** The only order in which `cell` is a valid date. */
 function findProvenOrder({ dayFirst, monthFirst }: DateCell): DateOrder | undefined {
   if (dayFirst && !monthFirst) return 'dayFirst';
   return monthFirst && !dayFirst ? 'monthFirst' : undefined;
-}
-
-function countDaysApart(first: LocalDate, second: LocalDate): number {
-  return Math.abs(countDaysBetween(first, second));
-}
-
-/** The days between consecutive dates, in total. It is least when they are sorted. */
-function sumDateGaps(cells: readonly DateCell[]): number {
-  const dates = cells.flatMap((cell) => cell.dayFirst ?? cell.monthFirst ?? []);
-  return dates.reduce(
-    (sum, date, index) => sum + countDaysApart(dates[index - 1] ?? date, date),
-    0,
-  );
-}
-
-/**
- * A spreadsheet set to another locale stores "05/01/2026" as the first of May, and leaves
- * "13/01/2026" as text. Swaps the stored dates back where that puts the rows in order.
- */
-export function restoreSwappedDates(cells: readonly DateCell[]): readonly DateCell[] {
-  if (!cells.some(findProvenOrder)) return cells;
-  const swappedCells = cells.map((cell) => {
-    if (!cell.dayFirst || !cell.text.startsWith(cell.dayFirst)) return cell;
-    const date = cell.dayFirst.replace(/-(..)-(..)/, '-$2-$1');
-    return { ...cell, dayFirst: date, monthFirst: date };
-  });
-  const isValid = swappedCells.every(({ dayFirst }) => !dayFirst || isLocalDate(dayFirst));
-  return isValid && sumDateGaps(swappedCells) < sumDateGaps(cells) / 2 ? swappedCells : cells;
-}
-
-/**
- * A column may change its order midway. An ambiguous cell keeps only the order that the last
- * unambiguous cell above it proves, if it is nearer to that cell's date in that order.
- */
-export function resolveMixedOrders(cells: readonly DateCell[]): readonly DateCell[] {
-  const provenOrders = cells.map(findProvenOrder);
-  if (!provenOrders.includes('dayFirst') || !provenOrders.includes('monthFirst')) return cells;
-  let provenCell: DateCell | undefined;
-  return cells.map((cell, index) => {
-    if (provenOrders[index]) provenCell = cell;
-    const { dayFirst, monthFirst, ...rest } = cell;
-    const provenDate = provenCell?.dayFirst ?? provenCell?.monthFirst;
-    if (!provenDate || !dayFirst || !monthFirst || dayFirst === monthFirst) return cell;
-    const isDayFirstNearer =
-      countDaysApart(provenDate, dayFirst) < countDaysApart(provenDate, monthFirst);
-    const order = isDayFirstNearer ? 'dayFirst' : 'monthFirst';
-    return provenCell?.[order] ? { ...rest, [order]: cell[order] } : cell;
-  });
 }
 
 /** The day comes first, unless more cells are valid only with the month first. */
@@ -65,4 +21,23 @@ export function detectDateOrder(cells: readonly DateCell[]): DateOrder {
 export function findAmbiguousDate(cells: readonly DateCell[]): string | undefined {
   if (cells.some(findProvenOrder)) return;
   return cells.find((cell) => cell.dayFirst !== cell.monthFirst)?.text;
+}
+
+/** A workbook's date cells arrive in ISO 8601. */
+function isStoredDate({ text }: DateCell): boolean {
+  return /^\d{4}-\d\d-\d\d/.test(text);
+}
+
+/**
+ * A workbook set to another locale stores "05/01/2026" as the first of May, and leaves "13/01/2026"
+ * as text. Refuses the stored dates when there is such text and none of them has a day past 12.
+ */
+export function rejectSwappedDates(cells: readonly DateCell[]): readonly DateCell[] {
+  if (!cells.some(findProvenOrder)) return cells;
+  const storedDays = cells.filter(isStoredDate).map(({ text }) => Number(text.slice(8, 10)));
+  if (storedDays.length < MIN_SWAPPED_DATE_COUNT || storedDays.some((day) => day > 12))
+    return cells;
+  return cells.map((cell) =>
+    isStoredDate(cell) ? { text: cell.text, errorMessage: SWAPPED_DATE_MESSAGE } : cell,
+  );
 }

@@ -32,8 +32,8 @@ const BARE_NUMBER = new RegExp(`^${NUMBER}$`);
 const HOUR_UNIT = '(?:h|hs|hrs?|horas?|hours?)';
 const NUMBER_OF_HOURS = new RegExp(`^${NUMBER}${HOUR_UNIT}?$`);
 const GROUPED_NUMBER = /^\d{1,2}\.\d{3}(\.\d+)?$/;
-/** A spreadsheet stores 1,30 as 1.3. */
-const DECIMAL_CLOCK = /^\d+(\.(0+|15|30?|45))?$/;
+/** A spreadsheet stores 1,30 as 1.3, unless a unit follows it. */
+const DECIMAL_CLOCK = /^\d+(\.(0+|15|30|45|3$))?[a-z]*$/;
 const CLOCK = /^(\d+):([0-5]\d)(?::([0-5]\d(?:\.\d+)?))?(h|hs|hrs?)?$/;
 const NUMBERS_WITH_UNITS = new RegExp(
   `^(?:pt)?(?:${NUMBER}${HOUR_UNIT}(?:e|and)?)?` +
@@ -63,17 +63,19 @@ export function detectDurationFormat(
   normalizedTitle: string,
   cells: readonly string[],
 ): DurationFormat {
-  const texts = cells.map(normalizeDuration);
-  const numbers = texts
+  const textsByCell = new Map([...new Set(cells)].map((cell) => [cell, normalizeDuration(cell)]));
+  const texts = [...textsByCell.values()];
+  const numbers = cells
+    .map((cell) => textsByCell.get(cell) ?? '')
     .filter((text) => BARE_NUMBER.test(text) && !GROUPED_NUMBER.test(text))
     .map(Number)
     .filter((value) => value > 0);
   return {
     unit: detectUnit(normalizedTitle, numbers),
     hasMinuteClocks: texts.some((text) => /^(2[4-9]|[3-9]\d):\d\d$/.test(text)),
-    hasDecimalClocks: texts
-      .flatMap((text) => NUMBER_OF_HOURS.exec(text)?.[1] ?? [])
-      .every((hours) => DECIMAL_CLOCK.test(hours)),
+    hasDecimalClocks: texts.every(
+      (text) => DECIMAL_CLOCK.test(text) || !NUMBER_OF_HOURS.test(text),
+    ),
     hasDayFractions: hasMajority(numbers, (value) => value <= MAX_TYPICAL_DAYS),
   };
 }

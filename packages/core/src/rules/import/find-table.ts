@@ -1,3 +1,5 @@
+import type { ImportProblem } from '../../api/imports';
+import { isLocalDate } from '../dates';
 import { isBlankCell } from './cell-text';
 import { countKnownTitles, normalizeTitle, PERIOD_FIELDS } from './column-titles';
 import { isDateCell, isMonthOrYear } from './date-cells';
@@ -7,6 +9,11 @@ import type { Sheet, SheetRow, SheetTable } from './table';
 export const HEADER_SEARCH_ROW_COUNT = 50;
 /** A title block may state a period and the date of the export. */
 const MAX_DATED_TITLE_ROW_COUNT = 3;
+
+const ABOVE_HEADER_MESSAGE =
+  'A linha fica acima do cabeçalho. Se for um treino, mova-a para baixo dele.';
+const DATE_HEADING_MESSAGE =
+  'A linha parece ser o título de um mês. Se for um treino, preencha mais alguma coluna.';
 
 export function hasDateCell(cells: readonly string[]): boolean {
   return cells.some(isDateCell);
@@ -52,9 +59,15 @@ function isPeriodHeading({ cells }: SheetRow): boolean {
   return cells.filter(Boolean).every(isMonthOrYear);
 }
 
+function hasSingleValue(cells: readonly string[]): boolean {
+  return cells.findIndex(Boolean) === cells.length - 1;
+}
+
 /** A spreadsheet stores a heading such as "jan/26" as the first day of that month. */
 function findDateHeadings(rows: readonly SheetRow[]): Set<SheetRow> {
-  const loneDateRows = rows.filter(({ cells }) => /^\d{4}-\d\d-\d\d$/.test(cells.join('')));
+  const loneDateRows = rows.filter(
+    ({ cells }) => hasSingleValue(cells) && isLocalDate(cells.join('')),
+  );
   const areHeadings =
     loneDateRows.length > 1 &&
     loneDateRows.length <= rows.length / 2 &&
@@ -62,18 +75,20 @@ function findDateHeadings(rows: readonly SheetRow[]): Set<SheetRow> {
   return new Set(areHeadings ? loneDateRows : []);
 }
 
+function buildProblems(rows: Iterable<SheetRow>, message: string): ImportProblem[] {
+  return Array.from(rows, ({ line, section }) => ({ line, section, message }));
+}
+
 function isRepeatedHeader({ cells }: SheetRow, titles: readonly string[]): boolean {
   return cells.length === titles.length && cells.every((cell, index) => cell === titles[index]);
 }
 
 function listDataRows(rows: readonly SheetRow[], headerRows: readonly SheetRow[]): SheetRow[] {
-  const dateHeadings = findDateHeadings(rows);
   const dataRows: SheetRow[] = [];
   let headings: SheetRow[] = [];
   for (const row of rows) {
     const isHeader = headerRows.some(({ cells }) => isRepeatedHeader(row, cells));
-    if (isHeader || row.cells.every(isBlankCell) || isTotalRow(row) || dateHeadings.has(row))
-      continue;
+    if (isHeader || row.cells.every(isBlankCell) || isTotalRow(row)) continue;
     if (isPeriodHeading(row)) {
       headings.push(row);
     } else {
@@ -113,12 +128,17 @@ export function findTable({ name, rows }: Sheet): SheetTable | undefined {
   const titles = mergeTitles(headerRows);
   if (datedIndexes.length === 0 && !hasDateTitle(titles)) return;
 
-  const message = 'A linha fica acima do cabeçalho. Se for um treino, mova-a para baixo dele.';
-  const problems = rows
-    .filter(({ cells }, index) => index < headerIndex && isDateCell(cells.find(Boolean) ?? ''))
-    .map(({ line, section }) => ({ line, section, message }));
   const dataRows = listDataRows(rows.slice(dataIndex), headerRows);
-  return dataRows.length > 0 ? { name, titles, rows: dataRows, problems } : undefined;
+  if (dataRows.length === 0) return;
+  const datedTitleRows = rows.filter(
+    ({ cells }, index) => index < headerIndex && isDateCell(cells.find(Boolean) ?? ''),
+  );
+  const dateHeadings = findDateHeadings(dataRows);
+  const problems = [
+    ...buildProblems(datedTitleRows, ABOVE_HEADER_MESSAGE),
+    ...buildProblems(dateHeadings, DATE_HEADING_MESSAGE),
+  ];
+  return { name, titles, rows: dataRows.filter((row) => !dateHeadings.has(row)), problems };
 }
 
 /** Stricter than `findHeaderIndex`, since an undated row may have a note such as "Dia de luta". */

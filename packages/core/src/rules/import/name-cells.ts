@@ -1,7 +1,7 @@
 import type { Attire } from '../../api/check-ins';
 import { findPresetDiscipline, type PresetDiscipline } from '../disciplines';
-import { normalizeForSearch } from '../search';
-import { MAX_VALUE_LENGTH, normalizeCell } from './cell-text';
+import { includesName, normalizeForSearch } from '../search';
+import { normalizeCell } from './cell-text';
 
 const JIU_JITSU = '(bjj|jj|jiu|(brazilian)?jiujitsu(brasileiro)?)';
 const GI = '(gi|(com)?(k|qu)imono)';
@@ -37,22 +37,17 @@ export function findKnownDiscipline(cell: string): PresetDiscipline | undefined 
   return findPresetDiscipline(key) ?? matchName(DISCIPLINE_ALIASES, key);
 }
 
-/** The names in "Judô, Boxe" or "BJJ + MMA". Undefined unless each is another known discipline. */
-export function splitDisciplineList(cell: string): string[] | undefined {
-  if (cell.length > MAX_VALUE_LENGTH) return;
-  const names = cell.split(/[,+/&|]| e /).map((name) => name.trim());
-  if (names.length < 2) return;
-  const disciplines = new Set(names.map(findKnownDiscipline));
-  return disciplines.size === names.length && !disciplines.has(undefined) ? names : undefined;
-}
-
 /** "Boxe" for a sheet named "Boxe 2026" or "Treinos de Boxe". */
-export function getSheetSubject(sheetName = ''): string {
-  return sheetName.replace(/^(treinos?|aulas?)( de)? |[ _-]{0,3}\d{2,4}$/gi, '');
+export function findSheetDiscipline(
+  sheetName: string,
+  ownDisciplines: readonly string[],
+): string | undefined {
+  const name = sheetName.replace(/^(treinos?|aulas?)( de)? |[ _-]{0,3}\d{2,4}$/gi, '');
+  return findKnownDiscipline(name) || includesName(ownDisciplines, name) ? name : undefined;
 }
 
 export function findAttire(cell: string): Attire | undefined {
-  return matchName(ATTIRE_NAMES, buildNameKey(cell));
+  return cell ? matchName(ATTIRE_NAMES, buildNameKey(cell)) : undefined;
 }
 
 /** True for "No-Gi" and "Com kimono", and false for a bare "Sim", which needs its column's title. */

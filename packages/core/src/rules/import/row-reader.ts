@@ -11,9 +11,9 @@ import { resolveDate } from './date-cells';
 import { findDurationMin, validateDuration, type DurationFormat } from './duration-cells';
 import { findAttire, findKnownDiscipline } from './name-cells';
 import { getCell, type SheetRow } from './table';
-import { countTicks, isAffirmativeCell, isRestCell } from './tick-cells';
-import { classifyTick, type TickFormat } from './tick-columns';
-import { findColumnTime, findTimeRange, type TimeOfDay } from './time-cells';
+import { isAffirmativeCell, isRestCell } from './tick-cells';
+import { classifyTick, getTitleDiscipline, type TickFormat } from './tick-columns';
+import { parseTimeCell, type TimeOfDay, type TimeRange } from './time-cells';
 
 const DITTO_OR_TOTAL = /^(idem|["”〃]|''|(sub)?total( d[ao] \S+)?)$/i;
 
@@ -22,9 +22,13 @@ export interface RowFormat {
   durationFormat: DurationFormat;
   /** Holds the whole hours of a duration whose minutes are in `durationColumn`. */
   hoursColumn: number;
+  /** May say "Descanso" in place of a class, where no filter can leave that row out. */
+  freeTextColumn: number;
   tickFormat: TickFormat;
   /** False when every date is at midnight, which is how programs write a date with no time. */
   hasDateTimes: boolean;
+  /** For rows that name no discipline. It comes before `defaultDiscipline`. */
+  disciplinesBySheetName: ReadonlyMap<string, string | undefined>;
   defaultDiscipline?: string;
   /** Set for a CSV whose rows should be no wider than this. */
   maxCellCount?: number;
@@ -54,6 +58,22 @@ function validateCellCount({ cells }: SheetRow, maxCellCount = Infinity): void {
   );
 }
 
+function validateAttendance(row: SheetRow, { freeTextColumn }: RowFormat): void {
+  const cell = getCell(row, freeTextColumn);
+  if (!isRestCell(cell)) return;
+  throw new UserFacingError(
+    `${quoteCell(cell)} indica um dia sem treino. Se houve treino, mude esse texto.`,
+  );
+}
+
+/** The discipline as the sheet spells it. Empty where the sheet names none. */
+function getDisciplineText(row: ClassRow, format: RowFormat): string {
+  if (row.tickColumn !== undefined)
+    return getTitleDiscipline(format.tickFormat.titles[row.tickColumn]);
+  const cell = getCell(row, format.settings.disciplineColumn);
+  return cell || (format.disciplinesBySheetName.get(row.section ?? '') ?? '');
+}
+
 function readDiscipline(cell: string, { defaultDiscipline }: RowFormat): string {
   const name = cell.replace(/\s+/g, ' ');
   if (DITTO_OR_TOTAL.test(name)) {
@@ -73,54 +93,29 @@ function getDurationText(row: SheetRow, { settings, hoursColumn }: RowFormat): s
   return isBlankCell(hours) ? cell : `${hours}h${cell}`;
 }
 
-/** Undefined for a row that gives no start or no end. */
-function readElapsedMin(
-  row: ClassRow,
-  { endTimeColumn }: SheetSettings,
-  startCell: string,
-  startTime?: TimeOfDay,
-): number | undefined {
-  const endCell = getCell(row, endTimeColumn);
-  const endTime = findColumnTime(endCell) ?? findTimeRange(startCell)?.end ?? row.dateCell.endTime;
-  if (startTime && endTime)
-    return (endTime.minuteOfDay - startTime.minuteOfDay + MINUTES_PER_DAY) % MINUTES_PER_DAY;
-  if (isBlankCell(startCell) || isBlankCell(endCell)) return;
-  throw new UserFacingError(
-    `O horário ${quoteCell(startTime ? endCell : startCell)} não está claro. Escreva como 19:30.`,
-  );
-}
-
 function readDuration(
   row: ClassRow,
   format: RowFormat,
   startCell: string,
-  startTime?: TimeOfDay,
+  { start, end: rangeEnd }: Partial<TimeRange>,
 ): number {
-  const { settings } = format;
-  const shareCount = settings.isDurationTotal ? row.classCount : 1;
+  const { endTimeColumn, isDurationTotal } = format.settings;
+  const shareCount = isDurationTotal ? (row.classCount ?? 1) : 1;
   const text = getDurationText(row, format);
   if (!isBlankCell(text)) {
     const totalMin = findDurationMin(text, format.durationFormat);
     return validateDuration(totalMin && totalMin / shareCount, text);
   }
 
-  const elapsedMin = readElapsedMin(row, settings, startCell, startTime);
-  if (elapsedMin === undefined) return DEFAULT_DURATION_MIN;
-  const endCell = getCell(row, settings.endTimeColumn);
-  return validateDuration(
-    elapsedMin / shareCount,
-    endCell ? `até ${endCell}` : startCell || row.dateCell.text,
-  );
-}
-
-/** With no duration and no mark, a note such as "Feriado" may explain a day off. */
-function validateAttendance(row: ClassRow, format: RowFormat, note: string | null): void {
-  if (!note || !isRestCell(note)) return;
-  const isMarked =
-    row.tickColumn !== undefined || countTicks(getCell(row, format.settings.filterColumn));
-  if (isMarked || !isBlankCell(getDurationText(row, format))) return;
+  const endCell = getCell(row, endTimeColumn);
+  const end = parseTimeCell(endCell).start ?? rangeEnd;
+  if (start && end) {
+    const elapsedMin = (end.minuteOfDay - start.minuteOfDay + MINUTES_PER_DAY) % MINUTES_PER_DAY;
+    return validateDuration(elapsedMin / shareCount, endCell ? `até ${endCell}` : startCell);
+  }
+  if (isBlankCell(startCell) || isBlankCell(endCell)) return DEFAULT_DURATION_MIN;
   throw new UserFacingError(
-    `A anotação ${quoteCell(note)} sugere um dia sem treino. Se houve treino, informe a duração ou mude a anotação.`,
+    `O horário ${quoteCell(start ? endCell : startCell)} não está claro. Escreva como 19:30.`,
   );
 }
 
@@ -131,13 +126,12 @@ function readNote(row: SheetRow, { noteColumn, extraNoteColumn }: SheetSettings)
   return validateText('A anotação', cells.join('\n'), MAX_LENGTH.checkInNote) || null;
 }
 
-/** A row's attire does not apply to its classes in other disciplines. */
-function readAttire(row: ClassRow, { attireColumn }: SheetSettings) {
+/** A row's attire does not apply to its marks in other disciplines. */
+function readAttire(row: ClassRow, disciplineText: string, { attireColumn }: SheetSettings) {
   const rowAttire = findAttire(getCell(row, attireColumn));
-  const namedAttire = findAttire(row.disciplineText);
-  if (row.tickColumn === undefined && row.classCount === 1) return rowAttire ?? namedAttire;
-  const isJiuJitsu = !row.disciplineText || findKnownDiscipline(row.disciplineText) === 'Jiu-Jitsu';
-  return isJiuJitsu ? (namedAttire ?? rowAttire) : undefined;
+  if (row.tickColumn === undefined) return rowAttire ?? findAttire(disciplineText);
+  const isJiuJitsu = findKnownDiscipline(disciplineText) === 'Jiu-Jitsu';
+  return isJiuJitsu ? (findAttire(disciplineText) ?? rowAttire) : undefined;
 }
 
 /** Throws a `UserFacingError` for the first cell that cannot be read. */
@@ -146,22 +140,23 @@ export function readRowValues(row: ClassRow, format: RowFormat): RowValues {
   const { dateCell, tickColumn } = row;
   const localDate = resolveDate(dateCell, settings.dateOrder);
   validateCellCount(row, format.maxCellCount);
-  const note = readNote(row, settings);
-  validateAttendance(row, format, note);
+  validateAttendance(row, format);
 
   const tickKind = tickColumn === undefined ? undefined : classifyTick(row, tickColumn, tickFormat);
   const tickCell = getCell(row, tickColumn ?? NO_COLUMN);
+  const disciplineText = getDisciplineText(row, format);
   const startCell = tickKind === 'startTime' ? tickCell : getCell(row, settings.startTimeColumn);
-  const startTime = findColumnTime(startCell) ?? (format.hasDateTimes ? dateCell.time : undefined);
+  const times = parseTimeCell(startCell);
+  if (format.hasDateTimes) times.start ??= dateCell.time;
   return {
     localDate,
-    startTime,
-    discipline: readDiscipline(row.disciplineText, format),
+    startTime: times.start,
+    discipline: readDiscipline(disciplineText, format),
     durationMin:
       tickKind === 'duration'
         ? validateDuration(findDurationMin(tickCell, tickFormat.durationFormat), tickCell)
-        : readDuration(row, format, startCell, startTime),
-    note,
-    attire: readAttire(row, settings) ?? null,
+        : readDuration(row, format, startCell, times),
+    note: readNote(row, settings),
+    attire: readAttire(row, disciplineText, settings) ?? null,
   };
 }

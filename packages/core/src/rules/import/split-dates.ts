@@ -106,7 +106,8 @@ function listDaySteps(dates: readonly (LocalDate | undefined)[]): number[] {
 export function rejectMisorderedDates(
   cells: readonly SplitDateCell[],
   order: DateOrder,
-): DateCell[] {
+): readonly DateCell[] {
+  if (!cells.some((cell) => cell.inheritsMonth || cell.inheritsYear)) return cells;
   const steps = listDaySteps(cells.map((cell) => cell[order]));
   const risingCount = steps.filter((stepDays) => stepDays > 0).length;
   const fallingCount = steps.filter((stepDays) => stepDays < 0).length;

@@ -1,4 +1,4 @@
-import type { ImportProblem } from '../../api/imports';
+import { NO_COLUMN, type ImportProblem } from '../../api/imports';
 import { isBlankCell } from './cell-text';
 
 const SAMPLE_SIZE = 200;
@@ -27,9 +27,8 @@ export interface SheetTable extends Table, Sheet {
   problems: ImportProblem[];
 }
 
-/** Empty for `NO_COLUMN`. */
 export function getCell({ cells }: SheetRow, columnIndex: number): string {
-  return cells[columnIndex] ?? '';
+  return columnIndex === NO_COLUMN ? '' : (cells[columnIndex] ?? '');
 }
 
 export function listColumnIndexes({ titles, rows }: Table): number[] {

@@ -5,9 +5,10 @@ const AFFIRMATIVE_VALUE =
   /^(s|sim|y|yes|yes_manual|[x×]|ok|true|=true\(\)|v|verdadeiro|p|presente|fui|treinei|feit[oa]|concluid[oa]|realizad[oa]|done|completed|🥋|🥊)$/;
 /** "R$ -" is a zero in the accounting format. */
 const NEGATIVE_VALUE =
-  /^(n|nao|no|false|=false\(\)|falso|f|falta|ausente|skip|unknown|yes_auto|r?\$-|[✗✘❌☐]\ufe0f?)$/;
+  /^(n|no|false|=false\(\)|falso|f|skip|unknown|yes_auto|r?\$-|[✗✘❌☐]\ufe0f?)$/;
+/** These mean a day off even among other text, where "N" or "0" may not. */
 const REST_VALUE =
-  /^(descanso|folga|feriado|ferias|faltei|faltou|cancelad[oa]|sem (treino|aula)|nao (treinei|fui)|rest( day)?)$/;
+  /^(descanso|folga|feriado|ferias|falt(a|ei|ou)|ausente|cancelad[oa]|sem (treino|aula)|nao( treinei| fui)?|rest( day)?)$/;
 
 export function isCheckMark(cell: string): boolean {
   return CHECK_MARK.test(cell);
@@ -33,7 +34,7 @@ export function countTicks(cell: string): number | undefined {
   return /^([1-5]x|x[1-5])$/.test(text) ? Number(text.replace('x', '')) : undefined;
 }
 
-/** True for a single letter or symbol, which is some kind of mark even if its meaning is unknown. */
-export function isSymbolCell(cell: string): boolean {
-  return /^\D\ufe0f?$/u.test(cell);
+/** True for a single letter or symbol that `countTicks` cannot read. */
+export function isUnknownMark(cell: string): boolean {
+  return /^\D\ufe0f?$/u.test(cell) && countTicks(cell) === undefined;
 }

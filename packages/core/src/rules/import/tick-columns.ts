@@ -7,7 +7,7 @@ import { MAX_TICK_COLUMN_COUNT } from './limits';
 import { hasMajority } from './majority';
 import { findKnownDiscipline, isBareAttire } from './name-cells';
 import { getCell, sampleCells, type SheetRow, type Table } from './table';
-import { countTicks, isCheckMark, isSymbolCell } from './tick-cells';
+import { countTicks, isCheckMark, isUnknownMark } from './tick-cells';
 import { findTimeOfDay, isClassTime } from './time-cells';
 
 // A tick column has a discipline as its title, and a mark in the rows where it was trained.
@@ -49,7 +49,7 @@ function describesEveryClass(table: Table, columns: readonly number[]): boolean 
   const cells = columns
     .flatMap((column) => sampleCells(table, column))
     .filter((cell) => countTicks(cell) !== 0);
-  if (hasMajority(cells, (cell) => findTickKind(cell, format) ?? isSymbolCell(cell))) return false;
+  if (hasMajority(cells, (cell) => findTickKind(cell, format) ?? isUnknownMark(cell))) return false;
   const unmarkedRows = table.rows.filter((row) => listMarkedColumns(row, columns).length === 0);
   return unmarkedRows.length < table.rows.length / 4;
 }
