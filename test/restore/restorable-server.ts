@@ -7,16 +7,25 @@ import { DAY_MS, MINUTE_MS } from '@diario/core/rules/clock';
 import { markMissingFiles } from '@diario/server/features/media/missing-files';
 import { afterAll, beforeEach, expect } from 'vitest';
 import { createDatabase, getDatabaseUrl } from '../../dev/database';
+import { findFreePort } from '../../dev/ports';
 import { NOW } from '../support/inputs';
 import { openTestDevice } from '../support/test-device';
 import { startTestServer } from '../support/test-server';
 
 const runCommand = promisify(execFile);
 
+// Unique to the worker, and below the ephemeral range, where another server could take the port
+// while a restore leaves it unbound.
+const PREFERRED_PORT = 20_000 + (process.pid % 10_000);
+
 /** One server for the test file, which is backed up and restored by the steps in docs/backup.md. */
 export async function setUpRestorableServer() {
   const directory = await mkdtemp(join(tmpdir(), 'diario-restore-'));
-  const environment = { JWT_SECRET: crypto.randomUUID(), MEDIA_DIR: join(directory, 'live') };
+  const environment = {
+    JWT_SECRET: crypto.randomUUID(),
+    MEDIA_DIR: join(directory, 'live'),
+    PORT: String(await findFreePort(PREFERRED_PORT)),
+  };
   await mkdir(environment.MEDIA_DIR);
   const server = await startTestServer({ environment });
   beforeEach(() => server.clock.setTime(NOW));
@@ -49,7 +58,7 @@ export async function setUpRestorableServer() {
 
     server.clock.advanceTime(DAY_MS);
     const restoredServer = await startTestServer({
-      environment: { ...environment, DATABASE_URL, PORT: new URL(server.url).port },
+      environment: { ...environment, DATABASE_URL },
       serviceOverrides: { clock: server.clock },
     });
     await markMissingFiles(restoredServer.services);
