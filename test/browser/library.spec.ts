@@ -51,8 +51,11 @@ test.describe('a scrolled library', () => {
     await Promise.all(names.map((name) => user.post('/techniques', buildTechniqueInput({ name }))));
     page = await openApp(user, { path: '/biblioteca' });
     await page.getByText('61 técnicas').hover();
-    await page.mouse.wheel(0, 2_000);
-    await expect(page.getByText('61 técnicas')).not.toBeInViewport();
+    // Retried, since `mouse.wheel` does not wait until the list can scroll.
+    await expect(async () => {
+      await page.mouse.wheel(0, 2_000);
+      await expect(page.getByText('61 técnicas')).not.toBeInViewport({ timeout: 1000 });
+    }).toPass();
   });
 
   test('shows the first result of a new search', async () => {

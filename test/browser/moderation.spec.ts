@@ -28,6 +28,8 @@ test("a blocked member's posts are hidden until unblocked", async ({
   const page = await openPath(ana, '/mural');
   await clickButtons(page, /Kimura/, 'Opções da publicação', 'Bloquear Bruno Nunes', 'Bloquear');
   await expect(page.getByText('O mural ainda está vazio')).toBeVisible();
+  // A history traversal that is still pending would abort `page.goto`.
+  await expect(page).toHaveURL('/mural');
 
   await page.goto('/ajustes');
   await clickButtons(page, 'Pessoas bloqueadas', 'Desbloquear Bruno Nunes');

@@ -6,9 +6,12 @@ import { expect, test } from './fixtures';
 import { addRouteData, buildPathsByRouteFile } from './route-paths';
 
 const ALL_ROUTES_TIMEOUT_MS = 300_000;
+/** Their sheets open over Home, whose heading is rendered first. */
+const SHEET_PATHS = ['/check-in', '/graduacao'];
 
 async function openRoute(page, path) {
   await page.goto(path);
+  if (SHEET_PATHS.includes(path)) await page.getByRole('dialog').waitFor();
   await page.getByRole('heading', { level: 1 }).last().waitFor();
   await expect(page.getByText('Carregando…')).toHaveCount(0);
 }

@@ -1,5 +1,6 @@
 import { createAcademy } from '../support/academies';
 import { clickButton } from '../support/page-controls';
+import { waitForStoredRecord } from '../support/stored-records';
 import { expect, test as base } from './fixtures';
 
 const test = base.extend({
@@ -84,7 +85,7 @@ test("today's class takes a check-in with the server out of reach", async ({
 }) => {
   await academy.addSession({ startTime: '12:00' });
   const page = await openStudentHome();
-  await page.getByText('Aulas de hoje').waitFor();
+  await waitForStoredRecord(page, /replies\/\/sessions/);
   await page.route(/\/(sync|memberships|sessions|checkins)/, (route) => route.abort());
   await page.reload();
 
