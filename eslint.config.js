@@ -20,6 +20,11 @@ const ADAPTERS = {
   regex: '/platform/(phone|web|create-services)',
   message: 'Use the interfaces in platform/; the entry point injects the adapters.',
 };
+const TRANSITIONS = {
+  regex: '^react$',
+  importNames: ['startTransition', 'useDeferredValue', 'useTransition'],
+  message: 'FlashList mutates its state in render, so a scroll during a transition can crash it.',
+};
 const POLICY_FACTORY = {
   regex: '/access/define-policy',
   message: 'Access policies are defined only in access/.',
@@ -68,8 +73,8 @@ export default defineConfig(
   restrictImports(['packages/core/**'], [SERVER, MOBILE, RUNTIMES]),
   restrictImports(['apps/server/**'], [MOBILE, POLICY_FACTORY]),
   restrictImports(['apps/mobile/**'], [SERVER]),
-  restrictImports(['apps/mobile/src/{app,features}/**'], [SERVER, ADAPTERS]),
-  restrictImports(['apps/mobile/src/data/**'], [SERVER, ADAPTERS, FEATURES]),
-  restrictImports(['apps/mobile/src/ui/**'], [SERVER, ADAPTERS, FEATURES, DATA]),
+  restrictImports(['apps/mobile/src/{app,features}/**'], [SERVER, TRANSITIONS, ADAPTERS]),
+  restrictImports(['apps/mobile/src/data/**'], [SERVER, TRANSITIONS, ADAPTERS, FEATURES]),
+  restrictImports(['apps/mobile/src/ui/**'], [SERVER, TRANSITIONS, ADAPTERS, FEATURES, DATA]),
   restrictImports(['apps/mobile/src/platform/**'], [SERVER, FEATURES, DATA]),
 );

@@ -1,10 +1,11 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
-import { memo, useCallback, useDeferredValue, useState, type ReactNode, type Ref } from 'react';
+import { memo, useCallback, useState, type ReactNode, type Ref } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { TAB_ORDER_PROPS } from './list-tab-order';
 import { RefreshControl } from './refresh-control';
 import { spacing, useTheme, type Spacing } from './theme';
+import { useIsFirstFrame } from './use-is-first-frame';
 
 export interface ListProps<Item> extends Omit<
   FlashListProps<Item>,
@@ -57,7 +58,7 @@ export function List<Item>({
   const [hasScrolled, setHasScrolled] = useState(false);
   const Separator = useCallback(() => <View style={{ height: spacing[gap] }} />, [gap]);
   // FlashList lays out every item on mount, so a long list gets the rest after its first frame.
-  const hasAllItems = useDeferredValue(true, (data?.length ?? 0) <= FIRST_FRAME_ITEM_COUNT);
+  const isTruncated = useIsFirstFrame((data?.length ?? 0) > FIRST_FRAME_ITEM_COUNT);
 
   async function refreshItems() {
     setIsRefreshing(true);
@@ -72,7 +73,7 @@ export function List<Item>({
     <View style={styles.container}>
       <RenderWhileFocused isFocused={isFocused}>
         <FlashList
-          data={hasAllItems ? data : data?.slice(0, FIRST_FRAME_ITEM_COUNT)}
+          data={isTruncated ? data?.slice(0, FIRST_FRAME_ITEM_COUNT) : data}
           drawDistance={hasScrolled ? DRAW_DISTANCE : INITIAL_DRAW_DISTANCE}
           onScroll={() => setHasScrolled(true)}
           tabIndex={0}

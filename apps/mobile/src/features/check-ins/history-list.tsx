@@ -1,13 +1,14 @@
 import { formatMonth } from '@diario/core/rules/format';
 import { buildHistoryItems, type HistoryItem, type HistoryMonth } from '@diario/core/rules/history';
 import { formatTotals } from '@diario/core/rules/totals';
-import { useCallback, useDeferredValue, useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRequestSync } from '../../data/use-sync';
 import { useToday } from '../../data/use-today';
 import { List, type ListProps } from '../../ui/list';
 import { Section } from '../../ui/section';
 import { spacing } from '../../ui/theme';
+import { useIsFirstFrame } from '../../ui/use-is-first-frame';
 import { HistoryRow } from './history-row';
 
 interface HistoryListProps extends Pick<ListProps<HistoryItem>, 'header' | 'empty' | 'ref'> {
@@ -21,10 +22,10 @@ const FIRST_FRAME_MONTH_COUNT = 8;
 export function HistoryList({ months, ...listProps }: HistoryListProps) {
   const today = useToday();
   const requestSync = useRequestSync();
-  const hasAllMonths = useDeferredValue(true, months.length <= FIRST_FRAME_MONTH_COUNT);
+  const isTruncated = useIsFirstFrame(months.length > FIRST_FRAME_MONTH_COUNT);
   const items = useMemo(
-    () => buildHistoryItems(hasAllMonths ? months : months.slice(0, FIRST_FRAME_MONTH_COUNT)),
-    [months, hasAllMonths],
+    () => buildHistoryItems(isTruncated ? months.slice(0, FIRST_FRAME_MONTH_COUNT) : months),
+    [months, isTruncated],
   );
 
   const renderItem = useCallback(
