@@ -20,6 +20,13 @@ export function RefreshControl({
   /** Null unless the current touch began with the list at its top. */
   const startY = useRef<number | null>(null);
   const [pullRatio, setPullRatio] = useState(0);
+  /** A touch can end before its last move is rendered. */
+  const latestPullRatio = useRef(0);
+
+  function changePullRatio(ratio: number) {
+    latestPullRatio.current = ratio;
+    setPullRatio(ratio);
+  }
 
   function startPull(event: TouchEvent) {
     startY.current = refreshing ? null : getPullY(event);
@@ -28,16 +35,16 @@ export function RefreshControl({
   function updatePull(event: TouchEvent) {
     const currentY = getPullY(event);
     if (startY.current === null || currentY === null) return cancelPull();
-    setPullRatio(Math.min(Math.max((currentY - startY.current) / REFRESH_DISTANCE, 0), 1));
+    changePullRatio(Math.min(Math.max((currentY - startY.current) / REFRESH_DISTANCE, 0), 1));
   }
 
   function cancelPull() {
     startY.current = null;
-    setPullRatio(0);
+    changePullRatio(0);
   }
 
   function releasePull() {
-    if (pullRatio === 1) void onRefresh?.();
+    if (latestPullRatio.current === 1) void onRefresh?.();
     cancelPull();
   }
 

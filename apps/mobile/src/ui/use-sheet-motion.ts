@@ -6,16 +6,16 @@ import {
   type GestureResponderEvent,
   type ViewProps,
 } from 'react-native';
-import { useReducedMotion } from './use-reduced-motion';
+import { isMotionReduced } from './reduced-motion';
 
 /** Short, so that the sheet is readable from its first frame. */
 const ENTRY_OFFSET = 32;
 const CLOSE_DISTANCE = 80;
 
-function animateToRest(offset: Animated.Value, isMotionReduced: boolean) {
+function animateToRest(offset: Animated.Value) {
   Animated.timing(offset, {
     toValue: 0,
-    duration: isMotionReduced ? 0 : 140,
+    duration: isMotionReduced() ? 0 : 140,
     easing: Easing.out(Easing.cubic),
     useNativeDriver: Platform.OS !== 'web',
   }).start();
@@ -23,10 +23,9 @@ function animateToRest(offset: Animated.Value, isMotionReduced: boolean) {
 
 /** Slides a sheet in, and calls `onClose` when the view with `dragHandlers` is dragged down. */
 export function useSheetMotion(onClose: () => void) {
-  const isMotionReduced = useReducedMotion();
-  const [offset] = useState(() => new Animated.Value(ENTRY_OFFSET));
+  const [offset] = useState(() => new Animated.Value(isMotionReduced() ? 0 : ENTRY_OFFSET));
   const dragStartY = useRef(0);
-  useEffect(() => animateToRest(offset, isMotionReduced), [offset, isMotionReduced]);
+  useEffect(() => animateToRest(offset), [offset]);
 
   const getDragDistance = (event: GestureResponderEvent) =>
     Math.max(event.nativeEvent.pageY - dragStartY.current, 0);
@@ -37,10 +36,10 @@ export function useSheetMotion(onClose: () => void) {
       dragStartY.current = event.nativeEvent.pageY;
     },
     onResponderMove: (event) => offset.setValue(getDragDistance(event)),
-    onResponderTerminate: () => animateToRest(offset, isMotionReduced),
+    onResponderTerminate: () => animateToRest(offset),
     onResponderRelease: (event) => {
       // The sheet returns in either case, because a discard guard may keep it open.
-      animateToRest(offset, isMotionReduced);
+      animateToRest(offset);
       if (getDragDistance(event) > CLOSE_DISTANCE) onClose();
     },
   };
