@@ -32,6 +32,25 @@ test('a request that is declined while the approval sheet is open leaves it', as
   await expect(page.getByRole('checkbox')).toHaveAccessibleName(/Carla/);
 });
 
+test("a toast that arrives over a sheet leaves the sheet's header visible", async ({
+  academy,
+  openPath,
+}) => {
+  for (const name of ['Bruno', 'Carla']) await academy.addMember(name, 'pending');
+  const page = await openPath('/painel/membros');
+  const releaseApproval = await holdRequests(page, '/memberships/*');
+  await clickButtons(page, 'Aprovar Bruno', 'Aprovar vários');
+  await getButton(page, 'Aprovar 2 pedidos').waitFor();
+
+  releaseApproval();
+
+  await expect(async () => {
+    const toast = await page.getByText('Bruno entrou na academia.').boundingBox();
+    const closeButton = await getButton(page, 'Fechar').boundingBox();
+    expect(toast.y).toBeGreaterThan(closeButton.y + closeButton.height);
+  }).toPass();
+});
+
 test('a reply that arrives after the user has left its screen does not navigate', async ({
   openPath,
 }) => {

@@ -87,10 +87,10 @@ export const SheetPanel = memo(function SheetPanel({
           ) : (
             <View style={[styles.body, styles.fixedBody]}>{children}</View>
           )}
+          <OverlayOutlet id={outletId} />
           {!!footer && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
-      <OverlayOutlet id={outletId} />
     </View>
   );
 });

@@ -1,22 +1,15 @@
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ToastRequest } from './overlay-context';
 import { Text } from './text';
 import { createThemedStyles, radii, sizes, spacing } from './theme';
 import { Touchable } from './touchable';
 
-/** The edge of the parent view that the toast sits on. */
-export type ToastPlacement = 'top' | 'bottom';
-
 interface ToastProps extends ToastRequest {
-  placement: ToastPlacement;
   onHide: () => void;
 }
 
-export function Toast({ message, action, placement, onHide }: ToastProps) {
+export function Toast({ message, action, onHide }: ToastProps) {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const position = placement === 'top' ? { top: insets.top + spacing.sm } : { bottom: spacing.sm };
 
   function runAction() {
     onHide();
@@ -24,7 +17,7 @@ export function Toast({ message, action, placement, onHide }: ToastProps) {
   }
 
   return (
-    <View style={[styles.container, position]}>
+    <View style={styles.container}>
       <View role="status" style={styles.toast}>
         <View style={styles.message}>
           <Text tone="background">{message}</Text>
@@ -44,6 +37,7 @@ export function Toast({ message, action, placement, onHide }: ToastProps) {
 const useStyles = createThemedStyles(({ colors }) => ({
   container: {
     position: 'absolute',
+    bottom: spacing.sm,
     left: spacing.xl,
     right: spacing.xl,
     alignItems: 'center',
