@@ -2,6 +2,7 @@ import { techniqueRoutes } from '@diario/core/api/techniques';
 import { MINUTE_MS } from '@diario/core/rules/clock';
 import { getThumbnailName } from '@diario/core/sync/media/local-media';
 import { deletePendingFiles } from '@diario/server/features/media/cleanup';
+import { markMissingFiles } from '@diario/server/features/media/missing-files';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { buildTechniqueInput } from '../support/inputs';
 import { createTechniqueOwner } from '../support/media-api';
@@ -152,6 +153,16 @@ describe('a second device', () => {
   test('downloads everything on request', async () => {
     await secondDevice.media.downloads.downloadAllMedia();
     expect(secondDevice.media.downloads.listRemoteMedia()).toEqual([]);
+  });
+
+  test('does not count a file that the server lost as a failed download', async () => {
+    await server.services.mediaStore.deleteFile(item.row.storagePath);
+    await markMissingFiles(server.services);
+    await secondDevice.synchronize();
+    expect(await secondDevice.media.downloads.downloadAllMedia()).toEqual({
+      failedCount: 0,
+      missingCount: 1,
+    });
   });
 
   test('drops the thumbnail of media that was deleted', async () => {

@@ -11,6 +11,13 @@ const MAX_PARALLEL_THUMBNAILS = 4;
 const MISSING_FILE_MESSAGE =
   'Este arquivo não está no servidor. Abra o aplicativo no aparelho que o anexou para reenviar.';
 
+export interface DownloadResult {
+  /** Files whose transfer failed. */
+  failedCount: number;
+  /** Files that the server has lost. */
+  missingCount: number;
+}
+
 /** Finds an address for a file. The user's own files are downloaded once, and others' are streamed. */
 export class MediaDownloads {
   private readonly thumbnailSlots = new Semaphore(MAX_PARALLEL_THUMBNAILS);
@@ -46,9 +53,10 @@ export class MediaDownloads {
     return rows.filter(({ id }) => !entries.has(id));
   }
 
-  /** A file that fails does not stop the others. Resolves with the count of those that failed. */
-  async downloadAllMedia({ signal, onProgress }: TransferOptions = {}): Promise<number> {
-    const rows = this.listRemoteMedia();
+  /** A file that fails does not stop the others. */
+  async downloadAllMedia({ signal, onProgress }: TransferOptions = {}): Promise<DownloadResult> {
+    const remoteRows = this.listRemoteMedia();
+    const rows = remoteRows.filter(({ isFileMissing }) => !isFileMissing);
     let failedCount = 0;
     for (const [index, row] of rows.entries()) {
       if (signal?.aborted) break;
@@ -61,7 +69,7 @@ export class MediaDownloads {
         failedCount += 1;
       }
     }
-    return failedCount;
+    return { failedCount, missingCount: remoteRows.length - rows.length };
   }
 
   private isOwnRow({ id }: Media): boolean {
