@@ -43,6 +43,16 @@ describe('roll call', () => {
     ]);
   });
 
+  it("offers today's class from yesterday's roll call", async () => {
+    const yesterdaysSession = buildSession({ weekday: 3, startTime: '07:00' });
+    await renderPanel('/painel/chamada?localDate=2026-03-11', [bruno], {
+      'GET /sessions': () => ({ items: [yesterdaysSession, TODAYS_SESSION], next: null }),
+    });
+    await pressControl('Trocar de aula');
+    await pressControl(/^19:30/);
+    expect(await screen.findByText(/^Hoje, 19:30/)).toBeVisible();
+  });
+
   it("sends a mark for today's class", async () => {
     const { client } = await renderPanel('/painel/chamada', [bruno]);
     await pressControl(/Bruno Nunes/, 'checkbox');

@@ -1,4 +1,4 @@
-import { addDays, type LocalDate } from '@diario/core/rules/dates';
+import { addDays, countDaysBetween, type LocalDate } from '@diario/core/rules/dates';
 import { formatRelativeDate } from '@diario/core/rules/format';
 import { useState } from 'react';
 import { useTodayInZone } from '../../data/use-today';
@@ -15,6 +15,7 @@ const LISTED_DAY_COUNT = 7;
 
 interface ClassChooserProps {
   academy: MyAcademy;
+  /** A date that the first list includes. */
   initialDate: LocalDate;
   onSelect: (academyClass: AcademyClass) => void;
   /** Offered when there is no class to list. */
@@ -24,7 +25,8 @@ interface ClassChooserProps {
 /** Lists the classes of the week that ends today or on a past date, latest day first. */
 export function ClassChooser({ academy, initialDate, onSelect, emptyAction }: ClassChooserProps) {
   const today = useTodayInZone(academy.timeZone);
-  const [lastDate, setLastDate] = useState(initialDate);
+  const isRecent = countDaysBetween(initialDate, today) < LISTED_DAY_COUNT;
+  const [lastDate, setLastDate] = useState(isRecent ? today : initialDate);
   const sessions = useSessions().sessions.filter(({ academyId }) => academyId === academy.id);
   const days = Array.from({ length: LISTED_DAY_COUNT }, (_, index) => addDays(lastDate, -index))
     .map((date) => ({ date, classes: listActiveClassesOn(sessions, date) }))
