@@ -19,9 +19,11 @@ interface ApprovalSheetProps {
 }
 
 function formatMergeHint(entries: Member[]): string | undefined {
-  if (entries.length === 0) return undefined;
-  const names = entries.map(({ displayName }) => displayName).join(' ou ');
-  return `Pode ser ${names}, sem conta. Para juntar o histórico, aprove à parte.`;
+  const [entry] = entries;
+  if (!entry) return undefined;
+  const match =
+    entries.length > 1 ? `um de ${formatCount(entries.length, 'aluno')}` : `${entry.displayName},`;
+  return `Pode ser ${match} sem conta. Para juntar o histórico, aprove à parte.`;
 }
 
 export function ApprovalSheet({ academyId, requests, onClose }: ApprovalSheetProps) {
