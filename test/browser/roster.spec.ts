@@ -79,3 +79,21 @@ test('an entry is merged into someone who is already a member', async ({ academy
     .poll(() => listAttendance(academy))
     .toMatchObject([{ displayName: 'Ana Costa', count: 1 }]);
 });
+
+test("a starting belt edited offline shows on the student's page", async ({
+  academy,
+  openPath,
+}) => {
+  const startingRank = { belt: 'Azul', degree: 0, gradedOn: '2025-11-12', classCount: 12 };
+  const entry = await addRosterEntry(academy, 'Davi Rocha', startingRank);
+  const page = await openPath(`/painel/membros/${entry.id}`);
+  await page.getByText(/^12 aulas/).waitFor();
+  await clickButton(page, 'Faixa e aulas iniciais');
+  await page.context().setOffline(true);
+
+  await page.getByRole('radio', { name: 'Roxa' }).click();
+  await clickButton(page, 'Salvar');
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page.getByText('Roxa', { exact: true })).toBeVisible();
+});

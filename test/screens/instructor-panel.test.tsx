@@ -38,6 +38,18 @@ describe('gradings by staff', () => {
     expect(await screen.findByRole('radio', { name: '2' })).toBeChecked();
   });
 
+  it("restores the member's belt when a grading is undone offline", async () => {
+    const { goOffline } = await renderPanel(`/painel/membros/${bruno.id}`, [bruno]);
+    await pressControl('Registrar graduação');
+    await goOffline();
+    await pressControl('Salvar');
+    await pressControl('Opções de Branca · 1 grau');
+    await pressControl('Desfazer graduação');
+    await pressControl('Desfazer');
+    expect(await screen.findByText('Branca')).toBeVisible();
+    expect(screen.queryByText('Branca · 1 grau')).toBeNull();
+  });
+
   it('sends a grading day as one batch, with the proposed ranks', async () => {
     const { client } = await renderPanel('/painel', [bruno]);
     await recordGradingDay();
@@ -78,6 +90,21 @@ describe('bulk approval', () => {
     expect(await waitForSentInputs(client, membershipRoutes.approveMany)).toMatchObject([
       { ids: [sameFirstName.id] },
     ]);
+  });
+
+  it('counts the roster entries when several match an applicant', async () => {
+    const members = [
+      buildMember('Davi Rocha', { isRoster: true }),
+      buildMember('Davi Melo', { isRoster: true }),
+      buildMember('Davi', { status: 'pending' }),
+      buildMember('Lia Torres', { status: 'pending' }),
+    ];
+    await renderApp({
+      path: '/painel/membros',
+      replies: buildAcademyReplies({ role: 'instructor', members }),
+    });
+    await pressControl('Aprovar vários');
+    expect(await screen.findByText(/^Pode ser um de 2 alunos sem conta/)).toBeVisible();
   });
 });
 

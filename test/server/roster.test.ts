@@ -60,6 +60,12 @@ describe('entries', () => {
     expect((await getProgress(academy, entry)).classCount).toBe(12);
   });
 
+  test("`hasGrading` ignores the starting rank's own grading", async () => {
+    expect((await getProgress(academy, entry)).hasGrading).toBe(false);
+    await addConfirmedGrading(academy, entry, { belt: 'Amarela', degree: 3 });
+    expect((await getProgress(academy, entry)).hasGrading).toBe(true);
+  });
+
   test('an entry can be renamed', async () => {
     await owner.patch(`/roster/${entry.id}`, { academyId: academy.id, displayName: 'Davi R.' });
     expect((await getAttendanceRow(academy, entry)).displayName).toBe('Davi R.');

@@ -15,8 +15,8 @@ const PRELOAD_KEY_PREFIX = 'preload';
 const PRELOAD_FOCUS_THROTTLE_MS = 15 * 60_000;
 
 interface QueryOptions<Reply> {
-  /** Lays one queued write over the reply. It must be idempotent and have a stable identity. */
-  applyWrite?: (reply: Reply, write: QueuedWrite) => Reply;
+  /** Lays one of `queuedWrites` over the reply. It must be idempotent and have a stable identity. */
+  applyWrite?: (reply: Reply, write: QueuedWrite, queuedWrites: readonly QueuedWrite[]) => Reply;
   /** For searches: shows the last result while the next loads, and stores none on the device. */
   isTransient?: boolean;
   /** Polls while the app is visible and online. */
@@ -128,7 +128,8 @@ export function useQuery<Input extends object, Reply>(
   const data = useMemo(() => {
     if (!cached || isAccessLost(error)) return undefined;
     if (!applyWrite || !queue) return cached.reply;
-    return listNewerWrites(queue, cached.requestedAt).reduce(applyWrite, cached.reply);
+    const writes = listNewerWrites(queue, cached.requestedAt);
+    return writes.reduce((reply, write) => applyWrite(reply, write, writes), cached.reply);
   }, [cached, error, applyWrite, queue]);
   const refresh = useCallback(() => mutate(), [mutate]);
   useDeferredRefresh(queryKey, !isPaused && !ignoresSync, refresh);

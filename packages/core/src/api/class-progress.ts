@@ -20,7 +20,7 @@ export interface Progress {
   discipline: string;
   /** Null for a student who attends a discipline that their profile lacks. */
   rank: Rank | null;
-  /** When false, every class counts and `monthCount` runs from the approval. */
+  /** False while `rank` is the student's baseline, or a roster entry's starting rank. */
   hasGrading: boolean;
   classCount: number;
   /** How many of `classCount` roll call confirms. */

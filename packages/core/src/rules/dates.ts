@@ -1,3 +1,5 @@
+import { differenceInMonths } from 'date-fns/differenceInMonths';
+import { parseISO } from 'date-fns/parseISO';
 import { lightFormat } from 'date-fns/lightFormat';
 import { createRuleError } from '../api/errors';
 import { DAY_MS, HOUR_MS } from './clock';
@@ -65,6 +67,11 @@ export function toEpochDay(date: LocalDate): number {
 
 export function countDaysBetween(from: LocalDate, to: LocalDate): number {
   return toEpochDay(to) - toEpochDay(from);
+}
+
+/** Whole months. Noon avoids the midnights that daylight saving skips. */
+export function countMonthsBetween(from: LocalDate, to: LocalDate): number {
+  return differenceInMonths(parseISO(`${to}T12`), parseISO(`${from}T12`));
 }
 
 /** 1 is Monday and 7 is Sunday. */

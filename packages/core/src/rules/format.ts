@@ -1,8 +1,7 @@
-import { differenceInMonths } from 'date-fns/differenceInMonths';
 import { format } from 'date-fns/format';
 import { ptBR } from 'date-fns/locale/pt-BR';
 import { parseISO } from 'date-fns/parseISO';
-import { countDaysBetween, getWeekday, type LocalDate } from './dates';
+import { countDaysBetween, countMonthsBetween, getWeekday, type LocalDate } from './dates';
 
 const WEEKDAY_NAMES = ['Segunda', 'Terça', 'Quarta', 'Quinta', 'Sexta', 'Sábado', 'Domingo'];
 
@@ -68,7 +67,7 @@ export function formatCount(count: number, singular: string, plural = `${singula
 /** "12 dias", "4 meses", "2 anos e 3 meses" */
 export function formatTimeSpan(from: LocalDate, to: LocalDate): string {
   // At noon, because daylight saving can skip midnight.
-  const monthCount = differenceInMonths(parseISO(`${to}T12`), parseISO(`${from}T12`));
+  const monthCount = countMonthsBetween(from, to);
   if (monthCount < 1) return formatCount(Math.max(countDaysBetween(from, to), 0), 'dia');
   const years = monthCount >= 12 && formatCount(Math.floor(monthCount / 12), 'ano');
   const months = monthCount % 12 > 0 && formatCount(monthCount % 12, 'mês', 'meses');

@@ -10,7 +10,8 @@ import { useQuery } from '../../data/use-query';
 /** The academy's active members with their progress. Staff only. */
 export function useStudents(academyId: string, { isPaused = false } = {}) {
   const applyWrite = useCallback(
-    (reply: ClassProgress, write: QueuedWrite) => applyStudentWrite(reply, write, academyId),
+    (reply: ClassProgress, write: QueuedWrite, queuedWrites: readonly QueuedWrite[]) =>
+      applyStudentWrite(reply, write, { academyId, queuedWrites }),
     [academyId],
   );
   return useQuery(classProgressRoutes.list, { academyId }, { applyWrite, isPaused });

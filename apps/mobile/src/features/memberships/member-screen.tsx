@@ -25,6 +25,7 @@ import { MemberRosterActions } from '../roster/member-roster-actions';
 import { PersonAvatar } from './person-avatar';
 import { RoleField } from './role-field';
 import { formatMemberRole } from './role-labels';
+import { useCurrentBelts } from './use-current-belts';
 import { useMember } from './use-members';
 
 const FALLBACK_TITLE = 'Membro';
@@ -67,8 +68,9 @@ function RemoveMemberRow({ member: { id, displayName } }: { member: Member }) {
 }
 
 function MemberPage({ academy, membershipId }: { academy: MyAcademy; membershipId: string }) {
-  const { member, query } = useMember(academy.id, ({ id }) => id === membershipId);
-  if (!member) {
+  const { member: listedMember, query } = useMember(academy.id, ({ id }) => id === membershipId);
+  const applyCurrentBelts = useCurrentBelts(academy.id);
+  if (!listedMember) {
     return (
       <Screen title={FALLBACK_TITLE} back>
         <QueryEmptyState
@@ -80,6 +82,7 @@ function MemberPage({ academy, membershipId }: { academy: MyAcademy; membershipI
     );
   }
 
+  const member = applyCurrentBelts(listedMember);
   const isOwner = academy.role === 'owner';
   const isOtherUser = !member.isRoster && member.id !== academy.membershipId;
   const canRemove = isOtherUser && (isOwner || member.role === 'student');

@@ -12,6 +12,7 @@ import type { MyAcademy } from '../academies/use-my-academies';
 import { StaffGuard } from '../panel/staff-guard';
 import { ApprovalSheet } from './approval-sheet';
 import { MemberList, MemberTable } from './member-lists';
+import { useCurrentBelts } from './use-current-belts';
 import { REQUEST_POLL_INTERVAL_MS, useMembers, useNameSearch } from './use-members';
 
 const TITLE = 'Membros';
@@ -21,7 +22,8 @@ function Members({ academy }: { academy: MyAcademy }) {
   const [searchText, setSearchText] = useState('');
   const { query, ...lists } = useMembers(academy.id, useFocusedInterval(REQUEST_POLL_INTERVAL_MS));
   const requests = useNameSearch(lists.requests, searchText);
-  const members = useNameSearch(lists.members, searchText);
+  const applyCurrentBelts = useCurrentBelts(academy.id);
+  const members = useNameSearch(lists.members, searchText).map(applyCurrentBelts);
   // The sheet offers the requests that were on screen at the tap, for as long as they stay pending.
   const [offeredIds, setOfferedIds] = useState<string[]>();
   const empty = (

@@ -47,7 +47,7 @@ export function selectProgress(calendar: AcademyCalendar, spellings: string[]) {
   const isInDiscipline = sql`discipline = any(taught.spellings)`;
   return sql<Progress>`
     select taught.name as discipline, to_json(rank) as rank,
-      grading.id is not null as "hasGrading",
+      grading.id is not null and carried."isStartingGrading" is not true as "hasGrading",
       (total.count + carried.count)::int as "classCount", total."markCount"::int,
       greatest(0, 12 * extract(year from elapsed) + extract(month from elapsed))::int
         as "monthCount"
@@ -68,7 +68,9 @@ export function selectProgress(calendar: AcademyCalendar, spellings: string[]) {
     age(${calendar.today}::timestamp, coalesce(grading.date, ${buildApprovalDate(calendar)})) elapsed,
     lateral (${selectClassTotals()}) total,
     lateral (
-      select coalesce(sum("classCount"), 0) as count from starting_ranks
+      select coalesce(sum("classCount"), 0) as count,
+        bool_or(grading.id = "gradingId") as "isStartingGrading"
+      from starting_ranks
       where ${BELONGS_TO_MEMBER} and ${isInDiscipline} and (
         grading.id is null or grading.id = "gradingId" or (belt, degree) = (rank.belt, rank.degree))
     ) carried

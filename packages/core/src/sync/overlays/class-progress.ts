@@ -3,9 +3,14 @@ import type { Grading } from '../../api/gradings';
 import { rosterRoutes } from '../../api/roster';
 import type { InputOf } from '../../api/route';
 import { findProgress } from '../../rules/class-progress';
-import { countDaysBetween, getWorldDateRange } from '../../rules/dates';
+import {
+  countDaysBetween,
+  countMonthsBetween,
+  getWorldDateRange,
+  toLocalDate,
+} from '../../rules/dates';
 import { isWriteTo, type QueuedWrite } from '../queued-write';
-import { listQueuedGradings } from './gradings';
+import { applyGradingEdit, listQueuedGradings } from './gradings';
 import { addPerson, updatePerson } from './people';
 
 const MIN_DAYS_PER_MONTH = 28;
@@ -42,27 +47,39 @@ function applyGrading(student: Student, { discipline, belt, degree, date, create
     discipline,
     rank: { belt, degree },
     hasGrading: true,
+    monthCount: countMonthsBetween(date, toLocalDate(new Date(createdAt))),
   });
 }
 
-/** Only the server can tell whether an edited starting rank is still the current one. */
-function applyStartingRank(student: Student, input: InputOf<typeof rosterRoutes.saveStartingRank>) {
+/** A starting rank sets the belt only until the entry has another grading. */
+function applyStartingRank(
+  student: Student,
+  { input, savedAt }: QueuedWrite<InputOf<typeof rosterRoutes.saveStartingRank>>,
+) {
   const { discipline, belt, degree, gradedOn, classCount } = input;
-  if (findProgress(student, discipline)?.hasGrading) return student;
+  const previous = findProgress(student, discipline);
+  if (previous?.hasGrading) return student;
+  const { markCount, monthCount } = previous ?? NO_COUNTS;
   return setProgress(student, {
-    ...NO_COUNTS,
     discipline,
     rank: { belt, degree },
-    hasGrading: !!gradedOn,
-    classCount: classCount ?? 0,
+    hasGrading: false,
+    classCount: markCount + (classCount ?? 0),
+    markCount,
+    monthCount: gradedOn
+      ? countMonthsBetween(gradedOn, toLocalDate(new Date(savedAt)))
+      : monthCount,
   });
 }
 
-/** Lays a queued write over the students of `academyId`. An unrelated write returns `reply` itself. */
+/**
+ * Lays a queued write over the students of `academyId`. An unrelated write returns `reply` itself.
+ * A grading takes its corrections and its undo from `queuedWrites`, since they name no student.
+ */
 export function applyStudentWrite(
   reply: ClassProgress,
   write: QueuedWrite,
-  academyId: string,
+  { academyId, queuedWrites }: { academyId: string; queuedWrites: readonly QueuedWrite[] },
 ): ClassProgress {
   if (isWriteTo(rosterRoutes.create, write) && write.input.academyId === academyId) {
     return addPerson(reply, buildRosterStudent(write.input));
@@ -72,10 +89,12 @@ export function applyStudentWrite(
     return updatePerson(reply, id, (student) => ({ ...student, displayName }));
   }
   if (isWriteTo(rosterRoutes.saveStartingRank, write)) {
-    const { input } = write;
-    return updatePerson(reply, input.id, (student) => applyStartingRank(student, input));
+    return updatePerson(reply, write.input.id, (student) => applyStartingRank(student, write));
   }
-  return listQueuedGradings(write, academyId).reduce(
+  const gradings = listQueuedGradings(write, academyId).flatMap((grading) =>
+    queuedWrites.reduce(applyGradingEdit, [grading]),
+  );
+  return gradings.reduce(
     (result, grading) =>
       updatePerson(result, grading.userId, (student) => applyGrading(student, grading)),
     reply,

@@ -20,6 +20,20 @@ export function listQueuedGradings(write: QueuedWrite, academyId: string): Gradi
   });
 }
 
+/** Applies `write` if it corrects or undoes one of `gradings`. */
+export function applyGradingEdit(gradings: Grading[], write: QueuedWrite): Grading[] {
+  if (isWriteTo(gradingRoutes.update, write)) {
+    const { input } = write;
+    return gradings.map((grading) =>
+      grading.id === input.id ? { ...grading, ...input } : grading,
+    );
+  }
+  if (isWriteTo(gradingRoutes.remove, write)) {
+    return gradings.filter(({ id }) => id !== write.input.id);
+  }
+  return gradings;
+}
+
 /** Lays a queued write over the gradings that an academy confirmed for one student. */
 export function applyGradingWrite(
   page: Page<Grading>,
@@ -32,10 +46,6 @@ export function applyGradingWrite(
       gradingsById.set(grading.id, grading);
     }
   }
-  if (isWriteTo(gradingRoutes.update, write)) {
-    const stored = gradingsById.get(write.input.id);
-    if (stored) gradingsById.set(stored.id, { ...stored, ...write.input });
-  }
-  if (isWriteTo(gradingRoutes.remove, write)) gradingsById.delete(write.input.id);
-  return { ...page, items: [...gradingsById.values()].sort(compareGradings).reverse() };
+  const gradings = applyGradingEdit([...gradingsById.values()], write);
+  return { ...page, items: gradings.sort(compareGradings).reverse() };
 }

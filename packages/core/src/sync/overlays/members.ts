@@ -1,11 +1,8 @@
-import type { Grading } from '../../api/gradings';
-import type { Member, MemberBelt } from '../../api/memberships';
+import type { Member } from '../../api/memberships';
 import { rosterRoutes } from '../../api/roster';
 import type { InputOf, Page } from '../../api/route';
-import { getWorldDateRange, type Timestamp } from '../../rules/dates';
-import { filterByDiscipline } from '../../rules/disciplines';
+import type { Timestamp } from '../../rules/dates';
 import { isWriteTo, type QueuedWrite } from '../queued-write';
-import { listQueuedGradings } from './gradings';
 import { addPerson, updatePerson } from './people';
 
 function buildRosterMember(
@@ -24,25 +21,10 @@ function buildRosterMember(
   };
 }
 
-/** The reply dates no belt, so an existing one is replaced only when `isLatest`. */
-function setBelt(
-  member: Member,
-  { discipline, belt, degree }: MemberBelt,
-  { isLatest = false } = {},
-): Member {
-  const newBelt = { discipline, belt, degree };
-  const [previous] = filterByDiscipline(member.belts, discipline);
-  if (!previous) return { ...member, belts: [...member.belts, newBelt] };
-  if (!isLatest) return member;
-  return { ...member, belts: member.belts.map((item) => (item === previous ? newBelt : item)) };
-}
-
-function applyGrading(member: Member, grading: Grading): Member {
-  const isLatest = grading.date >= getWorldDateRange(new Date(grading.createdAt)).from;
-  return setBelt(member, grading, { isLatest });
-}
-
-/** Lays a queued write over the members of `academyId`. An unrelated write returns `page` itself. */
+/**
+ * Lays a queued write over the members of `academyId`. An unrelated write returns `page` itself.
+ * Belts are left to `applyStudentWrite`, since this reply does not say how old they are.
+ */
 export function applyMemberWrite(
   page: Page<Member>,
   write: QueuedWrite,
@@ -55,13 +37,5 @@ export function applyMemberWrite(
     const { id, displayName } = write.input;
     return updatePerson(page, id, (member) => ({ ...member, displayName }));
   }
-  if (isWriteTo(rosterRoutes.saveStartingRank, write)) {
-    const { input } = write;
-    return updatePerson(page, input.id, (member) => setBelt(member, input));
-  }
-  return listQueuedGradings(write, academyId).reduce(
-    (result, grading) =>
-      updatePerson(result, grading.userId, (member) => applyGrading(member, grading)),
-    page,
-  );
+  return page;
 }
