@@ -1,6 +1,6 @@
 import { requireSuccess } from '../support/api-client';
 import { buildTechniqueInput } from '../support/inputs';
-import { clickButton } from '../support/page-controls';
+import { clickButton, scrollPast } from '../support/page-controls';
 import { waitForStoredRecord } from '../support/stored-records';
 import { expect, test } from './fixtures';
 
@@ -50,12 +50,7 @@ test.describe('a scrolled library', () => {
     const names = ['Kimura', ...Array.from({ length: 60 }, (_, index) => `Kimura ${index}`)];
     await Promise.all(names.map((name) => user.post('/techniques', buildTechniqueInput({ name }))));
     page = await openApp(user, { path: '/biblioteca' });
-    await page.getByText('61 técnicas').hover();
-    // Retried, since `mouse.wheel` does not wait until the list can scroll.
-    await expect(async () => {
-      await page.mouse.wheel(0, 2_000);
-      await expect(page.getByText('61 técnicas')).not.toBeInViewport({ timeout: 1000 });
-    }).toPass();
+    await scrollPast(page.getByText('61 técnicas'));
   });
 
   test('shows the first result of a new search', async () => {

@@ -1,7 +1,7 @@
 import { pullRows, requireSuccess } from '../support/api-client';
 import { addMark, addRosterEntry, getAttendanceRow, listAttendance } from '../support/attendance';
 import { LAPTOP_OPTIONS } from '../support/browser';
-import { clickButton, clickButtons } from '../support/page-controls';
+import { clickButton, clickButtons, scrollPast } from '../support/page-controls';
 import { waitForStoredRecord } from '../support/stored-records';
 import { expect, test } from './panel-fixtures';
 
@@ -113,4 +113,17 @@ test('a student approved just before losing the connection is in the roll call',
   await clickButtons(page, 'Voltar', 'Chamada');
 
   await expect(page.getByRole('checkbox', { name: 'Lia Torres' })).toBeVisible();
+});
+
+test('a search in a scrolled roll call shows its first match', async ({ academy, openPath }) => {
+  const names = Array.from({ length: 40 }, (_, index) => `Aluno ${index + 10}`);
+  await Promise.all(names.map((name) => addRosterEntry(academy, name)));
+  const page = await openPath('/');
+  await clickButton(page, /^Chamada/);
+  const firstRow = page.getByRole('checkbox', { name: 'Aluno 10' });
+  await scrollPast(firstRow);
+
+  await page.getByRole('searchbox').fill('aluno');
+
+  await expect(firstRow).toBeInViewport();
 });

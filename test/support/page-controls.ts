@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 export function getButton(page, name) {
   return page.getByRole('button', { name, exact: true });
 }
@@ -30,4 +32,14 @@ export async function pressBrowserBack(page) {
   const session = await page.context().newCDPSession(page);
   const { currentIndex, entries } = await session.send('Page.getNavigationHistory');
   await session.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+}
+
+/** Scrolls the list that holds `locator` until that element has left the viewport. */
+export async function scrollPast(locator) {
+  await locator.hover();
+  // Retried, since `mouse.wheel` does not wait until the list can scroll.
+  await expect(async () => {
+    await locator.page().mouse.wheel(0, 2_000);
+    await expect(locator).not.toBeInViewport({ timeout: 1000 });
+  }).toPass();
 }

@@ -1,6 +1,16 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
-import { memo, useCallback, useState, type ReactNode, type Ref } from 'react';
+import {
+  createContext,
+  memo,
+  use,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { TAB_ORDER_PROPS } from './list-tab-order';
 import { RefreshControl } from './refresh-control';
@@ -16,7 +26,7 @@ export interface ListProps<Item> extends Omit<
   | 'ListFooterComponent'
   | 'ListEmptyComponent'
 > {
-  ref?: Ref<FlashListRef<Item>>;
+  ref?: RefObject<FlashListRef<Item> | null>;
   header?: ReactNode;
   footer?: ReactNode;
   /** Shown while `data` is empty: the empty, loading or error state. */
@@ -26,6 +36,9 @@ export interface ListProps<Item> extends Omit<
   /** Enables pull to refresh, which spins until the returned promise settles. */
   onRefresh?: () => unknown;
 }
+
+/** Wraps the results under a pinned search field. A new value scrolls their list to the top. */
+export const SearchQueryContext = createContext<string | undefined>(undefined);
 
 /** Several screens of rows, so that the first frame never reaches the list's end. */
 const FIRST_FRAME_ITEM_COUNT = 100;
@@ -44,6 +57,7 @@ const RenderWhileFocused = memo(
 
 /** A virtualized list that fills a `Screen` or a `Sheet` whose `scroll` is false. */
 export function List<Item>({
+  ref,
   data,
   header,
   footer,
@@ -60,6 +74,13 @@ export function List<Item>({
   // FlashList lays out every item on mount, so a long list gets the rest after its first frame.
   const isTruncated = useIsFirstFrame((data?.length ?? 0) > FIRST_FRAME_ITEM_COUNT);
 
+  const defaultRef = useRef<FlashListRef<Item>>(null);
+  const listRef = ref ?? defaultRef;
+  const searchQuery = use(SearchQueryContext);
+  useEffect(() => {
+    if (searchQuery !== undefined) listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [searchQuery, listRef]);
+
   async function refreshItems() {
     setIsRefreshing(true);
     try {
@@ -73,6 +94,7 @@ export function List<Item>({
     <View style={styles.container}>
       <RenderWhileFocused isFocused={isFocused}>
         <FlashList
+          ref={listRef}
           data={isTruncated ? data?.slice(0, FIRST_FRAME_ITEM_COUNT) : data}
           drawDistance={hasScrolled ? DRAW_DISTANCE : INITIAL_DRAW_DISTANCE}
           onScroll={() => setHasScrolled(true)}

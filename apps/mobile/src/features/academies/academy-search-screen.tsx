@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { QueryFallback } from '../../data/query-fallback';
 import { useQuery } from '../../data/use-query';
 import { EmptyState } from '../../ui/empty-state';
-import { List } from '../../ui/list';
+import { List, SearchQueryContext } from '../../ui/list';
 import { Screen } from '../../ui/screen';
 import { SearchField } from '../../ui/search-field';
 import { AcademyCard } from './academy-card';
@@ -45,17 +45,19 @@ export function AcademySearchScreen() {
         value={searchText}
         onChangeText={setSearchText}
       />
-      <List
-        gap="md"
-        data={searchTerm ? (results ?? []) : []}
-        keyExtractor={(academy) => academy.id}
-        renderItem={({ item }) => (
-          <AcademyCard academy={item}>
-            <JoinControl academyId={item.id} />
-          </AcademyCard>
-        )}
-        empty={emptyState}
-      />
+      <SearchQueryContext value={searchText}>
+        <List
+          gap="md"
+          data={searchTerm ? (results ?? []) : []}
+          keyExtractor={(academy) => academy.id}
+          renderItem={({ item }) => (
+            <AcademyCard academy={item}>
+              <JoinControl academyId={item.id} />
+            </AcademyCard>
+          )}
+          empty={emptyState}
+        />
+      </SearchQueryContext>
     </Screen>
   );
 }

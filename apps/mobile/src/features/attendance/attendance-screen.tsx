@@ -6,6 +6,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useQuery, useRefreshQueries } from '../../data/use-query';
 import { EmptyState } from '../../ui/empty-state';
 import { Column, Row } from '../../ui/layout';
+import { SearchQueryContext } from '../../ui/list';
 import { Screen } from '../../ui/screen';
 import { SearchField } from '../../ui/search-field';
 import { SegmentedControl } from '../../ui/segmented-control';
@@ -95,7 +96,9 @@ function Attendance({ academy }: { academy: MyAcademy }) {
           </ScrollView>
           <Column fill gap="md">
             {searchField}
-            <AttendanceTable {...listProps} />
+            <SearchQueryContext value={searchText}>
+              <AttendanceTable {...listProps} />
+            </SearchQueryContext>
           </Column>
         </Row>
       ) : (

@@ -11,7 +11,7 @@ import { spacing } from '../../ui/theme';
 import { useIsFirstFrame } from '../../ui/use-is-first-frame';
 import { HistoryRow } from './history-row';
 
-interface HistoryListProps extends Pick<ListProps<HistoryItem>, 'header' | 'empty' | 'ref'> {
+interface HistoryListProps extends Pick<ListProps<HistoryItem>, 'header' | 'empty'> {
   months: readonly HistoryMonth[];
 }
 

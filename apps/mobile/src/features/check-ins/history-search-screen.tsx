@@ -1,16 +1,11 @@
 import { formatCount } from '@diario/core/rules/format';
-import {
-  getCheckInSearchText,
-  groupByMonth,
-  searchHistory,
-  type HistoryItem,
-} from '@diario/core/rules/history';
-import type { FlashListRef } from '@shopify/flash-list';
+import { getCheckInSearchText, groupByMonth, searchHistory } from '@diario/core/rules/history';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useMemo, useRef, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useBatchedPreparation } from '../../data/use-batched-preparation';
 import { useTable } from '../../data/use-diary';
 import { EmptyState } from '../../ui/empty-state';
+import { SearchQueryContext } from '../../ui/list';
 import { Screen } from '../../ui/screen';
 import { SearchField } from '../../ui/search-field';
 import { HistoryList } from './history-list';
@@ -21,7 +16,6 @@ const BATCH_SIZE = 1000;
 
 export function HistorySearchScreen() {
   const [query, setQuery] = useState('');
-  const listRef = useRef<FlashListRef<HistoryItem>>(null);
   const checkIns = useCheckInsWhileFocused();
   const techniques = useTable('techniques');
   useBatchedPreparation(checkIns, getCheckInSearchText, BATCH_SIZE);
@@ -32,30 +26,26 @@ export function HistorySearchScreen() {
   );
   const matchCount = matches.reduce((count, month) => count + month.checkIns.length, 0);
 
-  function changeQuery(text: string) {
-    setQuery(text);
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }
-
   return (
     <Screen title="Histórico" subtitle={formatCount(matchCount, 'treino')} back scroll={false}>
       <SearchField
         label="Buscar treinos e anotações"
         autoFocus
         value={query}
-        onChangeText={changeQuery}
+        onChangeText={setQuery}
       />
-      <HistoryList
-        ref={listRef}
-        months={matches}
-        empty={
-          <EmptyState
-            icon={SearchX}
-            title="Nenhum treino encontrado"
-            message="Busque por modalidade, técnica ou uma palavra da anotação."
-          />
-        }
-      />
+      <SearchQueryContext value={query}>
+        <HistoryList
+          months={matches}
+          empty={
+            <EmptyState
+              icon={SearchX}
+              title="Nenhum treino encontrado"
+              message="Busque por modalidade, técnica ou uma palavra da anotação."
+            />
+          }
+        />
+      </SearchQueryContext>
     </Screen>
   );
 }

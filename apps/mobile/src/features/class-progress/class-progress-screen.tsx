@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { Button } from '../../ui/button';
 import { IconButton } from '../../ui/icon-button';
 import { Column, Row } from '../../ui/layout';
+import { SearchQueryContext } from '../../ui/list';
 import { Screen } from '../../ui/screen';
 import { SearchField } from '../../ui/search-field';
 import { SegmentedControl } from '../../ui/segmented-control';
@@ -57,7 +58,9 @@ function StudentProgress({ academy, discipline, onChangeDiscipline }: StudentPro
           <Column fill>{searchField}</Column>
           <Column fill>{disciplineChips}</Column>
         </Row>
-        <StandingTable standings={standings} empty={empty} />
+        <SearchQueryContext value={searchText}>
+          <StandingTable standings={standings} empty={empty} />
+        </SearchQueryContext>
       </>
     );
   }

@@ -6,6 +6,7 @@ import { useTodayInZone } from '../../data/use-today';
 import { Button } from '../../ui/button';
 import { goBack } from '../../ui/go-back';
 import { Column, Row } from '../../ui/layout';
+import { SearchQueryContext } from '../../ui/list';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { SearchField } from '../../ui/search-field';
@@ -118,29 +119,31 @@ function GradingDay({ academy }: { academy: MyAcademy }) {
         />
       }
     >
-      {isWide ? (
-        <>
-          {refusalNotice}
-          <Row gap="lg">
-            <Column fill>{searchField}</Column>
-            <Column fill>{disciplineChips}</Column>
-          </Row>
-          <CandidateTable {...listProps} />
-        </>
-      ) : (
-        <>
-          {searchField}
-          <CandidateList
-            {...listProps}
-            header={
-              <>
-                {refusalNotice}
-                {disciplineChips}
-              </>
-            }
-          />
-        </>
-      )}
+      <SearchQueryContext value={searchText}>
+        {isWide ? (
+          <>
+            {refusalNotice}
+            <Row gap="lg">
+              <Column fill>{searchField}</Column>
+              <Column fill>{disciplineChips}</Column>
+            </Row>
+            <CandidateTable {...listProps} />
+          </>
+        ) : (
+          <>
+            {searchField}
+            <CandidateList
+              {...listProps}
+              header={
+                <>
+                  {refusalNotice}
+                  {disciplineChips}
+                </>
+              }
+            />
+          </>
+        )}
+      </SearchQueryContext>
       {adjusted && (
         <AdjustRankSheet
           {...adjusted}

@@ -1,7 +1,7 @@
 import type { Member } from '@diario/core/api/memberships';
 import { useState } from 'react';
 import { QueryEmptyState } from '../../data/query-empty-state';
-import { List } from '../../ui/list';
+import { List, SearchQueryContext } from '../../ui/list';
 import { getRowPosition } from '../../ui/row-frame';
 import { SearchField } from '../../ui/search-field';
 import { Sheet } from '../../ui/sheet';
@@ -47,24 +47,26 @@ export function MemberPicker({
       onDismiss={handleDismiss}
     >
       <SearchField label="Buscar por nome" value={searchText} onChangeText={setSearchText} />
-      <List
-        data={matches}
-        keyExtractor={(member) => member.id}
-        renderItem={({ item, index }) => (
-          <MemberRow
-            {...getRowPosition(index, matches.length)}
-            member={item}
-            onPress={() => selectMember(item)}
-          />
-        )}
-        empty={
-          <QueryEmptyState
-            query={query}
-            title="Ninguém encontrado"
-            message="Só aparece aqui quem já faz parte da academia."
-          />
-        }
-      />
+      <SearchQueryContext value={searchText}>
+        <List
+          data={matches}
+          keyExtractor={(member) => member.id}
+          renderItem={({ item, index }) => (
+            <MemberRow
+              {...getRowPosition(index, matches.length)}
+              member={item}
+              onPress={() => selectMember(item)}
+            />
+          )}
+          empty={
+            <QueryEmptyState
+              query={query}
+              title="Ninguém encontrado"
+              message="Só aparece aqui quem já faz parte da academia."
+            />
+          }
+        />
+      </SearchQueryContext>
     </Sheet>
   );
 }

@@ -5,6 +5,7 @@ import { QueryEmptyState } from '../../data/query-empty-state';
 import { useFocusedInterval } from '../../data/use-focused-interval';
 import { Button } from '../../ui/button';
 import { IconButton } from '../../ui/icon-button';
+import { SearchQueryContext } from '../../ui/list';
 import { Screen } from '../../ui/screen';
 import { SearchField } from '../../ui/search-field';
 import { useIsWide } from '../../ui/theme';
@@ -58,11 +59,18 @@ function Members({ academy }: { academy: MyAcademy }) {
       }
     >
       <SearchField label="Buscar por nome" value={searchText} onChangeText={setSearchText} />
-      {isWide ? (
-        <MemberTable requests={requests} members={members} empty={empty} />
-      ) : (
-        <MemberList requests={requests} members={members} empty={empty} onRefresh={query.refresh} />
-      )}
+      <SearchQueryContext value={searchText}>
+        {isWide ? (
+          <MemberTable requests={requests} members={members} empty={empty} />
+        ) : (
+          <MemberList
+            requests={requests}
+            members={members}
+            empty={empty}
+            onRefresh={query.refresh}
+          />
+        )}
+      </SearchQueryContext>
       {offeredIds && (
         <ApprovalSheet
           academyId={academy.id}

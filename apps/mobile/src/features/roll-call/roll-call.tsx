@@ -13,6 +13,7 @@ import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { IconButton } from '../../ui/icon-button';
 import { Column, Row } from '../../ui/layout';
+import { SearchQueryContext } from '../../ui/list';
 import { Screen } from '../../ui/screen';
 import { SearchField } from '../../ui/search-field';
 import { Sheet } from '../../ui/sheet';
@@ -110,14 +111,16 @@ export function RollCall({ academyClass, onSelectClass }: RollCallProps) {
         />
       </Row>
       {students.data ? (
-        <RollCallList
-          session={academyClass}
-          students={students.data}
-          searchText={searchText}
-          presentUserIds={presentUserIds}
-          onChange={changePresence}
-          empty={searchText.trim() ? noMatch : noStudents}
-        />
+        <SearchQueryContext value={searchText}>
+          <RollCallList
+            session={academyClass}
+            students={students.data}
+            searchText={searchText}
+            presentUserIds={presentUserIds}
+            onChange={changePresence}
+            empty={searchText.trim() ? noMatch : noStudents}
+          />
+        </SearchQueryContext>
       ) : (
         noStudents
       )}

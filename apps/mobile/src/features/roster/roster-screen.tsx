@@ -6,6 +6,7 @@ import Contact from 'lucide-react-native/icons/contact';
 import { useMemo, useState } from 'react';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
+import { SearchQueryContext } from '../../ui/list';
 import { Screen } from '../../ui/screen';
 import { SearchField } from '../../ui/search-field';
 import { useIsWide } from '../../ui/theme';
@@ -76,11 +77,13 @@ function Roster({ academy }: { academy: MyAcademy }) {
       {entries.length > 0 && (
         <SearchField label="Buscar aluno" value={searchText} onChangeText={setSearchText} />
       )}
-      {isWide ? (
-        <RosterTable {...listProps} />
-      ) : (
-        <RosterList {...listProps} onRefresh={query.refresh} />
-      )}
+      <SearchQueryContext value={searchText}>
+        {isWide ? (
+          <RosterTable {...listProps} />
+        ) : (
+          <RosterList {...listProps} onRefresh={query.refresh} />
+        )}
+      </SearchQueryContext>
       {sheet}
     </Screen>
   );

@@ -8,7 +8,7 @@ import { useOutcomeToast } from '../../data/use-outcome-toast';
 import { Button } from '../../ui/button';
 import { CheckboxRow } from '../../ui/checkbox-row';
 import { EmptyState } from '../../ui/empty-state';
-import { List } from '../../ui/list';
+import { List, SearchQueryContext } from '../../ui/list';
 import { ListRow } from '../../ui/list-row';
 import { getRowPosition } from '../../ui/row-frame';
 import { SearchField } from '../../ui/search-field';
@@ -101,19 +101,21 @@ export function TechniquePickerSheet({
           onPress={createTechnique}
         />
       )}
-      <List
-        data={results}
-        keyExtractor={(technique) => technique.id}
-        renderItem={renderRow}
-        empty={
-          !isNewName && (
-            <EmptyState
-              title="Nenhuma técnica para escolher"
-              message="Digite um nome para criar uma agora e complete os detalhes depois."
-            />
-          )
-        }
-      />
+      <SearchQueryContext value={query}>
+        <List
+          data={results}
+          keyExtractor={(technique) => technique.id}
+          renderItem={renderRow}
+          empty={
+            !isNewName && (
+              <EmptyState
+                title="Nenhuma técnica para escolher"
+                message="Digite um nome para criar uma agora e complete os detalhes depois."
+              />
+            )
+          }
+        />
+      </SearchQueryContext>
     </Sheet>
   );
 }
