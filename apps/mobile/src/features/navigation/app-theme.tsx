@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { useServices } from '../../data/contexts';
 import { LargeTextProvider } from '../../ui/large-text';
+import { ReducedMotionProvider } from '../../ui/reduced-motion';
 import { ThemeProvider, useTheme, type ThemePreference } from '../../ui/theme';
 import { UiProvider } from '../../ui/ui-provider';
 
@@ -17,7 +18,9 @@ export function AppTheme({ preference, children }: AppThemeProps) {
     <ThemeProvider preference={preference}>
       <SystemTheme preference={preference}>
         <LargeTextProvider>
-          <UiProvider>{children}</UiProvider>
+          <ReducedMotionProvider>
+            <UiProvider>{children}</UiProvider>
+          </ReducedMotionProvider>
         </LargeTextProvider>
       </SystemTheme>
     </ThemeProvider>
