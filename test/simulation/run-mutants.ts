@@ -5,7 +5,7 @@ import { build } from 'esbuild';
 import { ROOT_DIRECTORY, SERVER_DIRECTORY } from '../../scripts/paths';
 import { MUTANTS, readMutatedSource } from './mutants';
 
-const MAX_HISTORY_COUNT = 1_000;
+const MAX_HISTORY_COUNT = 10_000;
 // Here the bundle resolves the server's dependencies as the source does.
 const BUNDLE_PATH = join(SERVER_DIRECTORY, `dist/mutant-${process.pid}.js`);
 
