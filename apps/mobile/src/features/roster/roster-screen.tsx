@@ -29,13 +29,16 @@ const EMPTY_ROSTER_STATE = (
   />
 );
 
-function buildRow(entry: RosterEntry, students: ClassProgress | undefined): RosterRow {
-  const student = students?.items.find(({ userId }) => userId === entry.id);
-  if (!students || !student) return { ...entry, standings: [] };
-  const standings = student.progress
-    .filter(({ rank }) => rank)
-    .map(({ discipline }) => getStanding(student, discipline, students.requirements));
-  return { ...entry, standings };
+function buildRows(entries: readonly RosterEntry[], students?: ClassProgress): RosterRow[] {
+  const studentsByUserId = new Map(students?.items.map((student) => [student.userId, student]));
+  return entries.map((entry) => {
+    const student = studentsByUserId.get(entry.id);
+    if (!students || !student) return { ...entry, standings: [] };
+    const standings = student.progress
+      .filter(({ rank }) => rank)
+      .map(({ discipline }) => getStanding(student, discipline, students.requirements));
+    return { ...entry, standings };
+  });
 }
 
 function Roster({ academy }: { academy: MyAcademy }) {
@@ -44,10 +47,7 @@ function Roster({ academy }: { academy: MyAcademy }) {
   const { entries, query } = useRoster(academy.id);
   const students = useStudents(academy.id).data;
   const { listActions, editStartingRank, sheet } = useEntryActions(academy);
-  const rows = useMemo(
-    () => entries.map((entry) => buildRow(entry, students)),
-    [entries, students],
-  );
+  const rows = useMemo(() => buildRows(entries, students), [entries, students]);
   const listProps = {
     rows: useNameSearch(rows, searchText),
     listActions,
